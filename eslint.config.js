@@ -1,0 +1,55 @@
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+const REACT = ['react', 'react-*', '@react-*/*', 'nativewind'];
+const EXPO = ['expo', 'expo-*', '@expo/*'];
+const SCREENS = ['**/pages/**', '**/components/**', '**/theme/**', '**/locales/**', '**/App'];
+const DEVICE_ONLY = [
+    'expo-*',
+    '!expo-status-bar',
+    '!expo-camera',
+    '@react-native-async-storage/*',
+    'react-native-share',
+    'react-native-quick-crypto',
+];
+
+/** Imports go down only: pages, components, services and device, core. */
+const layer = (files, group) => ({
+    files,
+    rules: {
+        'no-restricted-imports': [
+            'error',
+            { patterns: [{ group, message: 'See the layers in docs/architecture.md.' }] },
+        ],
+    },
+});
+
+module.exports = [
+    { ignores: ['dist/', 'build/', 'ios/', 'android/', '.expo/'] },
+    ...expo,
+    {
+        rules: {
+            'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+            'no-console': 'error',
+            'no-restricted-properties': ['error', { object: 'Math', property: 'random' }],
+            'no-restricted-syntax': [
+                'error',
+                {
+                    selector: 'Identifier[name=/^getRandomBytes/]',
+                    message: 'It is not random in development builds. Use getRandomValues.',
+                },
+            ],
+        },
+    },
+    layer(['core/**'], [...REACT, ...EXPO, ...SCREENS, 'node:*', '**/services/**', '**/device/**']),
+    layer(['services/**'], [...REACT, ...EXPO, ...SCREENS, 'node:*', '**/device/**']),
+    layer(['device/**'], [...SCREENS, '**/services/**']),
+    layer(['components/**', 'theme/**'], [...DEVICE_ONLY, '**/pages/**', '**/device/**']),
+    layer(['pages/**', 'App.js'], [...DEVICE_ONLY, '**/device/**']),
+    {
+        files: ['*.config.js', 'plugins/**', 'scripts/**', 'bench/**', 'tests/**'],
+        languageOptions: { globals: globals.node },
+        rules: { 'no-console': 'off' },
+    },
+    { files: ['tests/phone/**'], languageOptions: { globals: globals.jest } },
+];
