@@ -1,0 +1,9 @@
+/** An error whose `code` the screens translate. The fields of `details` are assigned onto it. */
+export class CodedError extends Error {
+    constructor(code, details) {
+        super(code);
+        Object.assign(this, details);
+        this.name = 'CodedError';
+        this.code = code;
+    }
+}
