@@ -1,0 +1,34 @@
+import { equalBytes } from '@noble/ciphers/utils.js';
+
+export { equalBytes };
+export { bytesToHex, clean, concatBytes, hexToBytes, randomBytes } from '@noble/hashes/utils.js';
+
+export const NO_BYTES = new Uint8Array(0);
+
+/** A lone surrogate becomes U+FFFD. */
+export const toUtf8 = (text) => new TextEncoder().encode(text);
+
+/** Invalid UTF-8 becomes U+FFFD. A leading U+FEFF is part of the text, and stays. */
+export const fromUtf8 = (bytes) => new TextDecoder('utf-8', { ignoreBOM: true }).decode(bytes);
+
+/** A plain array of its own. `slice` would not do: on a Buffer it shares the memory. */
+export const copyOf = (bytes) => new Uint8Array(bytes);
+
+export const isBytes = (value, length) => value instanceof Uint8Array && value.length === length;
+
+export const startsWith = (bytes, prefix) => equalBytes(bytes.subarray(0, prefix.length), prefix);
+
+/** `value` as `length` big-endian bytes. */
+export const toBigEndian = (value, length) =>
+    Uint8Array.from({ length }, (_, at) => Math.floor(value / 256 ** (length - 1 - at)) % 256);
+
+export const fromBigEndian = (bytes) => bytes.reduce((value, byte) => value * 256 + byte, 0);
+
+/** Views of `bytes`, `length` each but for the last. */
+export function split(bytes, length) {
+    const pieces = [];
+    for (let at = 0; at < bytes.length; at += length) {
+        pieces.push(bytes.subarray(at, at + length));
+    }
+    return pieces;
+}

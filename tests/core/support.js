@@ -1,0 +1,83 @@
+import assert from 'node:assert/strict';
+import nodeCrypto from 'node:crypto';
+import { readFileSync } from 'node:fs';
+
+import { nobleEngine } from '../../core/engines.js';
+import { CodedError, createCore, nodeStyleEngine, webCryptoEngine } from '../../core/index.js';
+import { memorySink, memorySource } from '../../core/streams.js';
+import { keySetFrom } from './vector_cases.js';
+
+export const CHUNK = 65536;
+export const META = { name: 'report.pdf', mime: 'application/pdf', kind: 'file' };
+
+export const THOROUGH = process.env.THOROUGH === '1';
+
+/** Settings for fast-check: always the same inputs, and twenty times as many when thorough. */
+export const seeded = (runs) => ({ seed: 768, numRuns: THOROUGH ? runs * 20 : runs });
+
+export const ENGINES = [
+    nobleEngine,
+    nodeStyleEngine(nodeCrypto),
+    webCryptoEngine(nodeCrypto.webcrypto.subtle),
+];
+
+const nodeEngine = nodeStyleEngine(nodeCrypto);
+
+/** node:crypto with an scrypt that costs nothing, for tests that derive thousands of keys. */
+export const quickEngine = {
+    ...nodeEngine,
+    scrypt: (password, salt) => nodeEngine.scrypt(password, salt, { N: 2, r: 1, p: 1 }),
+};
+export const quickCore = createCore(quickEngine);
+
+export const readVector = (file) =>
+    new Uint8Array(readFileSync(new URL(`../vectors/${file}`, import.meta.url)));
+export const readVectorText = (file) => Buffer.from(readVector(file)).toString();
+export const vectors = JSON.parse(readVectorText('vectors.json'));
+
+/** A new copy of one of the vectors' key sets: 'ana', 'bo' or 'chie'. */
+export const keysOf = (name) => keySetFrom(vectors.identities[name]);
+export const [ana, bo, chie] = ['ana', 'bo', 'chie'].map(keysOf);
+
+/** `count` key sets that are nobody in particular. */
+export const strangers = (count) => Array.from({ length: count }, quickCore.generateKeys);
+
+/** Bytes that look random, are the same on every run, and repeat in no chunk. */
+export function sampleBytes(length) {
+    const stream = nodeCrypto.createCipheriv('aes-128-ctr', Buffer.alloc(16), Buffer.alloc(16));
+    return new Uint8Array(stream.update(new Uint8Array(length)));
+}
+
+/** A container from ana to bo, unless `job` says otherwise. */
+export async function encryptBytes(core, plaintext, job) {
+    const sink = memorySink();
+    const source = memorySource(plaintext);
+    await core.encrypt({ source, sink, meta: META, sender: ana, recipients: [bo], ...job });
+    return sink.bytes();
+}
+
+/** Opened by bo, who knows ana, unless `job` says otherwise. */
+export async function decryptBytes(core, container, job) {
+    const sink = memorySink();
+    const source = memorySource(container);
+    const result = await core.decrypt({ source, sink, identities: [bo], contacts: [ana], ...job });
+    return { ...result, plaintext: sink.bytes() };
+}
+
+/** The code that `action` fails with, or 'accepted'. Any other failure fails the test. */
+export async function outcomeOf(action) {
+    try {
+        await action();
+        return 'accepted';
+    } catch (error) {
+        if (error instanceof CodedError) return error.code;
+        throw error;
+    }
+}
+
+export const assertCode = async (action, code, message) =>
+    assert.equal(await outcomeOf(action), code, message);
+
+/** Without the diff of megabytes that a failed deepEqual would print. */
+export const assertSameBytes = (actual, expected) =>
+    assert.ok(Buffer.compare(actual, expected) === 0, 'the bytes differ');
