@@ -1,0 +1,49 @@
+/** Brings bytes that cannot be read where they are into a slot of the app's own. */
+import { File } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
+
+import { CodedError } from '../core/index.js';
+import { deleteIfPresent, fileIn, newSlot, writeFailure } from './areas';
+import { quietly } from './failure';
+import { nameFor } from './file_types';
+
+/**
+ * Has `fill(target)` write a file in a new slot of `area`, and returns that file. A failure
+ * leaves nothing behind. The name on disk is never one that came from outside.
+ */
+export async function fillSlot(area, { mime, size }, fill) {
+    let slot;
+    try {
+        slot = newSlot(area);
+        const target = fileIn(slot, nameFor('copy', mime));
+        await fill(target);
+        return target;
+    } catch (error) {
+        const failure = writeFailure(error, 'source_unreadable', size);
+        await quietly(() => deleteIfPresent(slot));
+        throw failure;
+    }
+}
+
+export function requireReadable(file) {
+    if (!file.exists) throw new CodedError('source_unreadable');
+}
+
+/** A provider that does not know a size reports none, or 0. */
+export function requireSize(file, reported) {
+    if (reported && file.size !== reported) throw new CodedError('source_unreadable');
+}
+
+/** Copies a content:// or file:// URI, whole or not at all. */
+export async function copyChecked(uri, target) {
+    const source = new File(uri);
+    requireReadable(source);
+    await source.copy(target);
+    // A provider that streams its bytes copies as empty, with no error. The legacy call reads
+    // to the end, but leaves its streams open, so it is the second choice.
+    if (target.size === 0) {
+        target.delete();
+        await copyAsync({ from: uri, to: target.uri });
+    }
+    requireSize(target, source.size);
+}
