@@ -1,11 +1,139 @@
+/** The release configuration. APP_VARIANT=development adds the network, which Metro needs. */
 const { version } = require('./package.json');
+const { usageStrings } = require('./plugins/usage_strings');
+
+const BACKGROUND = '#0a0a0a';
+const SLUG = 'offline-file-encryption';
+const DEFAULT_APP_ID = 'org.offlinefileencryption.app';
+
+/** iOS offers the share extension for up to this many items of each kind. */
+const MAX_SHARED_ITEMS = 1000;
+
+const development = process.env.APP_VARIANT === 'development';
+const appId = process.env.APP_ID ?? DEFAULT_APP_ID;
+const usage = usageStrings();
+
+const NEVER_NEEDED = ['RECORD_AUDIO', 'READ_MEDIA_AUDIO'];
+const DEVELOPMENT_ONLY = ['INTERNET', 'ACCESS_NETWORK_STATE', 'SYSTEM_ALERT_WINDOW'];
+
+/** No MIME type is declared, so that mail programs label these as plain binary data. */
+const OWN_TYPES = ['dfx', 'dfcard', 'dfbak'].map((extension) => ({
+    UTTypeIdentifier: `${DEFAULT_APP_ID}.${extension}`,
+    UTTypeDescription: extension.toUpperCase(),
+    UTTypeConformsTo: ['public.data', 'public.content'],
+    UTTypeTagSpecification: { 'public.filename-extension': [extension] },
+}));
+
+const documentType = (name, rank, types) => ({
+    CFBundleTypeName: name,
+    CFBundleTypeRole: 'Viewer',
+    LSHandlerRank: rank,
+    LSItemContentTypes: types,
+});
 
 module.exports = {
     name: 'Offline File Encryption',
-    slug: 'offline-file-encryption',
+    slug: SLUG,
+    scheme: SLUG,
     version,
     orientation: 'portrait',
-    userInterfaceStyle: 'automatic',
-    ios: { supportsTablet: true },
-    web: { output: 'single' },
+    icon: './assets/icon.png',
+    locales: usage.locales,
+    ios: {
+        bundleIdentifier: appId,
+        supportsTablet: true,
+        userInterfaceStyle: 'automatic',
+        infoPlist: {
+            CFBundleLocalizations: Object.keys(usage.locales),
+            RCTAsyncStorageExcludeFromBackup: true,
+            UTExportedTypeDeclarations: OWN_TYPES,
+            CFBundleDocumentTypes: [
+                documentType(
+                    'Encrypted items, cards and backups',
+                    'Owner',
+                    OWN_TYPES.map((type) => type.UTTypeIdentifier),
+                ),
+                documentType('Any file', 'Alternate', ['public.data']),
+            ],
+        },
+    },
+    android: {
+        package: appId,
+        allowBackup: false,
+        adaptiveIcon: {
+            foregroundImage: './assets/adaptive_icon.png',
+            backgroundColor: BACKGROUND,
+        },
+        blockedPermissions: [...NEVER_NEEDED, ...(development ? [] : DEVELOPMENT_ONLY)].map(
+            (name) => `android.permission.${name}`,
+        ),
+        intentFilters: [
+            {
+                // The type that Android gives a file whose extension it does not know.
+                action: 'VIEW',
+                category: ['DEFAULT'],
+                data: [{ scheme: 'content', mimeType: 'application/octet-stream' }],
+            },
+        ],
+    },
+    web: { output: 'single', favicon: './assets/favicon.png' },
+    // A plugin's edits are applied after those of the plugins below it.
+    plugins: [
+        './plugins/with_android_manifest',
+        './plugins/with_no_backup',
+        ...(development ? [] : ['./plugins/with_no_local_network']),
+        ['expo-dev-client', { addGeneratedScheme: development }],
+        [
+            'expo-splash-screen',
+            { image: './assets/splash.png', imageWidth: 160, backgroundColor: BACKGROUND },
+        ],
+        // "Open in" then hands over a copy, and the Files app never sees the app's folders.
+        ['expo-file-system', { supportsOpeningDocumentsInPlace: false, enableFileSharing: false }],
+        [
+            'expo-media-library',
+            {
+                photosPermission: usage.base.photos,
+                savePhotosPermission: usage.base.photosAdd,
+                granularPermissions: ['photo', 'video'],
+                // Without it Android zeroes a photo's GPS tags, and the bytes differ.
+                isAccessMediaLocationEnabled: true,
+                preventAutomaticLimitedAccessAlert: true,
+            },
+        ],
+        [
+            'expo-camera',
+            {
+                cameraPermission: usage.base.camera,
+                microphonePermission: false,
+                recordAudioAndroid: false,
+            },
+        ],
+        [
+            'expo-secure-store',
+            { faceIDPermission: usage.base.faceId, configureAndroidBackup: false },
+        ],
+        ['expo-local-authentication', { faceIDPermission: usage.base.faceId }],
+        [
+            'expo-sharing',
+            {
+                ios: {
+                    enabled: true,
+                    appGroupId: `group.${appId}`,
+                    activationRule: {
+                        supportsText: true,
+                        supportsFileWithMaxCount: MAX_SHARED_ITEMS,
+                        supportsImageWithMaxCount: MAX_SHARED_ITEMS,
+                        supportsMovieWithMaxCount: MAX_SHARED_ITEMS,
+                    },
+                },
+                android: {
+                    enabled: true,
+                    singleShareMimeTypes: ['*/*'],
+                    multipleShareMimeTypes: ['*/*'],
+                },
+            },
+        ],
+        'expo-localization',
+        'react-native-quick-crypto',
+    ],
 };
