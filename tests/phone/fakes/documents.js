@@ -1,0 +1,74 @@
+/** The user's documents: Android's content providers, the picker and the folder saved into. */
+import { posix } from 'node:path';
+import types from 'mime';
+
+import { HOME, placeFile, systemUriOf, toBytes } from './disk';
+import { answerTo, APP_ID, isIos, nativeError, nextId, sheet, state } from './state';
+
+export const BINARY = 'application/octet-stream';
+export const GRANTED_TREE = 'content://com.android.externalstorage.documents/tree/primary%3ASaved';
+
+export function addDocument({ name, bytes = '', mime, streamed = false, ...rest }) {
+    const document = {
+        name,
+        bytes: toBytes(bytes),
+        mime: mime ?? types.getType(posix.extname(name)) ?? BINARY,
+        uri: `content://com.example.documents/document/${nextId()}`,
+        streamed,
+        ...rest,
+    };
+    state.documents.set(document.uri, document);
+    return document;
+}
+
+export const reportedSize = (document) =>
+    document.reportedSize ?? (document.streamed ? null : document.bytes.length);
+
+export function readDocument(uri) {
+    const document = state.documents.get(uri);
+    if (!document || document.unreadable) throw nativeError(`No content provider: ${uri}`);
+    return document;
+}
+
+export const savedDocuments = () => [...state.documents.values()].filter(({ saved }) => saved);
+
+/** As Android's provider: it numbers a clash, and keeps the extension only if the type agrees. */
+export function saveDocument(name, mime, bytes) {
+    const extension = posix.extname(name);
+    const agrees = mime === undefined || mime === (types.getType(extension) ?? BINARY);
+    const stem = agrees ? posix.basename(name, extension) : name;
+    const added = types.getExtension(mime) && mime !== BINARY ? `.${types.getExtension(mime)}` : '';
+    const ending = agrees ? extension : added;
+    const taken = new Set(savedDocuments().map((document) => document.name.toLowerCase()));
+    let free = stem + ending;
+    for (let count = 1; taken.has(free.toLowerCase()); count++)
+        free = `${stem} (${count})${ending}`;
+    const uri = `${GRANTED_TREE}/document/${encodeURIComponent(`primary:Saved/${free}`)}`;
+    return addDocument({ name: free, mime, bytes, uri, saved: true });
+}
+
+/** Copies a document into an iOS inbox, under a name that is free there. */
+export function copyToInbox(inbox, { name, bytes, unreadable }) {
+    const wanted = `${HOME}/${inbox}/${name}`;
+    const path = state.files.has(wanted) ? `${HOME}/${inbox}/${nextId()}/${name}` : wanted;
+    if (!unreadable) placeFile(path, bytes);
+    return systemUriOf(path);
+}
+
+export const documentPicker = {
+    async getDocumentAsync({ multiple = false, copyToCacheDirectory = true } = {}) {
+        if (copyToCacheDirectory) throw nativeError('This copy would freeze or fill the phone');
+        if (state.picking) throw nativeError('Different document picking in progress');
+        state.picking = true;
+        const chosen = answerTo('pick', []).slice(0, multiple ? undefined : 1);
+        // iOS has made its copies before the picker closes.
+        const assets = chosen.map((document) => ({
+            uri: isIos ? copyToInbox(`tmp/${APP_ID}-Inbox`, document) : document.uri,
+            name: document.name,
+            mimeType: document.mime,
+            size: isIos ? document.bytes.length : reportedSize(document),
+        }));
+        await sheet('pick').finally(() => (state.picking = false));
+        return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
+    },
+};

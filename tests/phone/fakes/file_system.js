@@ -1,0 +1,204 @@
+/** The native half of expo-file-system. The package's own JavaScript runs on top of it. */
+import { posix } from 'node:path';
+import types from 'mime';
+
+import * as disk from './disk';
+import { GRANTED_TREE, readDocument, reportedSize, saveDocument } from './documents';
+import { copyAssetTo } from './library';
+import { answerTo, asyncCall, call, isIos, nativeError, sheet, state } from './state';
+
+const isContent = (uri) => uri.startsWith('content:');
+
+function storedFile(uri) {
+    const file = state.files.get(disk.pathOf(uri));
+    if (!file) throw nativeError(`No such file: ${uri}`);
+    return file;
+}
+
+function freeTarget({ uri }) {
+    const path = disk.pathOf(uri);
+    disk.requireParent(path);
+    if (state.files.has(path) || state.folders.has(path)) {
+        throw nativeError('Destination already exists', 'ERR_DESTINATION_ALREADY_EXISTS');
+    }
+    return path;
+}
+
+class Handle {
+    offset = 0;
+    isOpen = true;
+
+    constructor(file, mode) {
+        Object.assign(this, { file, mode });
+        state.openHandles += 1;
+    }
+
+    get size() {
+        return this.isOpen ? this.file.bytes.length : null;
+    }
+
+    readBytes(length) {
+        call('read');
+        if (!this.isOpen || this.mode !== 'r') throw nativeError('Unable to read from a handle');
+        const bytes = this.file.bytes.slice(this.offset, this.offset + length);
+        this.offset += bytes.length;
+        return bytes;
+    }
+
+    writeBytes(bytes) {
+        call('write');
+        if (!this.isOpen || this.mode === 'r') throw nativeError('Unable to write to a handle');
+        disk.appendTo(this.file, bytes);
+    }
+
+    close() {
+        if (this.isOpen) state.openHandles -= 1;
+        this.isOpen = false;
+    }
+}
+
+class Entry {
+    validatePath() {
+        if (isIos && !this.uri.startsWith('file:')) throw nativeError('wrong type');
+    }
+
+    delete() {
+        call('delete');
+        if (!this.exists) throw nativeError('Unable to delete: it does not exist');
+        if (isContent(this.uri)) state.documents.delete(this.uri);
+        else disk.deleteTree(disk.pathOf(this.uri));
+    }
+}
+
+class FileSystemFile extends Entry {
+    constructor(uri) {
+        super();
+        this.uri = uri.replace(/\/$/, '');
+    }
+
+    get exists() {
+        if (!isContent(this.uri)) return state.files.has(disk.pathOf(this.uri));
+        return state.documents.has(this.uri) && !state.documents.get(this.uri).unreadable;
+    }
+
+    get size() {
+        if (!this.exists) return null;
+        if (isContent(this.uri)) return reportedSize(readDocument(this.uri)) ?? 0;
+        return storedFile(this.uri).bytes.length;
+    }
+
+    /** Android finds no type in a path with a space or a letter beyond ASCII. */
+    get type() {
+        if (isContent(this.uri)) return state.documents.get(this.uri)?.mime ?? null;
+        const name = posix.basename(disk.pathOf(this.uri));
+        return isIos || /^[\w.()%-]+$/.test(name) ? types.getType(posix.extname(name)) : null;
+    }
+
+    /** iOS does not report a failure to create. */
+    create() {
+        call('create');
+        const path = freeTarget(this);
+        if (disk.freeBytes() > 0) disk.writeFile(path, new Uint8Array());
+        else if (!isIos) throw disk.diskFull();
+    }
+
+    write(content, { append = false } = {}) {
+        const bytes = disk.toBytes(content);
+        if (isContent(this.uri)) {
+            call('saveWrite');
+            const document = readDocument(this.uri);
+            const kept = append ? [document.bytes] : [];
+            document.bytes = disk.toBytes(Buffer.concat([...kept, bytes]));
+            if (document.bytes.length > disk.freeBytes()) throw disk.diskFull();
+            return;
+        }
+        call('write');
+        if (disk.freeBytes() === 0) throw disk.diskFull();
+        disk.writeFile(disk.pathOf(this.uri), bytes);
+    }
+
+    /** Handles on content URIs throw, or are closed by garbage collection. */
+    open(mode) {
+        call('open');
+        if (!mode || isContent(this.uri)) throw nativeError('File handle is not supported');
+        return new Handle(storedFile(this.uri), mode);
+    }
+
+    /** A failure leaves a partial target, and a streamed document copies as empty. */
+    async copy(target) {
+        await asyncCall('copy');
+        const source = isContent(this.uri) ? readDocument(this.uri) : storedFile(this.uri);
+        disk.writeFile(freeTarget(target), source.streamed ? new Uint8Array() : source.bytes);
+    }
+
+    async move(target) {
+        await asyncCall('move');
+        state.files.set(freeTarget(target), storedFile(this.uri));
+        state.files.delete(disk.pathOf(this.uri));
+        this.uri = target.uri;
+    }
+}
+
+class FileSystemDirectory extends Entry {
+    constructor(uri) {
+        super();
+        this.uri = uri.replace(/\/?$/, '/');
+    }
+
+    get exists() {
+        return isContent(this.uri) || state.folders.has(disk.pathOf(this.uri));
+    }
+
+    /** Android gives no reason when it cannot make a folder. */
+    create({ intermediates = false } = {}) {
+        call('create');
+        if (this.exists || disk.freeBytes() === 0) throw nativeError('Could not be created');
+        if (!intermediates) disk.requireParent(disk.pathOf(this.uri));
+        disk.makeFolder(disk.pathOf(this.uri));
+    }
+
+    createFile(name, mime) {
+        call('saveCreate');
+        return { uri: saveDocument(name, mime ?? 'text/plain', '').uri };
+    }
+
+    listAsRecords() {
+        if (!this.exists) throw nativeError('No such directory');
+        return disk.childrenOf(disk.pathOf(this.uri)).map((path) => ({
+            isDirectory: state.folders.has(path),
+            uri: disk.systemUriOf(path),
+        }));
+    }
+}
+
+export const fileSystem = {
+    FileSystemFile,
+    FileSystemDirectory,
+    cacheDirectory: `${disk.uriOf(disk.CACHE)}/`,
+    documentDirectory: `${disk.uriOf(disk.DOCUMENTS)}/`,
+
+    get availableDiskSpace() {
+        return disk.freeBytes();
+    },
+
+    async pickDirectoryAsync() {
+        state.prompts.push({ kind: 'folder' });
+        await sheet('folder');
+        if (answerTo('folder', 'grant') === 'grant') return { uri: `${GRANTED_TREE}/` };
+        throw nativeError('The file picker was cancelled by the user', 'ERR_PICKER_CANCELLED');
+    },
+};
+
+export const legacyFileSystem = {
+    async copyAsync({ from, to }) {
+        await asyncCall('copy');
+        if (from.startsWith('ph://')) return copyAssetTo(from, disk.pathOf(to));
+        const source = isContent(from) ? readDocument(from) : storedFile(from);
+        return disk.writeFile(disk.pathOf(to), source.bytes);
+    },
+
+    async getFreeDiskStorageAsync() {
+        await asyncCall('freeSpace');
+        return disk.freeBytes();
+    },
+};

@@ -1,0 +1,153 @@
+/** Share sheets going out, and shares and "open in" coming in. */
+import { posix } from 'node:path';
+
+import * as disk from './disk';
+import { copyToInbox, readDocument, reportedSize, saveDocument } from './documents';
+import {
+    answerTo,
+    asyncCall,
+    emit,
+    isIos,
+    listen,
+    nativeError,
+    nextId,
+    setAppState,
+    SHARE_LINK,
+    sheet,
+    state,
+} from './state';
+
+const WEB_ADDRESS = /^https?:\/\/\S+$/;
+
+function filesAt(uris) {
+    return uris.map(disk.pathOf).map((path) => {
+        if (!disk.isBelow(path, disk.CACHE)) throw nativeError('Failed to find configured root');
+        return { name: posix.basename(path), bytes: state.files.get(path).bytes };
+    });
+}
+
+/** Returns whether the user went through with it. */
+async function shareSheet(content) {
+    state.prompts.push({ kind: 'share' });
+    await sheet('share');
+    const done = answerTo('share', 'done') === 'done';
+    if (done) state.shared.push(content);
+    return done;
+}
+
+async function exportPicker(files) {
+    state.prompts.push({ kind: 'folder' });
+    await sheet('folder');
+    if (answerTo('folder', 'grant') !== 'grant') throw nativeError('CANCELLED', 'CANCELLED');
+    files.forEach(({ name, bytes }) => saveDocument(name, undefined, bytes));
+    return { success: true, message: 'com.apple.DocumentsApp' };
+}
+
+export const multiShare = {
+    /** On Android most receivers set no result, which reads as a cancel. */
+    async open({ urls, title, saveToFiles, failOnCancel = true }) {
+        if (saveToFiles && isIos) return exportPicker(filesAt(urls));
+        if ((await shareSheet({ files: filesAt(urls), title })) && isIos) return { success: true };
+        if (failOnCancel) throw new Error('User did not share');
+        return { success: false, dismissedAction: true };
+    },
+};
+
+export const textShare = {
+    sharedAction: 'sharedAction',
+    dismissedAction: 'dismissedAction',
+
+    async share({ message }, { dialogTitle } = {}) {
+        const done = await shareSheet({ text: message, title: dialogTitle });
+        return { action: done || !isIos ? 'sharedAction' : 'dismissedAction' };
+    },
+};
+
+function shareTypeOf(mime) {
+    const [family] = mime.split('/');
+    const named = ['image', 'video', 'audio', ...(isIos ? [] : ['text'])];
+    return named.includes(family) ? family : 'file';
+}
+
+/** iOS's extension copies each file before the app hears of it. */
+function filePayload({ name, bytes, mime, uri }) {
+    const path = `${disk.SHARE_STORE}/${nextId()}/${name}`;
+    if (isIos) disk.placeFile(path, bytes);
+    const value = isIos ? disk.systemUriOf(path) : uri;
+    return { value, shareType: shareTypeOf(mime), mimeType: mime, isFile: true };
+}
+
+/** Android's resolver: one refused query fails all, and a failed copy is not reported. */
+function resolvePayload({ isFile, ...payload }) {
+    if (payload.shareType === 'url') state.requests.push(payload.value);
+    if (!isFile) return { ...payload, contentUri: null };
+    const document = payload.value.startsWith('file:')
+        ? { name: posix.basename(payload.value), ...state.files.get(disk.pathOf(payload.value)) }
+        : readDocument(payload.value);
+    const folder = `${disk.SHARE_STORE}/${nextId()}`;
+    const originalName = document.name.replace(/[/\\]/g, '_');
+    try {
+        disk.makeFolder(folder);
+        disk.writeFile(`${folder}/${originalName}`, document.bytes);
+    } catch {
+        disk.deleteTree(folder);
+    }
+    return {
+        ...payload,
+        contentUri: disk.uriOf(`${folder}/${originalName}`).replace('file://', 'file:'),
+        contentMimeType: payload.mimeType,
+        contentSize: reportedSize(document),
+        originalName,
+    };
+}
+
+export const sharing = {
+    async shareAsync(uri, { mimeType, dialogTitle } = {}) {
+        const files = filesAt([uri]).map((file) => ({ ...file, mime: mimeType }));
+        await shareSheet({ files, title: dialogTitle });
+    },
+
+    getSharedPayloads: () => state.payloads.map(({ isFile, ...payload }) => payload),
+
+    async getResolvedSharedPayloadsAsync() {
+        const { payloads } = state;
+        await asyncCall('resolve');
+        return payloads.map(resolvePayload);
+    },
+
+    clearSharedPayloads() {
+        state.payloads = [];
+        disk.deleteTree(disk.SHARE_STORE);
+    },
+};
+
+export const linking = {
+    addEventListener: (type, listener) => listen(type, listener),
+    getInitialURL: async () => state.launchUrl,
+    getLinkingURL: () => state.linkingUrl,
+    clearInitialURL: () => (state.linkingUrl = null),
+    openSettings: async () => state.prompts.push({ kind: 'settings' }),
+};
+
+/** Before anything listens, the link is the one that launches the app. */
+function deliver(url) {
+    if (state.listeners.url.size === 0) state.launchUrl = url;
+    if (isIos || url !== SHARE_LINK) state.linkingUrl = url;
+    emit('url', { url });
+    setAppState('active');
+}
+
+export function sendShare({ documents = [], text }) {
+    const dropped = !isIos && documents.length === 1 && documents[0].mime === 'text/plain';
+    state.payloads = dropped ? [] : documents.map(filePayload);
+    if (text !== undefined) {
+        const shareType = WEB_ADDRESS.test(text) ? 'url' : 'text';
+        state.payloads.push({ value: text, shareType, mimeType: 'text/plain' });
+    }
+    deliver(SHARE_LINK);
+}
+
+export function openIn(target) {
+    if (typeof target === 'string') deliver(target);
+    else deliver(isIos ? copyToInbox('Documents/Inbox', target) : target.uri);
+}

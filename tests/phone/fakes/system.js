@@ -1,0 +1,126 @@
+/** The keystore, storage, clipboard, screen and the other small modules. */
+import { randomFillSync, randomUUID } from 'node:crypto';
+
+import { freeBytes } from './disk';
+import { answerTo, asyncCall, isIos, listen, nativeError, state, systemScreen } from './state';
+
+const ANDROID_ROW_BYTES = 2 * 1024 * 1024;
+const ANDROID_CLIP_CHARACTERS = 500_000;
+
+async function biometricPrompt(text) {
+    if (!state.biometrics) throw nativeError('No biometrics are currently enrolled');
+    state.prompts.push({ kind: 'biometric', text });
+    await systemScreen('biometric', isIos ? 'inactive' : null);
+    const answer = answerTo('biometric', 'accept');
+    if (answer !== 'accept') throw nativeError(`Could not authenticate the user: ${answer}`);
+}
+
+export const secureStore = {
+    WHEN_PASSCODE_SET_THIS_DEVICE_ONLY: 3,
+    canUseBiometricAuthentication: () => state.biometrics,
+
+    /** An invalidated entry reads as absent, with no prompt. */
+    async getItemAsync(key, { authenticationPrompt } = {}) {
+        await asyncCall('keystoreGet');
+        const secret = state.secrets.get(key);
+        if (secret?.requireAuthentication) await biometricPrompt(authenticationPrompt);
+        return secret?.value ?? null;
+    },
+
+    /** Android prompts for every write, iOS only to replace an entry. */
+    async setItemAsync(key, value, { requireAuthentication, authenticationPrompt } = {}) {
+        await asyncCall('keystoreSet');
+        if (requireAuthentication && (!isIos || state.secrets.has(key))) {
+            await biometricPrompt(authenticationPrompt);
+        }
+        state.secrets.set(key, { value, requireAuthentication });
+    },
+
+    async deleteItemAsync(key) {
+        await asyncCall('keystoreDelete');
+        state.secrets.delete(key);
+    },
+};
+
+export const localAuthentication = {
+    hasHardwareAsync: async () => true,
+    isEnrolledAsync: async () => state.biometrics,
+};
+
+export const asyncStorage = {
+    async getItem(key) {
+        await asyncCall('storageRead');
+        const value = state.storage.get(key) ?? null;
+        if (!isIos && Buffer.byteLength(value ?? '') > ANDROID_ROW_BYTES) {
+            throw new Error('Row too big to fit into CursorWindow');
+        }
+        return value;
+    },
+
+    async setItem(key, value) {
+        await asyncCall('storageWrite');
+        if (Buffer.byteLength(value) > freeBytes()) {
+            throw new Error(
+                isIos
+                    ? 'Failed to write value.Error Domain=NSCocoaErrorDomain Code=640'
+                    : 'database or disk is full (code 13 SQLITE_FULL)',
+            );
+        }
+        state.storage.set(key, value);
+    },
+};
+
+export const clipboard = {
+    async getStringAsync() {
+        await asyncCall('paste');
+        return state.clipboard;
+    },
+
+    async setStringAsync(text) {
+        await asyncCall('clip');
+        if (!isIos && text.length > ANDROID_CLIP_CHARACTERS) throw nativeError('Too large');
+        state.clipboard = text;
+        return true;
+    },
+};
+
+export const appState = {
+    get currentState() {
+        return state.appState;
+    },
+    addEventListener: (type, listener) =>
+        type === 'change' ? listen('appState', listener) : { remove() {} },
+};
+
+export const screenCapture = {
+    /** A key that is already active never reaches the system again. */
+    async preventScreenCaptureAsync(key = 'default') {
+        await asyncCall('protect');
+        if (!state.screen.captureKeys.has(key)) state.screen.captureBlocked = true;
+        state.screen.captureKeys.add(key);
+    },
+
+    async enableAppSwitcherProtectionAsync() {
+        await asyncCall('protect');
+        if (!isIos) throw nativeError('enableAppSwitcherProtectionAsync is not available');
+        state.screen.blurred = true;
+    },
+};
+
+async function setAwake(awake) {
+    await asyncCall('keepAwake');
+    state.screen.awake = awake;
+}
+
+export const keepAwake = {
+    activateKeepAwakeAsync: () => setAwake(true),
+    deactivateKeepAwake: () => setAwake(false),
+};
+
+export const vibration = { vibrate: () => (state.vibrations += 1), cancel() {} };
+
+export const localization = {
+    getLocales: () => state.languages.map((languageTag) => ({ languageTag })),
+};
+
+export const crypto = { getRandomValues: (array) => randomFillSync(array), randomUUID };

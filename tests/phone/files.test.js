@@ -1,0 +1,228 @@
+import files from '../../device/files';
+import picker from '../../device/picker';
+import phone from './fakes';
+import {
+    AWKWARD_NAMES,
+    coded,
+    isIos,
+    makeItem,
+    MIB,
+    onAndroid,
+    onIos,
+    pickDocuments,
+    readAll,
+    settle,
+    textOf,
+} from './helpers';
+
+const CACHE = isIos ? 'Library/Caches' : 'cache';
+
+const paths = () => phone.appFiles().map(({ path }) => path);
+
+afterEach(() => expect(phone.openHandles).toBe(0));
+
+describe('writing', () => {
+    test.each(AWKWARD_NAMES)('keeps the name %s on disk, and removes it again', async (name) => {
+        const item = await makeItem(name, 'content');
+        expect(item).toMatchObject({ name, size: 7, owned: true, needsCopy: false });
+        expect(paths().map((path) => path.split('/').pop())).toEqual([name]);
+        expect(await readAll(item)).toBe('content');
+        await files.remove(item);
+        await files.remove(item);
+        expect(paths()).toEqual([]);
+    });
+
+    test('equal names do not clash', async () => {
+        const items = [await makeItem('a', 'first'), await makeItem('a', 'second')];
+        expect(await Promise.all(items.map(readAll))).toEqual(['first', 'second']);
+    });
+
+    test.each(['..', '../../escape', '', 'x'.repeat(256)])('refuses the name %p', async (name) => {
+        const sink = await files.create('plain');
+        await sink.append(Uint8Array.of(1));
+        await expect(sink.finish(name, null)).rejects.toMatchObject(coded('write_failed'));
+        await sink.discard();
+        expect(paths()).toEqual([]);
+    });
+
+    test('a full disk says so, whatever words the system has for it', async () => {
+        phone.setCapacity(10);
+        const sink = await files.create('sealed');
+        await expect(sink.append(new Uint8Array(11))).rejects.toMatchObject(coded('disk_full'));
+        await expect(files.create('sealed')).rejects.toMatchObject(coded('disk_full'));
+        await sink.discard();
+        expect(await files.freeSpace()).toBe(10);
+    });
+
+    test.each(['create', 'open', 'write', 'move'])('a failed %s keeps its cause', async (call) => {
+        const error = new Error('I/O');
+        phone.fail(call, { error });
+        let sink;
+        const write = async () => {
+            sink = await files.create('plain');
+            await sink.append(Uint8Array.of(1));
+            await sink.finish('a', null);
+        };
+        await expect(write()).rejects.toMatchObject({ code: 'write_failed', cause: error });
+        await sink?.discard();
+        expect(paths()).toEqual([]);
+    });
+
+    test('an image has a thumbnail and a preview, in place', async () => {
+        const item = await makeItem('a.png', 'image', 'image/png');
+        const preview = await files.preview(item);
+        preview.release();
+        expect([item.thumbnail, preview.uri]).toEqual([item.uri, item.uri]);
+        expect(paths()).toHaveLength(1);
+    });
+});
+
+describe('reading', () => {
+    test('reads at any offset, and nothing past the end', async () => {
+        const source = await files.open(await makeItem('a', '0123456789'));
+        const pieces = [await source.read(8, 5), await source.read(2, 3), await source.read(10, 1)];
+        await source.close();
+        expect(pieces.map(textOf)).toEqual(['89', '234', '']);
+    });
+
+    test('a missing file, a failed read and an unusable item give their codes', async () => {
+        const item = await makeItem('a', 'content');
+        const source = await files.open(item);
+        phone.fail('read');
+        await expect(source.read(0, 1)).rejects.toMatchObject(coded('source_unreadable'));
+        await source.close();
+        await files.remove(item);
+        await expect(files.open(item)).rejects.toMatchObject(coded('source_unreadable'));
+        await expect(files.open({ problem: 'in_cloud' })).rejects.toMatchObject(coded('in_cloud'));
+    });
+
+    test('free space is null when the system will not say', async () => {
+        phone.fail('freeSpace');
+        expect(await files.freeSpace()).toBeNull();
+    });
+});
+
+describe('picking', () => {
+    test('gives every file with its name and bytes, empty ones too', async () => {
+        const picked = [...AWKWARD_NAMES, 'no_extension'].map((name, bytes) => ({
+            name,
+            bytes: 'x'.repeat(bytes),
+        }));
+        const items = await pickDocuments(...picked);
+        for (const [index, { name, bytes }] of picked.entries()) {
+            const expected = { name, size: bytes.length, owned: isIos, needsCopy: !isIos };
+            expect(items[index]).toMatchObject(expected);
+            expect(await readAll(items[index])).toBe(bytes);
+        }
+        await Promise.all(items.map(files.remove));
+        expect(paths()).toEqual([]);
+    });
+
+    test('a cancel is an empty list, and a failure is coded', async () => {
+        expect(await picker.pick({ multiple: false })).toEqual([]);
+        phone.fail('pick');
+        await expect(pickDocuments({ name: 'a' })).rejects.toMatchObject(coded('pick_failed'));
+        expect(paths()).toEqual([]);
+    });
+
+    test('one unreadable file spoils only itself', async () => {
+        const [bad, good] = await pickDocuments(
+            { name: 'bad', bytes: 'x', unreadable: true },
+            { name: 'good.jpg', bytes: 'y' },
+        );
+        await expect(files.open(bad)).rejects.toMatchObject(coded('source_unreadable'));
+        expect(await readAll(good)).toBe('y');
+        expect(good.thumbnail).toBe(good.uri);
+    });
+
+    test('a sweep during a pick waits for its end', async () => {
+        phone.placeAppFile(`${CACHE}/DocumentPicker/old`, 'leftover');
+        const close = phone.hold('pick');
+        const picking = pickDocuments({ name: 'a', bytes: 'picked' });
+        await files.clearLeftovers();
+        close();
+        expect(await readAll((await picking)[0])).toBe('picked');
+        expect(phone.appHolds('leftover')).toBe(false);
+    });
+
+    onIos(() => {
+        test("the system's copy is moved, not copied", async () => {
+            await pickDocuments({ name: 'a', bytes: 'x' });
+            expect(paths()).toEqual([expect.stringContaining(`${CACHE}/incoming/`)]);
+        });
+    });
+});
+
+onAndroid(() => {
+    describe('staging a document', () => {
+        test('the copy lives only while the source is open, and the original stays', async () => {
+            const [item] = await pickDocuments({ name: 'a', bytes: 'original' });
+            const source = await files.open(item);
+            expect(paths()).toEqual([expect.stringContaining('cache/staging/')]);
+            await source.close();
+            await files.remove(item);
+            expect(paths()).toEqual([]);
+            expect(await readAll(item)).toBe('original');
+        });
+
+        test('a provider that streams, with no size, is read in full', async () => {
+            const [item] = await pickDocuments({ name: 'a', bytes: 'streamed', streamed: true });
+            expect(item.size).toBeNull();
+            expect(await readAll(item)).toBe('streamed');
+        });
+
+        test('a copy that is cut short is refused', async () => {
+            const [item] = await pickDocuments({ name: 'a', bytes: 'half', reportedSize: 8 });
+            await expect(files.open(item)).rejects.toMatchObject(coded('source_unreadable'));
+            expect(paths()).toEqual([]);
+        });
+
+        test('a copy that does not fit leaves no part of it', async () => {
+            const [item] = await pickDocuments({ name: 'a', bytes: new Uint8Array(9 * MIB) });
+            phone.setCapacity(8 * MIB);
+            await expect(files.open(item)).rejects.toMatchObject(coded('disk_full'));
+            expect(paths()).toEqual([]);
+        });
+
+        test('a cancel answers at once, and the copy goes when it lands', async () => {
+            const [item] = await pickDocuments({ name: 'a', bytes: 'secret' });
+            const land = phone.hold('copy');
+            const cancel = new AbortController();
+            const opening = files.open(item, cancel.signal);
+            cancel.abort();
+            await expect(opening).rejects.toMatchObject(coded('cancelled'));
+            land();
+            await settle();
+            expect(phone.calls).toContain('copy');
+            expect(paths()).toEqual([]);
+        });
+    });
+});
+
+describe('deleting', () => {
+    test('clearing an area leaves the others', async () => {
+        await makeItem('a', 'plain');
+        await makeItem('a', 'sealed', null, 'sealed');
+        await files.clear('plain');
+        await files.clear('staging');
+        expect(phone.appFiles().map(({ bytes }) => textOf(bytes))).toEqual(['sealed']);
+    });
+
+    test('nothing outside the areas is removed, even if it is called owned', async () => {
+        const item = await makeItem('a', 'x');
+        phone.placeAppFile(`${CACHE}/other/slot/a`, 'kept');
+        await files.remove({ ...item, uri: item.uri.replace(/plain\/.*/, 'other/slot/a') });
+        expect(phone.appHolds('kept')).toBe(true);
+    });
+
+    test('a sweep takes what the libraries left, even past one that fails', async () => {
+        const apple = ['tmp/app-Inbox', 'Documents/Inbox', 'group/Library/Caches/expo-sharing/1'];
+        const folders = [`${CACHE}/DocumentPicker`, `${CACHE}/expo-sharing/1`];
+        [...folders, ...(isIos ? apple : [])].forEach((at) => phone.placeAppFile(`${at}/a`, 'x'));
+        phone.fail('delete');
+        await expect(files.clearLeftovers()).rejects.toMatchObject(coded('write_failed'));
+        expect(paths()).toHaveLength(1);
+        await files.clearLeftovers();
+        expect(paths()).toEqual([]);
+    });
+});

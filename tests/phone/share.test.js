@@ -1,0 +1,106 @@
+import files from '../../device/files';
+import share from '../../device/share';
+import phone from './fakes';
+import { AWKWARD_NAMES, coded, contents, isIos, makeItem, MIB, onAndroid } from './helpers';
+
+const makeItems = (names) => Promise.all(names.map((name) => makeItem(name, `in ${name.length}`)));
+
+const expectedContents = (names) => names.map((name) => [name, `in ${name.length}`]);
+
+async function save(items) {
+    const saved = [];
+    const error = await share.saveToFiles(items, (item) => saved.push(item)).catch((e) => e);
+    return { saved, code: error?.code };
+}
+
+afterEach(() => expect(phone.openHandles).toBe(0));
+
+describe('sharing', () => {
+    test('one file goes with its type', async () => {
+        const card = await makeItem('Ana.dfcard', 'card', 'application/octet-stream');
+        expect(await share.files([card], { title: 'Card' })).toBe(true);
+        expect(phone.shared).toMatchObject([
+            { title: 'Card', files: [{ name: 'Ana.dfcard', mime: 'application/octet-stream' }] },
+        ]);
+    });
+
+    test('several files go in one sheet', async () => {
+        expect(await share.files(await makeItems(AWKWARD_NAMES), { title: 'All' })).toBe(true);
+        expect(phone.prompts).toHaveLength(1);
+        expect(contents(phone.shared[0].files)).toEqual(expectedContents(AWKWARD_NAMES));
+    });
+
+    test('a cancel is reported only where it is certain', async () => {
+        const items = await makeItems(['a', 'b']);
+        [1, 2, 3].forEach(() => phone.answer('share', 'cancel'));
+        expect(await share.files(items.slice(1), {})).toBe(true);
+        expect(await share.files(items, {})).toBe(!isIos);
+        expect(await share.text('words', {})).toBe(!isIos);
+        expect(share.lingerMs).toBe(isIos ? 0 : 60_000);
+    });
+
+    test('text goes as it is', async () => {
+        expect(await share.text('DFMSG1:abc', { title: 'Message' })).toBe(true);
+        expect(phone.shared).toEqual([{ text: 'DFMSG1:abc', title: 'Message' }]);
+    });
+
+    test('a failed sheet and a missing file are coded', async () => {
+        const items = await makeItems(['a', 'b']);
+        phone.fail('share');
+        await expect(share.text('words', {})).rejects.toMatchObject(coded('share_failed'));
+        await files.remove(items[1]);
+        await expect(share.files(items, {})).rejects.toMatchObject(coded('share_failed'));
+    });
+});
+
+describe('saving to files', () => {
+    test('all are saved with one question', async () => {
+        const items = await makeItems(AWKWARD_NAMES);
+        expect(await save(items)).toEqual({ saved: items });
+        expect(contents(phone.saved())).toEqual(expectedContents(AWKWARD_NAMES));
+        expect(phone.prompts).toEqual([{ kind: 'folder' }]);
+    });
+
+    test('a cancel is quiet and saves nothing', async () => {
+        phone.answer('folder', 'cancel');
+        expect(await save(await makeItems(['a']))).toEqual({ saved: [] });
+        expect(phone.saved()).toEqual([]);
+    });
+
+    test('a failed picker is not taken for a cancel', async () => {
+        phone.fail('folder');
+        expect(await save(await makeItems(['a']))).toEqual({ saved: [], code: 'save_failed' });
+    });
+
+    onAndroid(() => {
+        test("a clash is numbered before the extension, and the user's file stays", async () => {
+            phone.addSaved({ name: 'my photo.jpg', bytes: 'theirs' });
+            await save([await makeItem('my photo.jpg', 'ours'), await makeItem('empty', '')]);
+            expect(contents(phone.saved())).toEqual([
+                ['my photo.jpg', 'theirs'],
+                ['my photo (1).jpg', 'ours'],
+                ['empty', ''],
+            ]);
+        });
+
+        test('a file of several pieces arrives whole', async () => {
+            const bytes = Buffer.alloc(9 * MIB, 'seven b');
+            await save([await makeItem('large', bytes)]);
+            expect(bytes.equals(phone.saved()[0].bytes)).toBe(true);
+        });
+
+        test.each(['saveCreate', 'saveWrite', 'read'])('a failed %s costs one', async (call) => {
+            const items = await makeItems(['a', 'b', 'c']);
+            phone.fail(call, { skip: 1 });
+            expect(await save(items)).toEqual({ saved: [items[0], items[2]], code: 'save_failed' });
+            expect(contents(phone.saved())).toEqual(expectedContents(['a', 'c']));
+        });
+
+        test('a full disk says so and leaves no part of the file', async () => {
+            const item = await makeItem('large', new Uint8Array(9 * MIB));
+            phone.setCapacity(14 * MIB);
+            expect(await save([item])).toEqual({ saved: [], code: 'disk_full' });
+            expect(phone.saved()).toEqual([]);
+        });
+    });
+});
