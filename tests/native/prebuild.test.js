@@ -1,0 +1,185 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs';
+import path from 'node:path';
+import { describe, test } from 'node:test';
+
+import { libraryManifests, mergedPermissions, nameOf, prebuild, readXml } from './project.js';
+
+const ANDROID = 'android/app/src/main';
+const IOS = 'ios/OfflineFileEncryption';
+const EXTENSION = 'ios/expo-sharing-extension';
+const APP_GROUP = 'group.org.offlinefileencryption.app';
+
+/** Every permission of a release build, with the last API level on which it is asked for. */
+const RELEASE_PERMISSIONS = {
+    ACCESS_MEDIA_LOCATION: Infinity,
+    CAMERA: Infinity,
+    DETECT_SCREEN_CAPTURE: Infinity,
+    READ_EXTERNAL_STORAGE: 32,
+    READ_MEDIA_IMAGES: Infinity,
+    READ_MEDIA_VIDEO: Infinity,
+    READ_MEDIA_VISUAL_USER_SELECTED: Infinity,
+    USE_BIOMETRIC: Infinity,
+    USE_FINGERPRINT: Infinity,
+    VIBRATE: Infinity,
+    WRITE_EXTERNAL_STORAGE: 32,
+};
+
+const USAGE_KEYS = {
+    NSCameraUsageDescription: 'camera',
+    NSFaceIDUsageDescription: 'faceId',
+    NSPhotoLibraryAddUsageDescription: 'photosAdd',
+    NSPhotoLibraryUsageDescription: 'photos',
+};
+
+function addCatalogWithQuotes(folder) {
+    const entries = Object.values(USAGE_KEYS).map((name) => [name, `"${name}" \\ ü`]);
+    const catalog = JSON.stringify({ system: Object.fromEntries(entries) });
+    fs.writeFileSync(path.join(folder, 'locales', 'eo.json'), catalog);
+}
+
+async function load(variant, prepare) {
+    const project = prebuild(variant, prepare);
+    const { manifest } = await readXml(project.at(`${ANDROID}/AndroidManifest.xml`));
+    const [application] = manifest.application;
+    return { ...project, manifest, application, info: project.plist(`${IOS}/Info.plist`) };
+}
+
+const release = await load();
+const development = await load('development', addCatalogWithQuotes);
+const libraries = await libraryManifests(release);
+
+/** The data that the main activity accepts for an action, as "scheme type". */
+const accepted = ({ application }, action) =>
+    application.activity[0]['intent-filter']
+        .filter((filter) => nameOf(filter.action[0]) === `android.intent.action.${action}`)
+        .flatMap((filter) => filter.data)
+        .map(({ $ }) => [$['android:scheme'], $['android:mimeType']].filter(Boolean).join(' '));
+
+describe('the default build', () => {
+    test('has exactly the listed permissions once the libraries are merged in', () => {
+        assert.deepEqual(mergedPermissions(release.manifest, libraries), RELEASE_PERMISSIONS);
+    });
+
+    test('refuses the network and microphone to libraries fetched at build time too', () => {
+        const wanted = ['INTERNET', 'ACCESS_NETWORK_STATE', 'RECORD_AUDIO'].map((name) => ({
+            $: { 'android:name': `android.permission.${name}` },
+        }));
+        const merged = mergedPermissions(release.manifest, [
+            ...libraries,
+            { 'uses-permission': wanted },
+        ]);
+        assert.deepEqual(merged, RELEASE_PERMISSIONS);
+    });
+
+    test('asks iOS for four things, and not for the local network', () => {
+        const keys = Object.keys(release.info).filter((key) => key.startsWith('NS'));
+        assert.deepEqual(keys.sort(), Object.keys(USAGE_KEYS));
+    });
+
+    test("does not answer the development client's links", () => {
+        assert.deepEqual(accepted(release, 'VIEW').sort(), [
+            'content application/octet-stream',
+            'offline-file-encryption',
+        ]);
+        assert.doesNotMatch(JSON.stringify(release.info.CFBundleURLTypes), /exp\+/);
+    });
+});
+
+test('a development build adds the network and nothing else of note', () => {
+    assert.deepEqual(mergedPermissions(development.manifest, libraries), {
+        ...RELEASE_PERMISSIONS,
+        INTERNET: Infinity,
+        SYSTEM_ALERT_WINDOW: Infinity,
+    });
+    assert.equal(development.info.NSAppTransportSecurity.NSAllowsLocalNetworking, true);
+});
+
+for (const [variant, project] of Object.entries({ release, development })) {
+    describe(`the ${variant} projects`, () => {
+        const { application, info } = project;
+
+        test('keep the vault out of backups and transfers', async () => {
+            assert.equal(application.$['android:allowBackup'], 'false');
+            const resource = application.$['android:dataExtractionRules'].slice(1);
+            const xml = await readXml(project.at(`${ANDROID}/res/${resource}.xml`));
+            for (const way of ['cloud-backup', 'device-transfer']) {
+                const [rules] = xml['data-extraction-rules'][way];
+                assert.deepEqual(Object.keys(rules), ['exclude']);
+                assert.deepEqual(
+                    rules.exclude.map(({ $ }) => $.domain + $.path),
+                    ['root.', 'file.', 'database.', 'sharedpref.', 'external.'],
+                );
+            }
+            assert.equal(info.RCTAsyncStorageExcludeFromBackup, true);
+            assert.equal(info.UIFileSharingEnabled, false);
+            assert.deepEqual(project.plist(`${IOS}/OfflineFileEncryption.entitlements`), {
+                'com.apple.security.application-groups': [APP_GROUP],
+            });
+        });
+
+        test('receive shares and "open in" on Android, with or without a camera', () => {
+            assert.deepEqual(accepted(project, 'SEND'), ['*/*']);
+            assert.deepEqual(accepted(project, 'SEND_MULTIPLE'), ['*/*']);
+            assert.ok(accepted(project, 'VIEW').includes('content application/octet-stream'));
+            const required = project.manifest['uses-feature'].map(({ $ }) => $['android:required']);
+            assert.deepEqual(required, ['false', 'false']);
+        });
+
+        test('have a share extension for files, images, movies and text', () => {
+            const extension = project.plist(`${EXTENSION}/Info.plist`);
+            assert.deepEqual(
+                extension.NSExtension.NSExtensionAttributes.NSExtensionActivationRule,
+                {
+                    NSExtensionActivationSupportsText: true,
+                    NSExtensionActivationSupportsFileWithMaxCount: 1000,
+                    NSExtensionActivationSupportsImageWithMaxCount: 1000,
+                    NSExtensionActivationSupportsMovieWithMaxCount: 1000,
+                },
+            );
+            assert.equal(extension.AppGroupId, APP_GROUP);
+            assert.equal(info.ExpoShareIntoAppGroupId, APP_GROUP);
+            const schemes = info.CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes);
+            assert.ok(schemes.includes(extension.MainTargetUrlScheme));
+        });
+
+        test('open copies of our own and any other documents on iOS', () => {
+            const own = info.UTExportedTypeDeclarations;
+            assert.deepEqual(
+                own.flatMap((type) => type.UTTypeTagSpecification['public.filename-extension']),
+                ['dfx', 'dfcard', 'dfbak'],
+            );
+            assert.deepEqual(
+                info.CFBundleDocumentTypes.flatMap((type) => type.LSItemContentTypes),
+                [...own.map((type) => type.UTTypeIdentifier), 'public.data'],
+            );
+            assert.equal(info.LSSupportsOpeningDocumentsInPlace, false);
+        });
+
+        test("word iOS's prompts from every catalog", () => {
+            const tags = fs.readdirSync(project.at('locales')).filter((f) => f.endsWith('.json'));
+            assert.equal(info.CFBundleLocalizations.length, tags.length);
+            for (const tag of info.CFBundleLocalizations) {
+                const { system } = JSON.parse(project.text(`locales/${tag}.json`));
+                const strings = project.text(`${IOS}/Supporting/${tag}.lproj/InfoPlist.strings`);
+                for (const [key, name] of Object.entries(USAGE_KEYS)) {
+                    assert.ok(strings.includes(`${key} = ${JSON.stringify(system[name])};`), tag);
+                    if (tag === 'en') assert.equal(info[key], system[name]);
+                }
+            }
+        });
+
+        test('carry our icon and splash', () => {
+            const pictures = [
+                `${ANDROID}/res/mipmap-xxhdpi/ic_launcher_foreground.webp`,
+                `${ANDROID}/res/drawable-xxhdpi/splashscreen_logo.png`,
+                `${IOS}/Images.xcassets/AppIcon.appiconset/App-Icon-1024x1024@1x.png`,
+                `${IOS}/Images.xcassets/SplashScreenLogo.imageset/image.png`,
+            ];
+            pictures.forEach((file) => assert.ok(fs.statSync(project.at(file)).size > 0, file));
+            const colours = project.text(`${ANDROID}/res/values/colors.xml`);
+            assert.match(colours, /"splashscreen_background">#0a0a0a</);
+            assert.match(colours, /"iconBackground">#0a0a0a</);
+        });
+    });
+}
