@@ -45,11 +45,12 @@ module.exports = [
     layer(['services/**'], [...REACT, ...EXPO, ...SCREENS, 'node:*', '**/device/**']),
     layer(['device/**'], [...SCREENS, '**/services/**']),
     layer(['components/**', 'theme/**'], [...DEVICE_ONLY, '**/pages/**', '**/device/**']),
-    layer(['pages/**', 'App.js'], [...DEVICE_ONLY, '**/device/**']),
+    layer(['pages/**'], [...DEVICE_ONLY, '**/device/**']),
+    layer(['App.js'], DEVICE_ONLY),
     {
         files: ['*.config.js', 'plugins/**', 'scripts/**', 'bench/**', 'tests/**'],
         languageOptions: { globals: globals.node },
-        rules: { 'no-console': 'off' },
+        rules: { 'no-console': 'off', 'import/no-named-as-default-member': 'off' },
     },
     { files: ['tests/phone/**'], languageOptions: { globals: globals.jest } },
 ];

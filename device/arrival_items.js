@@ -19,7 +19,7 @@ export const isFileUri = (text) => FILE_URI.test(text);
 
 /** Stands for a share whose file the library dropped: on Android, a lone text/plain one. */
 export const droppedItem = () =>
-    unusableItem({ name: `${UNNAMED}.txt`, mime: 'text/plain' }, 'source_unreadable');
+    unusableItem({ name: `${UNNAMED}.txt`, mime: 'text/plain' }, 'not_handed_over');
 
 /**
  * Whether a URI names something outside the app. Anything else would let the sender have the

@@ -1,0 +1,85 @@
+import './theme/tailwind.css';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { AppContext, WordsContext, useApp, useIsActive } from './components/app_context';
+import Backdrop from './components/backdrop';
+import Cover from './components/cover';
+import device from './device';
+import { languageFor, wordsIn } from './locales';
+import Lock from './pages/lock/lock';
+import Navigator from './pages/navigator';
+import Trouble from './pages/welcome/trouble';
+import Welcome from './pages/welcome/welcome';
+import { launch } from './services/index.js';
+import Palette from './theme/palette';
+
+/** The chosen language or, with none chosen, the system's. */
+const languageOf = (chosen) => languageFor([chosen, ...device.about.languages()]);
+const translate = (chosen, key) => wordsIn(languageOf(chosen)).t(key);
+
+const startUp = () =>
+    launch(device, translate).then(
+        (app) => ({ app }),
+        (error) => ({ error }),
+    );
+
+function Frame({ chosenLanguage, dark, children }) {
+    // The system's language can change while the app is away.
+    useIsActive(device.lifecycle);
+    const language = languageOf(chosenLanguage);
+    const words = useMemo(() => wordsIn(language), [language]);
+    return (
+        <WordsContext.Provider value={words}>
+            <StatusBar style={dark ? 'light' : 'dark'} />
+            <View lang={language} className="flex-1">
+                <Palette scheme={dark ? 'dark' : 'light'}>{children}</Palette>
+            </View>
+        </WordsContext.Provider>
+    );
+}
+
+/** While the app is locked, no other screen is mounted. */
+function Launched() {
+    const { vault, session } = useApp();
+    const status = useStore(vault.store, (state) => state.status);
+    const error = useStore(vault.store, (state) => state.error);
+    const language = useStore(vault.store, ({ document }) => document?.config.language);
+    const dark = useStore(vault.store, ({ document }) => document?.config.dark ?? true);
+    const unlocked = useStore(session.store, (state) => state.unlocked);
+
+    return (
+        <Frame chosenLanguage={language} dark={dark || !unlocked}>
+            {status === 'failed' && (
+                <Trouble error={error} onRetry={vault.load} onStartOver={vault.startOver} />
+            )}
+            {status === 'empty' && <Welcome />}
+            {status === 'ready' && (unlocked ? <Navigator /> : <Lock />)}
+            <Cover />
+        </Frame>
+    );
+}
+
+export default function App() {
+    const [{ app, error }, setOutcome] = useState({});
+
+    useEffect(() => {
+        startUp().then(setOutcome);
+    }, []);
+
+    return (
+        <SafeAreaProvider>
+            <AppContext.Provider value={app}>
+                {app && <Launched />}
+                {error && (
+                    <Frame dark>
+                        <Trouble error={error} onRetry={() => startUp().then(setOutcome)} />
+                    </Frame>
+                )}
+                {!app && !error && <Backdrop />}
+            </AppContext.Provider>
+        </SafeAreaProvider>
+    );
+}

@@ -1,0 +1,19 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import Label from './label';
+
+// A phone cannot draw one text view that is hundreds of screens tall, so long text is cut into
+// pieces, at a line's end where there is one.
+const PIECE = /[^]{1,4000}$|[^]{1,4000}\n|[^]{1,4000}/gu;
+
+export default memo(function LongText({ text, ...props }) {
+    return (
+        <View testID="long-text">
+            {text.match(PIECE)?.map((piece, index) => (
+                <Label key={index} selectable {...props}>
+                    {piece.replace(/\n$/, '')}
+                </Label>
+            ))}
+        </View>
+    );
+});

@@ -1,0 +1,18 @@
+import { useEffect, useState } from 'react';
+
+/** What `load()` resolves to: undefined until then, null if it fails. `load` must be stable. */
+export default function useLoaded(load) {
+    const [loaded, setLoaded] = useState({});
+
+    useEffect(() => {
+        let wanted = true;
+        const loading = load().catch(() => null);
+        loading.then((value) => wanted && setLoaded({ load, value }));
+        return () => {
+            wanted = false;
+            loading.then((value) => value?.release?.());
+        };
+    }, [load]);
+
+    return loaded.load === load ? loaded.value : undefined;
+}

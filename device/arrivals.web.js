@@ -1,0 +1,2 @@
+/** Other apps cannot send anything to a web page. */
+export default { subscribe: () => () => {} };

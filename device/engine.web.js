@@ -1,0 +1,3 @@
+import { webCryptoEngine } from '../core/index.js';
+
+export default { load: () => webCryptoEngine(crypto.subtle) };

@@ -1,0 +1,33 @@
+import about from './about';
+import arrivals from './arrivals';
+import clipboard from './clipboard';
+import engine from './engine';
+import files from './files';
+import keystore from './keystore';
+import lifecycle from './lifecycle';
+import marker from './marker';
+import photos from './photos';
+import picker from './picker';
+import scanner from './scanner';
+import screen from './screen';
+import share from './share';
+import storage from './storage';
+import tenancy from './tenancy';
+
+export default {
+    about,
+    arrivals,
+    clipboard,
+    engine,
+    files,
+    keystore,
+    lifecycle,
+    marker,
+    photos,
+    picker,
+    scanner,
+    screen,
+    share,
+    storage,
+    tenancy,
+};

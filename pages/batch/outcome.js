@@ -1,0 +1,152 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlatList, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useApp, useWords } from '../../components/app_context';
+import Button from '../../components/button';
+import ButtonRow from '../../components/button_row';
+import ErrorText from '../../components/error_text';
+import Label from '../../components/label';
+import Note from '../../components/note';
+import Page from '../../components/page';
+import Section from '../../components/section';
+import { canRetry, isLeft } from '../../services/batch.js';
+import { suitsPhotos } from '../../services/exports.js';
+import { PADDED_COLUMN } from '../../theme/layout';
+
+/** The words for where an entry's file has gone. */
+export const sentAs = ({ saved, shared }, t) =>
+    [saved && t('result.saved'), shared && t('result.shared')].filter(Boolean);
+
+function UnfinishedRow({ entry }) {
+    const { t } = useWords();
+    return (
+        <Section>
+            <Label kind="strong">{entry.name}</Label>
+            {entry.error ? (
+                <ErrorText inList error={entry.error} />
+            ) : (
+                <Label kind="small" tone="hint">
+                    {t('result.notDone')}
+                </Label>
+            )}
+        </Section>
+    );
+}
+
+/** What can be done about the entries that are not done. */
+function Remedies({ entries, action }) {
+    const { batch, picking } = useApp();
+    const { t } = useWords();
+    const left = entries.filter(isLeft).length;
+    const failed = entries.filter(canRetry);
+    const gone = entries.some(({ error, input }) => error && !input);
+    if (!left && !failed.length && !gone) return null;
+
+    return (
+        <ButtonRow>
+            {left > 0 && (
+                <Button grow label={t('result.continue', { count: left })} onPress={batch.run} />
+            )}
+            {failed.length > 0 && (
+                <Button
+                    grow
+                    kind="quiet"
+                    icon="refresh"
+                    label={t('common.retry')}
+                    onPress={() => batch.redo(failed)}
+                />
+            )}
+            {gone && (
+                <Button
+                    grow
+                    kind="quiet"
+                    label={t('result.pickAgain')}
+                    onPress={() => action.run(() => picking.files('encrypt'), 'pick')}
+                />
+            )}
+        </ButtonRow>
+    );
+}
+
+/** A stopped batch, in either direction: what failed, what is left, what is done, and ways out. */
+export default function Outcome({ title, action, renderResult, children }) {
+    const { batch, exports, inbox } = useApp();
+    const { t } = useWords();
+    const navigation = useNavigation();
+    const { entries, direction } = useStore(batch.store);
+    const hasWaiting = useStore(inbox.store, ({ waiting }) => waiting.length > 0);
+    const done = entries.filter(({ result }) => result);
+    const failed = entries.filter(({ error }) => error);
+    const ready = done.filter(({ output }) => output);
+    const holdsPlaintext = direction === 'decrypt' && ready.length > 0;
+
+    const exit = (name, kind, icon, send) => (
+        <Button
+            grow
+            kind={kind}
+            icon={icon}
+            label={t(`common.${name}`)}
+            busy={action.busy === name}
+            onPress={() => action.run(() => send(ready, t('common.share')), name)}
+        />
+    );
+
+    const footer = (
+        <>
+            <ErrorText error={action.error} />
+            {ready.length > 0 && (
+                <ButtonRow>
+                    {exit(
+                        'saveToFiles',
+                        holdsPlaintext ? 'main' : 'quiet',
+                        'tray-arrow-down',
+                        exports.saveToFiles,
+                    )}
+                    {holdsPlaintext &&
+                        ready.some(suitsPhotos) &&
+                        exit('saveToPhotos', 'quiet', 'image-outline', exports.saveToPhotos)}
+                    {exit(
+                        'share',
+                        holdsPlaintext ? 'quiet' : 'main',
+                        'share-variant',
+                        exports.share,
+                    )}
+                </ButtonRow>
+            )}
+            <Button
+                kind={ready.length ? 'link' : 'quiet'}
+                label={t(holdsPlaintext ? 'common.discard' : 'common.done')}
+                // The files must not be deleted under a save that is reading them.
+                disabled={Boolean(action.busy)}
+                onPress={navigation.goBack}
+            />
+        </>
+    );
+
+    const header = (
+        <View className="gap-3 pb-1">
+            {entries.length > 1 && (
+                <Label kind="heading">
+                    {t('result.doneOf', { count: done.length, total: entries.length })}
+                </Label>
+            )}
+            {children}
+            {hasWaiting && <Note icon="tray-full">{t('result.waiting')}</Note>}
+            <Remedies entries={entries} action={action} />
+        </View>
+    );
+
+    return (
+        <Page list title={title} footer={footer}>
+            <FlatList
+                data={[...failed, ...done, ...entries.filter(isLeft)]}
+                windowSize={5}
+                contentContainerStyle={{ ...PADDED_COLUMN, paddingTop: 0, gap: 8 }}
+                ListHeaderComponent={header}
+                renderItem={({ item }) =>
+                    item.result ? renderResult(item) : <UnfinishedRow entry={item} />
+                }
+            />
+        </Page>
+    );
+}

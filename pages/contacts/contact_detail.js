@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useApp, useVault, useWords } from '../../components/app_context';
+import Dialog from '../../components/dialog';
+import ErrorText from '../../components/error_text';
+import Fingerprint from '../../components/fingerprint';
+import Note from '../../components/note';
+import Page from '../../components/page';
+import RenameRow from '../../components/rename_row';
+import Row from '../../components/row';
+import Section from '../../components/section';
+import ToggleRow from '../../components/toggle_row';
+import useAction from '../../components/use_action';
+import Namesake from './namesake';
+
+export default function ContactDetail({ navigation, route }) {
+    const { contacts } = useApp();
+    const { t } = useWords();
+    const action = useAction();
+    const [asking, setAsking] = useState(false);
+    const { id } = route.params;
+    const contact = useVault('contacts').find((one) => one.id === id);
+    if (!contact) return null;
+
+    function remove() {
+        setAsking(false);
+        action.run(() => contacts.remove(id).then(navigation.goBack));
+    }
+
+    return (
+        <Page title={contact.name}>
+            <Namesake person={contact} />
+            <Section title={t('common.fingerprint')}>
+                <Fingerprint value={contact.fingerprint} />
+                <ToggleRow
+                    label={t('contacts.verified')}
+                    value={contact.verified}
+                    onChange={(verified) => action.run(() => contacts.setVerified(id, verified))}
+                />
+                <Note>{t('contacts.compare')}</Note>
+            </Section>
+            <ErrorText error={action.error} />
+            <Section>
+                <RenameRow name={contact.name} onRename={(name) => contacts.rename(id, name)} />
+                <Row tone="error" label={t('common.delete')} onPress={() => setAsking(true)} />
+            </Section>
+            {asking && (
+                <Dialog
+                    title={t('common.deleteNamed', { name: contact.name })}
+                    message={t('contacts.deleteWarning')}
+                    onClose={() => setAsking(false)}
+                    confirm={{ kind: 'danger', label: t('common.delete'), onPress: remove }}
+                />
+            )}
+        </Page>
+    );
+}

@@ -1,0 +1,24 @@
+import { useMemo } from 'react';
+import { useVault, useWords } from '../../components/app_context';
+import Note from '../../components/note';
+import { namesakeOf, shortFingerprint } from '../../services/people.js';
+
+/** Points out someone else who has this person's name and another key. */
+export default function Namesake({ person }) {
+    const { t } = useWords();
+    const contacts = useVault('contacts');
+    const identities = useVault('identities');
+    const other = useMemo(
+        () => namesakeOf(person, [...contacts, ...identities]),
+        [person, contacts, identities],
+    );
+    if (!other) return null;
+    return (
+        <Note icon="alert-outline" tone="error">
+            {t('contacts.namesake', {
+                name: other.name,
+                fingerprint: shortFingerprint(other.fingerprint),
+            })}
+        </Note>
+    );
+}

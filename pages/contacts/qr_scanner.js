@@ -1,0 +1,57 @@
+import { Camera, CameraView } from 'expo-camera';
+import { useCallback, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { useApp, useWords } from '../../components/app_context';
+import Button from '../../components/button';
+import Label from '../../components/label';
+import Section from '../../components/section';
+import Spinner from '../../components/spinner';
+import useLoaded from '../../components/use_loaded';
+
+const QR_ONLY = { barcodeTypes: ['qr'] };
+
+export default function QrScanner({ onScanned }) {
+    const { autoLock, scanner, library, about } = useApp();
+    const { t } = useWords();
+    const [broken, setBroken] = useState(false);
+    const lastSeen = useRef(null);
+
+    const allowed = useLoaded(
+        useCallback(async () => {
+            await scanner.prepare();
+            return (await autoLock.excuse(Camera.requestCameraPermissionsAsync)).granted;
+        }, [autoLock, scanner]),
+    );
+
+    // The camera reports a code for every frame that holds it.
+    function report({ data }) {
+        if (data !== lastSeen.current) onScanned(data);
+        lastSeen.current = data;
+    }
+
+    if (allowed === undefined) return <Spinner size="large" />;
+    if (!allowed || broken) {
+        return (
+            <Section>
+                <Label>{t('import.cameraDenied')}</Label>
+                {about.platform !== 'web' && (
+                    <Button
+                        kind="quiet"
+                        label={t('common.openSettings')}
+                        onPress={library.openSettings}
+                    />
+                )}
+            </Section>
+        );
+    }
+    return (
+        <View className="aspect-square w-full max-w-[400px] self-center overflow-hidden rounded-xl bg-card">
+            <CameraView
+                style={{ flex: 1 }}
+                barcodeScannerSettings={QR_ONLY}
+                onBarcodeScanned={report}
+                onMountError={() => setBroken(true)}
+            />
+        </View>
+    );
+}

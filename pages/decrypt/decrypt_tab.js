@@ -1,0 +1,33 @@
+import { useApp, useWords } from '../../components/app_context';
+import ErrorText from '../../components/error_text';
+import Note from '../../components/note';
+import SourceCards from '../../components/source_cards';
+import useAction from '../../components/use_action';
+
+export default function DecryptTab({ navigation }) {
+    const { picking, about } = useApp();
+    const { t } = useWords();
+    const action = useAction();
+
+    const sources = [
+        {
+            icon: 'folder-key-outline',
+            title: t('decrypt.files'),
+            detail: t('decrypt.filesDetail'),
+            onPress: () => action.run(() => picking.files('decrypt')),
+        },
+        {
+            icon: 'clipboard-text-outline',
+            title: t('decrypt.text'),
+            detail: t('decrypt.textDetail'),
+            onPress: () => navigation.navigate('OpenMessage'),
+        },
+    ];
+
+    return (
+        <SourceCards sources={sources}>
+            <ErrorText error={action.error} />
+            {about.platform !== 'web' && <Note>{t('decrypt.fromOtherApps')}</Note>}
+        </SourceCards>
+    );
+}

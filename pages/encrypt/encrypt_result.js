@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useApp, useWords } from '../../components/app_context';
+import IconButton from '../../components/icon_button';
+import Label from '../../components/label';
+import Note from '../../components/note';
+import useAction from '../../components/use_action';
+import Outcome, { sentAs } from '../batch/outcome';
+
+function SealedRow({ entry, action, alone }) {
+    const { exports } = useApp();
+    const { t, size } = useWords();
+    const { name } = entry.result;
+    return (
+        <View className="min-h-[64px] flex-row items-center rounded-xl bg-card py-2 pl-4 pr-2">
+            <View className="flex-1 gap-0.5">
+                <Label kind="strong">{name}</Label>
+                <Label kind="small" tone="hint">
+                    {[size(entry.result.size), ...sentAs(entry, t)].join(' · ')}
+                </Label>
+            </View>
+            {!alone && (
+                <>
+                    <IconButton
+                        icon="share-variant"
+                        tone="accent"
+                        label={t('result.shareOne', { name })}
+                        onPress={() =>
+                            action.run(() => exports.share([entry], t('common.share')), 'one')
+                        }
+                    />
+                    <IconButton
+                        icon="tray-arrow-down"
+                        tone="accent"
+                        label={t('result.saveOne', { name })}
+                        onPress={() => action.run(() => exports.saveToFiles([entry]), 'one')}
+                    />
+                </>
+            )}
+        </View>
+    );
+}
+
+export default function EncryptResult() {
+    const { batch } = useApp();
+    const { t } = useWords();
+    const action = useAction();
+    const { entries, audience } = useStore(batch.store);
+    const done = entries.filter(({ result }) => result).length;
+    if (!audience) return null;
+
+    return (
+        <Outcome
+            title={t(done ? 'result.encrypted' : 'result.notEncrypted')}
+            action={action}
+            renderResult={(entry) => <SealedRow entry={entry} action={action} alone={done === 1} />}
+        >
+            <Label kind="strong">
+                {t('result.for', { names: audience.recipients.map(({ name }) => name).join(', ') })}
+            </Label>
+            {done > 0 && <Note>{t('result.nameVisible')}</Note>}
+        </Outcome>
+    );
+}

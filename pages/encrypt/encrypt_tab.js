@@ -1,0 +1,29 @@
+import { useApp, useWords } from '../../components/app_context';
+import ErrorText from '../../components/error_text';
+import SourceCards from '../../components/source_cards';
+import useAction from '../../components/use_action';
+
+export default function EncryptTab({ navigation }) {
+    const { picking } = useApp();
+    const { t } = useWords();
+    const action = useAction();
+
+    const source = (name, icon, onPress) => ({
+        icon,
+        title: t(`encrypt.${name}`),
+        detail: t(`encrypt.${name}Detail`),
+        onPress,
+    });
+
+    return (
+        <SourceCards
+            sources={[
+                source('files', 'folder-outline', () => action.run(() => picking.files('encrypt'))),
+                source('photos', 'image-multiple-outline', () => navigation.navigate('PhotoGrid')),
+                source('text', 'text-box-outline', () => navigation.navigate('WriteText')),
+            ]}
+        >
+            <ErrorText error={action.error} />
+        </SourceCards>
+    );
+}

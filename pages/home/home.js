@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useApp, useWords } from '../../components/app_context';
+import IconButton from '../../components/icon_button';
+import Page from '../../components/page';
+import ContactsTab from '../contacts/contacts_tab';
+import DecryptTab from '../decrypt/decrypt_tab';
+import EncryptTab from '../encrypt/encrypt_tab';
+import IdentitiesTab from '../identities/identities_tab';
+import TabBar from './tab_bar';
+
+const TABS = [
+    { name: 'encrypt', icon: 'file-lock', Content: EncryptTab },
+    { name: 'decrypt', icon: 'file-lock-open', Content: DecryptTab },
+    { name: 'contacts', icon: 'account-multiple', Content: ContactsTab },
+    { name: 'identities', icon: 'key-variant', Content: IdentitiesTab },
+];
+
+export default function Home({ navigation }) {
+    const { session, vault } = useApp();
+    const { t } = useWords();
+    // A new user's first step is to hand out their card.
+    const [active, setActive] = useState(
+        vault.document().identities.length ? 'encrypt' : 'identities',
+    );
+    const { Content } = TABS.find(({ name }) => name === active);
+
+    const actions = (
+        <>
+            <IconButton
+                icon="lock-outline"
+                label={t('home.lock')}
+                onPress={() => session.lock({ byHand: true })}
+            />
+            <IconButton
+                icon="cog-outline"
+                label={t('settings.title')}
+                onPress={() => navigation.navigate('Settings')}
+            />
+        </>
+    );
+
+    return (
+        <Page root list title={t('home.title')} actions={actions}>
+            <TabBar tabs={TABS} active={active} onChange={setActive} />
+            <View className="flex-1">
+                <Content navigation={navigation} />
+            </View>
+        </Page>
+    );
+}

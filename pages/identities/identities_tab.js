@@ -1,0 +1,36 @@
+import { FlatList } from 'react-native';
+import AddButton, { LIST_UNDER_BUTTON } from '../../components/add_button';
+import { useVault, useWords } from '../../components/app_context';
+import EmptyState from '../../components/empty_state';
+import Note from '../../components/note';
+import PersonRow from '../../components/person_row';
+
+export default function IdentitiesTab({ navigation }) {
+    const { t } = useWords();
+    const identities = useVault('identities');
+
+    return (
+        <>
+            <FlatList
+                data={identities}
+                contentContainerStyle={LIST_UNDER_BUTTON}
+                ListEmptyComponent={
+                    <EmptyState icon="key-variant" message={t('identities.empty')} />
+                }
+                ListFooterComponent={identities.length ? <Note>{t('identities.hint')}</Note> : null}
+                ListFooterComponentStyle={{ paddingTop: 8 }}
+                renderItem={({ item }) => (
+                    <PersonRow
+                        person={item}
+                        starred={item.isDefault}
+                        onPress={({ id }) => navigation.navigate('IdentityDetail', { id })}
+                    />
+                )}
+            />
+            <AddButton
+                label={t('identities.add')}
+                onPress={() => navigation.navigate('AddIdentity')}
+            />
+        </>
+    );
+}

@@ -1,0 +1,50 @@
+import { useEffect, useRef, useState } from 'react';
+import { useApp, useIsActive, useVault, useWords } from '../../components/app_context';
+import Button from '../../components/button';
+import ErrorText from '../../components/error_text';
+import Gate from '../../components/gate';
+import PasswordField, { PASSWORD_ERRORS } from '../../components/password_field';
+import useAction from '../../components/use_action';
+
+export default function Lock() {
+    const { passwords, biometrics, session, lifecycle } = useApp();
+    const { t } = useWords();
+    const { biometricEnabled } = useVault('config');
+    const isActive = useIsActive(lifecycle);
+    const typed = useAction();
+    const scanned = useAction();
+    const [password, setPassword] = useState('');
+
+    // One prompt a lock, once the app is in front. The prompt itself makes the app inactive and
+    // active again, which must not start another.
+    const promptOwed = useRef(biometricEnabled && !session.store.getState().lockedByHand);
+    useEffect(() => {
+        if (!isActive || !promptOwed.current) return;
+        promptOwed.current = false;
+        scanned.run(biometrics.unlock);
+    });
+
+    const submit = () => typed.run(() => passwords.unlock(password));
+
+    return (
+        <Gate title={t('lock.title')}>
+            <PasswordField
+                action={typed}
+                value={password}
+                onChangeText={setPassword}
+                onSubmitEditing={submit}
+            />
+            <ErrorText error={typed.errorOutside(PASSWORD_ERRORS)} />
+            <ErrorText error={scanned.errorOutside(['biometric_failed'])} />
+            <Button kind="glow" label={t('lock.unlock')} busy={typed.busy} onPress={submit} />
+            {biometricEnabled && (
+                <Button
+                    kind="quiet"
+                    icon="fingerprint"
+                    label={t('lock.biometric')}
+                    onPress={() => scanned.run(biometrics.unlock)}
+                />
+            )}
+        </Gate>
+    );
+}

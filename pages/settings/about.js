@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+import { useApp, useWords } from '../../components/app_context';
+import Label from '../../components/label';
+import Page from '../../components/page';
+import Section from '../../components/section';
+
+const ALGORITHMS = {
+    keyExchange: 'ML-KEM-768 + X25519',
+    content: 'AES-256-GCM',
+    derivation: 'HKDF-SHA256, HMAC-SHA256',
+    password: 'scrypt (N = 2¹⁷, r = 8, p = 1)',
+};
+
+const ENGINES = { node: 'react-native-quick-crypto', webcrypto: 'WebCrypto', noble: 'noble' };
+
+function Fact({ label, value }) {
+    return (
+        <View className="py-1">
+            <Label kind="small" tone="hint">
+                {label}
+            </Label>
+            <Label>{value}</Label>
+        </View>
+    );
+}
+
+export default function About() {
+    const { about, core } = useApp();
+    const { t } = useWords();
+    return (
+        <Page title={t('about.title')}>
+            <Section title={t('home.title')}>
+                <Label>{t('about.summary')}</Label>
+                <Fact label={t('about.version')} value={about.version} />
+            </Section>
+            <Section title={t('about.algorithms')}>
+                {Object.entries(ALGORITHMS).map(([key, value]) => (
+                    <Fact key={key} label={t(`about.${key}`)} value={value} />
+                ))}
+                <Fact label={t('about.engine')} value={ENGINES[core.engineName]} />
+            </Section>
+        </Page>
+    );
+}

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { useApp, useWords } from '../../components/app_context';
+import Button from '../../components/button';
+import EmptyState from '../../components/empty_state';
+import Page from '../../components/page';
+import PasswordForm from '../../components/password_form';
+
+export default function NewPassword({ navigation }) {
+    const { passwords } = useApp();
+    const { t } = useWords();
+    const [changed, setChanged] = useState(false);
+    const title = t('settings.changePassword');
+
+    if (changed) {
+        return (
+            <Page
+                title={title}
+                footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
+            >
+                <EmptyState icon="check-circle-outline" message={t('settings.passwordChanged')} />
+            </Page>
+        );
+    }
+    return (
+        <PasswordForm
+            title={title}
+            currentLabel={t('password.current')}
+            newLabel={t('password.new')}
+            onSubmit={(current, entry) =>
+                passwords.change(current, entry).then(() => setChanged(true))
+            }
+        />
+    );
+}

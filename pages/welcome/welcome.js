@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useApp, useWords } from '../../components/app_context';
+import Button from '../../components/button';
+import ErrorText from '../../components/error_text';
+import Gate from '../../components/gate';
+import Label from '../../components/label';
+import NewPasswordFields, {
+    NEW_PASSWORD_ERRORS,
+    NO_PASSWORD,
+} from '../../components/new_password_fields';
+import ToggleRow from '../../components/toggle_row';
+import useAction from '../../components/use_action';
+import useLoaded from '../../components/use_loaded';
+
+export default function Welcome() {
+    const { passwords, biometrics } = useApp();
+    const { t } = useWords();
+    const action = useAction();
+    const [entry, setEntry] = useState(NO_PASSWORD);
+    const [optedIn, setOptedIn] = useState(false);
+    const canOffer = useLoaded(biometrics.isAvailable);
+
+    const submit = () =>
+        action.run(async () => {
+            await passwords.setUp(entry);
+            if (optedIn) await biometrics.enable();
+        });
+
+    return (
+        <Gate title={t('welcome.title')}>
+            <Label className="text-center">{t('welcome.intro')}</Label>
+            <NewPasswordFields
+                label={t('password.label')}
+                entry={entry}
+                onChange={setEntry}
+                action={action}
+                onSubmit={submit}
+            />
+            {canOffer && (
+                <ToggleRow label={t('lock.biometric')} value={optedIn} onChange={setOptedIn} />
+            )}
+            <ErrorText error={action.errorOutside(NEW_PASSWORD_ERRORS)} />
+            <Button kind="glow" label={t('welcome.submit')} busy={action.busy} onPress={submit} />
+        </Gate>
+    );
+}

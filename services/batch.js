@@ -1,0 +1,210 @@
+import { createStore } from 'zustand/vanilla';
+import { CodedError } from '../core/index.js';
+import { createRunner } from './batch_runner.js';
+import { decryptWork, encryptWork, problemWith } from './batch_work.js';
+import { createTurns } from './in_turn.js';
+import { createNumbering, visibleName } from './names.js';
+import { createProgress } from './progress.js';
+
+const NO_BATCH = { phase: null, direction: null, entries: [], audience: null, shortage: null };
+const UNTOUCHED = { result: null, output: null, error: null, saved: false, shared: false };
+
+// What is wrong with the item itself, and will be again.
+const VERDICTS =
+    /^(too_large|not_encrypted|not_for_you|newer_version|damaged|sender_forged|is_.*)$/;
+
+export const idsOf = (entries) => entries.map(({ id }) => id);
+
+/** Neither done nor failed. */
+export const isLeft = (entry) => !entry.result && !entry.error;
+
+/** Failed, with its input still at hand, for a reason that may pass. */
+export const canRetry = ({ error, input }) =>
+    Boolean(error && input && !input.problem && !VERDICTS.test(error.code));
+
+/** Has output that exists nowhere else yet. */
+export const isUnsent = (entry) => Boolean(entry.output) && !entry.saved && !entry.shared;
+
+/**
+ * The files being encrypted or decrypted. It lives outside the screens, so it outlives a lock.
+ *
+ * `phase` goes 'choosing' (recipients; encryption only), 'running', 'stopped'. An entry holds its
+ * `input` item, then either an `error` or a `result` with its `output` file.
+ */
+export function createBatch({ core, files, screen, vault, session, audience, tempFiles }) {
+    const store = createStore(() => NO_BATCH);
+    const progress = createProgress();
+    const runner = createRunner({ files, session, tempFiles });
+    const inTurn = createTurns();
+    let controller = null;
+    let numbered;
+    let nextId = 0;
+
+    const state = store.getState;
+    const isEncrypting = () => state().direction === 'encrypt';
+
+    function change(ids, changes) {
+        const wanted = new Set(ids);
+        const entries = state().entries.map((entry) =>
+            wanted.has(entry.id) ? { ...entry, ...changes } : entry,
+        );
+        store.setState({ entries });
+    }
+
+    /** Deletes plaintext that a picker or another app handed over as a copy. */
+    function dropCopies(entries) {
+        const copies = isEncrypting() ? entries.filter(({ input }) => input?.owned) : [];
+        if (!copies.length) return;
+        change(idsOf(copies.filter(isLeft)), { error: new CodedError('copy_removed') });
+        change(idsOf(copies), { input: null });
+        return Promise.all(copies.map(({ input }) => tempFiles.remove(input)));
+    }
+
+    function stop() {
+        controller?.abort();
+        controller = null;
+        screen.keepAwake(false);
+        const untouched = state().entries.every(({ result }) => !result);
+        store.setState({ phase: isEncrypting() && untouched ? 'choosing' : 'stopped' });
+        return dropCopies(state().entries);
+    }
+
+    function currentWork() {
+        return isEncrypting()
+            ? encryptWork({ core, audience: state().audience, numbered })
+            : decryptWork({ core, document: vault.document(), numbered });
+    }
+
+    function report(entry, outcome) {
+        change([entry.id], outcome);
+        return dropCopies([{ ...entry, ...outcome }]);
+    }
+
+    /** Works on every entry that is left. If they do not all fit, only with `whatFits`. */
+    async function run({ whatFits = false } = {}) {
+        if (controller || !state().phase) return;
+        const { signal } = (controller = new AbortController());
+        const { phase: phaseBefore } = state();
+        const entries = state().entries.filter(isLeft);
+        const work = currentWork();
+        const meter = progress.track(
+            entries.map(({ name, input }) => ({
+                name,
+                size: input.size ?? input.guessedSize ?? 0,
+            })),
+        );
+        store.setState({ phase: 'running', shortage: null });
+        screen.keepAwake(true);
+
+        // A cancelled run may still be closing its files.
+        const shortage = await inTurn(async () => {
+            const lacking = whatFits
+                ? null
+                : await runner.shortageFor(
+                      entries.map(({ input }) => input),
+                      work,
+                  );
+            if (!lacking) await runner.run({ entries, work, meter, signal, report });
+            return lacking;
+        }).catch((error) => {
+            if (!signal.aborted) change(idsOf(state().entries.filter(isLeft)), { error });
+        });
+        if (signal.aborted) return;
+        controller = null;
+        screen.keepAwake(false);
+        store.setState(shortage ? { phase: phaseBefore, shortage } : { phase: 'stopped' });
+        if (!shortage) await dropCopies(state().entries);
+    }
+
+    function add(items) {
+        const { entries, direction } = state();
+        const present = new Set(entries.map(({ input }) => input?.uri));
+        const names = new Set(items.map(({ name }) => visibleName(name)));
+        const added = items
+            .filter(({ uri }) => !uri || !present.has(uri))
+            .map((input) => ({
+                ...UNTOUCHED,
+                id: nextId++,
+                name: visibleName(input.name),
+                size: input.size,
+                input,
+                error: problemWith(input, direction),
+            }));
+        // An item that is picked again takes the place of the one whose copy was removed.
+        const kept = entries.filter(
+            (entry) => entry.input || entry.result || !names.has(entry.name),
+        );
+        store.setState({ entries: [...kept, ...added] });
+    }
+
+    /** Shared output stays until the next launch, because another app may still be reading it. */
+    const release = (entries) =>
+        Promise.all(
+            entries
+                .flatMap(({ input, output, shared }) => [input, shared ? null : output])
+                .filter(Boolean)
+                .map(tempFiles.remove),
+        );
+
+    async function close() {
+        if (controller) stop();
+        const { entries } = state();
+        store.setState(NO_BATCH);
+        await release(entries);
+    }
+
+    session.onLock(() => {
+        if (controller) stop();
+        else dropCopies(state().entries);
+        if (state().direction !== 'decrypt') return;
+        // The lock sweeps decrypted files away, so they are left to do again.
+        change(idsOf(state().entries.filter(({ output }) => output)), UNTOUCHED);
+    });
+
+    return {
+        store,
+        progress: progress.store,
+        change,
+        run,
+        close,
+        cancel: () => controller && stop(),
+        dismissShortage: () => store.setState({ shortage: null }),
+
+        /** Adds items to the open batch, or opens one. Past 'choosing', work starts at once. */
+        async take(direction, items) {
+            if (!state().phase) {
+                numbered = createNumbering();
+                if (direction === 'encrypt') audience.reset();
+                store.setState({
+                    direction,
+                    phase: direction === 'encrypt' ? 'choosing' : 'stopped',
+                });
+            }
+            add(items);
+            if (state().phase === 'stopped') await run();
+        },
+
+        async start() {
+            if (state().phase !== 'choosing') return;
+            const chosen = audience.confirm();
+            if (!state().entries.some(isLeft)) throw new CodedError('nothing_to_encrypt');
+            store.setState({ audience: chosen });
+            await run();
+        },
+
+        /** Does these entries again: failed ones, or decrypted ones whose file is gone. */
+        async redo(entries) {
+            if (controller) return;
+            change(idsOf(entries), UNTOUCHED);
+            await run();
+        },
+
+        async remove(id) {
+            const { entries } = state();
+            const rest = entries.filter((entry) => entry.id !== id);
+            if (!rest.length) return close();
+            store.setState({ entries: rest });
+            await release(entries.filter((entry) => entry.id === id));
+        },
+    };
+}

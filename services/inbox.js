@@ -1,0 +1,76 @@
+import { createStore } from 'zustand/vanilla';
+import { MAX_ARMOR_LENGTH, identifyText } from '../core/index.js';
+import { isLeft, isUnsent } from './batch.js';
+import { identify, withSource } from './contents.js';
+import { createTurns } from './in_turn.js';
+
+/**
+ * What is waiting for the user's attention, oldest first. An arrival is
+ * `{ type: 'encrypt' | 'decrypt', items }`, `{ type: 'card' | 'message' | 'text', text }` or
+ * `{ type: 'backup', name, bytes }`.
+ */
+export function createInbox({ files, session, batch, tempFiles }) {
+    const store = createStore(() => ({ waiting: [] }));
+    const inTurn = createTurns();
+    let nextId = 1;
+
+    function enqueue(arrivals) {
+        // A result that was dealt with and left on screen makes way.
+        const { phase, entries } = batch.store.getState();
+        if (phase === 'stopped' && !entries.some((entry) => isUnsent(entry) || isLeft(entry))) {
+            batch.close();
+        }
+        const added = arrivals.map((arrival) => ({ ...arrival, id: nextId++ }));
+        store.setState(({ waiting }) => ({ waiting: [...waiting, ...added] }));
+    }
+
+    const dismiss = (id) =>
+        store.setState(({ waiting }) => ({ waiting: waiting.filter((one) => one.id !== id) }));
+
+    /** Routes by content, never by name or type. */
+    async function sort({ items, texts }) {
+        const batches = { decrypt: [], encrypt: [] };
+        const others = texts.map((text) => ({
+            type: (text.length <= MAX_ARMOR_LENGTH && identifyText(text)) || 'text',
+            text,
+        }));
+        for (const item of items) {
+            // One that cannot be read goes on to Recipients, which shows why.
+            const found = await withSource(files, item, identify).catch(() => ({ type: null }));
+            if (found.type === 'card' || found.type === 'backup') {
+                others.push({ ...found, name: item.name });
+                await tempFiles.remove(item);
+            } else {
+                batches[found.type ? 'decrypt' : 'encrypt'].push(item);
+            }
+        }
+        const filled = Object.entries(batches).filter(([, list]) => list.length);
+        enqueue([...filled.map(([type, list]) => ({ type, items: list })), ...others]);
+    }
+
+    /** Whether `arrival` can be shown now without taking unfinished work off the screen. */
+    function canOpen({ type }) {
+        const { phase } = batch.store.getState();
+        return !phase || (phase === 'choosing' && ['encrypt', 'card', 'backup'].includes(type));
+    }
+
+    return {
+        store,
+        dismiss,
+        canOpen,
+        receive: (delivery) => inTurn(() => sort(delivery)),
+
+        /** Hands picked items to the batch, or keeps them if the app locked during the pick. */
+        async deliver(type, items) {
+            if (!items.length) return;
+            if (session.store.getState().unlocked) await batch.take(type, items);
+            else enqueue([{ type, items }]);
+        },
+
+        /** Starts on an arrival of files. */
+        open({ id, type, items }) {
+            dismiss(id);
+            return batch.take(type, items);
+        },
+    };
+}

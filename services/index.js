@@ -1,0 +1,53 @@
+import { createCore, trustedEngine } from '../core/index.js';
+import { createAttempts } from './attempts.js';
+import { createAudience } from './audience.js';
+import { createAutoLock } from './auto_lock.js';
+import { createBatch } from './batch.js';
+import { createBiometrics } from './biometrics.js';
+import { createContacts } from './contacts.js';
+import { createExports } from './exports.js';
+import { createIdentities } from './identities.js';
+import { createInbox } from './inbox.js';
+import { createLibrary } from './library.js';
+import { createMessages } from './messages.js';
+import { createPasswords } from './passwords.js';
+import { createPicking } from './picking.js';
+import { createPreviews } from './previews.js';
+import { createSession } from './session.js';
+import { createTempFiles } from './temp_files.js';
+import { createVault } from './vault.js';
+
+/**
+ * Launches the app's services on a device: each is handed the adapters and the services before it.
+ * `translate(language, key)` supplies the words of the system's biometric prompt.
+ */
+export async function launch(device, translate) {
+    await device.tenancy.claim();
+    const app = { ...device, lingerMs: device.share.lingerMs };
+    app.core = createCore(await trustedEngine(device.engine.load));
+    app.vault = createVault(app);
+    app.session = createSession();
+    app.promptWords = () => ({
+        prompt: translate(app.vault.document().config.language, 'lock.biometricPrompt'),
+    });
+    app.autoLock = createAutoLock(app);
+    app.attempts = createAttempts(app);
+    app.biometrics = createBiometrics(app);
+    app.passwords = createPasswords(app);
+    app.identities = createIdentities(app);
+    app.contacts = createContacts(app);
+    app.audience = createAudience(app);
+    app.messages = createMessages(app);
+    app.tempFiles = createTempFiles(app);
+    app.batch = createBatch(app);
+    app.exports = createExports(app);
+    app.previews = createPreviews(app);
+    app.inbox = createInbox(app);
+    app.picking = createPicking(app);
+    app.library = createLibrary(app);
+
+    await Promise.all([app.tempFiles.sweepAll(), app.vault.load(), device.screen.protect()]);
+    await app.biometrics.dropUnusedKey();
+    device.arrivals.subscribe(app.inbox.receive);
+    return app;
+}

@@ -1,0 +1,50 @@
+import { utf8ToBytes } from '@noble/hashes/utils.js';
+import { createStore } from 'zustand/vanilla';
+import { CodedError, MAX_TEXT_BYTES } from '../core/index.js';
+import { senderKeysOf } from './contacts.js';
+import { refuseOtherText } from './contents.js';
+import { publicKeysOf } from './people.js';
+
+/**
+ * Text messages. The draft lives here, in memory only, so that neither a lock nor going back
+ * loses what was typed.
+ */
+export function createMessages({ core, vault, session, audience }) {
+    const store = createStore(() => ({ draft: '' }));
+
+    function checkDraft() {
+        const { draft } = store.getState();
+        if (!draft) throw new CodedError('empty_message');
+        if (draft.length > MAX_TEXT_BYTES || utf8ToBytes(draft).length > MAX_TEXT_BYTES) {
+            throw new CodedError('message_too_long');
+        }
+        return draft;
+    }
+
+    return {
+        store,
+        checkDraft,
+        setDraft: (draft) => store.setState({ draft }),
+
+        /** Adds text that another app sent, after anything already typed. */
+        addToDraft: (text) =>
+            store.setState(({ draft }) => ({ draft: draft ? `${draft}\n\n${text}` : text })),
+
+        async encryptDraft() {
+            const text = checkDraft();
+            const { sender, recipients } = audience.confirm();
+            const armored = await session.withKeys([sender], ([keys]) =>
+                core.encryptText({ text, sender: keys, recipients: recipients.map(publicKeysOf) }),
+            );
+            return { armored, recipientNames: recipients.map(({ name }) => name) };
+        },
+
+        async open(text) {
+            refuseOtherText(text, 'message');
+            const { identities, contacts } = vault.document();
+            return session.withKeys(identities, (keySets) =>
+                core.decryptText({ text, identities: keySets, contacts: senderKeysOf(contacts) }),
+            );
+        },
+    };
+}

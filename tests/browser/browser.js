@@ -1,0 +1,57 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { chromium } from 'playwright-core';
+import { findChromium } from '../../scripts/chromium.js';
+import { serve } from '../../scripts/serve.js';
+import { User } from './user.js';
+
+const PATIENCE_MS = 30_000;
+
+/**
+ * Serves the built app and opens it in separate browser profiles. `problems` collects page errors
+ * and requests to any other origin.
+ */
+export async function openBrowsers() {
+    const site = await serve(0, process.env.WEB_FOLDER);
+    const folder = await mkdtemp(join(tmpdir(), 'dfx-browser-'));
+    const contexts = [];
+    const problems = [];
+
+    async function newUser({ args = [], ...options } = {}) {
+        const context = await chromium.launchPersistentContext(
+            await mkdtemp(join(folder, 'profile-')),
+            {
+                executablePath: findChromium(),
+                args: ['--disable-gpu', '--disable-quic', ...args],
+                viewport: { width: 390, height: 844 },
+                locale: 'en-US',
+                reducedMotion: 'reduce',
+                permissions: ['clipboard-read', 'clipboard-write'],
+                ...options,
+            },
+        );
+        contexts.push(context);
+        context.setDefaultTimeout(PATIENCE_MS);
+        context.on('weberror', (error) => problems.push(error.error().stack));
+        context.on('console', (message) => {
+            if (/Content Security Policy/.test(message.text())) problems.push(message.text());
+        });
+        context.on('request', (request) => {
+            const address = request.url().replace(/^blob:/, '');
+            if (!address.startsWith(site.url) && !address.startsWith('data:'))
+                problems.push(address);
+        });
+        const [page] = context.pages();
+        await page.goto(site.url);
+        return new User(page);
+    }
+
+    async function close() {
+        await Promise.all(contexts.map((context) => context.close()));
+        site.close();
+        await rm(folder, { recursive: true, force: true });
+    }
+
+    return { newUser, folder, problems, close };
+}

@@ -1,0 +1,192 @@
+import { readFile } from 'node:fs/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+export const PASSWORD = 'correct horse battery';
+
+export const file = (name, bytes, mimeType = 'application/octet-stream') => ({
+    name,
+    mimeType,
+    buffer: Buffer.from(bytes),
+});
+
+/** Retries `check` until it stops throwing, for what happens just after the screen changes. */
+export async function eventually(check, tries = 200) {
+    try {
+        return await check();
+    } catch (error) {
+        if (tries === 0) throw error;
+        await sleep(50);
+        return eventually(check, tries - 1);
+    }
+}
+
+/** One person at the app's real screens, who finds things by their roles and words. */
+export class User {
+    constructor(page) {
+        this.page = page;
+    }
+
+    find = (role, name) => this.page.getByRole(role, { name, exact: true }).last();
+    tap = (name) => this.find('button', name).click();
+    tab = (name) => this.find('tab', name).click();
+    open = (name) => this.find('button', new RegExp(`^${name}, `)).click();
+    tick = (name) => this.find('checkbox', new RegExp(`^${name}(, |$)`)).click();
+    type = (label, text) => this.find('textbox', label).fill(text);
+    text = (text) => this.page.getByText(text, { exact: true }).filter({ visible: true });
+    sees = (text) => this.text(text).first().waitFor();
+    reaches = (title) => this.find('heading', title).waitFor();
+    clipboard = () => this.page.evaluate(() => navigator.clipboard.readText());
+    fingerprint = () => this.page.getByTestId('fingerprint').last().innerText();
+
+    async choose(row, option) {
+        await this.open(row);
+        await this.find('radio', option).click();
+    }
+
+    async pick(button, files) {
+        const [chooser] = await Promise.all([
+            this.page.waitForEvent('filechooser'),
+            this.tap(button),
+        ]);
+        await chooser.setFiles(files);
+    }
+
+    /** Taps `button` and resolves to the downloads that it starts, once there are `count`. */
+    async downloads(button, count = 1) {
+        const started = [];
+        const note = (download) => started.push(download);
+        this.page.on('download', note);
+        const all = this.page.waitForEvent('download', {
+            predicate: () => started.length >= count,
+            timeout: 120_000,
+        });
+        await Promise.all([all, this.tap(button)]);
+        this.page.off('download', note);
+        return started;
+    }
+
+    /** As `downloads`, read into files that `pick` takes. */
+    async save(button, count) {
+        const read = async (one) => file(one.suggestedFilename(), await readFile(await one.path()));
+        return Promise.all((await this.downloads(button, count)).map(read));
+    }
+
+    async setPassword() {
+        await this.type('Password', PASSWORD);
+        await this.type('Confirm password', PASSWORD);
+        await this.tap('Set password');
+    }
+
+    async createIdentity(name) {
+        await this.type('Name', name);
+        await this.tap('Create identity');
+        await this.tap('Later');
+    }
+
+    async setUp(name) {
+        await this.setPassword();
+        await this.createIdentity(name);
+        return this;
+    }
+
+    async unlock(password = PASSWORD) {
+        await this.type('Password', password);
+        await this.tap('Unlock');
+    }
+
+    async restart() {
+        await this.page.reload();
+        await this.unlock();
+    }
+
+    async card(name) {
+        await this.tab('Identities');
+        await this.open(name);
+        await this.tap('Copy');
+        await this.sees('Copied');
+        await this.tap('Back');
+        return this.clipboard();
+    }
+
+    async pasteCard(card) {
+        await this.tap('Import card');
+        await this.type('Card text', card);
+        await this.tap('Continue');
+    }
+
+    async addContact(card) {
+        await this.tab('Contacts');
+        await this.pasteCard(card);
+        await this.tap('Add contact');
+        await this.find('switch', 'Verified').waitFor();
+        await this.tap('Back');
+    }
+
+    async encryptFor(...names) {
+        for (const name of names) await this.tick(name);
+        await this.tap('Encrypt');
+    }
+
+    async selectFiles(files) {
+        await this.tab('Encrypt');
+        await this.pick('Files', files);
+    }
+
+    /** The whole job, from Home back to Home. Resolves to the saved containers. */
+    async send(files, ...names) {
+        await this.selectFiles(files);
+        await this.encryptFor(...names);
+        const saved = await this.save('Save to Files', files.length);
+        await this.tap('Done');
+        return saved;
+    }
+
+    async decrypt(files) {
+        await this.tab('Decrypt');
+        await this.pick('Pick files', files);
+    }
+
+    /** The paths of the files in the app's private storage, its marker aside. */
+    async storedFiles() {
+        return (await this.#stored('')).filter((path) => !path.startsWith('marker/'));
+    }
+
+    /** Whether `text` is anywhere in the app's storage. */
+    async stores(text) {
+        const inVault = (await this.page.evaluate(() => JSON.stringify(localStorage))).includes(
+            text,
+        );
+        return inVault || (await this.#stored(text)).length > 0;
+    }
+
+    #stored(text) {
+        const list = () =>
+            this.page.evaluate(async (wanted) => {
+                const paths = [];
+                for await (const [area, folder] of await navigator.storage.getDirectory()) {
+                    for await (const [name, handle] of folder) {
+                        const holds =
+                            !wanted || (await (await handle.getFile()).text()).includes(wanted);
+                        if (holds) paths.push(`${area}/${name}`);
+                    }
+                }
+                return paths;
+            }, text);
+        // A file may be deleted while it is being read.
+        return eventually(list);
+    }
+
+    /** Hides or shows the page, as switching to another app does. */
+    setVisible(visible) {
+        return this.page.evaluate(
+            (state) => {
+                Object.defineProperty(document, 'visibilityState', {
+                    value: state,
+                    configurable: true,
+                });
+                document.dispatchEvent(new Event('visibilitychange'));
+            },
+            visible ? 'visible' : 'hidden',
+        );
+    }
+}

@@ -1,0 +1,31 @@
+/** One table of colours a theme. Every text colour keeps 4.5:1 on `page`, `card` and `quiet`. */
+const shared = { danger: '#D32F2F', onFill: '#FFFFFF', glow: '#00B0FF', onGlow: '#0a0a0a' };
+
+module.exports = {
+    dark: {
+        ...shared,
+        page: '#0a0a0a',
+        card: '#1E1E1E',
+        quiet: '#222222',
+        line: '#2e2e2e',
+        outline: '#707070',
+        ink: '#E0E0E0',
+        hint: '#A0A0A0',
+        accent: '#64B5F6',
+        action: '#006ccc',
+        error: '#F26B67',
+    },
+    light: {
+        ...shared,
+        page: '#FAFAFA',
+        card: '#e5e5e5',
+        quiet: '#e5e5e5',
+        line: '#c8c8c8',
+        outline: '#7a7a7a',
+        ink: '#212121',
+        hint: '#555555',
+        accent: '#1261B8',
+        action: '#1976D2',
+        error: '#B71C1C',
+    },
+};
