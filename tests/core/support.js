@@ -51,7 +51,7 @@ export function sampleBytes(length) {
 /** A container from ana to bo, unless `job` says otherwise. */
 export async function encryptBytes(core, plaintext, job) {
     const sink = memorySink();
-    const source = memorySource(plaintext);
+    const source = job?.source ?? memorySource(plaintext);
     await core.encrypt({ source, sink, meta: META, sender: ana, recipients: [bo], ...job });
     return sink.bytes();
 }
@@ -81,3 +81,6 @@ export const assertCode = async (action, code, message) =>
 /** Without the diff of megabytes that a failed deepEqual would print. */
 export const assertSameBytes = (actual, expected) =>
     assert.ok(Buffer.compare(actual, expected) === 0, 'the bytes differ');
+
+/** For work that must be refused before it has any output. */
+export const untouchedSink = { append: () => assert.fail('there was output') };

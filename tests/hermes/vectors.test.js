@@ -17,7 +17,9 @@ describe('the core on Hermes, with noble', { skip: hermesMissing }, () => {
     before(() => {
         hermes = runOnHermes(new URL('./vectors_entry.js', import.meta.url), {
             vectors: withoutBackups,
-            files: Object.fromEntries(cases.map(({ file }) => [file, toBase64Url(readVector(file))])),
+            files: Object.fromEntries(
+                cases.map(({ file }) => [file, toBase64Url(readVector(file))]),
+            ),
             text: TEXT,
             quotedCard: vectors.identities.ana.card.replace(/.{60}/g, '$&\u{E0001}\u00AD\r\n> '),
         });

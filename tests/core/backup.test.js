@@ -1,0 +1,65 @@
+import assert from 'node:assert/strict';
+import nodeCrypto from 'node:crypto';
+import { test } from 'node:test';
+
+import { encodeCbor } from '../../core/cbor.js';
+import { createCore, MAX_BACKUP_BYTES, nodeStyleEngine } from '../../core/index.js';
+import { PASSWORD, referenceBackup } from './reference.js';
+import { ana, assertCode, bo, quickCore as core, quickEngine, readVector } from './support.js';
+
+const { kemSecret, x25519Secret, kemPublic: kem, x25519Public: x25519 } = bo;
+const FIELDS = { name: 'Bo', kemSecret, x25519Secret, kem, x25519 };
+
+test('a backup has the stated bytes, and a salt and nonce of its own', async () => {
+    const real = createCore(nodeStyleEngine(nodeCrypto));
+    const backup = Buffer.from(await real.exportBackup({ name: 'Bo', ...bo }, 'cafe\u0301'));
+    assert.equal(backup.toString('latin1', 0, 6), 'DFBAK1');
+    assert.equal(backup.toString('hex', 22, 34), '000200000000000800000001');
+
+    const cost = { N: 131072, r: 8, p: 1, maxmem: 2 ** 28 };
+    const key = nodeCrypto.scryptSync('caf\u00E9', backup.subarray(6, 22), 32, cost);
+    const decipher = nodeCrypto.createDecipheriv('aes-256-gcm', key, backup.subarray(34, 46));
+    decipher.setAAD(backup.subarray(0, 46)).setAuthTag(backup.subarray(-16));
+    const plaintext = Buffer.concat([decipher.update(backup.subarray(46, -16)), decipher.final()]);
+    assert.deepEqual(new Uint8Array(plaintext), encodeCbor(FIELDS));
+
+    const again = Buffer.from(await core.exportBackup({ name: 'Bo', ...bo }, PASSWORD));
+    assert.notDeepEqual(again.subarray(6, 22), backup.subarray(6, 22));
+    assert.notDeepEqual(again.subarray(34, 46), backup.subarray(34, 46));
+});
+
+test('new keys come back whole from their backup', async () => {
+    const identity = { name: '🌊'.repeat(64), ...core.generateKeys() };
+    const backup = await core.exportBackup(identity, PASSWORD);
+    assert.deepEqual(await core.importBackup(backup, PASSWORD), identity);
+});
+
+test('what could not be restored is not exported', async () => {
+    for (const change of [{ name: '' }, { kemPublic: ana.kemPublic }]) {
+        const identity = { name: 'Bo', ...bo, ...change };
+        await assertCode(() => core.exportBackup(identity, PASSWORD), 'invalid_backup');
+    }
+});
+
+test('a file of the wrong size or cost is refused before any key is derived', async () => {
+    const noScrypt = createCore({ ...quickEngine, scrypt: () => assert.fail('derived a key') });
+    const backup = readVector('bo.dfbak');
+    const tooLong = Buffer.concat([backup], MAX_BACKUP_BYTES + 1);
+    for (const bytes of [backup.subarray(0, 61), tooLong, readVector('too_costly.dfbak')]) {
+        await assertCode(() => noScrypt.importBackup(bytes, PASSWORD), 'invalid_backup');
+    }
+});
+
+test('the fields of an opened backup are checked, and unknown ones are ignored', async () => {
+    const open = (change) =>
+        core.importBackup(referenceBackup(encodeCbor({ ...FIELDS, ...change })), PASSWORD);
+    assert.deepEqual(await open({ colour: 'blue' }), { name: 'Bo', ...bo });
+    const wrong = [
+        { name: 'a'.repeat(65) },
+        { kem: ana.kemPublic },
+        { x25519: ana.x25519Public },
+        { kemSecret: kemSecret.subarray(1) },
+        { x25519Secret: null },
+    ];
+    for (const change of wrong) await assertCode(() => open(change), 'invalid_backup');
+});

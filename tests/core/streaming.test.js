@@ -1,0 +1,175 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { setImmediate as nextTask } from 'node:timers/promises';
+
+import { createCore, readRange, wipeKeys } from '../../core/index.js';
+import { memorySink, memorySource } from '../../core/streams.js';
+import {
+    ana,
+    assertCode,
+    assertSameBytes,
+    chie,
+    CHUNK,
+    decryptBytes,
+    encryptBytes,
+    ENGINES,
+    keysOf,
+    META,
+    quickCore,
+    sampleBytes,
+} from './support.js';
+
+const PLAINTEXT = sampleBytes(4 * CHUNK + 5);
+const CONTAINER = await encryptBytes(quickCore, PLAINTEXT, { recipients: [keysOf('bo'), chie] });
+const INPUTS = { encrypt: PLAINTEXT, decrypt: CONTAINER };
+
+/**
+ * A job on slow files that hold the core to its promises. `onCall(number, job)` runs at the start
+ * of each read and append.
+ */
+function watchedJob(direction, onCall = () => {}) {
+    const [source, sink] = [memorySource(INPUTS[direction]), memorySink()];
+    const controller = new AbortController();
+    const [sender, identity] = [keysOf('ana'), keysOf('bo')];
+    const inFlight = new Set();
+
+    function slow(name, action) {
+        return (...args) => {
+            assert.ok(!inFlight.has(name), `two ${name}s at once`);
+            const failure = onCall(job.calls++, job);
+            inFlight.add(name);
+            return (async () => {
+                for (let turn = 0; turn <= job.calls % 3; turn += 1) await nextTask();
+                inFlight.delete(name);
+                if (failure) throw failure;
+                return action(...args);
+            })();
+        };
+    }
+
+    const job = {
+        source: { size: source.size, read: slow('read', source.read) },
+        sink: { append: slow('append', sink.append) },
+        meta: META,
+        sender,
+        recipients: [identity, chie],
+        identities: [identity],
+        contacts: [ana],
+        signal: controller.signal,
+        calls: 0,
+        output: sink.bytes,
+        abort: () => controller.abort(),
+        wipe: () => [sender, identity].forEach(wipeKeys),
+        async runOn(core) {
+            try {
+                await core[direction](job);
+            } finally {
+                assert.deepEqual([...inFlight], [], 'still in flight');
+            }
+        },
+    };
+    return job;
+}
+
+for (const engine of ENGINES) {
+    // Small blocks, so that a short file fills the pipeline.
+    const core = createCore({ ...engine, chunksPerBlock: Math.min(2, engine.chunksPerBlock) });
+
+    for (const direction of ['encrypt', 'decrypt']) {
+        /** Has `check(run)` judge a job for each of its reads and appends, with `fault` there. */
+        async function atEveryCall(fault, check) {
+            const clean = watchedJob(direction);
+            await clean.runOn(core);
+            assert.ok(clean.calls > 6);
+            for (let target = 0; target < clean.calls; target += 1) {
+                const job = watchedJob(direction, (call) => call === target && fault(job));
+                await check(() => job.runOn(core));
+            }
+        }
+
+        describe(`${direction} on ${engine.name}`, () => {
+            test('buffers are left alone while a slow sink has them', async () => {
+                const job = watchedJob(direction);
+                await job.runOn(core);
+                const opened = direction === 'encrypt' && (await decryptBytes(core, job.output()));
+                assertSameBytes(opened ? opened.plaintext : job.output(), PLAINTEXT);
+            });
+
+            test("a source's or a sink's own error passes through, thrown or rejected", async () => {
+                const diskFull = new Error('ENOSPC');
+                const passesThrough = (run) => assert.rejects(run, (error) => error === diskFull);
+                await atEveryCall(() => diskFull, passesThrough);
+                await atEveryCall(() => assert.fail(diskFull), passesThrough);
+            });
+
+            test('an abort at any point cancels', () =>
+                atEveryCall(
+                    (job) => job.abort(),
+                    (run) => assertCode(run, 'cancelled'),
+                ));
+
+            test('keys wiped at any point cancel, even with no abort', () =>
+                atEveryCall(
+                    (job) => job.wipe(),
+                    (run) => assertCode(run, 'cancelled'),
+                ));
+
+            test('work that is already aborted touches no file', async () => {
+                const job = watchedJob(direction);
+                job.abort();
+                await assertCode(() => job.runOn(core), 'cancelled');
+                assert.equal(job.calls, 0);
+            });
+
+            test('progress rises from nothing to the size of the plaintext', async () => {
+                const job = watchedJob(direction);
+                const reports = [];
+                job.onProgress = (done, total) => reports.push([done, total]);
+                await job.runOn(core);
+                const chunks = engine.name === 'noble' ? [0, 1, 2, 3, 4] : [0, 2, 4];
+                const steps = [...chunks.map((count) => count * CHUNK), PLAINTEXT.length];
+                assert.deepEqual(
+                    reports,
+                    steps.map((done) => [done, PLAINTEXT.length]),
+                );
+            });
+
+            test('a source that is not its stated size has changed', async () => {
+                const bytes = INPUTS[direction];
+                const longer = Buffer.concat([bytes, Buffer.of(0)]);
+                for (const actual of [bytes.subarray(0, -1), bytes.subarray(0, 9), longer]) {
+                    const job = watchedJob(direction);
+                    job.source.read = memorySource(actual).read;
+                    await assertCode(() => job.runOn(core), 'source_changed');
+                }
+            });
+        });
+    }
+
+    test(`on ${engine.name}, no byte of a damaged chunk reaches the sink`, async () => {
+        const container = CONTAINER.slice();
+        container[container.length - 2 * CHUNK] ^= 1;
+        const sink = memorySink();
+        await assertCode(() => decryptBytes(core, container, { sink }), 'damaged');
+        assertSameBytes(sink.bytes(), PLAINTEXT.subarray(0, 2 * CHUNK));
+    });
+}
+
+test('a file that grows has changed, even if its size grows with it', async () => {
+    const source = { ...memorySource(PLAINTEXT), size: 10 };
+    const onProgress = () => Object.assign(source, { size: PLAINTEXT.length });
+    await assertCode(() => encryptBytes(quickCore, null, { source, onProgress }), 'source_changed');
+});
+
+test('a file that claims to be empty and is not has changed', () => {
+    const source = { ...memorySource(PLAINTEXT), size: 0 };
+    return assertCode(() => encryptBytes(quickCore, null, { source }), 'source_changed');
+});
+
+test('readRange loops over short reads, and returns fewer bytes only at the end', async () => {
+    const bytes = sampleBytes(10);
+    const source = { size: 10, read: async (offset) => bytes.subarray(offset, offset + 3) };
+    assert.deepEqual(await readRange(source, 1, 8), bytes.slice(1, 9));
+    assert.deepEqual(await readRange(source, 6, 8), bytes.slice(6));
+    assert.deepEqual(await readRange(source, 10, 8), new Uint8Array(0));
+});
