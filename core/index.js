@@ -31,7 +31,7 @@ export { readRange } from './streams.js';
  * and one read and one append may be in flight.
  */
 export function createCore(engine = nobleEngine) {
-    const context = { engine, pacer: createPacer() };
+    const context = { engine, pacer: createPacer(engine.nextTask) };
     return {
         /** 'noble', 'node' or 'webcrypto'. */
         engineName: engine.name,

@@ -1,4 +1,4 @@
-import { x25519 } from '@noble/curves/ed25519.js';
+import { ed25519, x25519 } from '@noble/curves/ed25519.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { ml_kem768 } from '@noble/post-quantum/ml-kem.js';
 
@@ -10,6 +10,11 @@ export const KEM_PUBLIC_BYTES = 1184;
 export const KEM_CIPHERTEXT_BYTES = 1088;
 export const X25519_BYTES = 32;
 export const FINGERPRINT_BYTES = 32;
+
+// X25519 public keys come from a table that noble builds on first use, without yielding. On
+// Hermes its default window of 6 takes 240 ms; this one takes 70 ms, and 4 ms more for each key.
+const BASE_TABLE_WINDOW = 3;
+ed25519.Point.BASE.precompute(BASE_TABLE_WINDOW);
 
 /** The fingerprint of two public keys, as 64 hex digits. */
 export const fingerprintOf = ({ kemPublic, x25519Public }) =>

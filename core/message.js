@@ -29,15 +29,21 @@ export async function encryptText(context, { text, sender, recipients, signal })
     const source = memorySource(bytes);
     const sink = memorySink();
     await encrypt(context, { source, sink, meta: META, sender, recipients, signal });
+    await context.pacer.checkpointFor(signal, [sender])();
     return PREFIX + toBase64Url(sink.bytes());
 }
 
 export async function decryptText(context, { text, identities, contacts, signal }) {
+    // On Hermes, each step over the longest message takes tens of milliseconds.
+    const checkpoint = context.pacer.checkpointFor(signal, identities);
+    await checkpoint();
     const payload = findMessage(text);
     if (payload === undefined) throw new CodedError('not_encrypted');
+    await checkpoint();
     const source = memorySource(decodePayload(payload, MAX_CONTAINER_BYTES));
     const sink = memorySink();
     const job = { source, sink, identities, contacts, signal };
     const { senderFingerprint, senderKnown } = await decrypt(context, job, isWholeMessage);
+    await checkpoint();
     return { text: fromUtf8(sink.bytes()), senderFingerprint, senderKnown };
 }

@@ -1,37 +1,33 @@
 import { CodedError } from './errors.js';
 import { assertNotWiped } from './key_cache.js';
 
-const SLICE_MS = 30;
-// A timer may fire a frame late. Set that much early, it is due by the time that work stops for
-// it, and its delay costs nothing.
-const TIMER_LEAD_MS = 17;
+// Just over a frame, which is how late a phone's timer can be.
+const SLICE_MS = 20;
 
 /**
- * Shares the JavaScript thread: after a slice of work in which no timer could fire, work waits
- * for one. It takes a real timer, since `setImmediate` is a microtask on phones. One pacer serves
- * all of a core's operations, so a batch of short ones yields too.
+ * Shares the JavaScript thread: after a slice of work in which no other task could run, work
+ * waits for `nextTask()`. That task is asked for when the slice starts, so it is due by the time
+ * that work stops for it, and its delay costs nothing. One pacer serves all of a core's
+ * operations, so a batch of short ones yields too.
  */
-export function createPacer() {
+export function createPacer(nextTask) {
     let sliceStart = 0;
-    let timer = null;
+    let task = null;
 
     function startSlice() {
         sliceStart = Date.now();
-        timer ??= new Promise((resolve) => {
-            setTimeout(() => {
-                timer = null;
-                resolve();
-            }, SLICE_MS - TIMER_LEAD_MS);
+        task = nextTask().then(() => {
+            task = null;
         });
     }
 
     // Android stops timers in the background, where a lock must still end the work.
-    async function timerOrAbort(signal) {
+    async function taskOrAbort(signal) {
         let wake;
         const woken = new Promise((resolve) => {
             wake = resolve;
         });
-        timer.then(wake);
+        task.then(wake);
         signal?.addEventListener('abort', wake);
         await woken;
         signal?.removeEventListener('abort', wake);
@@ -49,13 +45,13 @@ export function createPacer() {
         return async () => {
             assertWanted();
             // The clock can be set back.
-            if (timer && Math.abs(Date.now() - sliceStart) >= SLICE_MS) {
-                await timerOrAbort(signal);
+            if (task && Math.abs(Date.now() - sliceStart) >= SLICE_MS) {
+                await taskOrAbort(signal);
                 assertWanted();
             }
-            if (!timer) startSlice();
+            if (!task) startSlice();
         };
     }
 
-    return { checkpointFor, startSlice };
+    return { checkpointFor };
 }

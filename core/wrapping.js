@@ -54,6 +54,7 @@ function unwrapAs(recipient, entry, senderFingerprint) {
 
 /** One header entry for each recipient. They share a new ephemeral key. */
 export async function wrapFileKey({ fileKey, senderFingerprint, recipients, checkpoint }) {
+    await checkpoint();
     const ephemeralSecret = randomBytes(X25519_BYTES);
     try {
         const ephemeralPublic = x25519.getPublicKey(ephemeralSecret);

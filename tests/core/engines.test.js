@@ -53,7 +53,7 @@ test('sound engines are trusted, and the core names the one in use', async () =>
     for (const engine of ENGINES)
         names.push(createCore(await trustedEngine(() => engine)).engineName);
     assert.deepEqual(names, ['noble', 'node', 'webcrypto']);
-    assert.equal((await trustedEngine(nodeWith({}))).name, 'node');
+    assert.equal((await trustedEngine(nodeWith({ subtle: undefined }))).name, 'node');
     assert.equal((await trustedEngine(deciphering(() => ({})))).name, 'node');
 });
 

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { setImmediate as nextTask } from 'node:timers/promises';
 
 import { createPacer } from '../../core/pacer.js';
+import { messageTask, timerTask, withFairYields } from '../../core/tasks.js';
 import { assertCode } from './support.js';
 
 /** A pacer on a clock that the test moves, with timers that fire when the test says. */
@@ -11,7 +12,7 @@ function pacerOnFakeClock({ mock }) {
     mock.method(Date, 'now', () => clock.now);
     mock.method(globalThis, 'setTimeout', (callback) => clock.timers.push(callback));
     clock.fire = () => clock.timers.splice(0).forEach((callback) => callback());
-    return { clock, pacer: createPacer() };
+    return { clock, pacer: createPacer(timerTask) };
 }
 
 const isWaiting = (promise) => Promise.race([promise.then(() => false), nextTask(true)]);
@@ -54,4 +55,23 @@ test('an abort ends the wait even when timers have stopped', async (context) => 
     const paused = checkpoint();
     controller.abort();
     await assertCode(() => paused, 'cancelled');
+});
+
+test("a browser's scheduler.yield is an ordinary task for as long as any scrypt runs", async (context) => {
+    const builtIn = () => {};
+    const scheduler = Object.create({ yield: builtIn });
+    globalThis.scheduler = scheduler;
+    context.after(() => delete globalThis.scheduler);
+
+    const failure = new Error('out of memory');
+    const longer = withFairYields(async () => {
+        await scheduler.yield();
+        return scheduler.yield;
+    });
+    await assert.rejects(
+        withFairYields(() => Promise.reject(failure)),
+        failure,
+    );
+    assert.equal(await longer, messageTask);
+    assert.equal(scheduler.yield, builtIn);
 });

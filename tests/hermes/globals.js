@@ -1,4 +1,3 @@
-/* global print */
 // What React Native and Expo give an app, and the bare Hermes VM lacks.
 import { sha256 } from '@noble/hashes/sha2.js';
 

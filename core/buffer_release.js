@@ -1,0 +1,28 @@
+// One transfer costs as much as sealing a quarter of a chunk, so a few buffers go together.
+const BUFFERS_PER_TRANSFER = 4;
+
+function closedPort() {
+    const { port1 } = new MessageChannel();
+    port1.close();
+    return port1;
+}
+
+// Hermes has no MessageChannel: there the buffers are left to the garbage collector.
+const nowhere = typeof MessageChannel === 'function' ? closedPort() : null;
+
+/**
+ * A function that frees the memory of arrays that will not be touched again.
+ *
+ * Node's ciphers allocate their output for each chunk. Left to the garbage collector, it piles
+ * up by tens of megabytes, so each chunk lands in cold pages, which takes a quarter of the time.
+ * Transferring a buffer to a closed port frees it at once, as `transfer(0)` does from Node 21 on.
+ */
+export function createRelease() {
+    const spent = [];
+    return (bytes) => {
+        const sharesItsBuffer = bytes.length < bytes.buffer.byteLength;
+        if (!nowhere || sharesItsBuffer) return;
+        spent.push(bytes.buffer);
+        if (spent.length === BUFFERS_PER_TRANSFER) nowhere.postMessage(null, spent.splice(0));
+    };
+}
