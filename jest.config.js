@@ -6,7 +6,7 @@ const ES_MODULES = [
     'make-plural',
     'mime',
     'zustand',
-    'fast-check',
+    'uuid',
 ];
 
 function project(platform) {

@@ -7,16 +7,17 @@ import IconButton from './icon_button';
 import Label from './label';
 
 /** Nothing typed here is offered to the keyboard's dictionary or a spell checker. */
-export default function Field({ label, hint, error, secret, multiline, ...props }) {
+export default function Field({ label, hint, error, secret, multiline, onCard, ...props }) {
     const { t } = useWords();
     const colors = useColors();
     const [revealed, setRevealed] = useState(false);
+    const fill = onCard ? 'bg-page' : 'bg-card';
     const border = error ? 'border-error' : 'border-line';
 
     return (
         <View className="gap-2">
             <Label kind="strong">{label}</Label>
-            <View className={`flex-row items-center rounded-[14px] border bg-card ${border}`}>
+            <View className={`flex-row items-center rounded-[14px] border ${fill} ${border}`}>
                 <TextInput
                     aria-label={label}
                     autoCapitalize={secret ? 'none' : 'sentences'}

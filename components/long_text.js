@@ -8,7 +8,7 @@ const PIECE = /[^]{1,4000}$|[^]{1,4000}\n|[^]{1,4000}/gu;
 
 export default memo(function LongText({ text, ...props }) {
     return (
-        <View testID="long-text">
+        <View testID="long-text" tabIndex={0}>
             {text.match(PIECE)?.map((piece, index) => (
                 <Label key={index} selectable {...props}>
                     {piece.replace(/\n$/, '')}

@@ -15,7 +15,7 @@ export default function PersonRow({ person, detail, starred, checked, onPress })
     return (
         <TouchableOpacity
             accessibilityRole={isCheckbox ? 'checkbox' : 'button'}
-            aria-label={[person.name, ...marks.filter(Boolean), ...facts].join(', ')}
+            aria-label={[person.name, ...facts, ...marks.filter(Boolean)].join(', ')}
             aria-checked={checked}
             onPress={() => onPress(person)}
             className="min-h-[64px] flex-row items-center gap-3 rounded-xl bg-card px-4 py-2"

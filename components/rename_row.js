@@ -31,6 +31,7 @@ export default function RenameRow({ name, onRename }) {
                     confirm={{ label: t('common.save'), busy: action.busy, onPress: save }}
                 >
                     <Field
+                        onCard
                         autoFocus
                         label={t('common.name')}
                         value={typed}

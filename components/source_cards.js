@@ -19,8 +19,7 @@ export default function SourceCards({ sources, children }) {
                     <TouchableOpacity
                         key={icon}
                         accessibilityRole="button"
-                        aria-label={title}
-                        accessibilityHint={detail}
+                        aria-label={`${title}, ${detail}`}
                         onPress={() => onPress()}
                         className="min-h-[172px] justify-between gap-3 rounded-2xl bg-card p-4"
                         style={{ width: Math.floor(room / columns) - 16 }}

@@ -1,8 +1,17 @@
 import { I18n, useMakePlural as pluralizerFrom } from 'i18n-js';
 import * as allPlurals from 'make-plural';
+import de from './de.json';
 import en from './en.json';
+import es from './es.json';
+import fr from './fr.json';
+import ja from './ja.json';
+import pl from './pl.json';
+import pt from './pt.json';
+import tr from './tr.json';
+import uk from './uk.json';
+import zh from './zh-Hans.json';
 
-const CATALOGS = { en };
+const CATALOGS = { en, es, ja, uk, de, fr, pt, pl, tr, 'zh-Hans': zh };
 
 const plurals = { ...allPlurals };
 
@@ -27,7 +36,7 @@ export function languageFor(tags) {
 /** Text, numbers and dates in one language. */
 export function wordsIn(language) {
     const t = (key, values) => i18n.t(key, { ...values, locale: language });
-    const has = (key) => i18n.get(key) !== undefined;
+
     const decimals = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
     const dates = new Intl.DateTimeFormat(language, {
         year: 'numeric',
@@ -49,11 +58,11 @@ export function wordsIn(language) {
     }
 
     /** `{ message, advice }` for an error. Only its code is used, never its own text. */
-    function error({ code, needed = 0, free = 0 } = {}) {
-        const known = /^[a-z_]+$/.test(code) && has(`errors.${code}`) ? code : 'unknown';
+    function error({ code, needed = 0, free = 0 }) {
+        const known = Object.hasOwn(en.errors, code) ? code : 'unknown';
         return {
             message: t(`errors.${known}`, { needed: size(needed), free: size(free) }),
-            advice: has(`advice.${known}`) ? t(`advice.${known}`) : null,
+            advice: Object.hasOwn(en.advice, known) ? t(`advice.${known}`) : null,
         };
     }
 

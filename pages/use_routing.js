@@ -6,10 +6,11 @@ import { useApp } from '../components/app_context';
 const SCREEN_FOR = { card: 'ImportCard', backup: 'AddIdentity', message: 'OpenMessage' };
 const TEXT_SCREENS = ['WriteText', 'TextRecipients', 'TextResult'];
 
-/** Where the user lands after unlocking: their open batch, or the step that set-up has reached. */
-export function firstRoutes({ batch, vault }) {
+/** Where the user lands after unlocking: their unfinished work, or the step that set-up has reached. */
+export function firstRoutes({ batch, messages, vault }) {
     const home = { name: 'Home' };
     if (batch.store.getState().phase) return [home, { name: 'Batch' }];
+    if (messages.store.getState().result) return [home, { name: 'TextResult' }];
     return vault.document().identities.length ? [home] : [home, { name: 'AddIdentity' }];
 }
 
@@ -54,7 +55,7 @@ export default function useRouting(navigation) {
             inbox.open(arrival);
         } else if (arrival?.type === 'text') {
             inbox.dismiss(arrival.id);
-            messages.addToDraft(arrival.text);
+            messages.receive(arrival.text);
             show([...without(TEXT_SCREENS), { name: 'WriteText' }]);
         } else if (arrival) {
             const go = state.routes.at(-1).name === 'AddIdentity' ? 'replace' : 'push';

@@ -1,35 +1,25 @@
 import { createStore } from 'zustand/vanilla';
 import { CodedError } from '../core/index.js';
 import { createRunner } from './batch_runner.js';
-import { decryptWork, encryptWork, problemWith } from './batch_work.js';
+import { decryptWork, encryptWork } from './batch_work.js';
+import { UNTOUCHED, canRetry, idsOf, isLeft, withItems } from './entries.js';
 import { createTurns } from './in_turn.js';
-import { createNumbering, visibleName } from './names.js';
+import { createNumbering } from './names.js';
 import { createProgress } from './progress.js';
 
-const NO_BATCH = { phase: null, direction: null, entries: [], audience: null, shortage: null };
-const UNTOUCHED = { result: null, output: null, error: null, saved: false, shared: false };
-
-// What is wrong with the item itself, and will be again.
-const VERDICTS =
-    /^(too_large|not_encrypted|not_for_you|newer_version|damaged|sender_forged|is_.*)$/;
-
-export const idsOf = (entries) => entries.map(({ id }) => id);
-
-/** Neither done nor failed. */
-export const isLeft = (entry) => !entry.result && !entry.error;
-
-/** Failed, with its input still at hand, for a reason that may pass. */
-export const canRetry = ({ error, input }) =>
-    Boolean(error && input && !input.problem && !VERDICTS.test(error.code));
-
-/** Has output that exists nowhere else yet. */
-export const isUnsent = (entry) => Boolean(entry.output) && !entry.saved && !entry.shared;
+const NO_BATCH = {
+    phase: null,
+    direction: null,
+    entries: [],
+    audience: null,
+    shortage: null,
+    exporting: false,
+};
 
 /**
  * The files being encrypted or decrypted. It lives outside the screens, so it outlives a lock.
  *
- * `phase` goes 'choosing' (recipients; encryption only), 'running', 'stopped'. An entry holds its
- * `input` item, then either an `error` or a `result` with its `output` file.
+ * `phase` goes 'choosing' (recipients; encryption only), 'running', 'stopped'.
  */
 export function createBatch({ core, files, screen, vault, session, audience, tempFiles }) {
     const store = createStore(() => NO_BATCH);
@@ -38,7 +28,6 @@ export function createBatch({ core, files, screen, vault, session, audience, tem
     const inTurn = createTurns();
     let controller = null;
     let numbered;
-    let nextId = 0;
 
     const state = store.getState;
     const isEncrypting = () => state().direction === 'encrypt';
@@ -64,8 +53,10 @@ export function createBatch({ core, files, screen, vault, session, audience, tem
         controller?.abort();
         controller = null;
         screen.keepAwake(false);
-        const untouched = state().entries.every(({ result }) => !result);
-        store.setState({ phase: isEncrypting() && untouched ? 'choosing' : 'stopped' });
+        // With nothing encrypted yet, the recipients can still be changed.
+        const startsOver = isEncrypting() && state().entries.every(({ result }) => !result);
+        if (startsOver) change(idsOf(state().entries.filter(canRetry)), UNTOUCHED);
+        store.setState({ phase: startsOver ? 'choosing' : 'stopped' });
         return dropCopies(state().entries);
     }
 
@@ -98,12 +89,8 @@ export function createBatch({ core, files, screen, vault, session, audience, tem
 
         // A cancelled run may still be closing its files.
         const shortage = await inTurn(async () => {
-            const lacking = whatFits
-                ? null
-                : await runner.shortageFor(
-                      entries.map(({ input }) => input),
-                      work,
-                  );
+            const inputs = entries.map(({ input }) => input);
+            const lacking = whatFits ? null : await runner.shortageFor(inputs, work);
             if (!lacking) await runner.run({ entries, work, meter, signal, report });
             return lacking;
         }).catch((error) => {
@@ -114,27 +101,6 @@ export function createBatch({ core, files, screen, vault, session, audience, tem
         screen.keepAwake(false);
         store.setState(shortage ? { phase: phaseBefore, shortage } : { phase: 'stopped' });
         if (!shortage) await dropCopies(state().entries);
-    }
-
-    function add(items) {
-        const { entries, direction } = state();
-        const present = new Set(entries.map(({ input }) => input?.uri));
-        const names = new Set(items.map(({ name }) => visibleName(name)));
-        const added = items
-            .filter(({ uri }) => !uri || !present.has(uri))
-            .map((input) => ({
-                ...UNTOUCHED,
-                id: nextId++,
-                name: visibleName(input.name),
-                size: input.size,
-                input,
-                error: problemWith(input, direction),
-            }));
-        // An item that is picked again takes the place of the one whose copy was removed.
-        const kept = entries.filter(
-            (entry) => entry.input || entry.result || !names.has(entry.name),
-        );
-        store.setState({ entries: [...kept, ...added] });
     }
 
     /** Shared output stays until the next launch, because another app may still be reading it. */
@@ -180,7 +146,7 @@ export function createBatch({ core, files, screen, vault, session, audience, tem
                     phase: direction === 'encrypt' ? 'choosing' : 'stopped',
                 });
             }
-            add(items);
+            store.setState({ entries: withItems(state().entries, items, direction) });
             if (state().phase === 'stopped') await run();
         },
 
@@ -195,7 +161,9 @@ export function createBatch({ core, files, screen, vault, session, audience, tem
         /** Does these entries again: failed ones, or decrypted ones whose file is gone. */
         async redo(entries) {
             if (controller) return;
-            change(idsOf(entries), UNTOUCHED);
+            const wanted = new Set(idsOf(entries));
+            const spent = state().entries.filter(({ id, output }) => wanted.has(id) && !output);
+            change(idsOf(spent), UNTOUCHED);
             await run();
         },
 

@@ -1,5 +1,5 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
-import { CodedError, MAX_FILE_BYTES, containerSize } from '../core/index.js';
+import { containerSize } from '../core/index.js';
 import { senderKeysOf } from './contacts.js';
 import { identify, misplaced } from './contents.js';
 import { UNKNOWN_TYPE, isMediaType, kindOf, safeFileName, typeOf } from './names.js';
@@ -59,13 +59,6 @@ export function decryptWork({ core, document, numbered }) {
             };
         },
     };
-}
-
-/** Why an item cannot be worked on, if that is known before it is opened. */
-export function problemWith(item, direction) {
-    if (item.problem) return new CodedError(item.problem);
-    const tooLarge = direction === 'encrypt' && item.size > MAX_FILE_BYTES;
-    return tooLarge ? new CodedError('too_large') : null;
 }
 
 /** The most extra space in use at any moment while `items` are worked on in order. */

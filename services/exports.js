@@ -1,4 +1,5 @@
-import { idsOf } from './batch.js';
+import { idsOf } from './entries.js';
+import { createTurns } from './in_turn.js';
 import { UNKNOWN_TYPE, kindOf } from './names.js';
 
 // React Native's text share settles before Android has put its sheet up.
@@ -10,33 +11,55 @@ const outputsOf = (entries) => entries.map(({ output }) => output);
 export const suitsPhotos = (entry) => hasOutput(entry) && kindOf(entry.result.mime) !== 'file';
 
 /** Every way out of the app: the share sheet, Files and Photos. */
-export function createExports({ share, photos, batch, tempFiles, autoLock }) {
+export function createExports({ share, photos, screen, batch, tempFiles, autoLock }) {
+    const inTurn = createTurns();
     const isPlaintext = () => batch.store.getState().direction === 'decrypt';
 
-    /** The entries as they are now: a lock or a second tap may have taken their files away. */
+    /** The entries as they are now: a lock or an earlier export may have taken their files away. */
     function current(entries) {
         const ids = new Set(idsOf(entries));
         return batch.store.getState().entries.filter((entry) => ids.has(entry.id) && entry.output);
     }
 
+    /** One export at a time. The batch is marked, so that it is not closed under it. */
+    const exporting = (wanted, send) =>
+        inTurn(async () => {
+            const entries = current(wanted);
+            if (!entries.length) return;
+            batch.store.setState({ exporting: true });
+            screen.keepAwake(true);
+            try {
+                await autoLock.excuse(() => send(entries));
+            } finally {
+                batch.store.setState({ exporting: false });
+                screen.keepAwake(batch.store.getState().phase === 'running');
+            }
+        });
+
     /** `save(items, onSaved)` may stop part-way; what it did not save is kept for another try. */
-    async function saveWith(entries, save) {
-        if (!entries.length) return;
+    const savingWith = (save) => async (entries) => {
         const plaintext = isPlaintext();
         const byOutput = new Map(entries.map((entry) => [entry.output, entry]));
         const removals = [];
         function onSaved(output) {
-            const entry = byOutput.get(output);
-            const changes = plaintext ? { result: entry.result, output: null } : {};
-            batch.change([entry.id], { saved: true, ...changes });
+            const { id, result } = byOutput.get(output);
+            batch.change([id], plaintext ? { saved: true, result, output: null } : { saved: true });
             if (plaintext) removals.push(tempFiles.remove(output));
         }
         try {
-            await autoLock.excuse(() => save(outputsOf(entries), onSaved));
+            await save(outputsOf(entries), onSaved);
         } finally {
             await Promise.all(removals);
         }
-    }
+    };
+
+    const sharingAs = (title) => async (entries) => {
+        const plaintext = isPlaintext();
+        if (!(await share.files(outputsOf(entries), { title }))) return;
+        const changes = plaintext ? { shared: true, output: null } : { shared: true };
+        batch.change(idsOf(current(entries)), changes);
+        if (plaintext) await tempFiles.removeAfterShare(outputsOf(entries));
+    };
 
     /** One file that the library refuses does not hold up the others. */
     async function saveEachToPhotos(items, onSaved) {
@@ -60,20 +83,12 @@ export function createExports({ share, photos, batch, tempFiles, autoLock }) {
         });
 
     return {
-        saveToFiles: (entries) => saveWith(current(entries), share.saveToFiles),
-        saveToPhotos: (entries) => saveWith(current(entries).filter(suitsPhotos), saveEachToPhotos),
+        saveToFiles: (entries) => exporting(entries, savingWith(share.saveToFiles)),
+        saveToPhotos: (entries) =>
+            exporting(entries.filter(suitsPhotos), savingWith(saveEachToPhotos)),
+        share: (entries, title) => exporting(entries, sharingAs(title)),
         shareText: (text, title) =>
             autoLock.excuse(() => share.text(text, { title }), TEXT_SHEET_MS),
-
-        async share(wanted, title) {
-            const entries = current(wanted);
-            if (!entries.length) return;
-            const plaintext = isPlaintext();
-            if (!(await autoLock.excuse(() => share.files(outputsOf(entries), { title })))) return;
-            const ids = idsOf(current(entries));
-            batch.change(ids, plaintext ? { shared: true, output: null } : { shared: true });
-            if (plaintext) await tempFiles.removeAfterShare(outputsOf(entries));
-        },
 
         /** Shares a card or backup, `{ name, bytes }`. The next launch deletes the file. */
         async shareFile(file, title) {

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { MAX_ARMOR_LENGTH, identifyText } from '../core/index.js';
-import { isLeft, isUnsent } from './batch.js';
+import { isLeft, isUnsent } from './entries.js';
 import { identify, withSource } from './contents.js';
 import { createTurns } from './in_turn.js';
 
@@ -16,10 +16,9 @@ export function createInbox({ files, session, batch, tempFiles }) {
 
     function enqueue(arrivals) {
         // A result that was dealt with and left on screen makes way.
-        const { phase, entries } = batch.store.getState();
-        if (phase === 'stopped' && !entries.some((entry) => isUnsent(entry) || isLeft(entry))) {
-            batch.close();
-        }
+        const { phase, entries, exporting } = batch.store.getState();
+        const unfinished = exporting || entries.some((entry) => isUnsent(entry) || isLeft(entry));
+        if (phase === 'stopped' && !unfinished) batch.close();
         const added = arrivals.map((arrival) => ({ ...arrival, id: nextId++ }));
         store.setState(({ waiting }) => ({ waiting: [...waiting, ...added] }));
     }
@@ -60,10 +59,12 @@ export function createInbox({ files, session, batch, tempFiles }) {
         canOpen,
         receive: (delivery) => inTurn(() => sort(delivery)),
 
-        /** Hands picked items to the batch, or keeps them if the app locked during the pick. */
+        /** Hands picked items to the batch, or keeps them if a lock or other work came during the pick. */
         async deliver(type, items) {
             if (!items.length) return;
-            if (session.store.getState().unlocked) await batch.take(type, items);
+            const { phase, direction } = batch.store.getState();
+            const isFree = !phase || (phase !== 'running' && direction === type);
+            if (isFree && session.store.getState().unlocked) await batch.take(type, items);
             else enqueue([{ type, items }]);
         },
 

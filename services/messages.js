@@ -6,11 +6,14 @@ import { refuseOtherText } from './contents.js';
 import { publicKeysOf } from './people.js';
 
 /**
- * Text messages. The draft lives here, in memory only, so that neither a lock nor going back
- * loses what was typed.
+ * Text messages. The `draft` and its encrypted `result` live here, in memory only, so that neither
+ * a lock nor going back loses what was typed.
  */
 export function createMessages({ core, vault, session, audience }) {
-    const store = createStore(() => ({ draft: '' }));
+    const store = createStore(() => ({ draft: '', result: null }));
+
+    // Once it is encrypted, the plaintext has no reason to outlive a lock.
+    session.onLock(() => store.getState().result && store.setState({ draft: '' }));
 
     function checkDraft() {
         const { draft } = store.getState();
@@ -25,10 +28,13 @@ export function createMessages({ core, vault, session, audience }) {
         store,
         checkDraft,
         setDraft: (draft) => store.setState({ draft }),
+        dropResult: () => store.setState({ result: null }),
 
-        /** Adds text that another app sent, after anything already typed. */
-        addToDraft: (text) =>
-            store.setState(({ draft }) => ({ draft: draft ? `${draft}\n\n${text}` : text })),
+        /** Takes text that another app sent, after anything typed and not yet encrypted. */
+        receive: (text) =>
+            store.setState(({ draft, result }) => ({
+                draft: draft && !result ? `${draft}\n\n${text}` : text,
+            })),
 
         async encryptDraft() {
             const text = checkDraft();
@@ -36,7 +42,8 @@ export function createMessages({ core, vault, session, audience }) {
             const armored = await session.withKeys([sender], ([keys]) =>
                 core.encryptText({ text, sender: keys, recipients: recipients.map(publicKeysOf) }),
             );
-            return { armored, recipientNames: recipients.map(({ name }) => name) };
+            const recipientNames = recipients.map(({ name }) => name);
+            store.setState({ result: { armored, recipientNames } });
         },
 
         async open(text) {

@@ -16,7 +16,7 @@ export async function detached({ file, name }, type = 'application/octet-stream'
 
 export async function download(file) {
     const wait = startedAt.length < BURST ? 0 : startedAt.shift() + BURST_MS - performance.now();
-    if (wait > 0) await new Promise((resolve) => setTimeout(resolve, wait));
+    if (wait > 0) await new Promise((resolve) => setTimeout(resolve, Math.min(wait, BURST_MS)));
     startedAt.push(performance.now());
 
     const href = URL.createObjectURL(file);

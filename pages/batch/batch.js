@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useApp, useWords } from '../../components/app_context';
 import Dialog from '../../components/dialog';
-import { isLeft, isUnsent } from '../../services/batch.js';
+import { isLeft, isUnsent } from '../../services/entries.js';
 import DecryptResult from '../decrypt/decrypt_result';
 import EncryptResult from '../encrypt/encrypt_result';
 import FileRecipients from '../encrypt/file_recipients';
@@ -13,7 +13,6 @@ const RESULTS = { encrypt: EncryptResult, decrypt: DecryptResult };
 
 /** What leaving would lose, as a key under `leave`, or null if nothing worth a question. */
 function lossFrom({ phase, direction, entries }) {
-    if (phase === 'running') return 'running';
     if (phase === 'choosing') return entries.filter(isLeft).length > 1 ? 'selection' : null;
     if (direction === 'decrypt') return null;
     if (entries.some(isUnsent)) return 'unsent';
@@ -27,9 +26,10 @@ function LeaveGuard() {
     const [loss, setLoss] = useState(null);
 
     usePreventRemove(true, () => {
-        const found = lossFrom(batch.store.getState());
-        if (found === 'running') batch.cancel();
-        else if (found) setLoss(found);
+        const state = batch.store.getState();
+        if (state.exporting) return;
+        if (state.phase === 'running') batch.cancel();
+        else if (lossFrom(state)) setLoss(lossFrom(state));
         else batch.close();
     });
 

@@ -9,7 +9,7 @@ import Label from '../../components/label';
 import Note from '../../components/note';
 import Page from '../../components/page';
 import Section from '../../components/section';
-import { canRetry, isLeft } from '../../services/batch.js';
+import { canRetry, isLeft, needsPicking } from '../../services/entries.js';
 import { suitsPhotos } from '../../services/exports.js';
 import { PADDED_COLUMN } from '../../theme/layout';
 
@@ -39,7 +39,7 @@ function Remedies({ entries, action }) {
     const { t } = useWords();
     const left = entries.filter(isLeft).length;
     const failed = entries.filter(canRetry);
-    const gone = entries.some(({ error, input }) => error && !input);
+    const gone = entries.some(needsPicking);
     if (!left && !failed.length && !gone) return null;
 
     return (
@@ -73,53 +73,45 @@ export default function Outcome({ title, action, renderResult, children }) {
     const { batch, exports, inbox } = useApp();
     const { t } = useWords();
     const navigation = useNavigation();
-    const { entries, direction } = useStore(batch.store);
+    const { entries, direction, exporting } = useStore(batch.store);
     const hasWaiting = useStore(inbox.store, ({ waiting }) => waiting.length > 0);
     const done = entries.filter(({ result }) => result);
     const failed = entries.filter(({ error }) => error);
     const ready = done.filter(({ output }) => output);
     const holdsPlaintext = direction === 'decrypt' && ready.length > 0;
 
-    const exit = (name, kind, icon, send) => (
+    const exit = (name, isMain, icon) => (
         <Button
             grow
-            kind={kind}
+            kind={isMain ? 'main' : 'quiet'}
             icon={icon}
             label={t(`common.${name}`)}
             busy={action.busy === name}
-            onPress={() => action.run(() => send(ready, t('common.share')), name)}
+            onPress={() => action.run(() => exports[name](ready, t('common.share')), name)}
         />
     );
 
     const footer = (
         <>
             <ErrorText error={action.error} />
-            {ready.length > 0 && (
-                <ButtonRow>
-                    {exit(
-                        'saveToFiles',
-                        holdsPlaintext ? 'main' : 'quiet',
-                        'tray-arrow-down',
-                        exports.saveToFiles,
-                    )}
-                    {holdsPlaintext &&
-                        ready.some(suitsPhotos) &&
-                        exit('saveToPhotos', 'quiet', 'image-outline', exports.saveToPhotos)}
-                    {exit(
-                        'share',
-                        holdsPlaintext ? 'quiet' : 'main',
-                        'share-variant',
-                        exports.share,
-                    )}
-                </ButtonRow>
-            )}
-            <Button
-                kind={ready.length ? 'link' : 'quiet'}
-                label={t(holdsPlaintext ? 'common.discard' : 'common.done')}
-                // The files must not be deleted under a save that is reading them.
-                disabled={Boolean(action.busy)}
-                onPress={navigation.goBack}
-            />
+            <ButtonRow>
+                {ready.length > 0 && (
+                    <>
+                        {exit('saveToFiles', holdsPlaintext, 'tray-arrow-down')}
+                        {holdsPlaintext &&
+                            ready.some(suitsPhotos) &&
+                            exit('saveToPhotos', false, 'image-outline')}
+                        {exit('share', !holdsPlaintext, 'share-variant')}
+                    </>
+                )}
+                <Button
+                    grow
+                    kind="quiet"
+                    label={t(holdsPlaintext ? 'common.discard' : 'common.done')}
+                    disabled={exporting}
+                    onPress={navigation.goBack}
+                />
+            </ButtonRow>
         </>
     );
 

@@ -16,11 +16,7 @@ export default function Progress() {
     const percent = totalBytes ? Math.min(100, Math.floor((100 * doneBytes) / totalBytes)) : 0;
 
     return (
-        <Page
-            root
-            title={title}
-            footer={<Button kind="quiet" label={t('common.cancel')} onPress={batch.cancel} />}
-        >
+        <Page root title={title}>
             <Section>
                 <Label kind="title">{t('common.countOf', { count: position, total: count })}</Label>
                 <Label numberOfLines={1} ellipsizeMode="middle">
@@ -47,6 +43,8 @@ export default function Progress() {
                 </View>
             </Section>
             <Note>{t('progress.stayOpen')}</Note>
+            {/* Not in the footer, where the second half of a double tap on Encrypt would land. */}
+            <Button kind="quiet" label={t('common.cancel')} onPress={batch.cancel} />
         </Page>
     );
 }

@@ -16,8 +16,16 @@ export default function CardReview({ card, existing, onAccepted, onCancel }) {
     const { t } = useWords();
     const action = useAction();
 
-    const footer = (
-        <>
+    return (
+        <Page title={t('contacts.import')}>
+            <Section>
+                <Label kind="title">{card.name}</Label>
+                <Fingerprint value={card.fingerprint} />
+            </Section>
+            {existing && <Label>{t('import.existing', { name: existing.name })}</Label>}
+            <Namesake person={card} />
+            <Note>{t('contacts.compare')}</Note>
+            {/* Not in the footer, where a double tap on Continue would add the card unseen. */}
             <ErrorText error={action.error} />
             <ButtonRow>
                 <Button grow kind="quiet" label={t('common.cancel')} onPress={onCancel} />
@@ -32,18 +40,6 @@ export default function CardReview({ card, existing, onAccepted, onCancel }) {
                     />
                 )}
             </ButtonRow>
-        </>
-    );
-
-    return (
-        <Page title={t('contacts.import')} footer={footer}>
-            <Section>
-                <Label kind="title">{card.name}</Label>
-                <Fingerprint value={card.fingerprint} />
-            </Section>
-            {existing && <Label>{t('import.existing', { name: existing.name })}</Label>}
-            <Namesake person={card} />
-            <Note>{t('contacts.compare')}</Note>
         </Page>
     );
 }

@@ -15,7 +15,7 @@ export default function Preview({ entry }) {
 
     if (!preview || undecodable) return null;
     return (
-        <View className="overflow-hidden rounded-lg bg-page">
+        <View className="overflow-hidden rounded-lg bg-page" tabIndex={preview.uri ? 0 : -1}>
             {preview.uri ? (
                 <Image
                     accessible

@@ -10,7 +10,7 @@ const BADGE = 'absolute bottom-1.5 flex-row items-center gap-1 rounded-md bg-bla
 
 /** 0:07, 12:30 or 1:02:03. */
 const clock = (seconds) =>
-    new Date(Math.round(seconds) * 1000)
+    new Date(Math.max(1, Math.round(seconds)) * 1000)
         .toISOString()
         .slice(11, 19)
         .replace(/^(00:)?0/, '');

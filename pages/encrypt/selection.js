@@ -10,7 +10,7 @@ import Note from '../../components/note';
 import Section from '../../components/section';
 import Thumbnail from '../../components/thumbnail';
 import useAction from '../../components/use_action';
-import { isLeft } from '../../services/batch.js';
+import { isLeft } from '../../services/entries.js';
 import { kindOf, typeOf } from '../../services/names.js';
 
 const TILE = 96;
@@ -85,6 +85,7 @@ export default function Selection() {
         <Section title={summary.join(' · ')}>
             <FlatList
                 horizontal
+                testID="selection"
                 data={[...skipped, ...usable]}
                 initialNumToRender={7}
                 windowSize={3}

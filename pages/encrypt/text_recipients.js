@@ -3,9 +3,11 @@ import Recipients from './recipients';
 
 export default function TextRecipients({ navigation }) {
     const { messages } = useApp();
-    return (
-        <Recipients
-            onEncrypt={async () => navigation.navigate('TextResult', await messages.encryptDraft())}
-        />
-    );
+
+    async function encrypt() {
+        await messages.encryptDraft();
+        navigation.navigate('TextResult');
+    }
+
+    return <Recipients onEncrypt={encrypt} />;
 }

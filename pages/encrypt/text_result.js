@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useApp, useWords } from '../../components/app_context';
 import Button from '../../components/button';
 import ButtonRow from '../../components/button_row';
@@ -9,11 +10,16 @@ import Page from '../../components/page';
 import Section from '../../components/section';
 import useAction from '../../components/use_action';
 
-export default function TextResult({ navigation, route }) {
+export default function TextResult({ navigation }) {
     const { exports, messages } = useApp();
     const { t } = useWords();
     const action = useAction();
-    const { armored, recipientNames } = route.params;
+    const [{ armored, recipientNames }] = useState(messages.store.getState().result);
+
+    useEffect(
+        () => navigation.addListener('beforeRemove', messages.dropResult),
+        [navigation, messages],
+    );
 
     function done() {
         messages.setDraft('');
@@ -33,8 +39,8 @@ export default function TextResult({ navigation, route }) {
                         action.run(() => exports.shareText(armored, t('text.encrypted')))
                     }
                 />
+                <Button grow kind="quiet" label={t('common.done')} onPress={done} />
             </ButtonRow>
-            <Button kind="link" label={t('common.done')} onPress={done} />
         </>
     );
 

@@ -11,7 +11,7 @@ import TabBar from './tab_bar';
 
 const TABS = [
     { name: 'encrypt', icon: 'file-lock', Content: EncryptTab },
-    { name: 'decrypt', icon: 'file-lock-open', Content: DecryptTab },
+    { name: 'decrypt', icon: 'lock-open-variant', Content: DecryptTab },
     { name: 'contacts', icon: 'account-multiple', Content: ContactsTab },
     { name: 'identities', icon: 'key-variant', Content: IdentitiesTab },
 ];

@@ -30,12 +30,14 @@ export default function DeleteIdentity({ identity, onClose, onDeleted }) {
             }}
         >
             <Field
+                onCard
                 label={t('identities.typeName')}
                 value={typedName}
                 onChangeText={setTypedName}
                 error={action.errorIn(['name_differs'])}
             />
             <PasswordField
+                onCard
                 action={action}
                 value={password}
                 onChangeText={setPassword}

@@ -1,6 +1,8 @@
+import assert from 'node:assert/strict';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { after, afterEach } from 'node:test';
 import { chromium } from 'playwright-core';
 import { findChromium } from '../../scripts/chromium.js';
 import { serve } from '../../scripts/serve.js';
@@ -54,4 +56,12 @@ export async function openBrowsers() {
     }
 
     return { newUser, folder, problems, close };
+}
+
+/** Browsers for one test file, which must end with no page error and no foreign request. */
+export async function browsersForTests() {
+    const browsers = await openBrowsers();
+    afterEach(() => assert.deepEqual(browsers.problems.splice(0), []));
+    after(browsers.close);
+    return browsers;
 }

@@ -20,6 +20,9 @@ export async function eventually(check, tries = 200) {
     }
 }
 
+/** Matches a label that is `name`, or `name` and then details. */
+const leading = (name) => new RegExp(`^${name.replace(/[^\p{L}\p{N} ]/gu, '\\$&')}(, |$)`);
+
 /** One person at the app's real screens, who finds things by their roles and words. */
 export class User {
     constructor(page) {
@@ -27,19 +30,19 @@ export class User {
     }
 
     find = (role, name) => this.page.getByRole(role, { name, exact: true }).last();
-    tap = (name) => this.find('button', name).click();
+    tap = (name) => this.find('button', leading(name)).click();
     tab = (name) => this.find('tab', name).click();
-    open = (name) => this.find('button', new RegExp(`^${name}, `)).click();
-    tick = (name) => this.find('checkbox', new RegExp(`^${name}(, |$)`)).click();
+    tick = (name) => this.find('checkbox', leading(name)).click();
     type = (label, text) => this.find('textbox', label).fill(text);
     text = (text) => this.page.getByText(text, { exact: true }).filter({ visible: true });
     sees = (text) => this.text(text).first().waitFor();
     reaches = (title) => this.find('heading', title).waitFor();
     clipboard = () => this.page.evaluate(() => navigator.clipboard.readText());
     fingerprint = () => this.page.getByTestId('fingerprint').last().innerText();
+    vault = async () => JSON.parse(await this.page.evaluate(() => localStorage.vault));
 
     async choose(row, option) {
-        await this.open(row);
+        await this.tap(row);
         await this.find('radio', option).click();
     }
 
@@ -101,7 +104,7 @@ export class User {
 
     async card(name) {
         await this.tab('Identities');
-        await this.open(name);
+        await this.tap(name);
         await this.tap('Copy');
         await this.sees('Copied');
         await this.tap('Back');

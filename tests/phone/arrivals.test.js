@@ -172,6 +172,6 @@ test('a lone plain-text file, which Android drops, is not lost in silence', asyn
     phone.share({ documents: [document('a.txt')] });
     await launch();
     phone.share({ documents: [document('a.txt')] });
-    const outcome = [isIos ? 'in 5' : 'source_unreadable'];
+    const outcome = [isIos ? 'in 5' : 'not_handed_over'];
     expect(await outcomes()).toEqual([outcome, outcome]);
 });

@@ -1,0 +1,126 @@
+/**
+ * Labels, contrast, target sizes and overflow on every screen. THOROUGH=1 covers every language;
+ * SCREENSHOTS=<folder> keeps a picture of each screen.
+ */
+import assert from 'node:assert/strict';
+import { mkdtempSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import axe from 'axe-core';
+import { browsersForTests } from './browser.js';
+import { tour } from './tour.js';
+import { PASSWORD } from './user.js';
+
+const browsers = await browsersForTests();
+const NARROW = { width: 320, height: 568 };
+const MORE_LANGUAGES = ['de', 'es', 'fr', 'ja', 'pl', 'pt', 'tr', 'zh-Hans'];
+
+const TOURS = [
+    { tag: 'en', light: true, viewport: { width: 390, height: 844 } },
+    { tag: 'uk', viewport: NARROW },
+    ...(process.env.THOROUGH
+        ? [
+              { tag: 'en', viewport: { width: 820, height: 1180 } },
+              ...MORE_LANGUAGES.map((tag, index) => ({
+                  tag,
+                  light: index % 2 === 0,
+                  viewport: NARROW,
+              })),
+          ]
+        : []),
+];
+
+/** Runs in the page. */
+async function faultsOnScreen() {
+    const { violations } = await window.axe.run({
+        runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+    });
+    const faults = violations.flatMap(({ id, nodes }) =>
+        nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+    );
+    const controls = document.querySelectorAll(
+        'input, textarea, [role=button], [role=tab], [role=switch], [role=checkbox], [role=radio]',
+    );
+    for (const control of controls) {
+        const { width, height, right } = control.getBoundingClientRect();
+        const scrollsSideways = control.closest('[data-testid=selection]');
+        if (width && Math.min(width, height) < 44) faults.push(`small: ${control.ariaLabel}`);
+        if (right > innerWidth + 1 && !scrollsSideways)
+            faults.push(`cut off: ${control.ariaLabel}`);
+    }
+    if (document.body.innerText.includes('[missing')) faults.push('missing words');
+    return faults;
+}
+
+for (const { tag, light, viewport } of TOURS) {
+    const title = `${tag}_${light ? 'light' : 'dark'}_${viewport.width}`;
+    test(`every screen is accessible: ${title}`, async () => {
+        const user = await browsers.newUser({ locale: tag, viewport });
+        await user.page.evaluate(axe.source);
+        const faults = [];
+        let count = 0;
+
+        async function look(name) {
+            // A pressed button fades back in.
+            await user.page.waitForTimeout(300);
+            faults.push(
+                ...(await user.page.evaluate(faultsOnScreen)).map((one) => `${name}: ${one}`),
+            );
+            if (!process.env.SCREENSHOTS) return;
+            const number = `${++count}`.padStart(2, '0');
+            await user.page.screenshot({
+                path: join(process.env.SCREENSHOTS, title, `${number}_${name}.png`),
+            });
+        }
+
+        await tour({ user, folder: mkdtempSync(join(browsers.folder, 'tour-')), tag, light, look });
+        assert.deepEqual(faults, []);
+    });
+}
+
+test('the keyboard reaches controls in reading order, and works them', async () => {
+    const user = await browsers.newUser();
+    const { keyboard } = user.page;
+    const focused = () => user.page.evaluate(() => document.activeElement.ariaLabel.split(', ')[0]);
+
+    async function tabThrough(count) {
+        const labels = [];
+        while (labels.length < count) {
+            await keyboard.press('Tab');
+            labels.push(await focused());
+        }
+        return labels;
+    }
+
+    await user.reaches('Welcome');
+    assert.deepEqual(await tabThrough(5), [
+        'Password',
+        'Show password',
+        'Confirm password',
+        'Show password',
+        'Set password',
+    ]);
+    await user.type('Password', PASSWORD);
+    await keyboard.press('Enter');
+    await keyboard.type(PASSWORD);
+    await keyboard.press('Enter');
+    await user.createIdentity('Ana');
+
+    await user.tab('Encrypt');
+    await user.find('button', 'Lock').focus();
+    assert.deepEqual(await tabThrough(8), [
+        'Settings',
+        'Encrypt',
+        'Decrypt',
+        'Contacts',
+        'Identities',
+        'Files',
+        'Photos/Videos',
+        'Text',
+    ]);
+    await user.tap('Settings');
+    await user.find('button', 'Back').focus();
+    assert.equal((await tabThrough(4)).at(-1), 'Dark theme');
+    await keyboard.press('Enter');
+    await user.page.getByRole('switch', { checked: false }).waitFor();
+});

@@ -1,0 +1,224 @@
+import assert from 'node:assert/strict';
+import { readFileSync, renameSync, utimesSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { browsersForTests } from './browser.js';
+import { MARKER, cardFor, onDisk, picture } from './samples.js';
+import { eventually, file } from './user.js';
+
+const browsers = await browsersForTests();
+const { folder } = browsers;
+const ana = await browsers.newUser();
+const small = onDisk(folder, 'small.txt');
+// Long enough to act while it is being encrypted, on any machine.
+const large = onDisk(folder, 'large.mov', 2 ** 32);
+
+const filesKept = (count) =>
+    eventually(async () => assert.equal((await ana.storedFiles()).length, count));
+const nothingLeaks = () => eventually(async () => assert.equal(await ana.stores(MARKER), false));
+
+async function discard() {
+    await ana.tap('Back');
+    await ana.tap('Discard');
+    await filesKept(0);
+}
+
+test('an identity and a contact can be added without losing the selection', async () => {
+    await ana.setPassword();
+    await ana.tap('Back');
+    await ana.selectFiles([small]);
+    await ana.tap('Add identity');
+    await ana.createIdentity('Ana');
+    await ana.tap('Encrypt');
+    await ana.sees('Choose at least one recipient.');
+    await ana.page.getByText('you need their contact card').waitFor();
+    for (const name of ['José Núñez', 'Chie']) {
+        await ana.pasteCard(cardFor(name));
+        await ana.tap('Add contact');
+    }
+    await ana.sees('1 item · 21 B');
+});
+
+test('the choice survives searching, and one tap includes yourself', async () => {
+    await ana.type('Search', 'NUNEZ');
+    await eventually(async () => assert.equal(await ana.page.getByRole('checkbox').count(), 1));
+    await ana.tick('José Núñez');
+    await ana.type('Search', 'chi');
+    await ana.tick('Chie');
+    await ana.sees('2 of 50');
+    await ana.sees('You will not be able to open the result.');
+    await ana.tap('Include me');
+    await ana.sees('3 of 50');
+    assert.equal(await ana.text('You will not be able to open the result.').count(), 0);
+    await ana.tap('Encrypt');
+    await ana.sees('For José Núñez, Chie, Ana');
+});
+
+test('Done asks before it deletes output that was never sent', async () => {
+    await ana.tap('Done');
+    await ana.tap('Cancel');
+    await filesKept(1);
+    await nothingLeaks();
+    await discard();
+});
+
+test('41 files with awkward names go out at once, and come back at once', async () => {
+    const names = [
+        'two words #1 100%.txt',
+        '[a] (b) 😀.bin',
+        'no_extension',
+        'same.jpg',
+        'same.jpg',
+    ];
+    const files = Array.from({ length: 40 }, (_, index) =>
+        file(names[index] ?? `${index}.jpg`, `${MARKER} ${index}`),
+    );
+    files.push(file('empty', ''));
+    const containers = await ana.send(files, 'Ana', 'Chie');
+    await filesKept(0);
+    assert.ok(containers.some(({ name }) => name === 'same (2).jpg.dfx'));
+
+    await ana.decrypt(containers);
+    await ana.sees('41 of 41 done');
+    const saved = await ana.save('Save to Files', files.length);
+    files[4].name = 'same (2).jpg';
+    const contents = (list) => list.map(({ name, buffer }) => `${name}: ${buffer}`).sort();
+    assert.deepEqual(contents(saved), contents(files));
+    await filesKept(0);
+    await ana.tap('Done');
+});
+
+test('an item over 4 GiB is marked, an item can be removed, and the rest go on', async () => {
+    await ana.selectFiles([onDisk(folder, 'huge.iso', 2 ** 32 + 1), large, small]);
+    await ana.page.getByText(/huge\.iso\s+Larger than the limit of 4 GiB/).waitFor();
+    await ana.sees('2 items · 4.3 GB');
+    await ana.tap('Remove large.mov');
+    await ana.encryptFor('Chie');
+    await ana.sees('1 of 2 done');
+    await discard();
+});
+
+test('Cancel deletes the partial output and keeps what was finished', async () => {
+    await ana.selectFiles([small, large]);
+    await ana.encryptFor('Chie');
+    await ana.sees('2 of 2');
+    await ana.page.getByText(/^About .+ left$/).waitFor();
+    await ana.tap('Cancel');
+    await ana.sees('1 of 2 done');
+    await filesKept(1);
+    await nothingLeaks();
+});
+
+test('after a lock the user sees what is done and what is left', async () => {
+    await ana.page.clock.setFixedTime(Date.now());
+    await ana.tap('Continue (1 left)');
+    await ana.reaches('Encrypting');
+    await ana.setVisible(false);
+    await ana.page.getByTestId('cover').waitFor();
+    await ana.page.clock.setSystemTime(Date.now() + 120_000);
+    await ana.setVisible(true);
+    await ana.reaches('Locked');
+    await filesKept(1);
+    await ana.unlock();
+    await ana.sees('small.txt.dfx');
+    await ana.sees('Not done yet');
+});
+
+test('output can be shared twice, and then stays until the next launch', async () => {
+    const [[first], [second]] = [await ana.save('Share'), await ana.save('Share')];
+    assert.ok(first.buffer.equals(second.buffer));
+    await ana.tap('Done');
+    await ana.tap('Discard');
+    await ana.tab('Encrypt');
+    await filesKept(1);
+    await ana.restart();
+    await filesKept(0);
+});
+
+test('a file that cannot be read fails alone, and Retry finishes it', async () => {
+    const moved = onDisk(folder, 'moved.txt');
+    await ana.selectFiles([moved, small]);
+    await ana.sees('2 items · 42 B');
+    renameSync(moved, `${moved}.away`);
+    await ana.encryptFor('Ana');
+    await ana.sees('The file cannot be read. It may have been moved or deleted.');
+    await filesKept(1);
+    renameSync(`${moved}.away`, moved);
+    await ana.tap('Retry');
+    await ana.sees('2 of 2 done');
+    assert.equal((await ana.save('Save moved.txt.dfx to Files'))[0].name, 'moved.txt.dfx');
+    assert.equal(readFileSync(moved, 'utf8'), MARKER);
+    await discard();
+});
+
+test('decrypted files go on lock and on launch', async () => {
+    const containers = await ana.send([small], 'Ana');
+    await ana.tap('Settings');
+    await ana.choose('Auto-lock', 'Immediately');
+    await ana.tap('Back');
+    await ana.decrypt(containers);
+    await ana.sees(MARKER);
+    assert.equal(await ana.stores(MARKER), true);
+    await ana.setVisible(false);
+    await nothingLeaks();
+    await ana.setVisible(true);
+    await ana.unlock();
+    await ana.tap('Continue (1 left)');
+    await ana.sees(MARKER);
+    await ana.restart();
+    await nothingLeaks();
+});
+
+test('the grid is newest first, filtered, and numbered in the order of choice', async () => {
+    const paths = ['old.jpg', 'clip.mp4', 'new.jpg'].map((name, index) => {
+        const path = join(folder, name);
+        writeFileSync(path, picture(name).buffer);
+        utimesSync(path, index + 1, index + 1);
+        return path;
+    });
+    const tiles = ana.page.getByRole('checkbox');
+    const shows = (...names) =>
+        eventually(async () =>
+            assert.deepEqual(
+                await tiles.evaluateAll((all) => all.map((one) => one.ariaLabel)),
+                names,
+            ),
+        );
+
+    await ana.tap('Photos/Videos');
+    await ana.page.getByText('Nothing here yet').waitFor();
+    await ana.pick('Select more', paths);
+    await shows('new.jpg', 'clip.mp4', 'old.jpg');
+    for (const name of ['clip.mp4', 'old.jpg', 'new.jpg', 'clip.mp4']) await ana.tick(name);
+    assert.match(await ana.find('checkbox', 'new.jpg').innerText(), /2/);
+    await ana.tab('Videos');
+    await shows('clip.mp4');
+    await ana.tap('Continue with 2 items');
+
+    await ana.tap('Add photos');
+    await ana.tick('clip.mp4');
+    await ana.tick('old.jpg');
+    await ana.tap('Continue with 2 items');
+    await ana.page.getByText(/^3 items/).waitFor();
+    await discard();
+});
+
+test('too little space is named first, and a disk that fills says so', async () => {
+    const session = await ana.page.context().newCDPSession(ana.page);
+    const { origin } = new URL(ana.page.url());
+    await session.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 20e6 });
+    const report = (quota) =>
+        ana.page.evaluate((bytes) => {
+            navigator.storage.estimate = async () => ({ quota: bytes, usage: 0 });
+        }, quota);
+
+    await report(20e6);
+    await ana.selectFiles([onDisk(folder, 'video.mp4', 50e6), small]);
+    await ana.encryptFor('Ana');
+    await ana.sees('This needs 50 MB of space, and 20 MB is free.');
+    await report(1e9);
+    await ana.tap('Do what fits');
+    await ana.sees('The device is out of space. Free some and try again.');
+    await ana.sees('1 of 2 done');
+    await filesKept(1);
+});

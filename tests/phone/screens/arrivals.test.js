@@ -1,0 +1,102 @@
+import { screen } from '@testing-library/react-native';
+import phone from '../fakes';
+import * as user from './driver';
+
+const document = (name, bytes) =>
+    phone.addDocument({ name, bytes, mime: 'application/octet-stream' });
+const share = (...documents) => user.happens(() => phone.share({ documents }));
+
+async function setPassword() {
+    await user.type('Password', user.PASSWORD);
+    await user.type('Confirm password', user.PASSWORD);
+    await user.tap('Set password');
+}
+
+test('files that launch the app wait through set-up, and a card can join them', async () => {
+    phone.share({ documents: [document('a.dfx', user.MARKER), document('b', 'b')] });
+    await user.launch();
+    await setPassword();
+    await user.type('Name', 'Ana');
+    await user.tap('Create identity');
+    await user.tap('Later');
+    await user.sees(/^2 items/);
+
+    await share(document('card.jpg', user.fixture('card.dfcard')));
+    await user.tap('Add contact');
+    await user.encryptFor('Богдан');
+    await user.sees('a.dfx.dfx');
+    await user.until(() => expect(phone.appHolds(user.MARKER)).toBe(false));
+});
+
+test('a container opened while locked waits, and is then decrypted', async () => {
+    await user.startAsAna();
+    await user.tap('Lock');
+    await user.happens(() => phone.openIn(document('photo.jpg', user.fixture('container.dfx'))));
+    await user.unlock();
+    await user.sees('From Богдан');
+    await user.tap('Discard');
+    await user.until(() => expect(user.cachedFiles()).toEqual([]));
+});
+
+test('a backup that arrives before set-up goes to Restore', async () => {
+    phone.openIn(document('backup.bin', user.fixture('backup.dfbak')));
+    await user.launch();
+    await setPassword();
+    await user.type('Backup password', 'backup password');
+    await user.tap('Restore identity');
+    await user.find('button', /^Богдан, .*, Default identity/);
+});
+
+test('a card on screen outlives a lock, and is gone once dealt with', async () => {
+    await user.startAsAna({ autoLockSeconds: 0 });
+    await share(document('card', user.vector('card_quoted_reply.txt')));
+    await user.sees('千恵');
+    await user.leaveAndReturn();
+    await user.unlock();
+    await user.tap('Add contact');
+    await user.find('switch', 'Verified');
+    await user.leaveAndReturn();
+    await user.unlock();
+    await user.find('tab', 'Encrypt');
+});
+
+test('shared text is opened if it is a message, and otherwise offered for encryption', async () => {
+    await user.startAsAna();
+    await user.happens(() => phone.share({ text: `${user.fixture('message.txt')}` }));
+    await user.sees('Привіт 👋 second line');
+    await user.tap('Done');
+    await user.happens(() => phone.share({ text: 'https://example.com/a' }));
+    await user.until(() =>
+        expect(screen.getByLabelText('Message')).toHaveDisplayValue('https://example.com/a'),
+    );
+});
+
+test('an arrival waits for output that has not been sent', async () => {
+    await user.startAsAna();
+    await user.pick('Files', { name: 'a', bytes: 'a' });
+    await user.encryptFor('Богдан');
+    await user.sees('a.dfx');
+    await share(document('b', 'b'));
+    await user.sees(/Something else has arrived/);
+    await user.tap('Share');
+    await user.tap('Done');
+    await user.find('button', 'Remove b');
+});
+
+test('a card is scanned; with the camera denied the other ways remain', async () => {
+    await user.startAsAna({ autoLockSeconds: 0 });
+    await user.tab('Contacts');
+    await user.tap('Import card');
+    phone.answer('permission', 'denied');
+    await user.tap('Scan QR code');
+    await user.sees(/choose the card’s file or paste its text/);
+    await user.tap('Stop scanning');
+
+    phone.setPermission('camera', 'full');
+    await user.tap('Scan QR code');
+    await user.until(() => screen.getByTestId('camera'));
+    await user.happens(() => phone.scan('https://example.com'));
+    await user.sees('This is not a complete, valid contact card.');
+    await user.happens(() => phone.scan(`${user.vector('card_clean.txt')}`));
+    await user.sees('千恵');
+});

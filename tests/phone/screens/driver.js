@@ -1,0 +1,108 @@
+/** Drives the real App.js on the fake phone, finding things by their roles and words. */
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import App from '../../../App';
+import phone from '../fakes';
+
+export const PASSWORD = 'correct horse battery';
+export const MARKER = 'a very private marker';
+
+const PATIENCE = { timeout: 20_000, interval: 20 };
+
+const testFile = (path) => readFileSync(join(process.cwd(), 'tests', path));
+
+/** From the frozen release: Ana's vault, with Богдан as a contact, and what he sent her. */
+export const fixture = (name) => testFile(`fixtures/v1/${name}`);
+export const vector = (name) => testFile(`vectors/${name}`);
+
+export const until = (check) => waitFor(check, PATIENCE);
+export const find = (role, name) => until(() => screen.getAllByRole(role, { name }).at(-1));
+export const sees = (text) => screen.findAllByText(text, {}, PATIENCE);
+
+/** Does not wait for what the event starts, which a test may be holding. */
+export const happens = (event) =>
+    act(async () => {
+        event();
+    });
+
+async function press(role, name) {
+    await until(() => expect(screen.getAllByRole(role, { name }).at(-1)).toBeEnabled());
+    const target = await find(role, name);
+    await happens(() => fireEvent.press(target));
+}
+
+const starting = (name) => new RegExp(`^${name}(, |$)`);
+
+export const tap = (name) => press('button', starting(name));
+export const tab = (name) => press('tab', name);
+export const flip = (name) => press('switch', name);
+export const tick = (name) => press('checkbox', starting(name));
+
+export async function choose(row, option) {
+    await tap(row);
+    await press('radio', option);
+}
+
+export async function type(label, text) {
+    fireEvent.changeText(await until(() => screen.getByLabelText(label)), text);
+}
+
+export async function launch() {
+    render(<App />);
+    await happens(() => {});
+}
+
+export async function relaunch() {
+    screen.unmount();
+    phone.relaunch();
+    await launch();
+}
+
+export async function unlock(password = PASSWORD) {
+    await type('Password', password);
+    await tap('Unlock');
+}
+
+export const storedVault = () => JSON.parse(phone.storage.get('vault'));
+
+export function storeVault(config, changes) {
+    const vault = { ...JSON.parse(fixture('vault.json')), ...changes };
+    Object.assign(vault.config, { language: null, autoLockSeconds: 60 }, config);
+    phone.storage.set('vault', JSON.stringify(vault));
+}
+
+/** Launches on the frozen vault, and unlocks. */
+export async function startAsAna(config, changes) {
+    storeVault(config, changes);
+    await launch();
+    await unlock();
+    await find('button', 'Settings');
+}
+
+export const leaveAndReturn = () =>
+    happens(() => ['inactive', 'background', 'active'].forEach(phone.setAppState));
+
+export async function pick(button, ...documents) {
+    phone.answer('pick', documents.map(phone.addDocument));
+    await tap(button);
+}
+
+export async function encryptFor(...names) {
+    for (const name of names) await tick(name);
+    await tap('Encrypt');
+}
+
+export async function decrypt(...documents) {
+    await tab('Decrypt');
+    await pick('Pick files', ...documents);
+}
+
+export const cachedFiles = () =>
+    phone.appFiles().filter(({ path }) => !path.endsWith('vault_marker'));
+export const promptsOf = (kind) => phone.prompts.filter((prompt) => prompt.kind === kind);
+
+afterEach(() => {
+    expect(phone.requests).toEqual([]);
+    if (!screen.isDetached) expect(screen.queryByText(/Raw system text|\[missing/)).toBeNull();
+});

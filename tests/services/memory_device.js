@@ -1,0 +1,170 @@
+import nodeCrypto from 'node:crypto';
+import { CodedError, nodeStyleEngine } from '../../core/index.js';
+
+/** node:crypto with scrypt's cost turned down, so that a test can unlock hundreds of times. */
+const cheapCrypto = {
+    ...nodeCrypto,
+    scrypt: (password, salt, length, options, done) =>
+        nodeCrypto.scrypt(
+            password,
+            salt,
+            length,
+            { ...options, N: Math.min(options.N, 1024) },
+            done,
+        ),
+};
+
+const FAILURES = {
+    storage: 'storage_failed',
+    marker: 'storage_failed',
+    keystore: 'biometric_failed',
+    files: 'write_failed',
+    source: 'source_unreadable',
+    sink: 'disk_full',
+    share: 'save_failed',
+    photos: 'save_failed',
+};
+
+/** What outlives the app's process. `cache` maps a file's key to `{ area, chunks }`. */
+export const newDisk = () => ({
+    document: null,
+    marker: false,
+    keystore: null,
+    cache: new Map(),
+    originals: new Map(),
+    saved: [],
+    capacity: Infinity,
+    nextKey: 0,
+});
+
+export const bytesOf = (file) => Buffer.concat(file.chunks);
+export const cached = (disk, area) => [...disk.cache.values()].filter((file) => file.area === area);
+
+export const holds = (disk, text) =>
+    Boolean(disk.document?.includes(text)) ||
+    [...disk.cache.values()].some((file) => bytesOf(file).includes(text));
+
+/** A file as a picker gives it: the user's own, or with `owned` a copy that was handed over. */
+export function addFile(disk, name, bytes, { owned = false, ...rest } = {}) {
+    const file = { area: 'incoming', chunks: [Buffer.from(bytes)] };
+    const uri = `file-${disk.nextKey++}`;
+    (owned ? disk.cache : disk.originals).set(uri, file);
+    return { name, mime: null, size: bytesOf(file).length, uri, owned, ...rest };
+}
+
+function filesOn(disk, call) {
+    const used = () =>
+        [...disk.cache.values()].reduce((sum, file) => sum + bytesOf(file).length, 0);
+
+    function put(area, chunks) {
+        const uri = `file-${disk.nextKey++}`;
+        disk.cache.set(uri, { area, chunks });
+        return uri;
+    }
+
+    function open(item) {
+        const file = disk.cache.get(item.uri) ?? disk.originals.get(item.uri);
+        if (!file) throw new CodedError('source_unreadable');
+        const bytes = bytesOf(file);
+        const staged = item.needsCopy && put('staging', [bytes]);
+        return {
+            name: item.name,
+            mime: item.mime,
+            size: bytes.length,
+            read: call('source.read', (offset, length) => bytes.subarray(offset, offset + length)),
+            close: () => call('source.close', () => disk.cache.delete(staged))().catch(() => {}),
+        };
+    }
+
+    function create(area) {
+        const chunks = [];
+        const uri = put(area, chunks);
+        return {
+            append: call('sink.append', (bytes) => {
+                if (used() + bytes.length > disk.capacity) throw new CodedError('disk_full');
+                chunks.push(Buffer.from(bytes));
+            }),
+            finish: call('sink.finish', (name, mime) => {
+                if (!disk.cache.has(uri)) throw new CodedError('write_failed');
+                return { name, mime, size: bytesOf({ chunks }).length, uri, owned: true };
+            }),
+            discard: call('sink.discard', () => disk.cache.delete(uri)),
+        };
+    }
+
+    return {
+        open: call('files.open', open),
+        create: call('files.create', create),
+        remove: call('files.remove', ({ uri, owned }) => owned && disk.cache.delete(uri)),
+        clear: call('files.clear', (area) =>
+            disk.cache.forEach((file, uri) => file.area === area && disk.cache.delete(uri)),
+        ),
+        clearLeftovers: call('files.clearLeftovers', () => {}),
+        freeSpace: call('files.freeSpace', () => disk.capacity - used()),
+    };
+}
+
+/**
+ * A device in memory, for one run of the app. Every storage, file and keystore call goes through
+ * `device.intercept(name, perform, failure)`, which a test may replace.
+ */
+export function memoryDevice(disk, { realScrypt = false, lingerMs = 0 } = {}) {
+    const listeners = new Set();
+    let appState = 'active';
+
+    const call =
+        (name, work) =>
+        async (...args) =>
+            device.intercept(
+                name,
+                () => work(...args),
+                new CodedError(FAILURES[name.split('.')[0]]),
+            );
+
+    function save({ name, uri }) {
+        if (!disk.cache.has(uri)) throw new CodedError('save_failed');
+        disk.saved.push({ name, bytes: bytesOf(disk.cache.get(uri)) });
+    }
+
+    const device = {
+        intercept: (name, perform) => perform(),
+        nextPick: [],
+        setAppState(state) {
+            appState = state;
+            listeners.forEach((listener) => listener(state));
+        },
+
+        tenancy: { claim() {} },
+        engine: { load: () => nodeStyleEngine(realScrypt ? nodeCrypto : cheapCrypto) },
+        screen: { protect() {}, keepAwake: (on) => (device.awake = on) },
+        arrivals: { subscribe: (listener) => (device.send = listener) },
+        lifecycle: { current: () => appState, subscribe: (listener) => listeners.add(listener) },
+        picker: { pick: async () => device.nextPick },
+        files: filesOn(disk, call),
+        storage: {
+            read: call('storage.read', () => disk.document),
+            write: call('storage.write', (text) => (disk.document = text)),
+        },
+        marker: {
+            exists: call('marker.exists', () => disk.marker),
+            set: call('marker.set', () => (disk.marker = true)),
+            remove: call('marker.remove', () => (disk.marker = false)),
+        },
+        keystore: {
+            isAvailable: async () => true,
+            get: call('keystore.get', () => disk.keystore),
+            set: call('keystore.set', (value) => (disk.keystore = value)),
+            delete: call('keystore.delete', () => (disk.keystore = null)),
+        },
+        photos: { save: call('photos.save', save) },
+        share: {
+            lingerMs,
+            files: call('share.files', () => true),
+            async saveToFiles(items, onSaved) {
+                for (const item of items)
+                    await call('share.save', save)(item).then(() => onSaved(item));
+            },
+        },
+    };
+    return device;
+}

@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict';
+import { createCore } from '../../core/index.js';
+import { launch } from '../../services/index.js';
+import { addFile, bytesOf, memoryDevice, newDisk } from './memory_device.js';
+
+export const PASSWORD = 'correct horse battery';
+export const MARKER = 'a very private marker';
+
+export const twice = (password) => ({ password, confirmation: password });
+export const refuses = (task, code) => assert.rejects(async () => task(), { code });
+export const settle = () => new Promise((resolve) => setImmediate(resolve));
+
+export async function start(disk = newDisk(), options) {
+    const device = memoryDevice(disk, options);
+    return { ...(await launch(device, () => 'Unlock')), device, disk };
+}
+
+export async function unlocked(disk, options) {
+    const app = await start(disk, options);
+    await app.passwords.unlock(PASSWORD);
+    return app;
+}
+
+/** An unlocked app with one identity. */
+export async function person(name = 'Ana', options) {
+    const app = await start(newDisk(), options);
+    await app.passwords.setUp(twice(PASSWORD));
+    await app.identities.create(name);
+    return app;
+}
+
+export const identityOf = (app) => app.vault.document().identities[0];
+export const cardOf = (app) => app.identities.cardOf(identityOf(app));
+export const importCard = (app, card) => app.contacts.accept(app.contacts.inspect(card).card);
+export const entriesOf = (app) => app.batch.store.getState().entries;
+export const phaseOf = (app) => app.batch.store.getState().phase;
+export const outcomes = (app) =>
+    entriesOf(app).map(({ error, result }) => error?.code ?? result?.name ?? 'left');
+
+export function strangerCard(name) {
+    const core = createCore();
+    return core.encodeCard({ name, ...core.generateKeys() });
+}
+
+export async function chooseForSelf(app, items) {
+    await app.batch.take('encrypt', items);
+    app.audience.toggle(identityOf(app).fingerprint);
+}
+
+/** Encrypts `content` to the app's own identity, and gives the container as a picked file. */
+export async function sealed(app, name, content) {
+    await chooseForSelf(app, [addFile(app.disk, name, content)]);
+    await app.batch.start();
+    const [{ output }] = entriesOf(app);
+    const item = addFile(app.disk, output.name, bytesOf(app.disk.cache.get(output.uri)));
+    await app.batch.close();
+    return item;
+}
+
+/** Runs `act` just before the `count`th call named `name`. */
+export function before(app, name, count, act) {
+    let seen = 0;
+    app.device.intercept = (called, perform, failure) => {
+        if (called === name && ++seen === count) act(failure);
+        return perform();
+    };
+}
+
+export const failAt = (app, name, count = 1) =>
+    before(app, name, count, (failure) => {
+        throw failure;
+    });
