@@ -8,6 +8,7 @@ import { encodeCbor } from '../../core/cbor.js';
 import { identifyText, isValidName, MAX_ARMOR_LENGTH } from '../../core/index.js';
 import { armored, PASSWORD, referenceBackup, referenceContainer } from './reference.js';
 import {
+    assertSameBytes,
     bo,
     decryptBytes,
     META,
@@ -107,6 +108,15 @@ async function openBackup(bytes) {
     assert.deepEqual([isValidName(name), fingerprint], [true, bo.fingerprint]);
 }
 
+/** Of sealed bytes, only a mutation that changed nothing may open. */
+const mutationsOf = (original, open) => [
+    mutatedBytes(original),
+    async (bytes) => {
+        await open(bytes);
+        assertSameBytes(bytes, original);
+    },
+];
+
 const PUBLIC_KEYS = { kem: bo.kemPublic, x25519: bo.x25519Public };
 const CARD = { name: 'Bo', ...PUBLIC_KEYS, v: 1 };
 const BACKUP = {
@@ -117,7 +127,7 @@ const BACKUP = {
 };
 
 const TARGETS = {
-    container: [mutatedBytes(readVector('shared_ephemeral.dfx')), openContainer],
+    container: mutationsOf(readVector('shared_ephemeral.dfx'), openContainer),
     'sealed meta': [
         hostileCbor({ ...META, size: 0 }, 4000).map((meta) => referenceContainer(meta)),
         openContainer,
@@ -125,7 +135,7 @@ const TARGETS = {
     card: [hostileCbor(CARD, 60000).map((bytes) => armored('DFCARD1:', bytes)), openCard],
     'card armor': [fc.oneof(mutatedText('card_quoted_reply.txt'), longText), openCard],
     'message armor': [fc.oneof(mutatedText('message_quoted_reply.txt'), longText), openMessage],
-    backup: [mutatedBytes(referenceBackup(encodeCbor(BACKUP))), openBackup],
+    backup: mutationsOf(referenceBackup(encodeCbor(BACKUP)), openBackup),
     'sealed backup': [hostileCbor(BACKUP, 14000).map(referenceBackup), openBackup],
 };
 
