@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { wipeKeys } from '../../core/index.js';
+import { createCore, wipeKeys } from '../../core/index.js';
 import { expandedKemKey, receivingProofKey, sendingProofKey } from '../../core/key_cache.js';
 import {
     ana,
@@ -66,16 +66,20 @@ test('a cached proof key is not used for a contact whose key has changed', async
     await assertCode(() => decryptBytes(core, container, { contacts }), 'sender_forged');
 });
 
+// noble needs no other thread, so its work is made of microtasks alone.
+const noble = createCore();
+const MAX_MICROTASKS = 1000;
+
 const OPERATIONS = {
     encryptText: {
-        start: (sender) => core.encryptText({ text: 'hello', sender, recipients: [ana, chie] }),
+        start: (sender) => noble.encryptText({ text: 'hello', sender, recipients: [ana, chie] }),
         async verify(text) {
             const opened = await core.decryptText({ text, identities: [chie], contacts: [bo] });
             assert.deepEqual([opened.text, opened.senderKnown], ['hello', true]);
         },
     },
     decryptText: {
-        start: (keys) => core.decryptText({ text: MESSAGE, identities: [keys], contacts: [ana] }),
+        start: (keys) => noble.decryptText({ text: MESSAGE, identities: [keys], contacts: [ana] }),
         verify: ({ text, senderKnown }) => assert.deepEqual([text, senderKnown], ['hello', true]),
     },
 };
@@ -87,7 +91,7 @@ for (const [name, { start, verify }] of Object.entries(OPERATIONS)) {
         context.mock.method(Date, 'now', () => now);
         await verify(await start(keysOf('bo')));
         let [ticks, outcome] = [0, 'cancelled'];
-        for (; outcome === 'cancelled'; ticks += 1) {
+        for (; outcome === 'cancelled' && ticks < MAX_MICROTASKS; ticks += 1) {
             const keys = keysOf('bo');
             const finished = outcomeOf(async () => verify(await start(keys)));
             for (let tick = 0; tick < ticks; tick += 1) await null;
