@@ -1,4 +1,4 @@
-import mime from 'mime/lite';
+import mime from 'mime';
 import { CodedError, isValidName, shortenName } from '../core/index.js';
 
 export const UNKNOWN_TYPE = 'application/octet-stream';

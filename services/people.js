@@ -59,9 +59,11 @@ export function namesakeOf({ name, fingerprint }, records) {
 
 /** Returns a search over names and the start of fingerprints. */
 export function searchIn(records) {
-    const names = records.map((record) => fold(record.name));
+    let names;
     return (query) => {
         const words = fold(query).split(/\s+/).filter(Boolean);
+        if (!words.length) return records;
+        names ??= records.map((record) => fold(record.name));
         const digits = words.join('');
         return records.filter(
             (record, index) =>

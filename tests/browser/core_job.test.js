@@ -189,6 +189,8 @@ test('the grid is newest first, filtered, and numbered in the order of choice', 
     await ana.page.getByText('Nothing here yet').waitFor();
     await ana.pick('Select more', paths);
     await shows('new.jpg', 'clip.mp4', 'old.jpg');
+    // The picture is 4:5, and is drawn at the size of its tile.
+    await ana.page.locator('canvas[width="192"][height="240"]').first().waitFor();
     for (const name of ['clip.mp4', 'old.jpg', 'new.jpg', 'clip.mp4']) await ana.tick(name);
     assert.match(await ana.find('checkbox', 'new.jpg').innerText(), /2/);
     await ana.tab('Videos');

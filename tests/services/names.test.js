@@ -49,6 +49,7 @@ test('clashes are numbered, whatever their case', () => {
 
 test('the extension outranks the type that a sender claims', () => {
     assert.equal(typeOf('page.html', 'image/png'), 'text/html');
+    assert.equal(typeOf('a.apk', 'image/png'), 'application/vnd.android.package-archive');
     assert.equal(typeOf('png', 'Image/JPEG'), 'image/jpeg');
     assert.equal(typeOf('scan', 'not a type'), 'application/octet-stream');
 });
