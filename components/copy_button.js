@@ -4,7 +4,7 @@ import Button from './button';
 
 const CONFIRMATION_MS = 2000;
 
-export default function CopyButton({ text, action, ...props }) {
+export default function CopyButton({ text, action, onCopied, ...props }) {
     const { clipboard } = useApp();
     const { t } = useWords();
     const [copied, setCopied] = useState(false);
@@ -18,6 +18,7 @@ export default function CopyButton({ text, action, ...props }) {
     async function copy() {
         await clipboard.copy(text);
         setCopied(true);
+        onCopied?.();
     }
 
     return (

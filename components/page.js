@@ -8,9 +8,10 @@ import Label from './label';
 
 /**
  * A screen: header, content, and a footer that stays above the keyboard. Content scrolls unless it
- * is a `list` that scrolls itself. A `root` screen has no way back.
+ * is a `list` that scrolls itself. A `root` screen has no way back. A `readOnly` one has no controls,
+ * so the keyboard is given the content itself to scroll.
  */
-export default function Page({ title, root, actions, footer, list, children }) {
+export default function Page({ title, root, actions, footer, list, readOnly, children }) {
     const { t } = useWords();
     const navigation = useNavigation();
     const { top, bottom, left, right } = useSafeAreaInsets();
@@ -44,6 +45,7 @@ export default function Page({ title, root, actions, footer, list, children }) {
                 ) : (
                     <ScrollView
                         keyboardShouldPersistTaps="handled"
+                        tabIndex={readOnly ? 0 : undefined}
                         contentContainerStyle={PADDED_COLUMN}
                     >
                         {children}

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import Button from './button';
 import ErrorText from './error_text';
@@ -12,6 +13,9 @@ export default function PasswordForm({ title, currentLabel, newLabel, onSubmit, 
     const [current, setCurrent] = useState('');
     const [entry, setEntry] = useState(NO_PASSWORD);
     const submit = () => action.run(() => onSubmit(current, entry));
+
+    // Leaving would not stop the work, only hide how it ended.
+    usePreventRemove(Boolean(action.busy), () => {});
 
     const footer = (
         <>

@@ -1,10 +1,11 @@
 import { View } from 'react-native';
 import { useApp, useWords } from './app_context';
 import Button from './button';
+import ButtonRow from './button_row';
 import Field from './field';
 
-/** A box for armored text, with a Paste button that fills it and submits it. */
-export default function PasteField({ action, onChangeText, onPaste, ...props }) {
+/** A box for armored text, with a Paste button that fills and submits it, beside `children`. */
+export default function PasteField({ action, onChangeText, onPaste, children, ...props }) {
     const { clipboard } = useApp();
     const { t } = useWords();
 
@@ -26,12 +27,16 @@ export default function PasteField({ action, onChangeText, onPaste, ...props }) 
                 }}
                 {...props}
             />
-            <Button
-                kind="quiet"
-                icon="content-paste"
-                label={t('common.paste')}
-                onPress={() => action.run(paste, 'paste')}
-            />
+            <ButtonRow>
+                <Button
+                    grow
+                    kind="quiet"
+                    icon="content-paste"
+                    label={t('common.paste')}
+                    onPress={() => action.run(paste, 'paste')}
+                />
+                {children}
+            </ButtonRow>
         </View>
     );
 }

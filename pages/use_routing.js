@@ -4,13 +4,17 @@ import { useStore } from 'zustand';
 import { useApp } from '../components/app_context';
 
 const SCREEN_FOR = { card: 'ImportCard', backup: 'AddIdentity', message: 'OpenMessage' };
-const TEXT_SCREENS = ['WriteText', 'TextRecipients', 'TextResult'];
+const TEXT_SCREENS = ['WriteText', 'TextRecipients'];
 
 /** Where the user lands after unlocking: their unfinished work, or the step that set-up has reached. */
 export function firstRoutes({ batch, messages, vault }) {
     const home = { name: 'Home' };
-    if (batch.store.getState().phase) return [home, { name: 'Batch' }];
-    if (messages.store.getState().result) return [home, { name: 'TextResult' }];
+    const unfinished = [
+        messages.store.getState().result && { name: 'TextResult' },
+        batch.store.getState().phase && { name: 'Batch' },
+    ].filter(Boolean);
+    if (unfinished.length) return [home, ...unfinished];
+
     return vault.document().identities.length ? [home] : [home, { name: 'AddIdentity' }];
 }
 
@@ -46,7 +50,9 @@ export default function useRouting(navigation) {
 
         const hasBatch = Boolean(batch.store.getState().phase);
         if (hasBatch !== state.routes.some(({ name }) => name === 'Batch')) {
-            show(hasBatch ? [...without(['PhotoGrid']), { name: 'Batch' }] : without(['Batch']));
+            // The batch takes over the choice of recipients, so a message must choose its own anew.
+            const below = without(['PhotoGrid', 'TextRecipients']);
+            show(hasBatch ? [...below, { name: 'Batch' }] : without(['Batch']));
             return;
         }
 

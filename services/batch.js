@@ -71,6 +71,23 @@ export function createBatch({ core, files, screen, vault, session, audience, tem
         return dropCopies([{ ...entry, ...outcome }]);
     }
 
+    /** What is lacking for `entries`, once output that was saved elsewhere has made room. */
+    async function makeRoom(entries, work) {
+        const check = () =>
+            runner.shortageFor(
+                entries.map(({ input }) => input),
+                work,
+            );
+        if (!(await check())) return null;
+        const { entries: all, exporting } = state();
+        const spare = all.filter(
+            ({ output, saved, shared }) => output && saved && !shared && !exporting,
+        );
+        change(idsOf(spare), { output: null });
+        await Promise.all(spare.map(({ output }) => tempFiles.remove(output)));
+        return check();
+    }
+
     /** Works on every entry that is left. If they do not all fit, only with `whatFits`. */
     async function run({ whatFits = false } = {}) {
         if (controller || !state().phase) return;
@@ -89,10 +106,9 @@ export function createBatch({ core, files, screen, vault, session, audience, tem
 
         // A cancelled run may still be closing its files.
         const shortage = await inTurn(async () => {
-            const inputs = entries.map(({ input }) => input);
-            const lacking = whatFits ? null : await runner.shortageFor(inputs, work);
-            if (!lacking) await runner.run({ entries, work, meter, signal, report });
-            return lacking;
+            const lacking = await makeRoom(entries, work);
+            if (lacking && !whatFits) return lacking;
+            await runner.run({ entries, work, meter, signal, report });
         }).catch((error) => {
             if (!signal.aborted) change(idsOf(state().entries.filter(isLeft)), { error });
         });

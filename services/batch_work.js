@@ -1,11 +1,9 @@
-import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { containerSize } from '../core/index.js';
 import { senderKeysOf } from './contacts.js';
 import { identify, misplaced } from './contents.js';
+import { messageFile } from './messages.js';
 import { UNKNOWN_TYPE, isMediaType, kindOf, safeFileName, typeOf } from './names.js';
 import { publicKeysOf } from './people.js';
-
-const MESSAGE_META = { name: 'message.txt', mime: 'text/plain', kind: 'text' };
 
 /**
  * What differs between the two directions of a batch. `prepare` runs once with the key sets of
@@ -36,8 +34,9 @@ export function decryptWork({ core, document, numbered }) {
         if (type === 'container') return core.decrypt({ ...stream, ...keys });
         if (type !== 'message') throw misplaced(type, 'not_encrypted');
         const { text: message, ...sender } = await core.decryptText({ text, ...keys });
-        await stream.sink.append(utf8ToBytes(message));
-        return { meta: MESSAGE_META, ...sender };
+        const { name, mime, bytes } = messageFile(message);
+        await stream.sink.append(bytes);
+        return { meta: { name, mime, kind: 'text' }, ...sender };
     }
 
     return {

@@ -28,6 +28,10 @@ export const canRetry = ({ error, input }) =>
 /** Has output that exists nowhere else yet. */
 export const isUnsent = ({ output, saved, shared }) => Boolean(output) && !saved && !shared;
 
+/** Has something that the user can still do about it. */
+export const needsAttention = (entry) =>
+    [isUnsent, isLeft, canRetry, needsPicking].some((check) => check(entry));
+
 /** Why an item cannot be worked on, if that is known before it is opened. */
 function problemWith(item, direction) {
     if (item.problem) return new CodedError(item.problem);

@@ -76,10 +76,10 @@ export function createExports({ share, photos, screen, batch, tempFiles, autoLoc
         if (failure) throw failure;
     }
 
-    const writeSmallFile = ({ name, bytes }) =>
-        tempFiles.write('sealed', async (sink) => {
+    const writeSmallFile = ({ name, bytes, mime = UNKNOWN_TYPE, area = 'sealed' }) =>
+        tempFiles.write(area, async (sink) => {
             await sink.append(bytes);
-            return { name, mime: UNKNOWN_TYPE };
+            return { name, mime };
         });
 
     return {
@@ -96,7 +96,7 @@ export function createExports({ share, photos, screen, batch, tempFiles, autoLoc
             return autoLock.excuse(() => share.files([item], { title }));
         },
 
-        /** Saves a card or backup, and tells whether the user went through with it. */
+        /** Saves a card, backup or message, and tells whether the user went through with it. */
         async saveFile(file) {
             const item = await writeSmallFile(file);
             let saved = false;

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { MAX_ARMOR_LENGTH, identifyText } from '../core/index.js';
-import { isLeft, isUnsent } from './entries.js';
+import { needsAttention } from './entries.js';
 import { identify, withSource } from './contents.js';
 import { createTurns } from './in_turn.js';
 
@@ -9,7 +9,7 @@ import { createTurns } from './in_turn.js';
  * `{ type: 'encrypt' | 'decrypt', items }`, `{ type: 'card' | 'message' | 'text', text }` or
  * `{ type: 'backup', name, bytes }`.
  */
-export function createInbox({ files, session, batch, tempFiles }) {
+export function createInbox({ files, session, batch, messages, tempFiles }) {
     const store = createStore(() => ({ waiting: [] }));
     const inTurn = createTurns();
     let nextId = 1;
@@ -17,7 +17,7 @@ export function createInbox({ files, session, batch, tempFiles }) {
     function enqueue(arrivals) {
         // A result that was dealt with and left on screen makes way.
         const { phase, entries, exporting } = batch.store.getState();
-        const unfinished = exporting || entries.some((entry) => isUnsent(entry) || isLeft(entry));
+        const unfinished = exporting || entries.some(needsAttention);
         if (phase === 'stopped' && !unfinished) batch.close();
         const added = arrivals.map((arrival) => ({ ...arrival, id: nextId++ }));
         store.setState(({ waiting }) => ({ waiting: [...waiting, ...added] }));
@@ -50,6 +50,7 @@ export function createInbox({ files, session, batch, tempFiles }) {
     /** Whether `arrival` can be shown now without taking unfinished work off the screen. */
     function canOpen({ type }) {
         const { phase } = batch.store.getState();
+        if (type === 'text' && messages.store.getState().result) return false;
         return !phase || (phase === 'choosing' && ['encrypt', 'card', 'backup'].includes(type));
     }
 

@@ -5,12 +5,20 @@ import { senderKeysOf } from './contacts.js';
 import { refuseOtherText } from './contents.js';
 import { publicKeysOf } from './people.js';
 
+/** A decrypted message as a file. */
+export const messageFile = (text) => ({
+    name: 'message.txt',
+    mime: 'text/plain',
+    area: 'plain',
+    bytes: utf8ToBytes(text),
+});
+
 /**
  * Text messages. The `draft` and its encrypted `result` live here, in memory only, so that neither
  * a lock nor going back loses what was typed.
  */
 export function createMessages({ core, vault, session, audience }) {
-    const store = createStore(() => ({ draft: '', result: null }));
+    const store = createStore(() => ({ draft: '', result: null, sent: false }));
 
     // Once it is encrypted, the plaintext has no reason to outlive a lock.
     session.onLock(() => store.getState().result && store.setState({ draft: '' }));
@@ -28,13 +36,13 @@ export function createMessages({ core, vault, session, audience }) {
         store,
         checkDraft,
         setDraft: (draft) => store.setState({ draft }),
-        dropResult: () => store.setState({ result: null }),
+        markSent: () => store.setState({ sent: true }),
+        dropResult: ({ withDraft }) =>
+            store.setState(({ draft }) => ({ result: null, draft: withDraft ? '' : draft })),
 
-        /** Takes text that another app sent, after anything typed and not yet encrypted. */
+        /** Takes text that another app sent, after anything already typed. */
         receive: (text) =>
-            store.setState(({ draft, result }) => ({
-                draft: draft && !result ? `${draft}\n\n${text}` : text,
-            })),
+            store.setState(({ draft }) => ({ draft: draft ? `${draft}\n\n${text}` : text })),
 
         async encryptDraft() {
             const text = checkDraft();
@@ -43,7 +51,7 @@ export function createMessages({ core, vault, session, audience }) {
                 core.encryptText({ text, sender: keys, recipients: recipients.map(publicKeysOf) }),
             );
             const recipientNames = recipients.map(({ name }) => name);
-            store.setState({ result: { armored, recipientNames } });
+            store.setState({ result: { armored, recipientNames }, sent: false });
         },
 
         async open(text) {

@@ -6,9 +6,9 @@ import Button from '../../components/button';
 import ButtonRow from '../../components/button_row';
 import ErrorText from '../../components/error_text';
 import Label from '../../components/label';
-import Note from '../../components/note';
 import Page from '../../components/page';
 import Section from '../../components/section';
+import WaitingNote from '../../components/waiting_note';
 import { canRetry, isLeft, needsPicking } from '../../services/entries.js';
 import { suitsPhotos } from '../../services/exports.js';
 import { PADDED_COLUMN } from '../../theme/layout';
@@ -70,11 +70,11 @@ function Remedies({ entries, action }) {
 
 /** A stopped batch, in either direction: what failed, what is left, what is done, and ways out. */
 export default function Outcome({ title, action, renderResult, children }) {
-    const { batch, exports, inbox } = useApp();
+    const { batch, exports, library } = useApp();
     const { t } = useWords();
     const navigation = useNavigation();
     const { entries, direction, exporting } = useStore(batch.store);
-    const hasWaiting = useStore(inbox.store, ({ waiting }) => waiting.length > 0);
+
     const done = entries.filter(({ result }) => result);
     const failed = entries.filter(({ error }) => error);
     const ready = done.filter(({ output }) => output);
@@ -94,6 +94,13 @@ export default function Outcome({ title, action, renderResult, children }) {
     const footer = (
         <>
             <ErrorText error={action.error} />
+            {action.errorIn(['photos_denied']) && (
+                <Button
+                    kind="link"
+                    label={t('common.openSettings')}
+                    onPress={library.openSettings}
+                />
+            )}
             <ButtonRow>
                 {ready.length > 0 && (
                     <>
@@ -123,7 +130,7 @@ export default function Outcome({ title, action, renderResult, children }) {
                 </Label>
             )}
             {children}
-            {hasWaiting && <Note icon="tray-full">{t('result.waiting')}</Note>}
+            <WaitingNote />
             <Remedies entries={entries} action={action} />
         </View>
     );

@@ -10,12 +10,14 @@ import Row from '../../components/row';
 import Section from '../../components/section';
 import ToggleRow from '../../components/toggle_row';
 import useAction from '../../components/use_action';
+import useClose from '../../components/use_close';
 import Namesake from './namesake';
 
-export default function ContactDetail({ navigation, route }) {
+export default function ContactDetail({ route }) {
     const { contacts } = useApp();
     const { t } = useWords();
     const action = useAction();
+    const close = useClose();
     const [asking, setAsking] = useState(false);
     const { id } = route.params;
     const contact = useVault('contacts').find((one) => one.id === id);
@@ -23,7 +25,7 @@ export default function ContactDetail({ navigation, route }) {
 
     function remove() {
         setAsking(false);
-        action.run(() => contacts.remove(id).then(navigation.goBack));
+        action.run(() => contacts.remove(id).then(close));
     }
 
     return (

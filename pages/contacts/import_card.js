@@ -7,6 +7,7 @@ import Label from '../../components/label';
 import Page from '../../components/page';
 import PasteField from '../../components/paste_field';
 import useAction from '../../components/use_action';
+import useClose from '../../components/use_close';
 import useArrival from '../../components/use_arrival';
 import CardReview from './card_review';
 import QrScanner from './qr_scanner';
@@ -16,6 +17,7 @@ export default function ImportCard({ navigation }) {
     const { t } = useWords();
     const fetched = useAction();
     const pasted = useAction();
+    const close = useClose();
     const arrival = useArrival();
     const [text, setText] = useState('');
     const [scanning, setScanning] = useState(false);
@@ -42,7 +44,7 @@ export default function ImportCard({ navigation }) {
     function leave(id) {
         const { routes } = navigation.getState();
         const isChoosing = batch.store.getState().phase || routes.at(-2)?.name === 'TextRecipients';
-        if (isChoosing) navigation.goBack();
+        if (isChoosing || !navigation.isFocused()) close();
         else navigation.replace('ContactDetail', { id });
     }
 

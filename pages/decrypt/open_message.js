@@ -1,18 +1,13 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useApp, useWords } from '../../components/app_context';
 import Button from '../../components/button';
-import ButtonRow from '../../components/button_row';
-import CopyButton from '../../components/copy_button';
-import ErrorText from '../../components/error_text';
-import LongText from '../../components/long_text';
 import Page from '../../components/page';
 import PasteField from '../../components/paste_field';
-import Section from '../../components/section';
-import Sender from '../../components/sender';
 import useAction from '../../components/use_action';
 import useArrival from '../../components/use_arrival';
+import OpenedMessage from './opened_message';
 
-export default function OpenMessage({ navigation }) {
+export default function OpenMessage() {
     const { messages } = useApp();
     const { t } = useWords();
     const action = useAction();
@@ -28,31 +23,11 @@ export default function OpenMessage({ navigation }) {
         openArrival();
     }, []);
 
-    if (opened) {
-        const footer = (
-            <>
-                <ErrorText error={action.error} />
-                <ButtonRow>
-                    <CopyButton grow text={opened.text} action={action} />
-                    <Button grow label={t('common.done')} onPress={navigation.goBack} />
-                </ButtonRow>
-            </>
-        );
-        return (
-            <Page title={t('result.decrypted')} footer={footer}>
-                <Sender {...opened} />
-                <Section>
-                    <LongText text={opened.text} />
-                </Section>
-            </Page>
-        );
-    }
+    if (opened) return <OpenedMessage {...opened} />;
 
+    // Decrypt is not in the footer, where a double tap would go on to copy or share the plaintext.
     return (
-        <Page
-            title={t('decrypt.text')}
-            footer={<Button label={t('decrypt.submit')} busy={action.busy} onPress={submit} />}
-        >
+        <Page title={t('decrypt.text')}>
             <PasteField
                 label={t('text.encrypted')}
                 placeholder="DFMSG1:…"
@@ -60,7 +35,9 @@ export default function OpenMessage({ navigation }) {
                 onChangeText={setArmored}
                 onPaste={open}
                 action={action}
-            />
+            >
+                <Button grow label={t('decrypt.submit')} busy={action.busy} onPress={submit} />
+            </PasteField>
         </Page>
     );
 }

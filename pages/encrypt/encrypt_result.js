@@ -19,7 +19,7 @@ function SealedRow({ entry, action, alone }) {
                     {[size(entry.result.size), ...sentAs(entry, t)].join(' · ')}
                 </Label>
             </View>
-            {!alone && (
+            {!alone && entry.output && (
                 <>
                     <IconButton
                         icon="share-variant"

@@ -7,15 +7,17 @@ import ErrorText from '../../components/error_text';
 import Page from '../../components/page';
 import Spinner from '../../components/spinner';
 import useAction from '../../components/use_action';
+import useClose from '../../components/use_close';
 import { PADDED_COLUMN } from '../../theme/layout';
 import AssetList from './asset_list';
 import LibraryFilters from './library_filters';
 import { isGranted, useLibraryAccess } from './use_library';
 
-export default function PhotoGrid({ navigation }) {
+export default function PhotoGrid() {
     const { library, batch, picking } = useApp();
     const { t } = useWords();
     const action = useAction();
+    const close = useClose();
     const { access, revision, refresh } = useLibraryAccess();
     const [filter, setFilter] = useState({ albumId: null, type: 'all' });
     const [chosen, setChosen] = useState([]);
@@ -32,7 +34,7 @@ export default function PhotoGrid({ navigation }) {
         action.run(async () => {
             const wasOpen = batch.store.getState().phase;
             await add();
-            if (wasOpen) navigation.goBack();
+            if (wasOpen) close();
         }, 'add');
 
     if (!isGranted(access)) {

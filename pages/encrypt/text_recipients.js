@@ -6,7 +6,8 @@ export default function TextRecipients({ navigation }) {
 
     async function encrypt() {
         await messages.encryptDraft();
-        navigation.navigate('TextResult');
+        if (navigation.isFocused()) navigation.navigate('TextResult');
+        else messages.dropResult({ withDraft: false });
     }
 
     return <Recipients onEncrypt={encrypt} />;

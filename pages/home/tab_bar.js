@@ -21,7 +21,7 @@ export default function TabBar({ tabs, active, onChange }) {
                     aria-selected={name === active}
                     onPress={() => onChange(name)}
                     className={`items-center gap-1 rounded-2xl py-3 ${
-                        roomy ? 'min-w-[84px] px-3' : 'grow px-1'
+                        roomy ? 'min-w-[84px] px-3' : 'min-w-[44px] grow px-1'
                     } ${name === active ? 'bg-action' : 'bg-page'}`}
                 >
                     <Icon name={icon} tone={name === active ? 'onFill' : 'ink'} />

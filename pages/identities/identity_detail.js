@@ -11,6 +11,7 @@ import RenameRow from '../../components/rename_row';
 import Row from '../../components/row';
 import Section from '../../components/section';
 import useAction from '../../components/use_action';
+import useClose from '../../components/use_close';
 import useLoaded from '../../components/use_loaded';
 import CardCode from './card_code';
 import DeleteIdentity from './delete_identity';
@@ -60,6 +61,7 @@ export default function IdentityDetail({ navigation, route }) {
     const { identities } = useApp();
     const { t } = useWords();
     const action = useAction();
+    const close = useClose();
     const [deleting, setDeleting] = useState(false);
     const { id } = route.params;
     const identity = useVault('identities').find((one) => one.id === id);
@@ -91,7 +93,7 @@ export default function IdentityDetail({ navigation, route }) {
                 <DeleteIdentity
                     identity={identity}
                     onClose={() => setDeleting(false)}
-                    onDeleted={navigation.goBack}
+                    onDeleted={close}
                 />
             )}
         </Page>

@@ -7,21 +7,23 @@ import Label from '../../components/label';
 import Note from '../../components/note';
 import Page from '../../components/page';
 import useAction from '../../components/use_action';
+import useClose from '../../components/use_close';
 import { visibleName } from '../../services/names.js';
 
 const PASSWORD_ERRORS = ['wrong_password'];
 
-export default function RestoreIdentity({ navigation, arrival, children }) {
+export default function RestoreIdentity({ arrival, children }) {
     const { identities, picking } = useApp();
     const { t } = useWords();
     const action = useAction();
+    const close = useClose();
     const [file, setFile] = useState(arrival);
     const [password, setPassword] = useState('');
 
     const choose = () =>
         action.run(async () => setFile((await picking.smallFile('backup')) ?? file), 'choose');
     const submit = () =>
-        file && action.run(() => identities.restore(file.bytes, password).then(navigation.goBack));
+        file && action.run(() => identities.restore(file.bytes, password).then(close));
 
     const footer = (
         <Button

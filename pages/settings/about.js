@@ -28,7 +28,7 @@ export default function About() {
     const { about, core } = useApp();
     const { t } = useWords();
     return (
-        <Page title={t('about.title')}>
+        <Page readOnly title={t('about.title')}>
             <Section title={t('home.title')}>
                 <Label>{t('about.summary')}</Label>
                 <Fact label={t('about.version')} value={about.version} />

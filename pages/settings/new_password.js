@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { useApp, useWords } from '../../components/app_context';
+import { useApp, useVault, useWords } from '../../components/app_context';
 import Button from '../../components/button';
 import EmptyState from '../../components/empty_state';
+import Note from '../../components/note';
 import Page from '../../components/page';
 import PasswordForm from '../../components/password_form';
 
@@ -9,6 +10,8 @@ export default function NewPassword({ navigation }) {
     const { passwords } = useApp();
     const { t } = useWords();
     const [changed, setChanged] = useState(false);
+    const { biometricEnabled } = useVault('config');
+    const [hadBiometrics] = useState(biometricEnabled);
     const title = t('settings.changePassword');
 
     if (changed) {
@@ -17,7 +20,11 @@ export default function NewPassword({ navigation }) {
                 title={title}
                 footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
             >
-                <EmptyState icon="check-circle-outline" message={t('settings.passwordChanged')} />
+                <EmptyState icon="check-circle-outline" message={t('settings.passwordChanged')}>
+                    {hadBiometrics && !biometricEnabled && (
+                        <Note>{t('settings.biometricsOff')}</Note>
+                    )}
+                </EmptyState>
             </Page>
         );
     }

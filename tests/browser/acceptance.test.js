@@ -57,7 +57,9 @@ async function textRoundTrip() {
     await ana.tap('Decrypt');
     await ana.sees('From Bo');
     assert.equal(await ana.page.getByTestId('long-text').textContent(), message);
-    await ana.tap('Done');
+    assert.equal(`${(await ana.save('Save to Files'))[0].buffer}`, message);
+    await tempIsEmpty(ana);
+    await ana.tap('Discard');
 }
 
 function tampered() {

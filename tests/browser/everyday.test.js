@@ -118,7 +118,7 @@ test('an identity is restored, chosen as the sender, made the default and delete
     assert.deepEqual(await namesIn('identities'), ['Ana']);
 });
 
-test('an encrypted message outlives a lock', async () => {
+test('an encrypted message outlives a lock, and is not dropped unsent without a question', async () => {
     await ana.tab('Encrypt');
     await ana.tap('Text');
     await ana.type('Message', 'hello');
@@ -127,14 +127,32 @@ test('an encrypted message outlives a lock', async () => {
     await ana.tap('Continue');
     await ana.encryptFor('Ana');
     const armored = await ana.page.getByTestId('long-text').textContent();
+    await ana.tap('Done');
+    await ana.tap('Cancel');
     await ana.setVisible(false);
     await ana.page.clock.setSystemTime(Date.now() + 120_000);
     await ana.setVisible(true);
     await ana.unlock();
+    await ana.tap('Back');
+    await ana.tap('Cancel');
     assert.equal(`${(await ana.save('Share'))[0].buffer}`, armored);
     await ana.tap('Done');
     await ana.tap('Text');
     assert.equal(await ana.find('textbox', 'Message').inputValue(), '');
+    await ana.tap('Back');
+});
+
+test('a restore that ends after the user has gone back closes no other screen', async () => {
+    await ana.tab('Identities');
+    await ana.tap('Add identity');
+    await ana.tab('Restore');
+    await ana.pick('Choose file', [fixture('backup.dfbak')]);
+    await ana.type('Backup password', 'backup password');
+    await ana.tap('Restore identity');
+    await ana.tap('Back');
+    await ana.tap('Settings');
+    await eventually(async () => assert.deepEqual(await namesIn('identities'), ['Ana', 'Богдан']));
+    await ana.reaches('Settings');
     await ana.tap('Back');
 });
 
@@ -149,6 +167,7 @@ test('settings and a changed password survive a restart', async () => {
     await ana.type('New password', NEW_PASSWORD);
     await ana.type('Confirm password', NEW_PASSWORD);
     await doubleTap('Change password');
+    await ana.tap('Back');
     await ana.sees(catalog('en').settings.passwordChanged);
     await ana.restart();
     await ana.sees(errors.wrong_app_password);

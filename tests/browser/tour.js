@@ -138,7 +138,7 @@ export async function tour({ user, folder, tag, light, look }) {
         await user.tap(common.paste);
         await user.sees('See you at eight.');
         await look('message');
-        await user.tap(common.done);
+        await user.tap(common.discard);
     }
 
     async function contactsAndLock() {

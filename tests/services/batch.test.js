@@ -121,6 +121,24 @@ test('space is checked first, with room for the one copy that is made at a time'
     assert.deepEqual(outcomes(app), ['0.dfx', '1.dfx', '2.dfx']);
 });
 
+test('output that was saved makes room for the rest', async () => {
+    const app = await person();
+    await chooseForSelf(
+        app,
+        ['a', 'b', 'c'].map((name) => addFile(app.disk, name, Buffer.alloc(MB))),
+    );
+    app.disk.capacity = 2.5 * MB;
+    await app.batch.start();
+    await app.batch.run({ whatFits: true });
+    await app.exports.saveToFiles(entriesOf(app).slice(0, 1));
+    await app.batch.redo(entriesOf(app).filter(canRetry));
+    assert.deepEqual(outcomes(app), ['a.dfx', 'b.dfx', 'c.dfx']);
+    assert.deepEqual(
+        entriesOf(app).map(({ output }) => Boolean(output)),
+        [false, true, true],
+    );
+});
+
 test('a size that is only learnt by opening is checked then', async () => {
     const app = await person();
     await chooseForSelf(app, [

@@ -6,6 +6,7 @@ import {
     PASSWORD,
     chooseForSelf,
     entriesOf,
+    failAt,
     identityOf,
     outcomes,
     person,
@@ -62,6 +63,20 @@ test('an arrival waits for unsent output, but not for a result that was dealt wi
     assert.deepEqual([phaseOf(app), app.inbox.canOpen({ type: 'text' })], [null, true]);
 });
 
+test('an arrival waits for a failure that can be retried, and text for an encrypted message', async () => {
+    const app = await person();
+    await armor(app, 'unsent');
+    assert.deepEqual(
+        ['text', 'card'].map((type) => app.inbox.canOpen({ type })),
+        [false, true],
+    );
+    await chooseForSelf(app, [addFile(app.disk, 'a', 'a')]);
+    failAt(app, 'files.create');
+    await app.batch.start();
+    await app.device.send({ items: [], texts: ['note'] });
+    assert.deepEqual(outcomes(app), ['write_failed']);
+});
+
 test('a pick that ends after the app has locked is kept for later', async () => {
     const app = await person();
     app.device.nextPick = [addFile(app.disk, 'a', 'a')];
@@ -102,6 +117,7 @@ test('a draft outlives a lock until it is encrypted, and then only its result do
     assert.deepEqual(app.messages.store.getState(), {
         draft: '',
         result: { armored, recipientNames: ['Ana'] },
+        sent: false,
     });
 });
 

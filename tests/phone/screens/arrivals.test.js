@@ -64,7 +64,7 @@ test('shared text is opened if it is a message, and otherwise offered for encryp
     await user.startAsAna();
     await user.happens(() => phone.share({ text: `${user.fixture('message.txt')}` }));
     await user.sees('Привіт 👋 second line');
-    await user.tap('Done');
+    await user.tap('Discard');
     await user.happens(() => phone.share({ text: 'https://example.com/a' }));
     await user.until(() =>
         expect(screen.getByLabelText('Message')).toHaveDisplayValue('https://example.com/a'),
@@ -81,6 +81,21 @@ test('an arrival waits for output that has not been sent', async () => {
     await user.tap('Share');
     await user.tap('Done');
     await user.find('button', 'Remove b');
+});
+
+test('files that arrive never lend their recipients to a message', async () => {
+    await user.startAsAna();
+    await user.tap('Text');
+    await user.type('Message', 'for myself');
+    await user.tap('Continue');
+    await user.tick('Ana');
+    await share(document('b', 'b'));
+    await user.find('button', 'Remove b');
+    await user.encryptFor('Богдан');
+    await user.tap('Share');
+    await user.tap('Done');
+    await user.tap('Continue');
+    await user.sees('0 of 50');
 });
 
 test('a card is scanned; with the camera denied the other ways remain', async () => {

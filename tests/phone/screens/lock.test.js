@@ -87,6 +87,19 @@ test('an invalidated key turns the toggle off and falls back to the password', a
     await isHome();
 });
 
+test('a password change that cannot store the new key says that biometrics are off', async () => {
+    await startWithBiometrics();
+    await user.tap('Settings');
+    await user.tap('Change password');
+    await user.type('Current password', user.PASSWORD);
+    await user.type('New password', 'a different password');
+    await user.type('Confirm password', 'a different password');
+    phone.fail('keystoreSet');
+    await user.tap('Change password');
+    await user.sees(/unlock is now off/);
+    expect(phone.secrets.size).toBe(0);
+});
+
 test('Welcome offers biometrics, and the key is stored', async () => {
     await user.launch();
     await user.type('Password', user.PASSWORD);

@@ -103,6 +103,21 @@ test('a refused save to Photos keeps the file', async () => {
 });
 
 onIos(() =>
+    test('a save to Photos that is denied leads to the system settings', async () => {
+        await user.startAsAna();
+        await user.pick('Files', { name: 'a.png', bytes: MARKER });
+        await user.encryptFor('Ana');
+        await user.tap('Share');
+        await user.tap('Done');
+        await user.decrypt(phone.shared[0].files[0]);
+        phone.answer('permission', 'denied');
+        await user.tap('Save to Photos');
+        await user.tap('Open system settings');
+        expect([user.promptsOf('settings').length, phone.appHolds(MARKER)]).toEqual([1, true]);
+    }),
+);
+
+onIos(() =>
     test('a cloud-only item is marked, and skipped with the reason', async () => {
         phone.addAsset({ name: 'far.jpg', bytes: 'a', inCloud: true });
         phone.addAsset({ name: 'near.mov', bytes: 'b', seconds: 7 });
