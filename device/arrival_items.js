@@ -11,7 +11,7 @@ import { extensionOf, nameFor, typeOf } from './file_types';
 import { adoptCopy, incomingItem, isInAppleInbox, pathInAppleHome } from './handover';
 
 const UNNAMED = 'file';
-const FILE_URI = /^(content|file):\/\/\S+$/;
+const FILE_URI = /^(content|file):\/\/.+$/;
 
 const AUTHORITY = /^content:\/\/([^/?#]+)/;
 

@@ -37,13 +37,18 @@ export function requireSize(file, reported) {
 /** Copies a content:// or file:// URI, whole or not at all. */
 export async function copyChecked(uri, target) {
     const source = new File(uri);
-    requireReadable(source);
+    const isProvided = uri.startsWith('content:');
+    // The legacy call reads to the end, but leaves its streams open, so it is the second choice.
+    const copyAsStream = () => copyAsync({ from: uri, to: target.uri });
+    // `File` tidies a URI as if it were a path, and a provider's grant is for the exact one.
+    if (isProvided && source.uri !== uri) return copyAsStream();
+    // For a provider `exists` opens the file on this thread, which may start a download.
+    if (!isProvided) requireReadable(source);
     await source.copy(target);
-    // A provider that streams its bytes copies as empty, with no error. The legacy call reads
-    // to the end, but leaves its streams open, so it is the second choice.
+    // A provider that streams its bytes copies as empty, with no error.
     if (target.size === 0) {
         target.delete();
-        await copyAsync({ from: uri, to: target.uri });
+        await copyAsStream();
     }
     requireSize(target, source.size);
 }

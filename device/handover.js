@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 import { deleteIfPresent, ownedItem, unusableItem } from './areas';
 import { fillSlot, requireReadable, requireSize } from './copies';
 import { quietly } from './failure';
+import lifecycle from './lifecycle';
 
 /** The last is the disk cache of Android's Image, which is meant for network pictures only. */
 const LIBRARY_CACHES = ['DocumentPicker', 'expo-sharing', 'image_cache'];
@@ -52,7 +53,9 @@ export const adoptCopy = (uri, described) =>
 
 function appleInboxEntries() {
     const temporary = new Directory(appleHome(), 'tmp');
-    const inboxes = [new Directory(Paths.document, 'Inbox')];
+    // iOS puts an opened file there before it wakes the app, and names it only afterwards.
+    const inboxes =
+        lifecycle.current() === 'background' ? [] : [new Directory(Paths.document, 'Inbox')];
     if (temporary.exists) {
         inboxes.push(...temporary.list().filter(({ name }) => name.endsWith('-Inbox')));
     }

@@ -49,7 +49,9 @@ async function requireReading() {
     return level;
 }
 
-async function gridAsset({ id, filename, mediaType, duration }) {
+function gridAsset({ id: listed, filename, mediaType, duration }) {
+    // On Android 10 the library puts every asset on the primary volume, an SD card's too.
+    const id = listed.replace('/external_primary/', '/external/');
     const type = mediaType === MediaType.VIDEO ? 'video' : 'photo';
     return {
         id,
@@ -58,7 +60,7 @@ async function gridAsset({ id, filename, mediaType, duration }) {
         seconds: (duration ?? 0) / MS_PER_SECOND,
         // React Native's Image draws both kinds of id, a video's as a still.
         thumbnail: id,
-        inCloud: isAppleAsset(id) && Boolean(await quietly(() => new Asset(id).getIsInCloud())),
+        mayBeInCloud: isAppleAsset(id),
     };
 }
 
@@ -109,8 +111,11 @@ export default {
             if (albumId) query.album(new Album(albumId));
             NEWEST_FIRST.forEach((key) => query.orderBy({ key, ascending: false }));
             const rows = await query.offset(offset).limit(limit).exeForMetadata();
-            return Promise.all(rows.map(gridAsset));
+            return rows.map(gridAsset);
         }),
+
+    /** Slow, so it is asked only for the assets in view. */
+    isInCloud: async ({ id }) => Boolean(await quietly(() => new Asset(id).getIsInCloud())),
 
     toItem: assetItem,
 

@@ -35,7 +35,7 @@ async function assetOf(entry) {
     const { id, type, file } = entry;
     entry.seconds ??= type === 'video' ? secondsOf(file) : null;
     const { name, thumbnail } = itemOf(file);
-    return { id, name, type, thumbnail, seconds: await entry.seconds, inCloud: false };
+    return { id, name, type, thumbnail, seconds: await entry.seconds };
 }
 
 /** The library is the media that the user has given this page, as under limited access. */

@@ -1,12 +1,13 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Dimensions, Platform, Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 import MultiShare from 'react-native-share';
 
 import { CodedError } from '../core/index.js';
 import { failingAs } from './failure';
 import { BINARY_TYPE } from './file_types';
 import { saveToFolder } from './folder_save';
+import lifecycle from './lifecycle';
 
 const ANDROID_LINGER_MS = 60_000;
 
@@ -18,22 +19,27 @@ function urisOf(items, code) {
     return items.map(({ uri }) => uri);
 }
 
-/** Where an iPad's popover points. The other two libraries centre it themselves. */
-function centre() {
-    const { width, height } = Dimensions.get('window');
-    return { x: width / 2, y: height / 2, width: 1, height: 1 };
+/** Settles with `sheet`, or when the user comes back to the app, whichever is first. */
+function untilBack(sheet) {
+    let stopWatching;
+    const back = new Promise((resolve) => {
+        stopWatching = lifecycle.subscribe((state) => state === 'active' && resolve());
+    });
+    return Promise.race([sheet(), back]).finally(stopWatching);
 }
 
+/** Only react-native-share, and only on iOS, can tell that the user cancelled. */
 async function shareFiles(items, title) {
     const urls = urisOf(items, 'share_failed');
+    const sheet = () => MultiShare.open({ urls, title, failOnCancel: false });
+    if (!onAndroid) return (await sheet()).success;
     if (urls.length === 1) {
-        const mimeType = items[0].mime ?? BINARY_TYPE;
-        await shareAsync(urls[0], { mimeType, dialogTitle: title, anchor: centre() });
-        return true;
+        await shareAsync(urls[0], { mimeType: items[0].mime ?? BINARY_TYPE, dialogTitle: title });
+    } else {
+        // It never settles if the chosen app answers with a result code of its own.
+        await untilBack(sheet);
     }
-    const { success } = await MultiShare.open({ urls, title, failOnCancel: false });
-    // Android also reports a cancel when the chosen app took the files and set no result.
-    return success || onAndroid;
+    return true;
 }
 
 /** The system's export picker, which asks the user before it replaces a file. */

@@ -1,14 +1,17 @@
 import { idsOf } from './entries.js';
 import { createTurns } from './in_turn.js';
-import { UNKNOWN_TYPE, kindOf } from './names.js';
+import { UNKNOWN_TYPE } from './names.js';
 
 // React Native's text share settles before Android has put its sheet up.
 const TEXT_SHEET_MS = 1000;
 
+// Not SVG or a vendor's type: Android's library refuses any with a plus or a dot.
+const LIBRARY_TYPE = /^(image|video)\/[\w-]+$/;
+
 const hasOutput = (entry) => Boolean(entry.output);
 const outputsOf = (entries) => entries.map(({ output }) => output);
 
-export const suitsPhotos = (entry) => hasOutput(entry) && kindOf(entry.result.mime) !== 'file';
+export const suitsPhotos = (entry) => hasOutput(entry) && LIBRARY_TYPE.test(entry.result.mime);
 
 /** Every way out of the app: the share sheet, Files and Photos. */
 export function createExports({ share, photos, screen, batch, tempFiles, autoLock }) {

@@ -45,6 +45,7 @@ export function createLibrary({ photos, inbox, autoLock }) {
         pager,
         access: photos.access,
         albums: photos.albums,
+        isInCloud: photos.isInCloud,
         onChange: photos.onChange,
         openSettings: photos.openSettings,
         requestAccess: () => autoLock.excuse(photos.requestAccess),

@@ -1,7 +1,7 @@
 import { Camera, CameraView } from 'expo-camera';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { useApp, useWords } from '../../components/app_context';
+import { useApp, useIsActive, useWords } from '../../components/app_context';
 import Button from '../../components/button';
 import Label from '../../components/label';
 import Section from '../../components/section';
@@ -11,17 +11,29 @@ import useLoaded from '../../components/use_loaded';
 const QR_ONLY = { barcodeTypes: ['qr'] };
 
 export default function QrScanner({ onScanned }) {
-    const { autoLock, scanner, library, about } = useApp();
+    const { autoLock, scanner, library, lifecycle, about } = useApp();
     const { t } = useWords();
     const [broken, setBroken] = useState(false);
     const lastSeen = useRef(null);
 
-    const allowed = useLoaded(
+    const isActive = useIsActive(lifecycle);
+    const [allowedLater, setAllowedLater] = useState(false);
+
+    const granted = useLoaded(
         useCallback(async () => {
             await scanner.prepare();
             return (await autoLock.excuse(Camera.requestCameraPermissionsAsync)).granted;
         }, [autoLock, scanner]),
     );
+
+    // The user may have been to the system's settings.
+    useEffect(() => {
+        if (!isActive || granted !== false) return;
+        Camera.getCameraPermissionsAsync().then(
+            (now) => setAllowedLater(now.granted),
+            () => {},
+        );
+    }, [isActive, granted]);
 
     // The camera reports a code for every frame that holds it.
     function report({ data }) {
@@ -29,8 +41,8 @@ export default function QrScanner({ onScanned }) {
         lastSeen.current = data;
     }
 
-    if (allowed === undefined) return <Spinner size="large" />;
-    if (!allowed || broken) {
+    if (granted === undefined) return <Spinner size="large" />;
+    if (!(granted || allowedLater) || broken) {
         return (
             <Section>
                 <Label>{t('import.cameraDenied')}</Label>

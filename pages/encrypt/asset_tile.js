@@ -1,6 +1,6 @@
-import { memo } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { TouchableOpacity, View } from 'react-native';
-import { useWords } from '../../components/app_context';
+import { useApp, useWords } from '../../components/app_context';
 import Icon from '../../components/icon';
 import Label from '../../components/label';
 import Thumbnail from '../../components/thumbnail';
@@ -15,12 +15,22 @@ const clock = (seconds) =>
         .slice(11, 19)
         .replace(/^(00:)?0/, '');
 
+function useInCloud(asset) {
+    const { library } = useApp();
+    const [inCloud, setInCloud] = useState(false);
+    useEffect(() => {
+        if (asset.mayBeInCloud) library.isInCloud(asset).then(setInCloud);
+    }, [library, asset]);
+    return inCloud;
+}
+
 /** One photo or video. `number` is its place in the selection, if it is in it. */
 export default memo(function AssetTile({ asset, size, number, onToggle }) {
     const { t } = useWords();
+    const inCloud = useInCloud(asset);
     const name = visibleName(asset.name);
     const length = asset.seconds ? clock(asset.seconds) : null;
-    const facts = [name, length, asset.inCloud && t('photos.inCloud')];
+    const facts = [name, length, inCloud && t('photos.inCloud')];
 
     return (
         <TouchableOpacity
@@ -55,7 +65,7 @@ export default memo(function AssetTile({ asset, size, number, onToggle }) {
                     </Label>
                 </View>
             )}
-            {asset.inCloud && (
+            {inCloud && (
                 <View className={`${BADGE} left-1.5`}>
                     <Icon name="cloud-outline" size={18} tone="onFill" />
                 </View>

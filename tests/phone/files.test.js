@@ -215,6 +215,23 @@ describe('deleting', () => {
         expect(phone.appHolds('kept')).toBe(true);
     });
 
+    onIos(() =>
+        test('a sweep in the background spares a file that is about to be announced', async () => {
+            phone.setAppState('background');
+            phone.placeAppFile('Documents/Inbox/a', 'x');
+            await files.clearLeftovers();
+            expect(paths()).toEqual(['Documents/Inbox/a']);
+        }),
+    );
+
+    onAndroid(() =>
+        test("a provider's URI is read exactly as it was granted", async () => {
+            const uri = 'content://com.example.files/root//storage/é a.dfx';
+            const [item] = await pickDocuments({ name: 'a.dfx', bytes: 'whole', uri });
+            expect(await readAll(item)).toBe('whole');
+        }),
+    );
+
     test('a sweep takes what the libraries left, even past one that fails', async () => {
         const apple = ['tmp/app-Inbox', 'Documents/Inbox', 'group/Library/Caches/expo-sharing/1'];
         const folders = [`${CACHE}/DocumentPicker`, `${CACHE}/expo-sharing/1`];

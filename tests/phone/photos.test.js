@@ -25,6 +25,16 @@ async function libraryItem(description) {
     return photos.toItem((await page())[0]);
 }
 
+onAndroid(() =>
+    test("Android 10 reads an SD card's photo, which the library lists on the wrong volume", async () => {
+        phone.setAndroidApi(29);
+        phone.setPermission('photos', 'full');
+        expect(await readAll(await libraryItem({ name: 'a.jpg', bytes: 'on the card' }))).toBe(
+            'on the card',
+        );
+    }),
+);
+
 describe('access', () => {
     test.each(['full', 'limited', 'denied'])('an answer of %s is kept', async (level) => {
         expect(await photos.access()).toBe('undetermined');
@@ -81,7 +91,7 @@ describe('with full access', () => {
         expect(await names({ albumId: trip.id, type: 'photo' })).toEqual(['1.jpg']);
         const { id } = video;
         expect(await page({ type: 'video' })).toEqual([
-            { id, name: '2.mp4', type: 'video', seconds: 61.5, thumbnail: id, inCloud: false },
+            { id, name: '2.mp4', type: 'video', seconds: 61.5, thumbnail: id, mayBeInCloud: isIos },
         ]);
     });
 
@@ -116,7 +126,10 @@ describe('with full access', () => {
     onIos(() => {
         test('a cloud-only asset is marked and never downloaded', async () => {
             const item = await libraryItem({ name: 'a.jpg', inCloud: true });
-            expect([(await page())[0].inCloud, item.problem]).toEqual([true, 'in_cloud']);
+            expect([await photos.isInCloud((await page())[0]), item.problem]).toEqual([
+                true,
+                'in_cloud',
+            ]);
             expect(phone.requests).toEqual([]);
         });
 

@@ -20,7 +20,10 @@ describe('sharing', () => {
         const card = await makeItem('Ana.dfcard', 'card', 'application/octet-stream');
         expect(await share.files([card], { title: 'Card' })).toBe(true);
         expect(phone.shared).toMatchObject([
-            { title: 'Card', files: [{ name: 'Ana.dfcard', mime: 'application/octet-stream' }] },
+            {
+                title: 'Card',
+                files: [{ name: 'Ana.dfcard', ...(isIos ? {} : { mime: card.mime }) }],
+            },
         ]);
     });
 
@@ -33,11 +36,20 @@ describe('sharing', () => {
     test('a cancel is reported only where it is certain', async () => {
         const items = await makeItems(['a', 'b']);
         [1, 2, 3].forEach(() => phone.answer('share', 'cancel'));
-        expect(await share.files(items.slice(1), {})).toBe(true);
+        expect(await share.files(items.slice(1), {})).toBe(!isIos);
         expect(await share.files(items, {})).toBe(!isIos);
         expect(await share.text('words', {})).toBe(!isIos);
         expect(share.lingerMs).toBe(isIos ? 0 : 60_000);
     });
+
+    onAndroid(() =>
+        test('a sheet that never answers ends when the user is back', async () => {
+            phone.hold('share');
+            const sharing = share.files(await makeItems(['a', 'b']), {});
+            phone.setAppState('active');
+            expect(await sharing).toBe(true);
+        }),
+    );
 
     test('text goes as it is', async () => {
         expect(await share.text('DFMSG1:abc', { title: 'Message' })).toBe(true);

@@ -195,6 +195,20 @@ test('on Android shared plaintext stays until the user has been back for a minut
     assert.deepEqual([await stillThereAfter(59_999), await stillThereAfter(1)], [true, false]);
 });
 
+test('Save to Photos takes pictures and videos, and leaves the rest', async () => {
+    const app = await person();
+    const items = [];
+    for (const name of ['a.heic', 'b.svg', 'c.mov', 'd.pdf'])
+        items.push(await sealed(app, name, 'x'));
+    await app.batch.take('decrypt', items);
+    await app.exports.saveToPhotos(entriesOf(app));
+    assert.deepEqual(
+        app.disk.saved.map(({ name }) => name),
+        ['a.heic', 'c.mov'],
+    );
+    assert.equal(cached(app.disk, 'plain').length, 2);
+});
+
 test('a preview reads only the start of a text file', async () => {
     const app = await person();
     await app.batch.take('decrypt', [await sealed(app, 'a.txt', '写'.repeat(MB))]);

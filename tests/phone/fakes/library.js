@@ -173,7 +173,12 @@ class Query {
             .map(rowOf)
             .filter((row) => this.filters.every((keeps) => keeps(row)))
             .sort((a, b) => this.order.reduce((result, by) => result || by(a, b), 0))
-            .slice(this.start, this.start + this.count);
+            .slice(this.start, this.start + this.count)
+            .map((row) =>
+                state.androidApi === 29
+                    ? { ...row, id: row.id.replace('/external/', '/external_primary/') }
+                    : row,
+            );
     }
 }
 

@@ -105,10 +105,10 @@ test('a card is scanned; with the camera denied the other ways remain', async ()
     phone.answer('permission', 'denied');
     await user.tap('Scan QR code');
     await user.sees(/choose the card’s file or paste its text/);
-    await user.tap('Stop scanning');
 
+    await user.happens(() => phone.setAppState('inactive'));
     phone.setPermission('camera', 'full');
-    await user.tap('Scan QR code');
+    await user.happens(() => phone.setAppState('active'));
     await user.until(() => screen.getByTestId('camera'));
     await user.happens(() => phone.scan('https://example.com'));
     await user.sees('This is not a complete, valid contact card.');
