@@ -12,6 +12,15 @@ async function openGrid(config) {
     await user.tap('Photos/Videos');
 }
 
+async function decryptPicture() {
+    await user.startAsAna();
+    await user.pick('Files', { name: 'a.png', bytes: MARKER });
+    await user.encryptFor('Ana');
+    await user.tap('Share');
+    await user.tap('Done');
+    await user.decrypt(phone.shared[0].files[0]);
+}
+
 test('acceptance check 3: photo round trip, from the library to Save to Photos', async () => {
     const bytes = Buffer.concat([Buffer.from([0xff, 0xd8, 0xff]), Buffer.alloc(100_000, MARKER)]);
     phone.addAsset({ name: 'IMG #1.JPG', bytes });
@@ -88,12 +97,7 @@ test('denied access is explained, Files stays usable, and a later grant is notic
 });
 
 test('a refused save to Photos keeps the file', async () => {
-    await user.startAsAna();
-    await user.pick('Files', { name: 'a.png', bytes: MARKER });
-    await user.encryptFor('Ana');
-    await user.tap('Share');
-    await user.tap('Done');
-    await user.decrypt(phone.shared[0].files[0]);
+    await decryptPicture();
     phone.fail('savePhoto');
     await user.tap('Save to Photos');
     await user.sees(/Saving failed/);
@@ -104,12 +108,7 @@ test('a refused save to Photos keeps the file', async () => {
 
 onIos(() =>
     test('a save to Photos that is denied leads to the system settings', async () => {
-        await user.startAsAna();
-        await user.pick('Files', { name: 'a.png', bytes: MARKER });
-        await user.encryptFor('Ana');
-        await user.tap('Share');
-        await user.tap('Done');
-        await user.decrypt(phone.shared[0].files[0]);
+        await decryptPicture();
         phone.answer('permission', 'denied');
         await user.tap('Save to Photos');
         await user.tap('Open system settings');
