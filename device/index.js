@@ -5,14 +5,14 @@ import engine from './engine';
 import files from './files';
 import keystore from './keystore';
 import lifecycle from './lifecycle';
-import marker from './marker';
+import marker from './vault_flag';
 import photos from './photos';
-import picker from './picker';
+import picker from './files/picker';
 import scanner from './scanner';
 import screen from './screen';
 import share from './share';
 import storage from './storage';
-import tenancy from './tenancy';
+import tenancy from './single_instance';
 
 export default {
     about,

@@ -1,7 +1,7 @@
 import { CommonActions, StackActions } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
-import { useApp } from '../components/app_context';
+import { useApp } from '../components/hooks/app_context';
 
 const SCREEN_FOR = { card: 'ImportCard', backup: 'AddIdentity', message: 'OpenMessage' };
 const TEXT_SCREENS = ['WriteText', 'TextRecipients'];

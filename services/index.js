@@ -1,21 +1,21 @@
 import { createCore, trustedEngine } from '../core/index.js';
-import { createAttempts } from './attempts.js';
-import { createAudience } from './audience.js';
-import { createAutoLock } from './auto_lock.js';
-import { createBatch } from './batch.js';
-import { createBiometrics } from './biometrics.js';
-import { createContacts } from './contacts.js';
-import { createExports } from './exports.js';
-import { createIdentities } from './identities.js';
-import { createInbox } from './inbox.js';
-import { createLibrary } from './library.js';
-import { createMessages } from './messages.js';
-import { createPasswords } from './passwords.js';
-import { createPicking } from './picking.js';
-import { createPreviews } from './previews.js';
-import { createSession } from './session.js';
-import { createTempFiles } from './temp_files.js';
-import { createVault } from './vault.js';
+import { createAttempts } from './vault/attempts.js';
+import { createAudience } from './people/audience.js';
+import { createAutoLock } from './vault/auto_lock.js';
+import { createBatch } from './jobs/job.js';
+import { createBiometrics } from './vault/biometrics.js';
+import { createContacts } from './people/contacts.js';
+import { createExports } from './jobs/exports.js';
+import { createIdentities } from './people/identities.js';
+import { createInbox } from './jobs/inbox.js';
+import { createLibrary } from './jobs/library.js';
+import { createMessages } from './jobs/messages.js';
+import { createPasswords } from './vault/passwords.js';
+import { createPicking } from './jobs/picking.js';
+import { createPreviews } from './jobs/previews.js';
+import { createSession } from './vault/session.js';
+import { createTempFiles } from './jobs/temp_files.js';
+import { createVault } from './vault/vault.js';
 
 /**
  * Launches the app's services on a device: each is handed the adapters and the services before it.

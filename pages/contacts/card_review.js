@@ -1,13 +1,13 @@
-import { useApp, useWords } from '../../components/app_context';
-import Button from '../../components/button';
-import ButtonRow from '../../components/button_row';
-import ErrorText from '../../components/error_text';
-import Fingerprint from '../../components/fingerprint';
-import Label from '../../components/label';
-import Note from '../../components/note';
-import Page from '../../components/page';
-import Section from '../../components/section';
-import useAction from '../../components/use_action';
+import { useApp, useWords } from '../../components/hooks/app_context';
+import Button from '../../components/controls/button';
+import ButtonRow from '../../components/controls/button_row';
+import ErrorText from '../../components/layout/error_text';
+import Fingerprint from '../../components/people/fingerprint';
+import Label from '../../components/layout/label';
+import Note from '../../components/layout/note';
+import Page from '../../components/layout/page';
+import Section from '../../components/layout/section';
+import useAction from '../../components/hooks/use_action';
 import Namesake from './namesake';
 
 /** A card's name and fingerprint, for the user to look at before it becomes a contact. */

@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import { useApp, useVault, useWords } from '../../components/app_context';
-import Dialog from '../../components/dialog';
-import ErrorText from '../../components/error_text';
-import Fingerprint from '../../components/fingerprint';
-import Note from '../../components/note';
-import Page from '../../components/page';
-import RenameRow from '../../components/rename_row';
-import Row from '../../components/row';
-import Section from '../../components/section';
-import ToggleRow from '../../components/toggle_row';
-import useAction from '../../components/use_action';
-import useClose from '../../components/use_close';
+import { useApp, useVault, useWords } from '../../components/hooks/app_context';
+import Dialog from '../../components/layout/dialog';
+import ErrorText from '../../components/layout/error_text';
+import Fingerprint from '../../components/people/fingerprint';
+import Note from '../../components/layout/note';
+import Page from '../../components/layout/page';
+import RenameRow from '../../components/controls/rename_row';
+import Row from '../../components/controls/row';
+import Section from '../../components/layout/section';
+import ToggleRow from '../../components/controls/toggle_row';
+import useAction from '../../components/hooks/use_action';
+import useClose from '../../components/hooks/use_close';
 import Namesake from './namesake';
 
 export default function ContactDetail({ route }) {

@@ -1,10 +1,10 @@
 import { FlatList, View } from 'react-native';
-import AddButton, { LIST_UNDER_BUTTON } from '../../components/add_button';
-import { useVault, useWords } from '../../components/app_context';
-import EmptyState from '../../components/empty_state';
-import PersonRow from '../../components/person_row';
-import SearchBar from '../../components/search_bar';
-import usePeopleSearch from '../../components/use_people_search';
+import AddButton, { LIST_UNDER_BUTTON } from '../../components/controls/add_button';
+import { useVault, useWords } from '../../components/hooks/app_context';
+import EmptyState from '../../components/layout/empty_state';
+import PersonRow from '../../components/people/person_row';
+import SearchBar from '../../components/controls/search_bar';
+import usePeopleSearch from '../../components/people/use_people_search';
 
 export default function ContactsTab({ navigation }) {
     const { t, date } = useWords();

@@ -1,14 +1,14 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useApp, useWords } from '../../components/app_context';
-import Button from '../../components/button';
-import ButtonRow from '../../components/button_row';
-import ErrorText from '../../components/error_text';
-import Label from '../../components/label';
-import Page from '../../components/page';
-import PasteField from '../../components/paste_field';
-import useAction from '../../components/use_action';
-import useClose from '../../components/use_close';
-import useArrival from '../../components/use_arrival';
+import { useApp, useWords } from '../../components/hooks/app_context';
+import Button from '../../components/controls/button';
+import ButtonRow from '../../components/controls/button_row';
+import ErrorText from '../../components/layout/error_text';
+import Label from '../../components/layout/label';
+import Page from '../../components/layout/page';
+import PasteField from '../../components/controls/paste_field';
+import useAction from '../../components/hooks/use_action';
+import useClose from '../../components/hooks/use_close';
+import useArrival from '../../components/hooks/use_arrival';
 import CardReview from './card_review';
 import QrScanner from './qr_scanner';
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { useVault, useWords } from '../../components/app_context';
-import Note from '../../components/note';
-import { namesakeOf, shortFingerprint } from '../../services/people.js';
+import { useVault, useWords } from '../../components/hooks/app_context';
+import Note from '../../components/layout/note';
+import { namesakeOf, shortFingerprint } from '../../services/people/records.js';
 
 /** Points out someone else who has this person's name and another key. */
 export default function Namesake({ person }) {

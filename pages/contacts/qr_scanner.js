@@ -1,12 +1,12 @@
 import { Camera, CameraView } from 'expo-camera';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { useApp, useIsActive, useWords } from '../../components/app_context';
-import Button from '../../components/button';
-import Label from '../../components/label';
-import Section from '../../components/section';
-import Spinner from '../../components/spinner';
-import useLoaded from '../../components/use_loaded';
+import { useApp, useIsActive, useWords } from '../../components/hooks/app_context';
+import Button from '../../components/controls/button';
+import Label from '../../components/layout/label';
+import Section from '../../components/layout/section';
+import Spinner from '../../components/layout/spinner';
+import useLoaded from '../../components/hooks/use_loaded';
 
 const QR_ONLY = { barcodeTypes: ['qr'] };
 

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { useApp, useWords } from '../../components/app_context';
-import Button from '../../components/button';
-import ButtonRow from '../../components/button_row';
-import Label from '../../components/label';
-import Note from '../../components/note';
-import Section from '../../components/section';
-import Sender from '../../components/sender';
-import useAction from '../../components/use_action';
-import { previewKindOf } from '../../services/previews.js';
-import Outcome, { sentAs } from '../batch/outcome';
+import { useApp, useWords } from '../../components/hooks/app_context';
+import Button from '../../components/controls/button';
+import ButtonRow from '../../components/controls/button_row';
+import Label from '../../components/layout/label';
+import Note from '../../components/layout/note';
+import Section from '../../components/layout/section';
+import Sender from '../../components/people/sender';
+import useAction from '../../components/hooks/use_action';
+import { previewKindOf } from '../../services/jobs/previews.js';
+import Outcome, { sentAs } from '../job/outcome';
 import Preview from './preview';
 
 function OpenedRow({ entry, alone }) {

@@ -1,8 +1,8 @@
-import { useApp, useWords } from '../../components/app_context';
-import ErrorText from '../../components/error_text';
-import Note from '../../components/note';
-import SourceCards from '../../components/source_cards';
-import useAction from '../../components/use_action';
+import { useApp, useWords } from '../../components/hooks/app_context';
+import ErrorText from '../../components/layout/error_text';
+import Note from '../../components/layout/note';
+import SourceCards from '../../components/controls/source_cards';
+import useAction from '../../components/hooks/use_action';
 
 export default function DecryptTab({ navigation }) {
     const { picking, about } = useApp();

@@ -1,8 +1,8 @@
 import { useCallback, useState } from 'react';
 import { Image, View } from 'react-native';
-import { useApp, useWords } from '../../components/app_context';
-import LongText from '../../components/long_text';
-import useLoaded from '../../components/use_loaded';
+import { useApp, useWords } from '../../components/hooks/app_context';
+import LongText from '../../components/layout/long_text';
+import useLoaded from '../../components/hooks/use_loaded';
 
 export default function Preview({ entry }) {
     const { previews } = useApp();

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { useApp, useWords } from '../../components/app_context';
-import IconButton from '../../components/icon_button';
-import Label from '../../components/label';
-import Note from '../../components/note';
-import useAction from '../../components/use_action';
-import Outcome, { sentAs } from '../batch/outcome';
+import { useApp, useWords } from '../../components/hooks/app_context';
+import IconButton from '../../components/controls/icon_button';
+import Label from '../../components/layout/label';
+import Note from '../../components/layout/note';
+import useAction from '../../components/hooks/use_action';
+import Outcome, { sentAs } from '../job/outcome';
 
 function SealedRow({ entry, action, alone }) {
     const { exports } = useApp();

@@ -1,7 +1,7 @@
-import { useApp, useWords } from '../../components/app_context';
-import ErrorText from '../../components/error_text';
-import SourceCards from '../../components/source_cards';
-import useAction from '../../components/use_action';
+import { useApp, useWords } from '../../components/hooks/app_context';
+import ErrorText from '../../components/layout/error_text';
+import SourceCards from '../../components/controls/source_cards';
+import useAction from '../../components/hooks/use_action';
 
 export default function EncryptTab({ navigation }) {
     const { picking } = useApp();

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useApp, useWords } from '../../components/app_context';
-import IconButton from '../../components/icon_button';
-import Page from '../../components/page';
+import { useApp, useWords } from '../../components/hooks/app_context';
+import IconButton from '../../components/controls/icon_button';
+import Page from '../../components/layout/page';
 import ContactsTab from '../contacts/contacts_tab';
 import DecryptTab from '../decrypt/decrypt_tab';
 import EncryptTab from '../encrypt/encrypt_tab';

@@ -1,6 +1,6 @@
 import { Text, TouchableOpacity, View, useWindowDimensions } from 'react-native';
-import { useWords } from '../../components/app_context';
-import Icon from '../../components/icon';
+import { useWords } from '../../components/hooks/app_context';
+import Icon from '../../components/layout/icon';
 
 const ROOMY_WIDTH = 430;
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useWords } from '../../components/app_context';
-import Segments from '../../components/segments';
-import useArrival from '../../components/use_arrival';
+import { useWords } from '../../components/hooks/app_context';
+import Segments from '../../components/controls/segments';
+import useArrival from '../../components/hooks/use_arrival';
 import CreateIdentity from './create_identity';
 import RestoreIdentity from './restore_identity';
 

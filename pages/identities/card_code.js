@@ -1,6 +1,6 @@
 import { PixelRatio, View, useWindowDimensions } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { useWords } from '../../components/app_context';
+import { useWords } from '../../components/hooks/app_context';
 
 const MAX_SIZE = 560;
 

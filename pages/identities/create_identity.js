@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useApp, useWords } from '../../components/app_context';
-import Button from '../../components/button';
-import Dialog from '../../components/dialog';
-import Field from '../../components/field';
-import Label from '../../components/label';
-import Page from '../../components/page';
-import useAction from '../../components/use_action';
+import { useApp, useWords } from '../../components/hooks/app_context';
+import Button from '../../components/controls/button';
+import Dialog from '../../components/layout/dialog';
+import Field from '../../components/controls/field';
+import Label from '../../components/layout/label';
+import Page from '../../components/layout/page';
+import useAction from '../../components/hooks/use_action';
 
 export default function CreateIdentity({ navigation, children }) {
     const { identities } = useApp();

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useApp, useWords } from '../../components/app_context';
-import Dialog from '../../components/dialog';
-import ErrorText from '../../components/error_text';
-import Field from '../../components/field';
-import PasswordField, { PASSWORD_ERRORS } from '../../components/password_field';
-import useAction from '../../components/use_action';
+import { useApp, useWords } from '../../components/hooks/app_context';
+import Dialog from '../../components/layout/dialog';
+import ErrorText from '../../components/layout/error_text';
+import Field from '../../components/controls/field';
+import PasswordField, { PASSWORD_ERRORS } from '../../components/controls/password_field';
+import useAction from '../../components/hooks/use_action';
 
 export default function DeleteIdentity({ identity, onClose, onDeleted }) {
     const { identities } = useApp();

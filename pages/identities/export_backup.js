@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { useApp, useVault, useWords } from '../../components/app_context';
-import Button from '../../components/button';
-import EmptyState from '../../components/empty_state';
-import ErrorText from '../../components/error_text';
-import Label from '../../components/label';
-import Page from '../../components/page';
-import PasswordForm from '../../components/password_form';
-import useAction from '../../components/use_action';
+import { useApp, useVault, useWords } from '../../components/hooks/app_context';
+import Button from '../../components/controls/button';
+import EmptyState from '../../components/layout/empty_state';
+import ErrorText from '../../components/layout/error_text';
+import Label from '../../components/layout/label';
+import Page from '../../components/layout/page';
+import PasswordForm from '../../components/controls/password_form';
+import useAction from '../../components/hooks/use_action';
 
 export default function ExportBackup({ navigation, route }) {
     const { identities, exports } = useApp();

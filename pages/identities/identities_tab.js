@@ -1,9 +1,9 @@
 import { FlatList } from 'react-native';
-import AddButton, { LIST_UNDER_BUTTON } from '../../components/add_button';
-import { useVault, useWords } from '../../components/app_context';
-import EmptyState from '../../components/empty_state';
-import Note from '../../components/note';
-import PersonRow from '../../components/person_row';
+import AddButton, { LIST_UNDER_BUTTON } from '../../components/controls/add_button';
+import { useVault, useWords } from '../../components/hooks/app_context';
+import EmptyState from '../../components/layout/empty_state';
+import Note from '../../components/layout/note';
+import PersonRow from '../../components/people/person_row';
 
 export default function IdentitiesTab({ navigation }) {
     const { t } = useWords();

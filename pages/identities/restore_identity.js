@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { useApp, useWords } from '../../components/app_context';
-import Button from '../../components/button';
-import ErrorText from '../../components/error_text';
-import Field from '../../components/field';
-import Label from '../../components/label';
-import Note from '../../components/note';
-import Page from '../../components/page';
-import useAction from '../../components/use_action';
-import useClose from '../../components/use_close';
+import { useApp, useWords } from '../../components/hooks/app_context';
+import Button from '../../components/controls/button';
+import ErrorText from '../../components/layout/error_text';
+import Field from '../../components/controls/field';
+import Label from '../../components/layout/label';
+import Note from '../../components/layout/note';
+import Page from '../../components/layout/page';
+import useAction from '../../components/hooks/use_action';
+import useClose from '../../components/hooks/use_close';
 import { visibleName } from '../../services/names.js';
 
 const PASSWORD_ERRORS = ['wrong_password'];

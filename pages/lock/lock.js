@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
-import { useApp, useIsActive, useVault, useWords } from '../../components/app_context';
-import Button from '../../components/button';
-import ErrorText from '../../components/error_text';
-import Gate from '../../components/gate';
-import PasswordField, { PASSWORD_ERRORS } from '../../components/password_field';
-import useAction from '../../components/use_action';
+import { useApp, useIsActive, useVault, useWords } from '../../components/hooks/app_context';
+import Button from '../../components/controls/button';
+import ErrorText from '../../components/layout/error_text';
+import Gate from '../../components/layout/gate';
+import PasswordField, { PASSWORD_ERRORS } from '../../components/controls/password_field';
+import useAction from '../../components/hooks/use_action';
 
 export default function Lock() {
     const { passwords, biometrics, session, lifecycle } = useApp();

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { useApp, useWords } from '../../components/app_context';
-import Label from '../../components/label';
-import Page from '../../components/page';
-import Section from '../../components/section';
+import { useApp, useWords } from '../../components/hooks/app_context';
+import Label from '../../components/layout/label';
+import Page from '../../components/layout/page';
+import Section from '../../components/layout/section';
 
 const ALGORITHMS = {
     keyExchange: 'ML-KEM-768 + X25519',

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useApp, useVault, useWords } from '../../components/app_context';
-import Button from '../../components/button';
-import EmptyState from '../../components/empty_state';
-import Note from '../../components/note';
-import Page from '../../components/page';
-import PasswordForm from '../../components/password_form';
+import { useApp, useVault, useWords } from '../../components/hooks/app_context';
+import Button from '../../components/controls/button';
+import EmptyState from '../../components/layout/empty_state';
+import Note from '../../components/layout/note';
+import Page from '../../components/layout/page';
+import PasswordForm from '../../components/controls/password_form';
 
 export default function NewPassword({ navigation }) {
     const { passwords } = useApp();

@@ -1,14 +1,14 @@
-import { useApp, useVault, useWords } from '../../components/app_context';
-import ChoiceRow from '../../components/choice_row';
-import ErrorText from '../../components/error_text';
-import Page from '../../components/page';
-import Row from '../../components/row';
-import Section from '../../components/section';
-import ToggleRow from '../../components/toggle_row';
-import useAction from '../../components/use_action';
-import useLoaded from '../../components/use_loaded';
+import { useApp, useVault, useWords } from '../../components/hooks/app_context';
+import ChoiceRow from '../../components/controls/choice_row';
+import ErrorText from '../../components/layout/error_text';
+import Page from '../../components/layout/page';
+import Row from '../../components/controls/row';
+import Section from '../../components/layout/section';
+import ToggleRow from '../../components/controls/toggle_row';
+import useAction from '../../components/hooks/use_action';
+import useLoaded from '../../components/hooks/use_loaded';
 import { LANGUAGES } from '../../locales';
-import { AUTO_LOCK_CHOICES } from '../../services/vault_document.js';
+import { AUTO_LOCK_CHOICES } from '../../services/vault/document.js';
 
 export default function Settings({ navigation }) {
     const { vault, biometrics } = useApp();

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useWords } from '../../components/app_context';
-import Button from '../../components/button';
-import Dialog from '../../components/dialog';
-import ErrorText from '../../components/error_text';
-import Gate from '../../components/gate';
-import useAction from '../../components/use_action';
+import { useWords } from '../../components/hooks/app_context';
+import Button from '../../components/controls/button';
+import Dialog from '../../components/layout/dialog';
+import ErrorText from '../../components/layout/error_text';
+import Gate from '../../components/layout/gate';
+import useAction from '../../components/hooks/use_action';
 
 /** Shown when the app cannot start. Starting over is offered only when there is nothing to lose. */
 export default function Trouble({ error, onRetry, onStartOver }) {

@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import { useApp, useWords } from '../../components/app_context';
-import Button from '../../components/button';
-import ErrorText from '../../components/error_text';
-import Gate from '../../components/gate';
-import Label from '../../components/label';
+import { useApp, useWords } from '../../components/hooks/app_context';
+import Button from '../../components/controls/button';
+import ErrorText from '../../components/layout/error_text';
+import Gate from '../../components/layout/gate';
+import Label from '../../components/layout/label';
 import NewPasswordFields, {
     NEW_PASSWORD_ERRORS,
     NO_PASSWORD,
-} from '../../components/new_password_fields';
-import ToggleRow from '../../components/toggle_row';
-import useAction from '../../components/use_action';
-import useLoaded from '../../components/use_loaded';
+} from '../../components/controls/new_password_fields';
+import ToggleRow from '../../components/controls/toggle_row';
+import useAction from '../../components/hooks/use_action';
+import useLoaded from '../../components/hooks/use_loaded';
 
 export default function Welcome() {
     const { passwords, biometrics } = useApp();

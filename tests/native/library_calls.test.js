@@ -130,7 +130,9 @@ async function missingFrom(code) {
     return missing;
 }
 
-const adapters = fs.readdirSync(path.join(ROOT, 'device')).filter((file) => /^\w+\.js$/.test(file));
+const adapters = fs
+    .readdirSync(path.join(ROOT, 'device'), { recursive: true })
+    .filter((file) => /^(?!browser)[\w/]+\.js$/.test(file));
 
 for (const file of adapters) {
     test(`device/${file} uses only what its packages export`, async () => {

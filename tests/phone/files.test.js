@@ -1,5 +1,5 @@
 import files from '../../device/files';
-import picker from '../../device/picker';
+import picker from '../../device/files/picker';
 import phone from './fakes';
 import {
     AWKWARD_NAMES,

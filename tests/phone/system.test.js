@@ -6,7 +6,7 @@ import engine from '../../device/engine';
 import files from '../../device/files';
 import keystore from '../../device/keystore';
 import lifecycle from '../../device/lifecycle';
-import marker from '../../device/marker';
+import marker from '../../device/vault_flag';
 import screen from '../../device/screen';
 import storage from '../../device/storage';
 import phone from './fakes';

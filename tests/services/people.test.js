@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MAX_CONTACTS } from '../../services/contacts.js';
-import { MAX_IDENTITIES } from '../../services/identities.js';
-import { namesakeOf, searchIn } from '../../services/people.js';
+import { MAX_CONTACTS } from '../../services/people/contacts.js';
+import { MAX_IDENTITIES } from '../../services/people/identities.js';
+import { namesakeOf, searchIn } from '../../services/people/records.js';
 import { addFile } from './memory_device.js';
 import {
     PASSWORD,

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { CodedError } from '../../core/index.js';
-import { parseDocument } from '../../services/vault_document.js';
+import { parseDocument } from '../../services/vault/document.js';
 import { memoryDevice, newDisk } from './memory_device.js';
 import { launch } from '../../services/index.js';
 import {

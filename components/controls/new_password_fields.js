@@ -1,0 +1,41 @@
+import { useRef } from 'react';
+import { useWords } from '../hooks/app_context';
+import Field from './field';
+
+export const NEW_PASSWORD_ERRORS = ['password_too_short', 'passwords_differ'];
+export const NO_PASSWORD = { password: '', confirmation: '' };
+
+/** A new password, typed twice. `entry` is `{ password, confirmation }`. */
+export default function NewPasswordFields({ label, entry, onChange, action, onSubmit }) {
+    const { t } = useWords();
+    const second = useRef(null);
+
+    const typeInto = (field) => (text) => {
+        onChange((before) => ({ ...before, [field]: text }));
+        action.clear();
+    };
+
+    return (
+        <>
+            <Field
+                secret
+                label={label}
+                hint={t('password.rule')}
+                value={entry.password}
+                onChangeText={typeInto('password')}
+                error={action.errorIn(['password_too_short'])}
+                returnKeyType="next"
+                onSubmitEditing={() => second.current.focus()}
+            />
+            <Field
+                secret
+                ref={second}
+                label={t('password.confirm')}
+                value={entry.confirmation}
+                onChangeText={typeInto('confirmation')}
+                error={action.errorIn(['passwords_differ'])}
+                onSubmitEditing={onSubmit}
+            />
+        </>
+    );
+}

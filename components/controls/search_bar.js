@@ -1,0 +1,33 @@
+import { TextInput, View } from 'react-native';
+import { useColors } from '../../theme/palette';
+import { useWords } from '../hooks/app_context';
+import Icon from '../layout/icon';
+import IconButton from './icon_button';
+
+export default function SearchBar({ value, onChangeText }) {
+    const { t } = useWords();
+    const colors = useColors();
+    return (
+        <View className="min-h-[48px] flex-row items-center rounded-lg bg-card pl-3">
+            <Icon name="magnify" tone="hint" />
+            <TextInput
+                aria-label={t('common.search')}
+                placeholder={t('common.search')}
+                placeholderTextColor={colors.hint}
+                autoCapitalize="none"
+                autoCorrect={false}
+                returnKeyType="search"
+                value={value}
+                onChangeText={onChangeText}
+                className="min-h-[48px] min-w-0 flex-1 px-2 text-[16px] text-ink"
+            />
+            {value !== '' && (
+                <IconButton
+                    icon="close"
+                    label={t('common.clear')}
+                    onPress={() => onChangeText('')}
+                />
+            )}
+        </View>
+    );
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN, PADDED_COLUMN } from '../../theme/layout';
+import { useWords } from '../hooks/app_context';
+import IconButton from '../controls/icon_button';
+import Label from './label';
+
+/**
+ * A screen: header, content, and a footer that stays above the keyboard. Content scrolls unless it
+ * is a `list` that scrolls itself. A `root` screen has no way back. A `readOnly` one has no controls,
+ * so the keyboard is given the content itself to scroll.
+ */
+export default function Page({ title, root, actions, footer, list, readOnly, children }) {
+    const { t } = useWords();
+    const navigation = useNavigation();
+    const { top, bottom, left, right } = useSafeAreaInsets();
+    const safe = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
+
+    return (
+        <View role="main" className="flex-1 bg-page" style={safe}>
+            <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+                <View className="min-h-[72px] flex-row items-center px-2" style={COLUMN}>
+                    {!root && (
+                        <IconButton
+                            icon="chevron-left"
+                            size={32}
+                            label={t('common.back')}
+                            onPress={navigation.goBack}
+                        />
+                    )}
+                    <Label
+                        kind="title"
+                        role="heading"
+                        numberOfLines={2}
+                        maxFontSizeMultiplier={1.4}
+                        className="flex-1 px-2"
+                    >
+                        {title}
+                    </Label>
+                    {actions}
+                </View>
+                {list ? (
+                    children
+                ) : (
+                    <ScrollView
+                        keyboardShouldPersistTaps="handled"
+                        tabIndex={readOnly ? 0 : undefined}
+                        contentContainerStyle={PADDED_COLUMN}
+                    >
+                        {children}
+                    </ScrollView>
+                )}
+                {footer && (
+                    <View className="max-h-[50%] border-t border-line">
+                        <ScrollView
+                            keyboardShouldPersistTaps="handled"
+                            contentContainerStyle={{ ...COLUMN, padding: 12, gap: 8 }}
+                        >
+                            {footer}
+                        </ScrollView>
+                    </View>
+                )}
+            </KeyboardAvoidingView>
+        </View>
+    );
+}

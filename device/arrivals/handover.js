@@ -1,0 +1,101 @@
+/** The folders where pickers and other apps leave copies for the app, and their sweeping. */
+import { Directory, File, Paths } from 'expo-file-system';
+import { getLinkingURL } from 'expo-linking';
+import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import { deleteIfPresent, ownedItem, unusableItem } from '../files/areas';
+import { fillSlot, requireReadable, requireSize } from '../files/copies';
+import { quietly } from '../failure';
+import lifecycle from '../lifecycle';
+
+/** The last is the disk cache of Android's Image, which is meant for network pictures only. */
+const LIBRARY_CACHES = ['DocumentPicker', 'expo-sharing', 'image_cache'];
+const APPLE_INBOX = /^(Documents\/Inbox|tmp\/[^/]+-Inbox)\/[^/]/;
+
+let underWay = 0;
+
+const appleHome = () => Paths.document.parentDirectory;
+
+/**
+ * The path of a file URI below the app's iOS container, or null if it lies elsewhere. The
+ * container is found by its unique name, since the path to it has several spellings.
+ */
+export function pathInAppleHome(uri) {
+    const parts = decodeURIComponent(new URL(uri).pathname).split('/');
+    const home = parts.indexOf(appleHome().name);
+    return home < 0 ? null : parts.slice(home + 1).join('/');
+}
+
+export function isInAppleInbox(uri) {
+    const path = pathInAppleHome(uri);
+    return path !== null && APPLE_INBOX.test(path) && !path.split('/').includes('..');
+}
+
+/** Has `fill(target)` write an item in 'incoming'. A failure becomes the item's `problem`. */
+export async function incomingItem(described, fill) {
+    try {
+        const file = await fillSlot('incoming', described, fill);
+        return ownedItem(file, described.name, described.mime);
+    } catch (error) {
+        return unusableItem(described, error.code);
+    }
+}
+
+/** Moves a copy that was made for the app into 'incoming'. Never for an original. */
+export const adoptCopy = (uri, described) =>
+    incomingItem(described, async (target) => {
+        const copy = new File(uri);
+        requireReadable(copy);
+        requireSize(copy, described.size);
+        await copy.move(target);
+    });
+
+function appleInboxEntries() {
+    const temporary = new Directory(appleHome(), 'tmp');
+    // iOS puts an opened file there before it wakes the app, and names it only afterwards.
+    const inboxes =
+        lifecycle.current() === 'background' ? [] : [new Directory(Paths.document, 'Inbox')];
+    if (temporary.exists) {
+        inboxes.push(...temporary.list().filter(({ name }) => name.endsWith('-Inbox')));
+    }
+    const waiting = getLinkingURL();
+    const kept = waiting?.startsWith('file:') ? pathInAppleHome(waiting) : null;
+    return inboxes
+        .filter((inbox) => inbox instanceof Directory && inbox.exists)
+        .flatMap((inbox) => inbox.list())
+        .filter(({ uri }) => pathInAppleHome(uri) !== kept);
+}
+
+/**
+ * Deletes what nobody is waiting for. While a handover is under way it does nothing, and the
+ * end of that handover sweeps instead. One stubborn file does not keep the others.
+ */
+export function sweepHandovers() {
+    if (underWay > 0) return;
+    const failures = [];
+    const attempt = (step) => {
+        try {
+            step();
+        } catch (error) {
+            failures.push(error);
+        }
+    };
+    const discard = (entry) => attempt(() => deleteIfPresent(entry));
+    LIBRARY_CACHES.forEach((name) => discard(new Directory(Paths.cache, name)));
+    if (Platform.OS === 'ios') attempt(() => appleInboxEntries().forEach(discard));
+    // This also empties the share extension's folder.
+    attempt(() => getSharedPayloads().length === 0 && clearSharedPayloads());
+    if (failures.length > 0) throw failures[0];
+}
+
+/** Runs a pick or an intake, safe from sweeps, and sweeps after it. */
+export async function duringHandover(work) {
+    underWay += 1;
+    try {
+        return await work();
+    } finally {
+        underWay -= 1;
+        await quietly(sweepHandovers);
+    }
+}

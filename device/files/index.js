@@ -1,0 +1,121 @@
+import { File, FileMode } from 'expo-file-system';
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
+
+import { CodedError } from '../../core/index.js';
+import {
+    areaFolder,
+    deleteIfPresent,
+    fileIn,
+    newSlot,
+    ownedItem,
+    slotOf,
+    writeFailure,
+} from './areas';
+import { copyChecked, fillSlot } from './copies';
+import { coded, failingAs, quietly } from '../failure';
+import { correctedType, SIGNATURE_BYTES } from './file_types';
+import { sweepHandovers } from '../arrivals/handover';
+import { copyAppleAsset, isAppleAsset } from '../photos/asset_bytes';
+
+const deleteStaged = (file) => deleteIfPresent(file.parentDirectory);
+
+/** A copy cannot be stopped, so a cancel walks away from it and deletes it when it lands. */
+function stage(item, signal) {
+    const copy = (target) =>
+        isAppleAsset(item.uri) ? copyAppleAsset(item, target) : copyChecked(item.uri, target);
+    return new Promise((resolve, reject) => {
+        const cancel = () => reject(new CodedError('cancelled'));
+        signal?.addEventListener('abort', cancel);
+        fillSlot('staging', item, copy)
+            .then((file) => (signal?.aborted ? deleteStaged(file) : resolve(file)))
+            .catch(reject)
+            .finally(() => signal?.removeEventListener('abort', cancel));
+    });
+}
+
+async function open(item, signal) {
+    if (item.problem) throw new CodedError(item.problem);
+    if (signal?.aborted) throw new CodedError('cancelled');
+    const staged = item.needsCopy ? await stage(item, signal) : null;
+    let handle;
+
+    const read = (offset, length) =>
+        failingAs('source_unreadable', () => {
+            handle.offset = offset;
+            return handle.readBytes(length);
+        });
+
+    // Nothing is lost if this fails: the bytes have been read, and a sweep takes the copy.
+    async function close() {
+        await quietly(() => handle?.close());
+        if (staged) await quietly(() => deleteStaged(staged));
+    }
+
+    try {
+        handle = (staged ?? new File(item.uri)).open(FileMode.ReadOnly);
+        const { size } = handle;
+        if (size === null) throw new CodedError('source_unreadable');
+        const { name, mime } = isAppleAsset(item.uri)
+            ? correctedType(item, await read(0, SIGNATURE_BYTES))
+            : item;
+        return { size, name, mime, read, close };
+    } catch (error) {
+        await close();
+        throw coded(error, 'source_unreadable');
+    }
+}
+
+async function writing(work, bytes) {
+    try {
+        return await work();
+    } catch (error) {
+        throw writeFailure(error, 'write_failed', bytes);
+    }
+}
+
+async function create(area) {
+    let slot, partial, handle;
+
+    async function discard() {
+        await quietly(() => handle?.close());
+        await failingAs('write_failed', () => deleteIfPresent(slot));
+    }
+
+    try {
+        await writing(() => {
+            slot = newSlot(area);
+            // The slot's random name is one that `finish` will not be given.
+            partial = fileIn(slot, slot.name);
+            partial.create();
+            handle = partial.open(FileMode.WriteOnly);
+        });
+    } catch (error) {
+        await quietly(discard);
+        throw error;
+    }
+
+    return {
+        append: (bytes) => writing(() => handle.writeBytes(bytes), bytes.length),
+        finish: (name, mime) =>
+            writing(async () => {
+                handle.close();
+                const file = fileIn(slot, name);
+                await partial.move(file);
+                return ownedItem(file, name, mime);
+            }),
+        discard,
+    };
+}
+
+export default {
+    open,
+    create,
+    remove: (item) => failingAs('write_failed', () => deleteIfPresent(slotOf(item))),
+    clear: (area) => failingAs('write_failed', () => deleteIfPresent(areaFolder(area))),
+    clearLeftovers: () => failingAs('write_failed', sweepHandovers),
+
+    /** Unlike `Paths.availableDiskSpace`, this counts what iOS frees on demand. */
+    freeSpace: async () => (await quietly(getFreeDiskStorageAsync)) ?? null,
+
+    preview: async ({ uri }) => ({ uri, release() {} }),
+};

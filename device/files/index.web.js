@@ -1,0 +1,68 @@
+import { coded, folder, unlessMissing } from '../browser/private_storage';
+
+const removeEntry = async (area, key) => (await folder(area)).removeEntry(key).catch(unlessMissing);
+
+async function create(area) {
+    const key = crypto.randomUUID();
+    const handle = await (await folder(area)).getFileHandle(key, { create: true });
+    const stream = await handle.createWritable().catch(async (error) => {
+        await removeEntry(area, key);
+        throw error;
+    });
+
+    return {
+        append: (bytes) => coded('write_failed', () => stream.write(bytes)),
+
+        finish: (name, mime) =>
+            coded('write_failed', async () => {
+                await stream.close();
+                const file = await handle.getFile();
+                return { name, mime, size: file.size, owned: true, file, area, key };
+            }),
+
+        async discard() {
+            // A stream that has failed or closed cannot be aborted, and need not be.
+            await stream.abort().catch(() => {});
+            await removeEntry(area, key);
+        },
+    };
+}
+
+export default {
+    create: (area) => coded('write_failed', () => create(area)),
+
+    open: async ({ file, name, mime }) => ({
+        name,
+        mime,
+        size: file.size,
+        read: (offset, length) =>
+            coded('source_unreadable', async () => {
+                return new Uint8Array(await file.slice(offset, offset + length).arrayBuffer());
+            }),
+        close() {},
+    }),
+
+    async remove({ owned, area, key }) {
+        if (owned) await removeEntry(area, key);
+    },
+
+    /** A file that is still being written cannot go yet; its writer discards it. */
+    async clear(area) {
+        const place = await folder(area);
+        const keys = await Array.fromAsync(place.keys());
+        await Promise.allSettled(keys.map((key) => place.removeEntry(key)));
+    },
+
+    /** No library makes copies in a browser. */
+    clearLeftovers: async () => {},
+
+    async freeSpace() {
+        const { quota, usage } = await navigator.storage.estimate();
+        return Math.max(0, quota - usage);
+    },
+
+    async preview({ file, mime }) {
+        const uri = URL.createObjectURL(file.slice(0, file.size, mime));
+        return { uri, release: () => URL.revokeObjectURL(uri) };
+    },
+};

@@ -1,0 +1,26 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
+
+import { failingAs } from '../failure';
+import { isImage, typeOf } from './file_types';
+import { adoptCopy, duringHandover, pathInAppleHome } from '../arrivals/handover';
+
+/** iOS hands over a copy inside the app's container; Android, the original's content:// URI. */
+function pickedItem({ uri, name, mimeType, size }) {
+    const described = { name, mime: mimeType ?? typeOf(name), size: size ?? null };
+    if (Platform.OS === 'ios' && pathInAppleHome(uri) !== null) return adoptCopy(uri, described);
+    const item = { ...described, uri, owned: false, needsCopy: !uri.startsWith('file:') };
+    return isImage(item.mime) ? { ...item, thumbnail: uri } : item;
+}
+
+async function pickDocuments(multiple) {
+    // The library's own cache copy blocks Android's UI thread, and is a second one on iOS.
+    const options = { type: '*/*', multiple, copyToCacheDirectory: false };
+    const { canceled, assets } = await getDocumentAsync(options);
+    return canceled ? [] : Promise.all(assets.map(pickedItem));
+}
+
+export default {
+    pick: ({ multiple }) =>
+        failingAs('pick_failed', () => duringHandover(() => pickDocuments(multiple))),
+};

@@ -1,0 +1,70 @@
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
+import MultiShare from 'react-native-share';
+
+import { CodedError } from '../../core/index.js';
+import { failingAs } from '../failure';
+import { BINARY_TYPE } from '../files/file_types';
+import { saveToFolder } from './folder_save';
+import lifecycle from '../lifecycle';
+
+const ANDROID_LINGER_MS = 60_000;
+
+const onAndroid = Platform.OS === 'android';
+
+/** Given a missing file, the system's sheets share nothing or crash. */
+function urisOf(items, code) {
+    if (!items.every(({ uri }) => new File(uri).exists)) throw new CodedError(code);
+    return items.map(({ uri }) => uri);
+}
+
+/** Settles with `sheet`, or when the user comes back to the app, whichever is first. */
+function untilBack(sheet) {
+    let stopWatching;
+    const back = new Promise((resolve) => {
+        stopWatching = lifecycle.subscribe((state) => state === 'active' && resolve());
+    });
+    return Promise.race([sheet(), back]).finally(stopWatching);
+}
+
+/** Only react-native-share, and only on iOS, can tell that the user cancelled. */
+async function shareFiles(items, title) {
+    const urls = urisOf(items, 'share_failed');
+    const sheet = () => MultiShare.open({ urls, title, failOnCancel: false });
+    if (!onAndroid) return (await sheet()).success;
+    if (urls.length === 1) {
+        await shareAsync(urls[0], { mimeType: items[0].mime ?? BINARY_TYPE, dialogTitle: title });
+    } else {
+        // It never settles if the chosen app answers with a result code of its own.
+        await untilBack(sheet);
+    }
+    return true;
+}
+
+/** The system's export picker, which asks the user before it replaces a file. */
+async function exportToFiles(items, onSaved) {
+    try {
+        await MultiShare.open({ urls: urisOf(items, 'save_failed'), saveToFiles: true });
+    } catch (error) {
+        if (error.code === 'CANCELLED') return;
+        throw error;
+    }
+    for (const item of items) await onSaved(item);
+}
+
+export default {
+    files: (items, { title } = {}) => failingAs('share_failed', () => shareFiles(items, title)),
+
+    text: (message, { title } = {}) =>
+        failingAs('share_failed', async () => {
+            const { action } = await Share.share({ message }, { dialogTitle: title });
+            return action !== Share.dismissedAction;
+        }),
+
+    saveToFiles: (items, onSaved) =>
+        failingAs('save_failed', () => (onAndroid ? saveToFolder : exportToFiles)(items, onSaved)),
+
+    /** Android's chooser closes before the chosen app has read the files. */
+    lingerMs: onAndroid ? ANDROID_LINGER_MS : 0,
+};

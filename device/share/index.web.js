@@ -1,0 +1,48 @@
+import { detached, download } from '../browser/download';
+import { coded } from '../browser/private_storage';
+
+// The most that Chromium's share sheet takes.
+const SHEET_FILES = 10;
+const SHEET_BYTES = 50_000_000;
+
+const saveToFiles = (items, onSaved) =>
+    coded('save_failed', async () => {
+        for (const item of items) {
+            await download(await detached(item));
+            onSaved(item);
+        }
+    });
+
+/** True if shared, false if the user closed the sheet, null if the browser has none for this. */
+async function throughSheet(data) {
+    if (!navigator.canShare?.(data)) return null;
+    return navigator.share(data).then(
+        () => true,
+        (error) => (error.name === 'AbortError' ? false : null),
+    );
+}
+
+/** Where the browser has no share sheet for something, it is downloaded for the user to attach. */
+export default {
+    lingerMs: 0,
+    saveToFiles,
+
+    files: (items) =>
+        coded('share_failed', async () => {
+            const bytes = items.reduce((sum, { size }) => sum + size, 0);
+            if (navigator.canShare && items.length <= SHEET_FILES && bytes <= SHEET_BYTES) {
+                const files = await Promise.all(items.map((item) => detached(item, item.mime)));
+                const shared = await throughSheet({ files });
+                if (shared !== null) return shared;
+            }
+            await saveToFiles(items, () => {});
+            return true;
+        }),
+
+    text: (text, { title }) =>
+        coded('share_failed', async () => {
+            const shared = await throughSheet({ text });
+            if (shared === null) await download(new File([text], `${title}.txt`));
+            return shared ?? true;
+        }),
+};

@@ -1,0 +1,14 @@
+import { useApp } from '../../components/hooks/app_context';
+import Recipients from '../recipients/recipients';
+
+export default function TextRecipients({ navigation }) {
+    const { messages } = useApp();
+
+    async function encrypt() {
+        await messages.encryptDraft();
+        if (navigation.isFocused()) navigation.navigate('TextResult');
+        else messages.dropResult({ withDraft: false });
+    }
+
+    return <Recipients onEncrypt={encrypt} />;
+}

@@ -1,0 +1,52 @@
+import { View } from 'react-native';
+import { useApp, useWords } from '../../components/hooks/app_context';
+import Button from '../../components/controls/button';
+import ChoiceRow from '../../components/controls/choice_row';
+import Label from '../../components/layout/label';
+import Note from '../../components/layout/note';
+import Segments from '../../components/controls/segments';
+import useLoaded from '../../components/hooks/use_loaded';
+import { visibleName } from '../../services/names.js';
+import { COLUMN } from '../../theme/layout';
+
+const TYPES = ['all', 'photo', 'video'];
+
+/** What stands above the grid: the album, the kind of media, and the way to wider access. */
+export default function LibraryFilters({ filter, onChange, onSelectMore }) {
+    const { library } = useApp();
+    const { t } = useWords();
+    const albums = useLoaded(library.albums) ?? [];
+
+    return (
+        <View className="gap-2 px-4 pb-3" style={COLUMN}>
+            <Segments
+                options={TYPES.map((value) => ({ value, label: t(`photos.types.${value}`) }))}
+                value={filter.type}
+                onChange={(type) => onChange({ ...filter, type })}
+            />
+            {albums.length > 0 && (
+                <ChoiceRow
+                    label={t('photos.album')}
+                    options={[
+                        { value: null, label: t('photos.allAlbums') },
+                        ...albums.map(({ id, title }) => ({
+                            value: id,
+                            label: visibleName(title),
+                        })),
+                    ]}
+                    value={filter.albumId}
+                    onChange={(albumId) => onChange({ ...filter, albumId })}
+                />
+            )}
+            {onSelectMore && (
+                <View className="flex-row flex-wrap items-center justify-end">
+                    <Label kind="small" tone="hint" className="grow basis-32">
+                        {t('photos.limited')}
+                    </Label>
+                    <Button kind="link" label={t('photos.selectMore')} onPress={onSelectMore} />
+                </View>
+            )}
+            <Note icon="map-marker-outline">{t('photos.location')}</Note>
+        </View>
+    );
+}

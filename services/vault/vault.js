@@ -1,0 +1,77 @@
+import { createStore } from 'zustand/vanilla';
+import { CodedError } from '../../core/index.js';
+import { createTurns } from '../in_turn.js';
+import { parseDocument, withConfig } from './document.js';
+
+/**
+ * The one stored document. `status` is 'loading', 'empty' (a first launch), 'ready' or 'failed'.
+ * The store only ever shows what has been written.
+ */
+export function createVault({ storage, marker }) {
+    const store = createStore(() => ({ status: 'loading', document: null, error: null }));
+    const inTurn = createTurns();
+
+    // Storage can lose everything and answer like a new install; the marker tells the two apart.
+    // If it cannot be set now, the next launch tries again.
+    const leaveMarker = () => marker.set().catch(() => {});
+
+    async function read() {
+        try {
+            const text = await storage.read();
+            if (text === null && (await marker.exists())) throw new CodedError('vault_missing');
+            const document = text === null ? null : parseDocument(text);
+            if (document) await leaveMarker();
+            store.setState({ status: document ? 'ready' : 'empty', document, error: null });
+        } catch (error) {
+            store.setState({ status: 'failed', document: null, error });
+        }
+    }
+
+    async function write(document) {
+        const text = JSON.stringify(document);
+        try {
+            await storage.write(text);
+        } catch (error) {
+            // A write can land and still report failure. After a password change, that matters.
+            if ((await storage.read().catch(() => null)) !== text) throw error;
+        }
+    }
+
+    /**
+     * Replaces the document with `change(document)` in one write. `onWritten` runs before any
+     * later change starts.
+     */
+    const update = (change, onWritten) =>
+        inTurn(async () => {
+            const current = store.getState().document;
+            const document = change(current);
+            if (document === current) return;
+            await write(document);
+            onWritten?.();
+            store.setState({ document });
+        });
+
+    return {
+        store,
+        update,
+        document: () => store.getState().document,
+        load: () => inTurn(read),
+        configure: (changes) => update((document) => withConfig(document, changes)),
+
+        create: (document, onWritten) =>
+            inTurn(async () => {
+                if (store.getState().status !== 'empty') throw new CodedError('already_set_up');
+                await write(document);
+                await leaveMarker();
+                onWritten();
+                store.setState({ status: 'ready', document });
+            }),
+
+        /** Gives up on a document that has vanished. If it is back, it is loaded instead. */
+        startOver: () =>
+            inTurn(async () => {
+                if ((await storage.read()) === null) await marker.remove();
+                await read();
+            }),
+    };
+}
