@@ -5,14 +5,14 @@ import engine from './engine';
 import files from './files';
 import keystore from './keystore';
 import lifecycle from './lifecycle';
-import marker from './vault_flag';
+import vaultFlag from './vault_flag';
 import photos from './photos';
 import picker from './files/picker';
 import scanner from './scanner';
 import screen from './screen';
 import share from './share';
 import storage from './storage';
-import tenancy from './single_instance';
+import singleInstance from './single_instance';
 
 export default {
     about,
@@ -22,12 +22,12 @@ export default {
     files,
     keystore,
     lifecycle,
-    marker,
+    vaultFlag,
     photos,
     picker,
     scanner,
     screen,
     share,
     storage,
-    tenancy,
+    singleInstance,
 };

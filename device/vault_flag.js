@@ -4,19 +4,19 @@ import { File, Paths } from 'expo-file-system';
 import { deleteIfPresent, writeFailure } from './files/areas';
 import { failingAs } from './failure';
 
-const marker = () => new File(Paths.document, 'vault_marker');
+const flagFile = () => new File(Paths.document, 'vault_marker');
 
 export default {
-    exists: () => failingAs('storage_failed', () => marker().exists),
+    exists: () => failingAs('storage_failed', () => flagFile().exists),
 
     async set() {
         try {
             // Unlike `create`, `write` reports a failure on iOS too.
-            if (!marker().exists) marker().write('');
+            if (!flagFile().exists) flagFile().write('');
         } catch (error) {
             throw writeFailure(error, 'storage_failed');
         }
     },
 
-    remove: () => failingAs('storage_failed', () => deleteIfPresent(marker())),
+    remove: () => failingAs('storage_failed', () => deleteIfPresent(flagFile())),
 };

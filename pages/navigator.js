@@ -7,7 +7,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState } from 'react';
 import { useApp } from '../components/hooks/app_context';
 import { useColors } from '../theme/palette';
-import Batch from './job/job';
+import Job from './job/job';
 import ContactDetail from './contacts/contact_detail';
 import ImportCard from './contacts/import_card';
 import OpenMessage from './messages/open_message';
@@ -56,7 +56,7 @@ export default function Navigator() {
         >
             <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenListeners={listeners}>
                 <Stack.Screen name="Home" component={Home} />
-                <Stack.Screen name="Batch" component={Batch} options={{ gestureEnabled: false }} />
+                <Stack.Screen name="Job" component={Job} options={{ gestureEnabled: false }} />
                 <Stack.Screen name="PhotoGrid" component={PhotoGrid} />
                 <Stack.Screen name="WriteText" component={WriteText} />
                 <Stack.Screen name="TextRecipients" component={TextRecipients} />

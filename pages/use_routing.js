@@ -7,11 +7,11 @@ const SCREEN_FOR = { card: 'ImportCard', backup: 'AddIdentity', message: 'OpenMe
 const TEXT_SCREENS = ['WriteText', 'TextRecipients'];
 
 /** Where the user lands after unlocking: their unfinished work, or the step that set-up has reached. */
-export function firstRoutes({ batch, messages, vault }) {
+export function firstRoutes({ job, messages, vault }) {
     const home = { name: 'Home' };
     const unfinished = [
         messages.store.getState().result && { name: 'TextResult' },
-        batch.store.getState().phase && { name: 'Batch' },
+        job.store.getState().phase && { name: 'Job' },
     ].filter(Boolean);
     if (unfinished.length) return [home, ...unfinished];
 
@@ -31,12 +31,12 @@ function nextArrival(inbox, routes) {
 }
 
 /**
- * Keeps the stack in step with what lives outside it: the open batch and what other apps send.
+ * Keeps the stack in step with what lives outside it: the open job and what other apps send.
  * Returns the function that does so, for the navigator to call when the stack changes.
  */
 export default function useRouting(navigation) {
-    const { batch, inbox, messages } = useApp();
-    const phase = useStore(batch.store, (state) => state.phase);
+    const { job, inbox, messages } = useApp();
+    const phase = useStore(job.store, (state) => state.phase);
     const waiting = useStore(inbox.store, (state) => state.waiting);
 
     const route = useCallback(() => {
@@ -48,11 +48,11 @@ export default function useRouting(navigation) {
                 CommonActions.reset({ ...state, routes, index: routes.length - 1 }),
             );
 
-        const hasBatch = Boolean(batch.store.getState().phase);
-        if (hasBatch !== state.routes.some(({ name }) => name === 'Batch')) {
-            // The batch takes over the choice of recipients, so a message must choose its own anew.
+        const hasJob = Boolean(job.store.getState().phase);
+        if (hasJob !== state.routes.some(({ name }) => name === 'Job')) {
+            // The job takes over the choice of recipients, so a message must choose its own anew.
             const below = without(['PhotoGrid', 'TextRecipients']);
-            show(hasBatch ? [...below, { name: 'Batch' }] : without(['Batch']));
+            show(hasJob ? [...below, { name: 'Job' }] : without(['Job']));
             return;
         }
 
@@ -69,7 +69,7 @@ export default function useRouting(navigation) {
                 StackActions[go](SCREEN_FOR[arrival.type], { arrivalId: arrival.id }),
             );
         }
-    }, [navigation, batch, inbox, messages]);
+    }, [navigation, job, inbox, messages]);
 
     useEffect(route, [route, phase, waiting]);
     return route;

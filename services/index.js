@@ -2,7 +2,7 @@ import { createCore, trustedEngine } from '../core/index.js';
 import { createAttempts } from './vault/attempts.js';
 import { createAudience } from './people/audience.js';
 import { createAutoLock } from './vault/auto_lock.js';
-import { createBatch } from './jobs/job.js';
+import { createJob } from './jobs/job.js';
 import { createBiometrics } from './vault/biometrics.js';
 import { createContacts } from './people/contacts.js';
 import { createExports } from './jobs/exports.js';
@@ -22,7 +22,7 @@ import { createVault } from './vault/vault.js';
  * `translate(language, key)` supplies the words of the system's biometric prompt.
  */
 export async function launch(device, translate) {
-    await device.tenancy.claim();
+    await device.singleInstance.claim();
     const app = { ...device, lingerMs: device.share.lingerMs };
     app.core = createCore(await trustedEngine(device.engine.load));
     app.vault = createVault(app);
@@ -39,7 +39,7 @@ export async function launch(device, translate) {
     app.audience = createAudience(app);
     app.messages = createMessages(app);
     app.tempFiles = createTempFiles(app);
-    app.batch = createBatch(app);
+    app.job = createJob(app);
     app.exports = createExports(app);
     app.previews = createPreviews(app);
     app.inbox = createInbox(app);

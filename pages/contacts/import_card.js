@@ -13,7 +13,7 @@ import CardReview from './card_review';
 import QrScanner from './qr_scanner';
 
 export default function ImportCard({ navigation }) {
-    const { contacts, picking, batch } = useApp();
+    const { contacts, picking, job } = useApp();
     const { t } = useWords();
     const fetched = useAction();
     const pasted = useAction();
@@ -43,7 +43,7 @@ export default function ImportCard({ navigation }) {
     /** On the way to encrypting something, go straight back to it. */
     function leave(id) {
         const { routes } = navigation.getState();
-        const isChoosing = batch.store.getState().phase || routes.at(-2)?.name === 'TextRecipients';
+        const isChoosing = job.store.getState().phase || routes.at(-2)?.name === 'TextRecipients';
         if (isChoosing || !navigation.isFocused()) close();
         else navigation.replace('ContactDetail', { id });
     }

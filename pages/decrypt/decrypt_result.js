@@ -13,7 +13,7 @@ import Outcome, { sentAs } from '../job/outcome';
 import Preview from './preview';
 
 function OpenedRow({ entry, alone }) {
-    const { batch } = useApp();
+    const { job } = useApp();
     const { t, size } = useWords();
     const [previewing, setPreviewing] = useState(alone);
     const { result, output } = entry;
@@ -40,7 +40,7 @@ function OpenedRow({ entry, alone }) {
                     <Button
                         kind="link"
                         label={t('decrypt.again')}
-                        onPress={() => batch.redo([entry])}
+                        onPress={() => job.redo([entry])}
                     />
                 )}
             </ButtonRow>
@@ -49,10 +49,10 @@ function OpenedRow({ entry, alone }) {
 }
 
 export default function DecryptResult() {
-    const { batch } = useApp();
+    const { job } = useApp();
     const { t } = useWords();
     const action = useAction();
-    const entries = useStore(batch.store, (state) => state.entries);
+    const entries = useStore(job.store, (state) => state.entries);
 
     return (
         <Outcome

@@ -42,10 +42,10 @@ function SealedRow({ entry, action, alone }) {
 }
 
 export default function EncryptResult() {
-    const { batch } = useApp();
+    const { job } = useApp();
     const { t } = useWords();
     const action = useAction();
-    const { entries, audience } = useStore(batch.store);
+    const { entries, audience } = useStore(job.store);
     const done = entries.filter(({ result }) => result).length;
     if (!audience) return null;
 

@@ -19,18 +19,18 @@ function lossFrom({ phase, direction, entries }) {
     return entries.some(isLeft) ? 'selection' : null;
 }
 
-/** Every way back, Done included, comes through here, and closes the batch instead of the screen. */
+/** Every way back, Done included, comes through here, and closes the job instead of the screen. */
 function LeaveGuard() {
-    const { batch } = useApp();
+    const { job } = useApp();
     const { t } = useWords();
     const [loss, setLoss] = useState(null);
 
     usePreventRemove(true, () => {
-        const state = batch.store.getState();
+        const state = job.store.getState();
         if (state.exporting) return;
-        if (state.phase === 'running') batch.cancel();
+        if (state.phase === 'running') job.cancel();
         else if (lossFrom(state)) setLoss(lossFrom(state));
-        else batch.close();
+        else job.close();
     });
 
     if (!loss) return null;
@@ -39,37 +39,37 @@ function LeaveGuard() {
             title={t(`leave.${loss}Title`)}
             message={t(`leave.${loss}`)}
             onClose={() => setLoss(null)}
-            confirm={{ kind: 'danger', label: t('common.discard'), onPress: batch.close }}
+            confirm={{ kind: 'danger', label: t('common.discard'), onPress: job.close }}
         />
     );
 }
 
 function Shortage() {
-    const { batch } = useApp();
+    const { job } = useApp();
     const words = useWords();
-    const shortage = useStore(batch.store, (state) => state.shortage);
+    const shortage = useStore(job.store, (state) => state.shortage);
     if (!shortage) return null;
-    const several = batch.store.getState().entries.filter(isLeft).length > 1;
+    const several = job.store.getState().entries.filter(isLeft).length > 1;
     return (
         <Dialog
             title={words.t('space.title')}
             message={words.error({ code: 'no_space', ...shortage }).message}
-            onClose={batch.dismissShortage}
+            onClose={job.dismissShortage}
             confirm={
                 several && {
                     label: words.t('space.whatFits'),
-                    onPress: () => batch.run({ whatFits: true }),
+                    onPress: () => job.run({ whatFits: true }),
                 }
             }
         />
     );
 }
 
-/** One route for the whole job: the batch's phase decides which screen it shows. */
-export default function Batch() {
-    const { batch } = useApp();
-    const phase = useStore(batch.store, (state) => state.phase);
-    const direction = useStore(batch.store, (state) => state.direction);
+/** One route for the whole job: the job's phase decides which screen it shows. */
+export default function Job() {
+    const { job } = useApp();
+    const phase = useStore(job.store, (state) => state.phase);
+    const direction = useStore(job.store, (state) => state.direction);
     if (!phase) return null;
 
     const Screen = { choosing: FileRecipients, running: Progress, stopped: RESULTS[direction] }[

@@ -35,7 +35,7 @@ function UnfinishedRow({ entry }) {
 
 /** What can be done about the entries that are not done. */
 function Remedies({ entries, action }) {
-    const { batch, picking } = useApp();
+    const { job, picking } = useApp();
     const { t } = useWords();
     const left = entries.filter(isLeft).length;
     const failed = entries.filter(canRetry);
@@ -45,7 +45,7 @@ function Remedies({ entries, action }) {
     return (
         <ButtonRow>
             {left > 0 && (
-                <Button grow label={t('result.continue', { count: left })} onPress={batch.run} />
+                <Button grow label={t('result.continue', { count: left })} onPress={job.run} />
             )}
             {failed.length > 0 && (
                 <Button
@@ -53,7 +53,7 @@ function Remedies({ entries, action }) {
                     kind="quiet"
                     icon="refresh"
                     label={t('common.retry')}
-                    onPress={() => batch.redo(failed)}
+                    onPress={() => job.redo(failed)}
                 />
             )}
             {gone && (
@@ -68,12 +68,12 @@ function Remedies({ entries, action }) {
     );
 }
 
-/** A stopped batch, in either direction: what failed, what is left, what is done, and ways out. */
+/** A stopped job, in either direction: what failed, what is left, what is done, and ways out. */
 export default function Outcome({ title, action, renderResult, children }) {
-    const { batch, exports, library } = useApp();
+    const { job, exports, library } = useApp();
     const { t } = useWords();
     const navigation = useNavigation();
-    const { entries, direction, exporting } = useStore(batch.store);
+    const { entries, direction, exporting } = useStore(job.store);
 
     const done = entries.filter(({ result }) => result);
     const failed = entries.filter(({ error }) => error);

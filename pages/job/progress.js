@@ -8,10 +8,10 @@ import Page from '../../components/layout/page';
 import Section from '../../components/layout/section';
 
 export default function Progress() {
-    const { batch } = useApp();
+    const { job } = useApp();
     const { t, size, duration } = useWords();
-    const direction = useStore(batch.store, (state) => state.direction);
-    const { name, position, count, doneBytes, totalBytes, secondsLeft } = useStore(batch.progress);
+    const direction = useStore(job.store, (state) => state.direction);
+    const { name, position, count, doneBytes, totalBytes, secondsLeft } = useStore(job.progress);
     const title = t(`progress.${direction}`);
     const percent = totalBytes ? Math.min(100, Math.floor((100 * doneBytes) / totalBytes)) : 0;
 
@@ -44,7 +44,7 @@ export default function Progress() {
             </Section>
             <Note>{t('progress.stayOpen')}</Note>
             {/* Not in the footer, where the second half of a double tap on Encrypt would land. */}
-            <Button kind="quiet" label={t('common.cancel')} onPress={batch.cancel} />
+            <Button kind="quiet" label={t('common.cancel')} onPress={job.cancel} />
         </Page>
     );
 }

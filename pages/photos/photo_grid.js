@@ -14,7 +14,7 @@ import LibraryFilters from './library_filters';
 import { isGranted, useLibraryAccess } from './use_library';
 
 export default function PhotoGrid() {
-    const { library, batch, picking } = useApp();
+    const { library, job, picking } = useApp();
     const { t } = useWords();
     const action = useAction();
     const close = useClose();
@@ -29,10 +29,10 @@ export default function PhotoGrid() {
         });
     }, []);
 
-    /** A new batch takes this screen's place; one that was open is underneath it. */
-    const addToBatch = (add) =>
+    /** A new job takes this screen's place; one that was open is underneath it. */
+    const addToJob = (add) =>
         action.run(async () => {
-            const wasOpen = batch.store.getState().phase;
+            const wasOpen = job.store.getState().phase;
             await add();
             if (wasOpen) close();
         }, 'add');
@@ -52,7 +52,7 @@ export default function PhotoGrid() {
                             <Button
                                 kind="quiet"
                                 label={t('photos.useFiles')}
-                                onPress={() => addToBatch(() => picking.files('encrypt'))}
+                                onPress={() => addToJob(() => picking.files('encrypt'))}
                             />
                             <ErrorText error={action.error} />
                         </EmptyState>
@@ -75,7 +75,7 @@ export default function PhotoGrid() {
                 }
                 disabled={!chosen.length}
                 busy={action.busy === 'add'}
-                onPress={() => addToBatch(() => library.choose(chosen))}
+                onPress={() => addToJob(() => library.choose(chosen))}
             />
         </>
     );

@@ -3,9 +3,9 @@ import Recipients from './recipients';
 import Selection from './selection';
 
 export default function FileRecipients() {
-    const { batch } = useApp();
+    const { job } = useApp();
     return (
-        <Recipients onEncrypt={batch.start}>
+        <Recipients onEncrypt={job.start}>
             <Selection />
         </Recipients>
     );

@@ -67,11 +67,11 @@ function Skipped({ entries }) {
 
 /** The items about to be encrypted. Those that will be skipped come first, to be seen. */
 export default function Selection() {
-    const { batch, picking } = useApp();
+    const { job, picking } = useApp();
     const { t, size } = useWords();
     const navigation = useNavigation();
     const action = useAction();
-    const entries = useStore(batch.store, (state) => state.entries);
+    const entries = useStore(job.store, (state) => state.entries);
     const usable = entries.filter(isLeft);
     const skipped = entries.filter(({ error }) => error);
 
@@ -90,7 +90,7 @@ export default function Selection() {
                 initialNumToRender={7}
                 windowSize={3}
                 keyboardShouldPersistTaps="handled"
-                renderItem={({ item }) => <Tile entry={item} onRemove={batch.remove} />}
+                renderItem={({ item }) => <Tile entry={item} onRemove={job.remove} />}
             />
             <Skipped entries={skipped} />
             <View className="-mx-2 -mb-3 -mt-1 flex-row flex-wrap">

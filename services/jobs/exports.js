@@ -14,28 +14,28 @@ const outputsOf = (entries) => entries.map(({ output }) => output);
 export const suitsPhotos = (entry) => hasOutput(entry) && LIBRARY_TYPE.test(entry.result.mime);
 
 /** Every way out of the app: the share sheet, Files and Photos. */
-export function createExports({ share, photos, screen, batch, tempFiles, autoLock }) {
+export function createExports({ share, photos, screen, job, tempFiles, autoLock }) {
     const inTurn = createTurns();
-    const isPlaintext = () => batch.store.getState().direction === 'decrypt';
+    const isPlaintext = () => job.store.getState().direction === 'decrypt';
 
     /** The entries as they are now: a lock or an earlier export may have taken their files away. */
     function current(entries) {
         const ids = new Set(idsOf(entries));
-        return batch.store.getState().entries.filter((entry) => ids.has(entry.id) && entry.output);
+        return job.store.getState().entries.filter((entry) => ids.has(entry.id) && entry.output);
     }
 
-    /** One export at a time. The batch is marked, so that it is not closed under it. */
+    /** One export at a time. The job is marked, so that it is not closed under it. */
     const exporting = (wanted, send) =>
         inTurn(async () => {
             const entries = current(wanted);
             if (!entries.length) return;
-            batch.store.setState({ exporting: true });
+            job.store.setState({ exporting: true });
             screen.keepAwake(true);
             try {
                 await autoLock.excuse(() => send(entries));
             } finally {
-                batch.store.setState({ exporting: false });
-                screen.keepAwake(batch.store.getState().phase === 'running');
+                job.store.setState({ exporting: false });
+                screen.keepAwake(job.store.getState().phase === 'running');
             }
         });
 
@@ -46,7 +46,7 @@ export function createExports({ share, photos, screen, batch, tempFiles, autoLoc
         const removals = [];
         function onSaved(output) {
             const { id, result } = byOutput.get(output);
-            batch.change([id], plaintext ? { saved: true, result, output: null } : { saved: true });
+            job.change([id], plaintext ? { saved: true, result, output: null } : { saved: true });
             if (plaintext) removals.push(tempFiles.remove(output));
         }
         try {
@@ -60,7 +60,7 @@ export function createExports({ share, photos, screen, batch, tempFiles, autoLoc
         const plaintext = isPlaintext();
         if (!(await share.files(outputsOf(entries), { title }))) return;
         const changes = plaintext ? { shared: true, output: null } : { shared: true };
-        batch.change(idsOf(current(entries)), changes);
+        job.change(idsOf(current(entries)), changes);
         if (plaintext) await tempFiles.removeAfterShare(outputsOf(entries));
     };
 

@@ -9,16 +9,16 @@ import { createTurns } from '../in_turn.js';
  * `{ type: 'encrypt' | 'decrypt', items }`, `{ type: 'card' | 'message' | 'text', text }` or
  * `{ type: 'backup', name, bytes }`.
  */
-export function createInbox({ files, session, batch, messages, tempFiles }) {
+export function createInbox({ files, session, job, messages, tempFiles }) {
     const store = createStore(() => ({ waiting: [] }));
     const inTurn = createTurns();
     let nextId = 1;
 
     function enqueue(arrivals) {
         // A result that was dealt with and left on screen makes way.
-        const { phase, entries, exporting } = batch.store.getState();
+        const { phase, entries, exporting } = job.store.getState();
         const unfinished = exporting || entries.some(needsAttention);
-        if (phase === 'stopped' && !unfinished) batch.close();
+        if (phase === 'stopped' && !unfinished) job.close();
         const added = arrivals.map((arrival) => ({ ...arrival, id: nextId++ }));
         store.setState(({ waiting }) => ({ waiting: [...waiting, ...added] }));
     }
@@ -49,7 +49,7 @@ export function createInbox({ files, session, batch, messages, tempFiles }) {
 
     /** Whether `arrival` can be shown now without taking unfinished work off the screen. */
     function canOpen({ type }) {
-        const { phase } = batch.store.getState();
+        const { phase } = job.store.getState();
         if (type === 'text' && messages.store.getState().result) return false;
         return !phase || (phase === 'choosing' && ['encrypt', 'card', 'backup'].includes(type));
     }
@@ -60,19 +60,19 @@ export function createInbox({ files, session, batch, messages, tempFiles }) {
         canOpen,
         receive: (delivery) => inTurn(() => sort(delivery)),
 
-        /** Hands picked items to the batch, or keeps them if a lock or other work came during the pick. */
+        /** Hands picked items to the job, or keeps them if a lock or other work came during the pick. */
         async deliver(type, items) {
             if (!items.length) return;
-            const { phase, direction } = batch.store.getState();
+            const { phase, direction } = job.store.getState();
             const isFree = !phase || (phase !== 'running' && direction === type);
-            if (isFree && session.store.getState().unlocked) await batch.take(type, items);
+            if (isFree && session.store.getState().unlocked) await job.take(type, items);
             else enqueue([{ type, items }]);
         },
 
         /** Starts on an arrival of files. */
         open({ id, type, items }) {
             dismiss(id);
-            return batch.take(type, items);
+            return job.take(type, items);
         },
     };
 }

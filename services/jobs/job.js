@@ -7,7 +7,7 @@ import { createTurns } from '../in_turn.js';
 import { createNumbering } from '../names.js';
 import { createProgress } from './progress.js';
 
-const NO_BATCH = {
+const NO_JOB = {
     phase: null,
     direction: null,
     entries: [],
@@ -21,8 +21,8 @@ const NO_BATCH = {
  *
  * `phase` goes 'choosing' (recipients; encryption only), 'running', 'stopped'.
  */
-export function createBatch({ core, files, screen, vault, session, audience, tempFiles }) {
-    const store = createStore(() => NO_BATCH);
+export function createJob({ core, files, screen, vault, session, audience, tempFiles }) {
+    const store = createStore(() => NO_JOB);
     const progress = createProgress();
     const runner = createRunner({ files, session, tempFiles });
     const inTurn = createTurns();
@@ -131,7 +131,7 @@ export function createBatch({ core, files, screen, vault, session, audience, tem
     async function close() {
         if (controller) stop();
         const { entries } = state();
-        store.setState(NO_BATCH);
+        store.setState(NO_JOB);
         await release(entries);
     }
 
@@ -152,7 +152,7 @@ export function createBatch({ core, files, screen, vault, session, audience, tem
         cancel: () => controller && stop(),
         dismissShortage: () => store.setState({ shortage: null }),
 
-        /** Adds items to the open batch, or opens one. Past 'choosing', work starts at once. */
+        /** Adds items to the open job, or opens one. Past 'choosing', work starts at once. */
         async take(direction, items) {
             if (!state().phase) {
                 numbered = createNumbering();

@@ -1,5 +1,5 @@
 /**
- * A batch's entries. One holds its `input` item, and then either an `error`, or a `result` with its
+ * A job's entries. One holds its `input` item, and then either an `error`, or a `result` with its
  * `output` file. `input` and `output` become null when their files are deleted.
  */
 import { CodedError, MAX_FILE_BYTES } from '../../core/index.js';

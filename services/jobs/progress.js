@@ -4,7 +4,7 @@ const REDRAW_MS = 100;
 const WARM_UP_MS = 1000;
 const LARGE_BYTES = 20_000_000;
 
-/** A batch's progress by bytes, published no faster than a screen needs it. */
+/** A job's progress by bytes, published no faster than a screen needs it. */
 export function createProgress() {
     const store = createStore(() => ({}));
 

@@ -2,7 +2,7 @@ import { CodedError, MAX_FILE_BYTES } from '../../core/index.js';
 import { spaceNeeded } from './work.js';
 import { withSource } from './file_reading.js';
 
-/** Works through a batch's entries, one at a time, and reports each. It keeps no state. */
+/** Works through a job's entries, one at a time, and reports each. It keeps no state. */
 export function createRunner({ files, session, tempFiles }) {
     /** `{ needed, free }` if the items do not fit, or null. */
     async function shortageFor(items, work) {

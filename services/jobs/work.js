@@ -6,7 +6,7 @@ import { UNKNOWN_TYPE, isMediaType, kindOf, safeFileName, typeOf } from '../name
 import { publicKeysOf } from '../people/records.js';
 
 /**
- * What differs between the two directions of a batch. `prepare` runs once with the key sets of
+ * What differs between the two directions of a job. `prepare` runs once with the key sets of
  * `identities`, and returns the function that turns one source into `{ name, mime, ...facts }`.
  */
 export function encryptWork({ core, audience, numbered }) {

@@ -7,20 +7,20 @@ import { parseDocument, withConfig } from './document.js';
  * The one stored document. `status` is 'loading', 'empty' (a first launch), 'ready' or 'failed'.
  * The store only ever shows what has been written.
  */
-export function createVault({ storage, marker }) {
+export function createVault({ storage, vaultFlag }) {
     const store = createStore(() => ({ status: 'loading', document: null, error: null }));
     const inTurn = createTurns();
 
-    // Storage can lose everything and answer like a new install; the marker tells the two apart.
+    // Storage can lose everything and answer like a new install; the flag tells the two apart.
     // If it cannot be set now, the next launch tries again.
-    const leaveMarker = () => marker.set().catch(() => {});
+    const raiseFlag = () => vaultFlag.set().catch(() => {});
 
     async function read() {
         try {
             const text = await storage.read();
-            if (text === null && (await marker.exists())) throw new CodedError('vault_missing');
+            if (text === null && (await vaultFlag.exists())) throw new CodedError('vault_missing');
             const document = text === null ? null : parseDocument(text);
-            if (document) await leaveMarker();
+            if (document) await raiseFlag();
             store.setState({ status: document ? 'ready' : 'empty', document, error: null });
         } catch (error) {
             store.setState({ status: 'failed', document: null, error });
@@ -62,7 +62,7 @@ export function createVault({ storage, marker }) {
             inTurn(async () => {
                 if (store.getState().status !== 'empty') throw new CodedError('already_set_up');
                 await write(document);
-                await leaveMarker();
+                await raiseFlag();
                 onWritten();
                 store.setState({ status: 'ready', document });
             }),
@@ -70,7 +70,7 @@ export function createVault({ storage, marker }) {
         /** Gives up on a document that has vanished. If it is back, it is loaded instead. */
         startOver: () =>
             inTurn(async () => {
-                if ((await storage.read()) === null) await marker.remove();
+                if ((await storage.read()) === null) await vaultFlag.remove();
                 await read();
             }),
     };

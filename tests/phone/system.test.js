@@ -6,7 +6,7 @@ import engine from '../../device/engine';
 import files from '../../device/files';
 import keystore from '../../device/keystore';
 import lifecycle from '../../device/lifecycle';
-import marker from '../../device/vault_flag';
+import vaultFlag from '../../device/vault_flag';
 import screen from '../../device/screen';
 import storage from '../../device/storage';
 import phone from './fakes';
@@ -39,22 +39,22 @@ describe('storage', () => {
     });
 });
 
-describe('marker', () => {
+describe('vaultFlag', () => {
     test('is set and removed, twice over, outside the cache', async () => {
-        await marker.set();
-        await marker.set();
-        expect(await marker.exists()).toBe(true);
+        await vaultFlag.set();
+        await vaultFlag.set();
+        expect(await vaultFlag.exists()).toBe(true);
         expect(phone.appFiles()[0].path).toMatch(/^(Documents|files)\//);
-        await marker.remove();
-        await marker.remove();
-        expect(await marker.exists()).toBe(false);
+        await vaultFlag.remove();
+        await vaultFlag.remove();
+        expect(await vaultFlag.exists()).toBe(false);
     });
 
     test('a failure to set it is reported', async () => {
         phone.fail('write');
-        await expect(marker.set()).rejects.toMatchObject(coded('storage_failed'));
+        await expect(vaultFlag.set()).rejects.toMatchObject(coded('storage_failed'));
         phone.setCapacity(0);
-        await expect(marker.set()).rejects.toMatchObject(coded('disk_full'));
+        await expect(vaultFlag.set()).rejects.toMatchObject(coded('disk_full'));
     });
 });
 

@@ -32,7 +32,7 @@ function copyOfBase() {
     return { ...base, cache: new Map(), originals: new Map(base.originals), saved: [] };
 }
 
-const decrypt = (app) => app.batch.take('decrypt', containers);
+const decrypt = (app) => app.job.take('decrypt', containers);
 const card = world.strangerCard('Chie');
 
 /** `gains` and `mayLose` name who the operation adds or removes; `prepare` runs undisturbed. */
@@ -64,7 +64,7 @@ const OPERATIONS = {
                 addFile(app.disk, 'copied', LARGE, { needsCopy: true }),
                 addFile(app.disk, 'handed over', MARKER, { owned: true }),
             ]),
-        act: (app) => app.batch.start(),
+        act: (app) => app.job.start(),
     },
     decrypt: { act: decrypt },
     'save to Files': {

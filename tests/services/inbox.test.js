@@ -55,7 +55,7 @@ test('arrivals are routed by content, never by name', async () => {
 test('an arrival waits for unsent output, but not for a result that was dealt with', async () => {
     const app = await person();
     await chooseForSelf(app, [addFile(app.disk, 'a', 'a')]);
-    await app.batch.start();
+    await app.job.start();
     await app.device.send({ items: [], texts: ['first'] });
     assert.equal(app.inbox.canOpen({ type: 'text' }), false);
     await app.exports.share(entriesOf(app));
@@ -72,7 +72,7 @@ test('an arrival waits for a failure that can be retried, and text for an encryp
     );
     await chooseForSelf(app, [addFile(app.disk, 'a', 'a')]);
     failAt(app, 'files.create');
-    await app.batch.start();
+    await app.job.start();
     await app.device.send({ items: [], texts: ['note'] });
     assert.deepEqual(outcomes(app), ['write_failed']);
 });
@@ -97,7 +97,7 @@ test('Decrypt opens a saved message, and says what other files are', async () =>
     const app = await person();
     const saved = `\ufeffSubject: hi\r\n\r\n${(await armor(app, 'hello')).replace(/.{76}/g, '$&\r\n')}\r\n`;
     const contents = [saved, strangerCard('Bo'), 'DFBAK1', 'plain'];
-    await app.batch.take(
+    await app.job.take(
         'decrypt',
         contents.map((bytes) => addFile(app.disk, 'mail.txt', bytes)),
     );

@@ -33,9 +33,9 @@ async function withFiles(names, options) {
 test('one failure does not stop the others, and Retry does only that one', async () => {
     const app = await withFiles(['a', 'b', 'a']);
     failAt(app, 'files.open', 2);
-    await app.batch.start();
+    await app.job.start();
     assert.deepEqual(outcomes(app), ['a.dfx', 'write_failed', 'a (2).dfx']);
-    await app.batch.redo(entriesOf(app).filter(canRetry));
+    await app.job.redo(entriesOf(app).filter(canRetry));
     assert.deepEqual(outcomes(app), ['a.dfx', 'b.dfx', 'a (2).dfx']);
     assert.equal(cached(app.disk, 'sealed').length, 3);
     assert.equal(app.device.awake, false);
@@ -44,9 +44,9 @@ test('one failure does not stop the others, and Retry does only that one', async
 test('an item over 4 GiB is marked at once, and the rest go on', async () => {
     const app = await person();
     await chooseForSelf(app, [addFile(app.disk, 'huge', '', { size: MAX_FILE_BYTES + 1 })]);
-    await refuses(app.batch.start, 'nothing_to_encrypt');
-    await app.batch.take('encrypt', [addFile(app.disk, 'empty', '')]);
-    await app.batch.start();
+    await refuses(app.job.start, 'nothing_to_encrypt');
+    await app.job.take('encrypt', [addFile(app.disk, 'empty', '')]);
+    await app.job.start();
     assert.deepEqual(outcomes(app), ['too_large', 'empty.dfx']);
     assert.equal(entriesOf(app).some(canRetry), false);
 });
@@ -56,13 +56,13 @@ test('Cancel answers at once, keeps the choice, and deletes the partial output',
     let seen;
     before(app, 'sink.append', 2, () => {
         seen = [app.device.awake];
-        app.batch.cancel();
+        app.job.cancel();
         seen.push(phaseOf(app), app.device.awake);
     });
-    await app.batch.start();
+    await app.job.start();
     assert.deepEqual(seen, [true, 'choosing', false]);
     assert.equal(app.disk.cache.size, 0);
-    await app.batch.start();
+    await app.job.start();
     assert.deepEqual(outcomes(app), ['a.dfx']);
 });
 
@@ -71,32 +71,32 @@ test('what failed before a Cancel is back in the selection', async () => {
     let opened = 0;
     app.device.intercept = (name, perform, failure) => {
         if (name === 'files.open' && ++opened === 1) throw failure;
-        if (opened === 2) app.batch.cancel();
+        if (opened === 2) app.job.cancel();
         return perform();
     };
-    await app.batch.start();
+    await app.job.start();
     assert.deepEqual([phaseOf(app), outcomes(app)], ['choosing', ['left', 'left']]);
 });
 
 test('a lock keeps finished output, and the rest continues after unlock', async () => {
     const app = await withFiles(['a', 'b', 'c']);
     before(app, 'sink.finish', 2, () => app.session.lock());
-    await app.batch.start();
+    await app.job.start();
     assert.deepEqual(outcomes(app), ['a.dfx', 'left', 'left']);
     assert.equal(app.disk.cache.size, 1);
     await app.passwords.unlock(PASSWORD);
-    await app.batch.run();
+    await app.job.run();
     assert.deepEqual(outcomes(app), ['a.dfx', 'b.dfx', 'c.dfx']);
 });
 
 test('copies that were handed over go on lock, and picking again finishes the job', async () => {
     const app = await withFiles(['a', 'b'], { owned: true });
     before(app, 'files.open', 2, () => app.session.lock());
-    await app.batch.start();
+    await app.job.start();
     assert.deepEqual(outcomes(app), ['a.dfx', 'copy_removed']);
     assert.equal(holds(app.disk, MARKER), false);
     await app.passwords.unlock(PASSWORD);
-    await app.batch.take('encrypt', [addFile(app.disk, 'b', MARKER, { owned: true })]);
+    await app.job.take('encrypt', [addFile(app.disk, 'b', MARKER, { owned: true })]);
     assert.deepEqual(outcomes(app), ['a.dfx', 'b.dfx']);
 });
 
@@ -107,17 +107,17 @@ test('space is checked first, with room for the one copy that is made at a time'
     );
     await chooseForSelf(app, items);
     app.disk.capacity = 4 * MB;
-    await app.batch.start();
-    const { needed, free } = app.batch.store.getState().shortage;
+    await app.job.start();
+    const { needed, free } = app.job.store.getState().shortage;
     assert.deepEqual(
         [Math.round(needed / MB), free, phaseOf(app), app.disk.cache.size],
         [7, 4 * MB, 'choosing', 0],
     );
 
-    await app.batch.run({ whatFits: true });
+    await app.job.run({ whatFits: true });
     assert.deepEqual(outcomes(app), ['0.dfx', 'no_space', '2.dfx']);
     app.disk.capacity = 9 * MB;
-    await app.batch.redo(entriesOf(app).filter(canRetry));
+    await app.job.redo(entriesOf(app).filter(canRetry));
     assert.deepEqual(outcomes(app), ['0.dfx', '1.dfx', '2.dfx']);
 });
 
@@ -128,10 +128,10 @@ test('output that was saved makes room for the rest', async () => {
         ['a', 'b', 'c'].map((name) => addFile(app.disk, name, Buffer.alloc(MB))),
     );
     app.disk.capacity = 2.5 * MB;
-    await app.batch.start();
-    await app.batch.run({ whatFits: true });
+    await app.job.start();
+    await app.job.run({ whatFits: true });
     await app.exports.saveToFiles(entriesOf(app).slice(0, 1));
-    await app.batch.redo(entriesOf(app).filter(canRetry));
+    await app.job.redo(entriesOf(app).filter(canRetry));
     assert.deepEqual(outcomes(app), ['a.dfx', 'b.dfx', 'c.dfx']);
     assert.deepEqual(
         entriesOf(app).map(({ output }) => Boolean(output)),
@@ -145,7 +145,7 @@ test('a size that is only learnt by opening is checked then', async () => {
         addFile(app.disk, 'video', Buffer.alloc(MB), { size: null, needsCopy: true }),
     ]);
     app.disk.capacity = 1.5 * MB;
-    await app.batch.start();
+    await app.job.start();
     assert.deepEqual([outcomes(app), app.disk.cache.size], [['no_space'], 0]);
 });
 
@@ -153,24 +153,24 @@ test('a disk that fills while decrypting never reads as damage', async () => {
     const app = await person();
     const item = await sealed(app, 'a', MARKER);
     failAt(app, 'sink.append');
-    await app.batch.take('decrypt', [item]);
+    await app.job.take('decrypt', [item]);
     assert.deepEqual(outcomes(app), ['disk_full']);
 });
 
 test('Done deletes output unless it was shared', async () => {
     const app = await withFiles(['shared', 'saved', 'neither']);
-    await app.batch.start();
+    await app.job.start();
     const [shared, saved] = entriesOf(app);
     await app.exports.share([shared]);
     await app.exports.saveToFiles([saved]);
     assert.equal(app.disk.cache.size, 3);
-    await app.batch.close();
+    await app.job.close();
     assert.deepEqual([...app.disk.cache.keys()], [shared.output.uri]);
 });
 
 test('a lock takes decrypted files away, and leaves them to do again', async () => {
     const app = await person();
-    await app.batch.take('decrypt', [await sealed(app, '../a\u202e.txt', MARKER)]);
+    await app.job.take('decrypt', [await sealed(app, '../a\u202e.txt', MARKER)]);
     assert.deepEqual([outcomes(app), holds(app.disk, MARKER)], [['a.txt'], true]);
     app.session.lock();
     await settle();
@@ -179,7 +179,7 @@ test('a lock takes decrypted files away, and leaves them to do again', async () 
 
 test('on Android shared plaintext stays until the user has been back for a minute', async (t) => {
     const app = await person('Ana', { lingerMs: 60_000 });
-    await app.batch.take('decrypt', [await sealed(app, 'a', MARKER)]);
+    await app.job.take('decrypt', [await sealed(app, 'a', MARKER)]);
     t.mock.timers.enable({ apis: ['setTimeout'] });
     const stillThereAfter = async (ms) => {
         t.mock.timers.tick(ms);
@@ -188,7 +188,7 @@ test('on Android shared plaintext stays until the user has been back for a minut
     };
     await app.vault.configure({ autoLockSeconds: 900 });
     await app.exports.share(entriesOf(app));
-    await app.batch.close();
+    await app.job.close();
     app.device.setAppState('background');
     assert.equal(await stillThereAfter(120_000), true);
     app.device.setAppState('active');
@@ -200,7 +200,7 @@ test('Save to Photos takes pictures and videos, and leaves the rest', async () =
     const items = [];
     for (const name of ['a.heic', 'b.svg', 'c.mov', 'd.pdf'])
         items.push(await sealed(app, name, 'x'));
-    await app.batch.take('decrypt', items);
+    await app.job.take('decrypt', items);
     await app.exports.saveToPhotos(entriesOf(app));
     assert.deepEqual(
         app.disk.saved.map(({ name }) => name),
@@ -211,7 +211,7 @@ test('Save to Photos takes pictures and videos, and leaves the rest', async () =
 
 test('a preview reads only the start of a text file', async () => {
     const app = await person();
-    await app.batch.take('decrypt', [await sealed(app, 'a.txt', '写'.repeat(MB))]);
+    await app.job.take('decrypt', [await sealed(app, 'a.txt', '写'.repeat(MB))]);
     assert.equal((await app.previews.load(entriesOf(app)[0])).text, `${'写'.repeat(1365)}…`);
 });
 

@@ -16,7 +16,7 @@ const cheapCrypto = {
 
 const FAILURES = {
     storage: 'storage_failed',
-    marker: 'storage_failed',
+    vaultFlag: 'storage_failed',
     keystore: 'biometric_failed',
     files: 'write_failed',
     source: 'source_unreadable',
@@ -28,7 +28,7 @@ const FAILURES = {
 /** What outlives the app's process. `cache` maps a file's key to `{ area, chunks }`. */
 export const newDisk = () => ({
     document: null,
-    marker: false,
+    vaultFlag: false,
     keystore: null,
     cache: new Map(),
     originals: new Map(),
@@ -134,7 +134,7 @@ export function memoryDevice(disk, { realScrypt = false, lingerMs = 0 } = {}) {
             listeners.forEach((listener) => listener(state));
         },
 
-        tenancy: { claim() {} },
+        singleInstance: { claim() {} },
         engine: { load: () => nodeStyleEngine(realScrypt ? nodeCrypto : cheapCrypto) },
         screen: { protect() {}, keepAwake: (on) => (device.awake = on) },
         arrivals: { subscribe: (listener) => (device.send = listener) },
@@ -145,10 +145,10 @@ export function memoryDevice(disk, { realScrypt = false, lingerMs = 0 } = {}) {
             read: call('storage.read', () => disk.document),
             write: call('storage.write', (text) => (disk.document = text)),
         },
-        marker: {
-            exists: call('marker.exists', () => disk.marker),
-            set: call('marker.set', () => (disk.marker = true)),
-            remove: call('marker.remove', () => (disk.marker = false)),
+        vaultFlag: {
+            exists: call('vaultFlag.exists', () => disk.vaultFlag),
+            set: call('vaultFlag.set', () => (disk.vaultFlag = true)),
+            remove: call('vaultFlag.remove', () => (disk.vaultFlag = false)),
         },
         keystore: {
             isAvailable: async () => true,

@@ -28,7 +28,7 @@ test('the vault keeps its identity, contact and settings', () => {
 });
 
 test('the container opens', async () => {
-    await app.batch.take('decrypt', [addFile(app.disk, 'container.dfx', fixture('container.dfx'))]);
+    await app.job.take('decrypt', [addFile(app.disk, 'container.dfx', fixture('container.dfx'))]);
     assert.deepEqual(entriesOf(app)[0].result.sender, FROM_CONTACT);
     await app.exports.saveToFiles(entriesOf(app));
     assert.deepEqual(app.disk.saved, [

@@ -32,8 +32,8 @@ export async function person(name = 'Ana', options) {
 export const identityOf = (app) => app.vault.document().identities[0];
 export const cardOf = (app) => app.identities.cardOf(identityOf(app));
 export const importCard = (app, card) => app.contacts.accept(app.contacts.inspect(card).card);
-export const entriesOf = (app) => app.batch.store.getState().entries;
-export const phaseOf = (app) => app.batch.store.getState().phase;
+export const entriesOf = (app) => app.job.store.getState().entries;
+export const phaseOf = (app) => app.job.store.getState().phase;
 export const outcomes = (app) =>
     entriesOf(app).map(({ error, result }) => error?.code ?? result?.name ?? 'left');
 
@@ -43,17 +43,17 @@ export function strangerCard(name) {
 }
 
 export async function chooseForSelf(app, items) {
-    await app.batch.take('encrypt', items);
+    await app.job.take('encrypt', items);
     app.audience.toggle(identityOf(app).fingerprint);
 }
 
 /** Encrypts `content` to the app's own identity, and gives the container as a picked file. */
 export async function sealed(app, name, content) {
     await chooseForSelf(app, [addFile(app.disk, name, content)]);
-    await app.batch.start();
+    await app.job.start();
     const [{ output }] = entriesOf(app);
     const item = addFile(app.disk, output.name, bytesOf(app.disk.cache.get(output.uri)));
-    await app.batch.close();
+    await app.job.close();
     return item;
 }
 

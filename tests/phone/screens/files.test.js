@@ -9,7 +9,7 @@ const secret = (name, bytes = MARKER) => ({ name, bytes });
 const nothingLeaks = () => user.until(() => expect(phone.appHolds(MARKER)).toBe(false));
 const fromBo = () => ({ name: 'renamed.bin', bytes: user.fixture('container.dfx') });
 
-/** Leaves a batch stuck while its first output is being finished. */
+/** Leaves a job stuck while its first output is being finished. */
 async function startHeld(...documents) {
     await user.pick('Files', ...documents);
     await user.tick('Богдан');
@@ -56,7 +56,7 @@ test('Cancel leaves nothing behind, and lets the screen sleep', async () => {
     expect([phone.screen.awake, phone.openHandles]).toEqual([false, 0]);
 });
 
-test('a lock stops the batch and leaves no plaintext; the job is finished after it', async () => {
+test('a lock stops the job and leaves no plaintext; the job is finished after it', async () => {
     await user.startAsAna({ autoLockSeconds: 0 });
     const release = await startHeld(secret('a'));
     await user.leaveAndReturn();
