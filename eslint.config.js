@@ -46,6 +46,17 @@ module.exports = [
     layer(['device/**'], [...SCREENS, '**/services/**']),
     layer(['components/**', 'theme/**'], [...DEVICE_ONLY, '**/pages/**', '**/device/**']),
     layer(['pages/**'], [...DEVICE_ONLY, '**/device/**']),
+    {
+        files: ['pages/**', 'components/**', 'App.js'],
+        rules: {
+            // Screens draw the camera's view; its permissions and decoder are the device's.
+            'no-restricted-properties': [
+                'error',
+                { object: 'Math', property: 'random' },
+                { object: 'Camera', message: 'Ask through device/scanner.' },
+            ],
+        },
+    },
     layer(['App.js'], DEVICE_ONLY),
     {
         files: ['*.config.js', 'plugins/**', 'scripts/**', 'bench/**', 'tests/**'],

@@ -1,8 +1,9 @@
-import { coded, folder, unlessMissing } from './browser/private_storage';
+import { folder, unlessMissing } from './browser/private_storage';
+import { failingAs } from './failure';
 
 const NAME = 'vault_exists';
 
-const inFolder = (task) => coded('storage_failed', async () => task(await folder('marker')));
+const inFolder = (task) => failingAs('storage_failed', async () => task(await folder('marker')));
 
 export default {
     exists: () =>

@@ -50,8 +50,7 @@ export default function useRouting(navigation) {
 
         const hasJob = Boolean(job.store.getState().phase);
         if (hasJob !== state.routes.some(({ name }) => name === 'Job')) {
-            // The job takes over the choice of recipients, so a message must choose its own anew.
-            const below = without(['PhotoGrid', 'TextRecipients']);
+            const below = without(['PhotoGrid']);
             show(hasJob ? [...below, { name: 'Job' }] : without(['Job']));
             return;
         }

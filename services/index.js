@@ -1,53 +1,54 @@
 import { createCore, trustedEngine } from '../core/index.js';
-import { createAttempts } from './vault/attempts.js';
-import { createAudience } from './people/audience.js';
-import { createAutoLock } from './vault/auto_lock.js';
-import { createJob } from './jobs/job.js';
-import { createBiometrics } from './vault/biometrics.js';
-import { createContacts } from './people/contacts.js';
-import { createExports } from './jobs/exports.js';
-import { createIdentities } from './people/identities.js';
-import { createInbox } from './jobs/inbox.js';
-import { createLibrary } from './jobs/library.js';
-import { createMessages } from './jobs/messages.js';
-import { createPasswords } from './vault/passwords.js';
-import { createPicking } from './jobs/picking.js';
-import { createPreviews } from './jobs/previews.js';
-import { createSession } from './vault/session.js';
-import { createTempFiles } from './jobs/temp_files.js';
-import { createVault } from './vault/vault.js';
+import { JOBS_FACE, addJobServices } from './jobs/index.js';
+import { PEOPLE_FACE, addPeopleServices } from './people/index.js';
+import { VAULT_FACE, addVaultServices, startVault } from './vault/index.js';
+
+/** For each service or adapter, the members that screens may reach, or `true` for all. */
+const FACE = {
+    ...VAULT_FACE,
+    ...PEOPLE_FACE,
+    ...JOBS_FACE,
+    about: ['platform', 'version'],
+    clipboard: ['copy', 'paste'],
+    core: ['engineName'],
+    lifecycle: ['current', 'subscribe'],
+    screen: ['vibrate'],
+};
+
+function readOnly(member) {
+    if (!member?.setState) return member;
+    const { getState, getInitialState, subscribe } = member;
+    return { getState, getInitialState, subscribe };
+}
+
+/** What screens may call, and the stores that they may read. */
+export function faceOf(app) {
+    const narrowed = (service, members) =>
+        Object.fromEntries(
+            (members === true ? Object.keys(service) : members).map((member) => [
+                member,
+                readOnly(service[member]),
+            ]),
+        );
+    return Object.fromEntries(
+        Object.entries(FACE).map(([name, members]) => [name, narrowed(app[name], members)]),
+    );
+}
 
 /**
- * Launches the app's services on a device: each is handed the adapters and the services before it.
+ * Starts the services on a device: each is handed the adapters and the services before it.
  * `translate(language, key)` supplies the words of the system's biometric prompt.
  */
-export async function launch(device, translate) {
+export async function startServices(device, translate) {
     await device.singleInstance.claim();
-    const app = { ...device, lingerMs: device.share.lingerMs };
-    app.core = createCore(await trustedEngine(device.engine.load));
-    app.vault = createVault(app);
-    app.session = createSession();
-    app.promptWords = () => ({
-        prompt: translate(app.vault.document().config.language, 'lock.biometricPrompt'),
-    });
-    app.autoLock = createAutoLock(app);
-    app.attempts = createAttempts(app);
-    app.biometrics = createBiometrics(app);
-    app.passwords = createPasswords(app);
-    app.identities = createIdentities(app);
-    app.contacts = createContacts(app);
-    app.audience = createAudience(app);
-    app.messages = createMessages(app);
-    app.tempFiles = createTempFiles(app);
-    app.job = createJob(app);
-    app.exports = createExports(app);
-    app.previews = createPreviews(app);
-    app.inbox = createInbox(app);
-    app.picking = createPicking(app);
-    app.library = createLibrary(app);
+    const app = { ...device, translate, core: createCore(await trustedEngine(device.engine.load)) };
+    addVaultServices(app);
+    addPeopleServices(app);
+    addJobServices(app);
 
-    await Promise.all([app.tempFiles.sweepAll(), app.vault.load(), device.screen.protect()]);
-    await app.biometrics.dropUnusedKey();
+    await Promise.all([app.tempFiles.sweepAll(), startVault(app), device.screen.protect()]);
     device.arrivals.subscribe(app.inbox.receive);
     return app;
 }
+
+export const launch = async (device, translate) => faceOf(await startServices(device, translate));

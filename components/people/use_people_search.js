@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { searchIn, sortedByName } from '../../services/people/records.js';
+import { searchIn, sortedByName } from '../../services/people/search.js';
 import { useWords } from '../hooks/app_context';
 
 const NOBODY = [];

@@ -1,9 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { coded } from './private_storage';
+import { failingAs } from '../failure';
 
 /** Opens the browser's file dialog, and resolves to no files if it is cancelled. */
 export const chooseFiles = (options) =>
-    coded('pick_failed', async () => {
+    failingAs('pick_failed', async () => {
         const { assets } = await getDocumentAsync({ ...options, base64: false });
         assets?.forEach(({ uri }) => URL.revokeObjectURL(uri));
         return (assets ?? []).map(({ file }) => file);

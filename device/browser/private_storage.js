@@ -1,5 +1,3 @@
-import { CodedError } from '../../core/index.js';
-
 /** A folder in the origin's private file system. */
 export async function folder(name) {
     const root = await navigator.storage.getDirectory();
@@ -8,13 +6,4 @@ export async function folder(name) {
 
 export function unlessMissing(error) {
     if (error.name !== 'NotFoundError') throw error;
-}
-
-/** Runs `task`, and gives any failure `code`, or 'disk_full' when the quota is used up. */
-export async function coded(code, task) {
-    try {
-        return await task();
-    } catch (cause) {
-        throw new CodedError(cause.name === 'QuotaExceededError' ? 'disk_full' : code, { cause });
-    }
 }

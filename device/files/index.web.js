@@ -1,4 +1,5 @@
-import { coded, folder, unlessMissing } from '../browser/private_storage';
+import { folder, unlessMissing } from '../browser/private_storage';
+import { failingAs } from '../failure';
 
 const removeEntry = async (area, key) => (await folder(area)).removeEntry(key).catch(unlessMissing);
 
@@ -11,10 +12,10 @@ async function create(area) {
     });
 
     return {
-        append: (bytes) => coded('write_failed', () => stream.write(bytes)),
+        append: (bytes) => failingAs('write_failed', () => stream.write(bytes)),
 
         finish: (name, mime) =>
-            coded('write_failed', async () => {
+            failingAs('write_failed', async () => {
                 await stream.close();
                 const file = await handle.getFile();
                 return { name, mime, size: file.size, owned: true, file, area, key };
@@ -29,14 +30,14 @@ async function create(area) {
 }
 
 export default {
-    create: (area) => coded('write_failed', () => create(area)),
+    create: (area) => failingAs('write_failed', () => create(area)),
 
     open: async ({ file, name, mime }) => ({
         name,
         mime,
         size: file.size,
         read: (offset, length) =>
-            coded('source_unreadable', async () => {
+            failingAs('source_unreadable', async () => {
                 return new Uint8Array(await file.slice(offset, offset + length).arrayBuffer());
             }),
         close() {},

@@ -1,7 +1,7 @@
 import { chooseFiles } from '../browser/choose_files';
 import { detached, download } from '../browser/download';
 import { itemOf } from '../browser/items';
-import { coded } from '../browser/private_storage';
+import { failingAs } from '../failure';
 
 // Browsers leave the type empty for formats that they cannot play.
 const UNTYPED = { '.heic': 'photo', '.heif': 'photo', '.dng': 'photo', '.mov': 'video' };
@@ -67,5 +67,5 @@ export default {
     },
 
     toItem: async ({ id }) => ({ ...itemOf(library.get(id).file), uri: id }),
-    save: (item) => coded('save_failed', async () => download(await detached(item))),
+    save: (item) => failingAs('save_failed', async () => download(await detached(item))),
 };

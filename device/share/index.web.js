@@ -1,12 +1,12 @@
 import { detached, download } from '../browser/download';
-import { coded } from '../browser/private_storage';
+import { failingAs } from '../failure';
 
 // The most that Chromium's share sheet takes.
 const SHEET_FILES = 10;
 const SHEET_BYTES = 50_000_000;
 
 const saveToFiles = (items, onSaved) =>
-    coded('save_failed', async () => {
+    failingAs('save_failed', async () => {
         for (const item of items) {
             await download(await detached(item));
             onSaved(item);
@@ -28,7 +28,7 @@ export default {
     saveToFiles,
 
     files: (items) =>
-        coded('share_failed', async () => {
+        failingAs('share_failed', async () => {
             const bytes = items.reduce((sum, { size }) => sum + size, 0);
             if (navigator.canShare && items.length <= SHEET_FILES && bytes <= SHEET_BYTES) {
                 const files = await Promise.all(items.map((item) => detached(item, item.mime)));
@@ -40,7 +40,7 @@ export default {
         }),
 
     text: (text, { title }) =>
-        coded('share_failed', async () => {
+        failingAs('share_failed', async () => {
             const shared = await throughSheet({ text });
             if (shared === null) await download(new File([text], `${title}.txt`));
             return shared ?? true;

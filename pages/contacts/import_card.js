@@ -13,7 +13,7 @@ import CardReview from './card_review';
 import QrScanner from './qr_scanner';
 
 export default function ImportCard({ navigation }) {
-    const { contacts, picking, job } = useApp();
+    const { cards, picking, job } = useApp();
     const { t } = useWords();
     const fetched = useAction();
     const pasted = useAction();
@@ -24,7 +24,7 @@ export default function ImportCard({ navigation }) {
     const [found, setFound] = useState(null);
 
     function inspect(cardText) {
-        setFound(contacts.inspect(cardText));
+        setFound(cards.inspect(cardText));
         setScanning(false);
     }
 

@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { useVault, useWords } from '../../components/hooks/app_context';
 import Note from '../../components/layout/note';
-import { namesakeOf, shortFingerprint } from '../../services/people/records.js';
+import { shortFingerprint } from '../../services/people/records.js';
+import { namesakeOf } from '../../services/people/search.js';
 
 /** Points out someone else who has this person's name and another key. */
 export default function Namesake({ person }) {

@@ -1,5 +1,5 @@
-import { Camera, CameraView } from 'expo-camera';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { CameraView } from 'expo-camera';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useApp, useIsActive, useWords } from '../../components/hooks/app_context';
 import Button from '../../components/controls/button';
@@ -11,7 +11,7 @@ import useLoaded from '../../components/hooks/use_loaded';
 const QR_ONLY = { barcodeTypes: ['qr'] };
 
 export default function QrScanner({ onScanned }) {
-    const { autoLock, scanner, library, lifecycle, about } = useApp();
+    const { camera, library, lifecycle, about } = useApp();
     const { t } = useWords();
     const [broken, setBroken] = useState(false);
     const lastSeen = useRef(null);
@@ -19,21 +19,12 @@ export default function QrScanner({ onScanned }) {
     const isActive = useIsActive(lifecycle);
     const [allowedLater, setAllowedLater] = useState(false);
 
-    const granted = useLoaded(
-        useCallback(async () => {
-            await scanner.prepare();
-            return (await autoLock.excuse(Camera.requestCameraPermissionsAsync)).granted;
-        }, [autoLock, scanner]),
-    );
+    const granted = useLoaded(camera.requestAccess);
 
     // The user may have been to the system's settings.
     useEffect(() => {
-        if (!isActive || granted !== false) return;
-        Camera.getCameraPermissionsAsync().then(
-            (now) => setAllowedLater(now.granted),
-            () => {},
-        );
-    }, [isActive, granted]);
+        if (isActive && granted === false) camera.isAllowed().then(setAllowedLater);
+    }, [camera, isActive, granted]);
 
     // The camera reports a code for every frame that holds it.
     function report({ data }) {

@@ -45,7 +45,7 @@ export default function EncryptResult() {
     const { job } = useApp();
     const { t } = useWords();
     const action = useAction();
-    const { entries, audience } = useStore(job.store);
+    const { entries, sentTo: audience } = useStore(job.store);
     const done = entries.filter(({ result }) => result).length;
     if (!audience) return null;
 

@@ -10,5 +10,5 @@ export default function TextRecipients({ navigation }) {
         else messages.dropResult({ withDraft: false });
     }
 
-    return <Recipients onEncrypt={encrypt} />;
+    return <Recipients owner={messages} onEncrypt={encrypt} />;
 }

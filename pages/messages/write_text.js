@@ -6,7 +6,7 @@ import Page from '../../components/layout/page';
 import useAction from '../../components/hooks/use_action';
 
 export default function WriteText({ navigation }) {
-    const { messages, audience } = useApp();
+    const { messages } = useApp();
     const { t } = useWords();
     const action = useAction();
     const draft = useStore(messages.store, (state) => state.draft);
@@ -14,7 +14,7 @@ export default function WriteText({ navigation }) {
     const next = () =>
         action.run(() => {
             messages.checkDraft();
-            audience.reset();
+            messages.resetAudience();
             navigation.navigate('TextRecipients');
         });
 

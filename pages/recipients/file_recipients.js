@@ -5,7 +5,7 @@ import Selection from './selection';
 export default function FileRecipients() {
     const { job } = useApp();
     return (
-        <Recipients onEncrypt={job.start}>
+        <Recipients owner={job} onEncrypt={job.start}>
             <Selection />
         </Recipients>
     );

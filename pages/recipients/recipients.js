@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { FlatList, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useApp, useVault, useWords } from '../../components/hooks/app_context';
+import { useVault, useWords } from '../../components/hooks/app_context';
 import Button from '../../components/controls/button';
 import ChoiceRow from '../../components/controls/choice_row';
 import ErrorText from '../../components/layout/error_text';
@@ -19,15 +19,15 @@ import { resolveAudience } from '../../services/people/audience.js';
 import { shortFingerprint, withFingerprint } from '../../services/people/records.js';
 import { PADDED_COLUMN } from '../../theme/layout';
 
-/** The recipients picker, for files and text alike. `children` show what is being sent. */
-export default function Recipients({ onEncrypt, children }) {
-    const { audience } = useApp();
+/** The recipients picker, for its `owner`: the job or the message. `children` show what is being sent. */
+export default function Recipients({ owner, onEncrypt, children }) {
+    const { audience } = owner;
     const { t } = useWords();
     const navigation = useNavigation();
     const action = useAction();
     const identities = useVault('identities');
     const contacts = useVault('contacts');
-    const choice = useStore(audience.store);
+    const choice = useStore(owner.store, (state) => state.audience);
     const { sender, recipients, includesSelf } = resolveAudience(choice, { identities, contacts });
 
     // A contact's keys may have been restored as an identity since.

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { CodedError } from '../../core/index.js';
+import { NOBODY, audienceActions } from '../people/audience.js';
 import { createRunner } from './runner.js';
 import { decryptWork, encryptWork } from './work.js';
 import { UNTOUCHED, canRetry, idsOf, isLeft, withItems } from './job_state.js';
@@ -11,7 +12,8 @@ const NO_JOB = {
     phase: null,
     direction: null,
     entries: [],
-    audience: null,
+    audience: NOBODY,
+    sentTo: null,
     shortage: null,
     exporting: false,
 };
@@ -21,7 +23,7 @@ const NO_JOB = {
  *
  * `phase` goes 'choosing' (recipients; encryption only), 'running', 'stopped'.
  */
-export function createJob({ core, files, screen, vault, session, audience, tempFiles }) {
+export function createJob({ core, files, screen, vault, session, tempFiles }) {
     const store = createStore(() => NO_JOB);
     const progress = createProgress();
     const runner = createRunner({ files, session, tempFiles });
@@ -30,6 +32,11 @@ export function createJob({ core, files, screen, vault, session, audience, tempF
     let numbered;
 
     const state = store.getState;
+    const audience = audienceActions({
+        vault,
+        read: () => state().audience,
+        write: (choice) => store.setState({ audience: choice }),
+    });
     const isEncrypting = () => state().direction === 'encrypt';
 
     function change(ids, changes) {
@@ -62,7 +69,7 @@ export function createJob({ core, files, screen, vault, session, audience, tempF
 
     function currentWork() {
         return isEncrypting()
-            ? encryptWork({ core, audience: state().audience, numbered })
+            ? encryptWork({ core, audience: state().sentTo, numbered })
             : decryptWork({ core, document: vault.document(), numbered });
     }
 
@@ -146,6 +153,7 @@ export function createJob({ core, files, screen, vault, session, audience, tempF
     return {
         store,
         progress: progress.store,
+        audience,
         change,
         run,
         close,
@@ -156,7 +164,6 @@ export function createJob({ core, files, screen, vault, session, audience, tempF
         async take(direction, items) {
             if (!state().phase) {
                 numbered = createNumbering();
-                if (direction === 'encrypt') audience.reset();
                 store.setState({
                     direction,
                     phase: direction === 'encrypt' ? 'choosing' : 'stopped',
@@ -170,7 +177,7 @@ export function createJob({ core, files, screen, vault, session, audience, tempF
             if (state().phase !== 'choosing') return;
             const chosen = audience.confirm();
             if (!state().entries.some(isLeft)) throw new CodedError('nothing_to_encrypt');
-            store.setState({ audience: chosen });
+            store.setState({ sentTo: chosen });
             await run();
         },
 

@@ -1,6 +1,7 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { createStore } from 'zustand/vanilla';
 import { CodedError, MAX_TEXT_BYTES } from '../../core/index.js';
+import { NOBODY, audienceActions } from '../people/audience.js';
 import { senderKeysOf } from '../people/contacts.js';
 import { refuseOtherText } from './file_reading.js';
 import { publicKeysOf } from '../people/records.js';
@@ -17,8 +18,13 @@ export const messageFile = (text) => ({
  * Text messages. The `draft` and its encrypted `result` live here, in memory only, so that neither
  * a lock nor going back loses what was typed.
  */
-export function createMessages({ core, vault, session, audience }) {
-    const store = createStore(() => ({ draft: '', result: null, sent: false }));
+export function createMessages({ core, vault, session }) {
+    const store = createStore(() => ({ draft: '', audience: NOBODY, result: null, sent: false }));
+    const audience = audienceActions({
+        vault,
+        read: () => store.getState().audience,
+        write: (choice) => store.setState({ audience: choice }),
+    });
 
     // Once it is encrypted, the plaintext has no reason to outlive a lock.
     session.onLock(() => store.getState().result && store.setState({ draft: '' }));
@@ -34,7 +40,9 @@ export function createMessages({ core, vault, session, audience }) {
 
     return {
         store,
+        audience,
         checkDraft,
+        resetAudience: () => store.setState({ audience: NOBODY }),
         setDraft: (draft) => store.setState({ draft }),
         markSent: () => store.setState({ sent: true }),
         dropResult: ({ withDraft }) =>

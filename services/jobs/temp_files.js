@@ -5,7 +5,7 @@ const ALL_AREAS = [...PLAINTEXT_AREAS, 'incoming', 'sealed'];
  * The life of files in the app's own cache. A deletion that fails is not the user's problem to
  * solve: the next lock or launch sweeps again.
  */
-export function createTempFiles({ files, lifecycle, lingerMs, session }) {
+export function createTempFiles({ files, lifecycle, share: { lingerMs }, session }) {
     const lingering = new Set();
     let sweeping = Promise.resolve();
 

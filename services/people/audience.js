@@ -1,11 +1,11 @@
-import { createStore } from 'zustand/vanilla';
 import { CodedError, MAX_RECIPIENTS } from '../../core/index.js';
 import { defaultOf } from './identities.js';
 import { withFingerprint } from './records.js';
 
-const NOBODY = { chosen: [], senderId: null };
+/** An audience: who something is for, by fingerprint, and which identity it is from. */
+export const NOBODY = { chosen: [], senderId: null };
 
-/** The records behind a choice. The sender is the default identity until another is picked. */
+/** The records behind an audience. The sender is the default identity until another is picked. */
 export function resolveAudience({ chosen, senderId }, { identities, contacts }) {
     const everyone = [...identities, ...contacts];
     return {
@@ -15,26 +15,31 @@ export function resolveAudience({ chosen, senderId }, { identities, contacts }) 
     };
 }
 
-/** Who the files or text being prepared are for, by fingerprint, and who they are from. */
-export function createAudience({ vault }) {
-    const store = createStore(() => NOBODY);
-    const resolve = () => resolveAudience(store.getState(), vault.document());
+/** The ways to change the audience that a job or a message keeps: `read` gives it, `write` sets it. */
+export function audienceActions({ vault, read, write }) {
+    const resolve = () => resolveAudience(read(), vault.document());
+
+    function choose(chosen) {
+        if (chosen.length > MAX_RECIPIENTS) throw new CodedError('too_many_recipients');
+        write({ ...read(), chosen });
+    }
+
+    const without = (fingerprint) =>
+        resolve()
+            .recipients.map((recipient) => recipient.fingerprint)
+            .filter((other) => other !== fingerprint);
+
+    const include = (fingerprint) => choose([...without(fingerprint), fingerprint]);
 
     return {
-        store,
-        reset: () => store.setState(NOBODY),
-        setSender: (senderId) => store.setState({ senderId }),
+        include,
+        toggle: (fingerprint) =>
+            read().chosen.includes(fingerprint)
+                ? choose(without(fingerprint))
+                : include(fingerprint),
+        setSender: (senderId) => write({ ...read(), senderId }),
 
-        toggle(fingerprint) {
-            const before = resolve().recipients.map((recipient) => recipient.fingerprint);
-            const chosen = before.includes(fingerprint)
-                ? before.filter((other) => other !== fingerprint)
-                : [...before, fingerprint];
-            if (chosen.length > MAX_RECIPIENTS) throw new CodedError('too_many_recipients');
-            store.setState({ chosen });
-        },
-
-        /** The choice as it stands, or the reason that nothing can be encrypted with it. */
+        /** The records to encrypt with, or the reason that nothing can be encrypted. */
         confirm() {
             const audience = resolve();
             if (!audience.sender) throw new CodedError('no_identity');

@@ -1,13 +1,12 @@
 import { CodedError, fromBase64Url } from '../../core/index.js';
-import { refuseOtherText } from '../jobs/file_reading.js';
 import { checkedName } from '../names.js';
-import { personRecord, receivedName, withChanges, withFingerprint } from './records.js';
+import { personRecord, withChanges, withFingerprint } from './records.js';
 
 // More would take the document past the 2 MB that Android can read back.
 export const MAX_CONTACTS = 800;
 
 /** Refuses a card that may not be imported; returns the contact that already has its keys. */
-function admit(card, { identities, contacts }) {
+export function admit(card, { identities, contacts }) {
     if (withFingerprint(identities, card.fingerprint)) throw new CodedError('own_card');
     const existing = withFingerprint(contacts, card.fingerprint);
     if (!existing && contacts.length >= MAX_CONTACTS) throw new CodedError('too_many_contacts');
@@ -21,19 +20,11 @@ export const senderKeysOf = (contacts) =>
         x25519Public: fromBase64Url(x25519Public),
     }));
 
-export function createContacts({ core, vault }) {
+export function createContacts({ vault }) {
     const change = (edit) =>
         vault.update((document) => ({ ...document, contacts: edit(document.contacts, document) }));
 
     return {
-        /** Reads a card for the user to look at before it is added. */
-        inspect(text) {
-            refuseOtherText(text, 'card');
-            const decoded = core.decodeCard(text);
-            const card = { ...decoded, name: receivedName(decoded) };
-            return { card, existing: admit(card, vault.document()) };
-        },
-
         /** Adds the card or, if its keys are a contact already, takes only its name. Gives the id. */
         async accept(card) {
             await change((contacts, document) => {

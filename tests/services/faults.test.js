@@ -5,6 +5,7 @@
 import assert from 'node:assert/strict';
 import { before, test } from 'node:test';
 import { CodedError } from '../../core/index.js';
+import { atEveryCall } from './faults.js';
 import { addFile, bytesOf, cached, holds, newDisk } from './memory_device.js';
 import * as world from './world.js';
 
@@ -80,59 +81,10 @@ const OPERATIONS = {
     share: { prepare: decrypt, act: (app) => app.exports.share(entriesOf(app), 'Share') },
 };
 
-const never = () => new Promise(() => {});
-
-const FAULTS = {
-    fail({ failure }) {
-        throw failure;
-    },
-    'fail after taking effect'({ name, perform, failure }) {
-        // An adapter that fails to open or create a file leaves nothing of it.
-        if (!['files.open', 'files.create'].includes(name)) perform();
-        throw failure;
-    },
-    'kill before': ({ kill }) => kill(),
-    'kill after'({ perform, kill }) {
-        perform();
-        return kill();
-    },
-    lock({ app, perform }) {
-        app.session.lock();
-        return perform();
-    },
-};
-
 async function prepared({ fresh, prepare }) {
     const app = fresh ? await world.start(newDisk()) : await world.unlocked(copyOfBase());
     await prepare?.(app);
     return app;
-}
-
-/** Runs the operation with `fault` at call number `point`. Resolves to null if it has no such call. */
-async function disturb(operation, fault, point) {
-    const app = await prepared(operation);
-    const died = new Promise((resolve) => (app.die = resolve));
-    let calls = 0;
-    let hit = null;
-
-    function kill() {
-        app.device.intercept = never;
-        app.die('killed');
-        return never();
-    }
-    app.device.intercept = (name, perform, failure) => {
-        if (calls++ !== point) return perform();
-        hit = name;
-        return fault({ app, name, perform, failure, kill });
-    };
-
-    const ended = Promise.resolve(operation.act(app)).then(
-        () => 'succeeded',
-        (error) => assert.ok(error instanceof CodedError, error.stack) ?? 'refused',
-    );
-    const ending = await Promise.race([ended, died]);
-    await world.settle();
-    return hit && { app, hit, ending };
 }
 
 const everyone = ({ identities, contacts }) => [...identities, ...contacts].map(({ name }) => name);
@@ -212,24 +164,15 @@ function checkStillRunning({ app, hit, ending }, operation) {
 }
 
 for (const [title, operation] of Object.entries(OPERATIONS)) {
-    test(`${title} survives a fault at every call`, async (t) => {
-        let count = 0;
-        for (const [way, fault] of Object.entries(FAULTS)) {
-            for (let point = 0; ; point += 1) {
-                const run = await disturb(operation, fault, point);
-                if (!run) break;
-                count += 1;
-                try {
-                    checkStillRunning(run, operation);
-                    await checkAfterRestart(run.app.disk, operation, run.ending);
-                } catch (cause) {
-                    throw new Error(`${way} at call ${point}, ${run.hit}`, { cause });
-                }
-            }
-        }
-        assert.ok(count >= Object.keys(FAULTS).length);
-        t.diagnostic(`${count} faults`);
-    });
+    test(`${title} survives a fault at every call`, (t) =>
+        atEveryCall(t, {
+            prepare: () => prepared(operation),
+            act: operation.act,
+            async check(run) {
+                checkStillRunning(run, operation);
+                await checkAfterRestart(run.app.disk, operation, run.ending);
+            },
+        }));
 
     test(`${title} survives being started twice at once`, async () => {
         const app = await prepared(operation);

@@ -21,8 +21,8 @@ const waitingIn = ({ inbox }) =>
         .waiting.map(({ type, items = [] }) => [type, ...items.map(({ name }) => name)]);
 
 async function armor(app, text) {
-    app.audience.reset();
-    app.audience.toggle(identityOf(app).fingerprint);
+    app.messages.resetAudience();
+    app.messages.audience.toggle(identityOf(app).fingerprint);
     app.messages.setDraft(text);
     await app.messages.encryptDraft();
     return app.messages.store.getState().result.armored;
@@ -107,6 +107,7 @@ test('Decrypt opens a saved message, and says what other files are', async () =>
 
 test('a draft outlives a lock until it is encrypted, and then only its result does', async () => {
     const app = await person();
+    const { fingerprint } = identityOf(app);
     app.messages.setDraft('typed');
     app.session.lock();
     app.messages.receive('shared');
@@ -116,6 +117,7 @@ test('a draft outlives a lock until it is encrypted, and then only its result do
     app.session.lock();
     assert.deepEqual(app.messages.store.getState(), {
         draft: '',
+        audience: { chosen: [fingerprint], senderId: null },
         result: { armored, recipientNames: ['Ana'] },
         sent: false,
     });

@@ -139,6 +139,9 @@ export function memoryDevice(disk, { realScrypt = false, lingerMs = 0 } = {}) {
         screen: { protect() {}, keepAwake: (on) => (device.awake = on) },
         arrivals: { subscribe: (listener) => (device.send = listener) },
         lifecycle: { current: () => appState, subscribe: (listener) => listeners.add(listener) },
+        about: { platform: 'memory', version: '0' },
+        clipboard: {},
+        scanner: {},
         picker: { pick: async () => device.nextPick },
         files: filesOn(disk, call),
         storage: {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MAX_CONTACTS } from '../../services/people/contacts.js';
 import { MAX_IDENTITIES } from '../../services/people/identities.js';
-import { namesakeOf, searchIn } from '../../services/people/records.js';
+import { namesakeOf, searchIn } from '../../services/people/search.js';
 import { addFile } from './memory_device.js';
 import {
     PASSWORD,
@@ -41,7 +41,7 @@ test('deleting the default promotes the oldest, and the last may go too', async 
     assert.deepEqual(defaults(app), ['Ana']);
     await remove(app, 'Ana');
     await remove(app, 'Work');
-    await refuses(app.audience.confirm, 'no_identity');
+    await refuses(app.job.audience.confirm, 'no_identity');
 });
 
 test('deleting an identity takes its name and the password', async () => {
@@ -73,15 +73,15 @@ test('a known card updates the name only, and your own is refused', async () => 
     await ana.contacts.setVerified(await importCard(ana, cardOf(bo)), true);
     const [before] = ana.vault.document().contacts;
     await bo.identities.rename(identityOf(bo).id, 'Bohdan');
-    assert.equal(ana.contacts.inspect(cardOf(bo)).existing, before);
+    assert.equal(ana.cards.inspect(cardOf(bo)).existing, before);
     await importCard(ana, cardOf(bo));
     assert.deepEqual(ana.vault.document().contacts, [{ ...before, name: 'Bohdan' }]);
 });
 
 test("a card's name cannot hide or reorder text", async () => {
-    const { contacts } = await person();
-    assert.equal(contacts.inspect(strangerCard('Bo\u202e\nVerified')).card.name, 'Bo Verified');
-    assert.match(contacts.inspect(strangerCard('\u200b')).card.name, /^[0-9a-f]{4} [0-9a-f]{4}$/);
+    const { cards } = await person();
+    assert.equal(cards.inspect(strangerCard('Bo\u202e\nVerified')).card.name, 'Bo Verified');
+    assert.match(cards.inspect(strangerCard('\u200b')).card.name, /^[0-9a-f]{4} [0-9a-f]{4}$/);
 });
 
 test('a full vault refuses more, and still fits what Android can read back', async () => {
@@ -99,12 +99,12 @@ test('a full vault refuses more, and still fits what Android can read back', asy
 
 test('at most 50 recipients, and at least one', async () => {
     const app = await person();
-    await refuses(app.audience.confirm, 'no_recipients');
+    await refuses(app.job.audience.confirm, 'no_recipients');
     const contacts = Array.from({ length: 51 }, (_, index) => ({ fingerprint: `${index}` }));
     await app.vault.update((document) => ({ ...document, contacts }));
-    contacts.slice(0, 50).forEach(({ fingerprint }) => app.audience.toggle(fingerprint));
-    await refuses(() => app.audience.toggle('50'), 'too_many_recipients');
-    assert.equal(app.audience.confirm().recipients.length, 50);
+    contacts.slice(0, 50).forEach(({ fingerprint }) => app.job.audience.toggle(fingerprint));
+    await refuses(() => app.job.audience.toggle('50'), 'too_many_recipients');
+    assert.equal(app.job.audience.confirm().recipients.length, 50);
 });
 
 test('search ignores case, accents and word order, and takes a fingerprint', () => {
@@ -126,13 +126,13 @@ test('a card file opens as people save it, and the wrong thing names itself', as
     const app = await person();
     const card = strangerCard('Bo');
     app.messages.setDraft('hello');
-    app.audience.toggle(identityOf(app).fingerprint);
+    app.messages.audience.toggle(identityOf(app).fingerprint);
     await app.messages.encryptDraft();
     const { armored } = app.messages.store.getState().result;
 
     async function nameIn(content) {
         app.device.nextPick = [addFile(app.disk, 'card', content, { owned: true })];
-        return app.contacts.inspect((await app.picking.smallFile('card')).text).card.name;
+        return app.cards.inspect((await app.picking.smallFile('card')).text).card.name;
     }
     const wrapped = card.replace(/.{72}/g, '$&\r\n');
     for (const saved of [

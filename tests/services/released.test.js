@@ -44,7 +44,7 @@ test('the message opens', async () => {
 });
 
 test('the card imports', async () => {
-    const { card } = (await person()).contacts.inspect(`${fixture('card.dfcard')}`);
+    const { card } = (await person()).cards.inspect(`${fixture('card.dfcard')}`);
     assert.deepEqual([card.name, card.fingerprint], ['Богдан', SENDER]);
 });
 

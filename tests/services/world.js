@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { createCore } from '../../core/index.js';
-import { launch } from '../../services/index.js';
+import { startServices } from '../../services/index.js';
 import { addFile, bytesOf, memoryDevice, newDisk } from './memory_device.js';
 
 export const PASSWORD = 'correct horse battery';
@@ -12,7 +12,7 @@ export const settle = () => new Promise((resolve) => setImmediate(resolve));
 
 export async function start(disk = newDisk(), options) {
     const device = memoryDevice(disk, options);
-    return { ...(await launch(device, () => 'Unlock')), device, disk };
+    return { ...(await startServices(device, () => 'Unlock')), device, disk };
 }
 
 export async function unlocked(disk, options) {
@@ -31,7 +31,7 @@ export async function person(name = 'Ana', options) {
 
 export const identityOf = (app) => app.vault.document().identities[0];
 export const cardOf = (app) => app.identities.cardOf(identityOf(app));
-export const importCard = (app, card) => app.contacts.accept(app.contacts.inspect(card).card);
+export const importCard = (app, card) => app.contacts.accept(app.cards.inspect(card).card);
 export const entriesOf = (app) => app.job.store.getState().entries;
 export const phaseOf = (app) => app.job.store.getState().phase;
 export const outcomes = (app) =>
@@ -44,7 +44,7 @@ export function strangerCard(name) {
 
 export async function chooseForSelf(app, items) {
     await app.job.take('encrypt', items);
-    app.audience.toggle(identityOf(app).fingerprint);
+    app.job.audience.toggle(identityOf(app).fingerprint);
 }
 
 /** Encrypts `content` to the app's own identity, and gives the container as a picked file. */

@@ -1,2 +1,2 @@
 /** On a phone the camera module brings its own QR decoder. */
-export default { prepare: async () => {} };
+export default async function prepareDecoder() {}

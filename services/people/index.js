@@ -1,0 +1,14 @@
+import { createCamera } from './camera.js';
+import { createCards } from './cards.js';
+import { createContacts } from './contacts.js';
+import { createIdentities } from './identities.js';
+
+export function addPeopleServices(app) {
+    app.identities = createIdentities(app);
+    app.contacts = createContacts(app);
+    app.cards = createCards(app);
+    app.camera = createCamera(app);
+}
+
+/** These services are written for the screens, and reachable whole. */
+export const PEOPLE_FACE = { identities: true, contacts: true, cards: true, camera: true };
