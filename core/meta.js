@@ -1,13 +1,13 @@
 import { toUtf8 } from './bytes.js';
 import { decodeMap, encodeCbor, fromCborInteger, toCborInteger } from './cbor.js';
 import { CodedError } from './errors.js';
+import { BINARY_TYPE } from './file_types.js';
 import { MAX_FILE_BYTES } from './limits.js';
 import { shortenName, wellFormed } from './names.js';
 
 const KINDS = ['file', 'photo', 'video', 'text'];
 const MAX_NAME_BYTES = 1024;
 const MAX_MIME_BYTES = 255;
-const UNKNOWN_MIME = 'application/octet-stream';
 
 const isText = (value, maxBytes) => typeof value === 'string' && toUtf8(value).length <= maxBytes;
 
@@ -16,7 +16,7 @@ export function encodeMeta({ name, mime, size, kind }) {
     if (!KINDS.includes(kind)) throw new TypeError(`Unknown kind: ${kind}`);
     return encodeCbor({
         name: shortenName(name, MAX_NAME_BYTES),
-        mime: isText(mime, MAX_MIME_BYTES) ? wellFormed(mime) : UNKNOWN_MIME,
+        mime: isText(mime, MAX_MIME_BYTES) ? wellFormed(mime) : BINARY_TYPE,
         size: toCborInteger(size),
         kind,
     });

@@ -50,7 +50,7 @@ export default function useRouting(navigation) {
 
         const hasJob = Boolean(job.store.getState().phase);
         if (hasJob !== state.routes.some(({ name }) => name === 'Job')) {
-            const below = without(['PhotoGrid']);
+            const below = without(['PhotoGrid', 'TextRecipients']);
             show(hasJob ? [...below, { name: 'Job' }] : without(['Job']));
             return;
         }

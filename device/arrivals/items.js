@@ -7,7 +7,8 @@ import { Platform } from 'react-native';
 import { unusableItem, writeFailure } from '../files/areas';
 import { copyChecked } from '../files/copies';
 import { quietly } from '../failure';
-import { extensionOf, nameFor, typeOf } from '../files/file_types';
+import { extensionOf, typeOf } from '../../core/file_types.js';
+import { nameFor } from '../files/file_types';
 import { adoptCopy, incomingItem, isInAppleInbox, pathInAppleHome } from './handover';
 
 const UNNAMED = 'file';

@@ -1,3 +1,5 @@
+import { BINARY_TYPE } from '../../core/file_types.js';
+
 // Chromium silently drops downloads past ten in a second.
 const BURST = 10;
 const BURST_MS = 1100;
@@ -10,7 +12,7 @@ const startedAt = [];
  * A copy of an item that belongs to the browser. A page is never told when a download ends, and
  * deleting a private file would cut short a download that is reading it.
  */
-export async function detached({ file, name }, type = 'application/octet-stream') {
+export async function detached({ file, name }, type = BINARY_TYPE) {
     return new File([await new Response(file.stream()).blob()], name, { type });
 }
 

@@ -5,11 +5,10 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { AREAS } from '../../core/areas.js';
 import { CodedError } from '../../core/index.js';
 import { coded } from '../failure';
 import { isImage } from './file_types';
-
-const AREAS = ['incoming', 'plain', 'sealed', 'staging'];
 
 /** File systems start refusing writes a little before they report no space at all. */
 const RESERVE_BYTES = 4 * 1024 * 1024;

@@ -1,9 +1,8 @@
 import types from 'mime';
 
-export const BINARY_TYPE = 'application/octet-stream';
-export const SIGNATURE_BYTES = 12;
+import { BINARY_TYPE, kindOf, stemOf } from '../../core/file_types.js';
 
-const EXTENSION = /\.([A-Za-z0-9]{1,10})$/;
+export const SIGNATURE_BYTES = 12;
 
 /** Where the table's first choice is not the one that photo libraries expect. */
 const USUAL_EXTENSIONS = { 'video/quicktime': 'mov' };
@@ -17,15 +16,9 @@ const SIGNATURES = [
     { offset: 4, text: 'ftypqt  ', mime: 'video/quicktime' },
 ];
 
-export const extensionOf = (name) => EXTENSION.exec(name)?.[1].toLowerCase() ?? null;
+export const isImage = (mime) => kindOf(mime) === 'photo';
 
-export const stemOf = (name) => name.replace(EXTENSION, '');
-
-export const typeOf = (name) => types.getType(extensionOf(name));
-
-export const isImage = (mime) => Boolean(mime?.startsWith('image/'));
-
-export const isMedia = (mime) => isImage(mime) || Boolean(mime?.startsWith('video/'));
+export const isMedia = (mime) => kindOf(mime) !== 'file';
 
 /** `stem` with the extension of `mime`, or alone if the type says nothing. */
 export function nameFor(stem, mime) {
@@ -38,6 +31,6 @@ export function correctedType({ name, mime }, head) {
     const start = String.fromCharCode(...head);
     const actual = SIGNATURES.find(({ offset, text }) => start.startsWith(text, offset))?.mime;
     const declared = mime === 'image/heif' ? 'image/heic' : mime;
-    if (!actual || !declared || actual === declared) return { name, mime };
+    if (!actual || declared === BINARY_TYPE || actual === declared) return { name, mime };
     return { name: nameFor(stemOf(name), actual), mime: actual };
 }

@@ -2,7 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
 
 import { failingAs } from '../failure';
-import { isImage, typeOf } from './file_types';
+import { typeOf } from '../../core/file_types.js';
+import { isImage } from './file_types';
 import { adoptCopy, duringHandover, pathInAppleHome } from '../arrivals/handover';
 
 /** iOS hands over a copy inside the app's container; Android, the original's content:// URI. */

@@ -8,7 +8,8 @@ import { CodedError } from '../../core/index.js';
 import { fileIn, lacksRoomFor, slotOf, unusableItem, writeFailure } from '../files/areas';
 import { requireReadable } from '../files/copies';
 import { coded, failingAs, quietly } from '../failure';
-import { extensionOf, isMedia, nameFor, stemOf, typeOf } from '../files/file_types';
+import { extensionOf, stemOf, typeOf } from '../../core/file_types.js';
+import { isMedia, nameFor } from '../files/file_types';
 import { allowsReading, readingLevel, requireSaving } from './access';
 
 /** Android finds no extension, and so no type, in a URI that holds one of these. */

@@ -1,20 +1,15 @@
+import { kindOf, typeOf } from '../../core/file_types.js';
 import { chooseFiles } from '../browser/choose_files';
 import { detached, download } from '../browser/download';
 import { itemOf } from '../browser/items';
 import { failingAs } from '../failure';
 
 // Browsers leave the type empty for formats that they cannot play.
-const UNTYPED = { '.heic': 'photo', '.heif': 'photo', '.dng': 'photo', '.mov': 'video' };
+const UNTYPED = ['.heic', '.heif', '.dng', '.mov'];
 const PATIENCE_MS = 2000;
 
 const library = new Map();
 const listeners = new Set();
-
-function typeOf({ type, name }) {
-    if (type.startsWith('image/')) return 'photo';
-    if (type.startsWith('video/')) return 'video';
-    return UNTYPED[name.slice(name.lastIndexOf('.')).toLowerCase()];
-}
 
 /** A video's length, or null if the browser cannot play it. */
 async function secondsOf(file) {
@@ -46,10 +41,11 @@ export default {
     albums: async () => [],
 
     async selectMore() {
-        const accepted = ['image/*', 'video/*', ...Object.keys(UNTYPED)];
+        const accepted = ['image/*', 'video/*', ...UNTYPED];
         for (const file of await chooseFiles({ type: accepted, multiple: true })) {
             const id = [file.name, file.size, file.lastModified].join('/');
-            library.set(id, { id, file, type: typeOf(file) ?? 'photo' });
+            const isVideo = kindOf(typeOf(file.name, file.type)) === 'video';
+            library.set(id, { id, file, type: isVideo ? 'video' : 'photo' });
         }
         listeners.forEach((listener) => listener());
     },

@@ -4,7 +4,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { CodedError } from '../../core/index.js';
 import { fileIn } from '../files/areas';
 import { quietly } from '../failure';
-import { BINARY_TYPE, extensionOf } from '../files/file_types';
+import { BINARY_TYPE, extensionOf } from '../../core/file_types.js';
 
 const PIECE_BYTES = 4 * 1024 * 1024;
 

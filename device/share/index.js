@@ -5,7 +5,7 @@ import MultiShare from 'react-native-share';
 
 import { CodedError } from '../../core/index.js';
 import { failingAs } from '../failure';
-import { BINARY_TYPE } from '../files/file_types';
+import { BINARY_TYPE } from '../../core/file_types.js';
 import { saveToFolder } from './folder_save';
 import lifecycle from '../lifecycle';
 

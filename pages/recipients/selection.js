@@ -11,7 +11,7 @@ import Section from '../../components/layout/section';
 import Thumbnail from '../../components/pictures/thumbnail';
 import useAction from '../../components/hooks/use_action';
 import { isLeft } from '../../services/jobs/job_state.js';
-import { kindOf, typeOf } from '../../services/names.js';
+import { kindOf, typeOf } from '../../core/file_types.js';
 
 const TILE = 96;
 const NAMES_LISTED = 3;

@@ -1,6 +1,6 @@
 import { idsOf } from './job_state.js';
 import { createTurns } from '../in_turn.js';
-import { UNKNOWN_TYPE } from '../names.js';
+import { BINARY_TYPE } from '../../core/file_types.js';
 
 // React Native's text share settles before Android has put its sheet up.
 const TEXT_SHEET_MS = 1000;
@@ -79,7 +79,7 @@ export function createExports({ share, photos, screen, job, tempFiles, autoLock 
         if (failure) throw failure;
     }
 
-    const writeSmallFile = ({ name, bytes, mime = UNKNOWN_TYPE, area = 'sealed' }) =>
+    const writeSmallFile = ({ name, bytes, mime = BINARY_TYPE, area = 'sealed' }) =>
         tempFiles.write(area, async (sink) => {
             await sink.append(bytes);
             return { name, mime };

@@ -5,7 +5,7 @@ import { createRunner } from './runner.js';
 import { decryptWork, encryptWork } from './work.js';
 import { UNTOUCHED, canRetry, idsOf, isLeft, withItems } from './job_state.js';
 import { createTurns } from '../in_turn.js';
-import { createNumbering } from '../names.js';
+import { createNumbering } from './file_names.js';
 import { createProgress } from './progress.js';
 
 const NO_JOB = {

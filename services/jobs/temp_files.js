@@ -1,5 +1,6 @@
+import { AREAS } from '../../core/areas.js';
+
 const PLAINTEXT_AREAS = ['plain', 'staging'];
-const ALL_AREAS = [...PLAINTEXT_AREAS, 'incoming', 'sealed'];
 
 /**
  * The life of files in the app's own cache. A deletion that fails is not the user's problem to
@@ -36,7 +37,7 @@ export function createTempFiles({ files, lifecycle, share: { lingerMs }, session
 
     return {
         remove,
-        sweepAll: () => sweep(ALL_AREAS),
+        sweepAll: () => sweep(AREAS),
 
         /** Removes shared plaintext once the user has been back long enough for it to be read. */
         async removeAfterShare(items) {

@@ -2,7 +2,8 @@ import { containerSize } from '../../core/index.js';
 import { senderKeysOf } from '../people/contacts.js';
 import { identify, misplaced } from './file_reading.js';
 import { messageFile } from './messages.js';
-import { UNKNOWN_TYPE, isMediaType, kindOf, safeFileName, typeOf } from '../names.js';
+import { safeFileName } from './file_names.js';
+import { BINARY_TYPE, isMediaType, kindOf, typeOf } from '../../core/file_types.js';
 import { publicKeysOf } from '../people/records.js';
 
 /**
@@ -22,7 +23,7 @@ export function encryptWork({ core, audience, numbered }) {
                 const mime = isMediaType(claimed) ? claimed : typeOf(name);
                 const meta = { name, mime, kind: kindOf(mime) };
                 await core.encrypt({ ...stream, meta, sender, recipients });
-                return { name: `${numbered(safeFileName(name), id)}.dfx`, mime: UNKNOWN_TYPE };
+                return { name: `${numbered(safeFileName(name), id)}.dfx`, mime: BINARY_TYPE };
             };
         },
     };

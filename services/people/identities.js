@@ -1,6 +1,7 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { CodedError, wipeKeys } from '../../core/index.js';
-import { checkedName, safeFileName } from '../names.js';
+import { safeFileName } from '../jobs/file_names.js';
+import { checkedName } from '../names.js';
 import { checkNewPassword } from '../vault/passwords.js';
 import {
     personRecord,

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { createNumbering, safeFileName, typeOf } from '../../services/names.js';
+import { createNumbering, safeFileName } from '../../services/jobs/file_names.js';
+import { typeOf } from '../../core/file_types.js';
 
 test('ordinary awkward names are left alone', () => {
     for (const name of [
