@@ -1,4 +1,6 @@
+import * as v from 'valibot';
 import { CodedError, SCRYPT_PARAMS, isValidName } from '../../core/index.js';
+import { DEFAULT_PREFERENCES, Preferences } from './preferences.js';
 
 const VERSION = 1;
 
@@ -62,6 +64,7 @@ export const newDocument = (passwordFields) => ({
     },
     identities: [],
     contacts: [],
+    preferences: DEFAULT_PREFERENCES,
 });
 
 export function parseDocument(text) {
@@ -75,7 +78,10 @@ export function parseDocument(text) {
         throw new CodedError('vault_newer');
     }
     if (!isDocument(document)) throw new CodedError('vault_corrupt');
-    return document;
+    return {
+        ...document,
+        preferences: v.parse(v.fallback(Preferences, DEFAULT_PREFERENCES), document.preferences),
+    };
 }
 
 export const withConfig = (document, changes) => ({

@@ -24,7 +24,7 @@ export async function startVault({ vault, biometrics }) {
 
 /** What screens may reach of each service. The vault key and key sets are not among it. */
 export const VAULT_FACE = {
-    vault: ['store', 'document', 'load', 'startOver', 'configure'],
+    vault: ['store', 'document', 'load', 'startOver', 'configure', 'prefer'],
     session: ['store', 'lock'],
     attempts: ['secondsToWait'],
     biometrics: ['isAvailable', 'enable', 'disable', 'unlock'],

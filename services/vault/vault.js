@@ -1,7 +1,9 @@
+import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import { CodedError } from '../../core/index.js';
 import { createTurns } from '../in_turn.js';
 import { parseDocument, withConfig } from './document.js';
+import { Preferences, prunedPreferences } from './preferences.js';
 
 /**
  * The one stored document. `status` is 'loading', 'empty' (a first launch), 'ready' or 'failed'.
@@ -44,8 +46,9 @@ export function createVault({ storage, vaultFlag }) {
     const update = (change, onWritten) =>
         inTurn(async () => {
             const current = store.getState().document;
-            const document = change(current);
-            if (document === current) return;
+            const changed = change(current);
+            if (changed === current) return;
+            const document = { ...changed, preferences: prunedPreferences(changed) };
             await write(document);
             onWritten?.();
             store.setState({ document });
@@ -57,6 +60,11 @@ export function createVault({ storage, vaultFlag }) {
         document: () => store.getState().document,
         load: () => inTurn(read),
         configure: (changes) => update((document) => withConfig(document, changes)),
+        prefer: (changes) =>
+            update((document) => ({
+                ...document,
+                preferences: v.parse(Preferences, { ...document.preferences, ...changes }),
+            })),
 
         create: (document, onWritten) =>
             inTurn(async () => {

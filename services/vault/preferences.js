@@ -1,0 +1,34 @@
+import * as v from 'valibot';
+
+const MAX_RECENT = 50;
+
+const fingerprints = v.array(v.string());
+
+const ENTRIES = {
+    sendAs: v.optional(v.picklist(['one', 'signal', 'mail', 'each']), 'one'),
+    shareRealNames: v.optional(v.boolean(), false),
+    lastAudience: v.optional(
+        v.nullable(v.object({ chosen: fingerprints, senderId: v.nullable(v.string()) })),
+        null,
+    ),
+    recentRecipients: v.optional(fingerprints, []),
+};
+
+export const Preferences = v.object(ENTRIES);
+
+export const DEFAULT_PREFERENCES = v.parse(Preferences, {});
+
+/** The preferences with no mention of anyone who is not in the vault. */
+export function prunedPreferences({ preferences, identities, contacts }) {
+    const known = new Set([...identities, ...contacts].map(({ fingerprint }) => fingerprint));
+    const stillKnown = (list) => list.filter((fingerprint) => known.has(fingerprint));
+    const { lastAudience, recentRecipients } = preferences;
+    return {
+        ...preferences,
+        lastAudience: lastAudience && {
+            chosen: stillKnown(lastAudience.chosen),
+            senderId: identities.find(({ id }) => id === lastAudience.senderId)?.id ?? null,
+        },
+        recentRecipients: stillKnown(recentRecipients).slice(0, MAX_RECENT),
+    };
+}
