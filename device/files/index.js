@@ -107,9 +107,17 @@ async function create(area) {
     };
 }
 
+async function rename(item, name) {
+    if (name === item.name) return item;
+    const file = fileIn(slotOf(item), name);
+    if (file.uri !== item.uri) await new File(item.uri).move(file);
+    return ownedItem(file, name, item.mime);
+}
+
 export default {
     open,
     create,
+    rename: (item, name) => writing(() => rename(item, name)),
     remove: (item) => failingAs('write_failed', () => deleteIfPresent(slotOf(item))),
     clear: (area) => failingAs('write_failed', () => deleteIfPresent(areaFolder(area))),
     clearLeftovers: () => failingAs('write_failed', sweepHandovers),

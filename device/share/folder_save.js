@@ -17,9 +17,10 @@ function androidType(name) {
 }
 
 /** Each piece opens the target anew: garbage collection can close a handle on a document. */
-async function fill(target, handle) {
+async function fill(target, handle, signal) {
     const { size } = handle;
     for (let written = 0; written < size;) {
+        if (signal?.aborted) throw new CodedError('cancelled');
         const piece = handle.readBytes(PIECE_BYTES);
         if (piece.length === 0) break;
         target.write(piece, { append: written > 0 });
@@ -33,13 +34,13 @@ async function fill(target, handle) {
  * The provider makes the document, numbering its name on a clash. `File.copy` is not used because
  * it never says which document it made, and deleting a partial one would take a guess.
  */
-async function saveOne(item, folder) {
+async function saveOne(item, folder, signal) {
     const handle = new File(item.uri).open(FileMode.ReadOnly);
     try {
         const target = folder.createFile(item.name, androidType(item.name));
         if (target.size > 0) throw new CodedError('save_failed');
         try {
-            await fill(target, handle);
+            await fill(target, handle, signal);
         } catch (error) {
             await quietly(() => target.delete());
             throw error;
@@ -59,14 +60,15 @@ async function chooseFolder() {
 }
 
 /** One failed item does not stop the others; the first failure is thrown at the end. */
-export async function saveToFolder(items, onSaved) {
+export async function saveToFolder(items, onSaved, signal) {
     const folder = await chooseFolder();
     if (!folder) return;
     const failures = [];
     for (const item of items) {
-        await saveOne(item, folder).then(
+        if (signal?.aborted) break;
+        await saveOne(item, folder, signal).then(
             () => onSaved(item),
-            (error) => failures.push(error),
+            (error) => error.code !== 'cancelled' && failures.push(error),
         );
     }
     if (failures.length > 0) throw failures[0];

@@ -23,23 +23,32 @@ function urisOf(items, code) {
 function untilBack(sheet) {
     let stopWatching;
     const back = new Promise((resolve) => {
-        stopWatching = lifecycle.subscribe((state) => state === 'active' && resolve());
+        // An answer from the sheet comes with the return, and is given a turn to win.
+        stopWatching = lifecycle.subscribe((state) => state === 'active' && setTimeout(resolve));
     });
     return Promise.race([sheet(), back]).finally(stopWatching);
 }
 
-/** Only react-native-share, and only on iOS, can tell that the user cancelled. */
+/**
+ * Android names the chosen app to nobody: react-native-share addresses that broadcast to a receiver
+ * that it never declares. Most apps then answer as a closed sheet does, so only an OK is certain.
+ */
 async function shareFiles(items, title) {
     const urls = urisOf(items, 'share_failed');
     const sheet = () => MultiShare.open({ urls, title, failOnCancel: false });
-    if (!onAndroid) return (await sheet()).success;
+    if (!onAndroid) return (await sheet()).success ? 'shared' : 'dismissed';
     if (urls.length === 1) {
         await shareAsync(urls[0], { mimeType: items[0].mime ?? BINARY_TYPE, dialogTitle: title });
-    } else {
-        // It never settles if the chosen app answers with a result code of its own.
-        await untilBack(sheet);
+        return 'unknown';
     }
-    return true;
+    // It never settles if the chosen app answers with a result code of its own.
+    return (await untilBack(sheet))?.success ? 'shared' : 'unknown';
+}
+
+async function shareText(message, title) {
+    const { action } = await Share.share({ message }, { dialogTitle: title });
+    if (onAndroid) return 'unknown';
+    return action === Share.dismissedAction ? 'dismissed' : 'shared';
 }
 
 /** The system's export picker, which asks the user before it replaces a file. */
@@ -56,14 +65,18 @@ async function exportToFiles(items, onSaved) {
 export default {
     files: (items, { title } = {}) => failingAs('share_failed', () => shareFiles(items, title)),
 
-    text: (message, { title } = {}) =>
-        failingAs('share_failed', async () => {
-            const { action } = await Share.share({ message }, { dialogTitle: title });
-            return action !== Share.dismissedAction;
+    text: (message, { title } = {}) => failingAs('share_failed', () => shareText(message, title)),
+
+    saveToFiles: (items, onSaved, signal) =>
+        failingAs('save_failed', async () => {
+            if (signal?.aborted) return;
+            await (onAndroid ? saveToFolder : exportToFiles)(items, onSaved, signal);
         }),
 
-    saveToFiles: (items, onSaved) =>
-        failingAs('save_failed', () => (onAndroid ? saveToFolder : exportToFiles)(items, onSaved)),
+    opensSheetToSave: true,
+
+    /** Android grants a folder, but neither Downloads itself nor the top of the storage. */
+    asksForFolder: onAndroid,
 
     /** Android's chooser closes before the chosen app has read the files. */
     lingerMs: onAndroid ? ANDROID_LINGER_MS : 0,

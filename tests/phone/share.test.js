@@ -1,15 +1,19 @@
 import files from '../../device/files';
 import share from '../../device/share';
 import phone from './fakes';
-import { AWKWARD_NAMES, coded, contents, isIos, makeItem, MIB, onAndroid } from './helpers';
+import { AWKWARD_NAMES, coded, contents, isIos, makeItem, MIB, onAndroid, settle } from './helpers';
 
 const makeItems = (names) => Promise.all(names.map((name) => makeItem(name, `in ${name.length}`)));
 
 const expectedContents = (names) => names.map((name) => [name, `in ${name.length}`]);
 
-async function save(items) {
+const DONE = isIos ? 'shared' : 'unknown';
+
+async function save(items, signal) {
     const saved = [];
-    const error = await share.saveToFiles(items, (item) => saved.push(item)).catch((e) => e);
+    const error = await share
+        .saveToFiles(items, (item) => saved.push(item), signal)
+        .catch((e) => e);
     return { saved, code: error?.code };
 }
 
@@ -18,7 +22,7 @@ afterEach(() => expect(phone.openHandles).toBe(0));
 describe('sharing', () => {
     test('one file goes with its type', async () => {
         const card = await makeItem('Ana.dfcard', 'card', 'application/octet-stream');
-        expect(await share.files([card], { title: 'Card' })).toBe(true);
+        expect(await share.files([card], { title: 'Card' })).toBe(DONE);
         expect(phone.shared).toMatchObject([
             {
                 title: 'Card',
@@ -28,7 +32,7 @@ describe('sharing', () => {
     });
 
     test('several files go in one sheet', async () => {
-        expect(await share.files(await makeItems(AWKWARD_NAMES), { title: 'All' })).toBe(true);
+        expect(await share.files(await makeItems(AWKWARD_NAMES), { title: 'All' })).toBe(DONE);
         expect(phone.prompts).toHaveLength(1);
         expect(contents(phone.shared[0].files)).toEqual(expectedContents(AWKWARD_NAMES));
     });
@@ -36,10 +40,24 @@ describe('sharing', () => {
     test('a cancel is reported only where it is certain', async () => {
         const items = await makeItems(['a', 'b']);
         [1, 2, 3].forEach(() => phone.answer('share', 'cancel'));
-        expect(await share.files(items.slice(1), {})).toBe(!isIos);
-        expect(await share.files(items, {})).toBe(!isIos);
-        expect(await share.text('words', {})).toBe(!isIos);
+        const outcome = isIos ? 'dismissed' : 'unknown';
+        expect(await share.files(items.slice(1), {})).toBe(outcome);
+        expect(await share.files(items, {})).toBe(outcome);
+        expect(await share.text('words', {})).toBe(outcome);
         expect(share.lingerMs).toBe(isIos ? 0 : 60_000);
+    });
+
+    test('an app that confirms the share is believed', async () => {
+        phone.answer('share', 'confirmed');
+        expect(await share.files(await makeItems(['a', 'b']), {})).toBe('shared');
+    });
+
+    test('a renamed file goes under its new name, and can still be removed', async () => {
+        const item = await files.rename(await makeItem('secret.dfx', 'sealed'), '[1] é.dfx');
+        await share.files([item], {});
+        expect(contents(phone.shared[0].files)).toEqual([['[1] é.dfx', 'sealed']]);
+        await files.remove(item);
+        expect(phone.appFiles()).toEqual([]);
     });
 
     onAndroid(() =>
@@ -47,12 +65,12 @@ describe('sharing', () => {
             phone.hold('share');
             const sharing = share.files(await makeItems(['a', 'b']), {});
             phone.setAppState('active');
-            expect(await sharing).toBe(true);
+            expect(await sharing).toBe('unknown');
         }),
     );
 
     test('text goes as it is', async () => {
-        expect(await share.text('DFMSG1:abc', { title: 'Message' })).toBe(true);
+        expect(await share.text('DFMSG1:abc', { title: 'Message' })).toBe(DONE);
         expect(phone.shared).toEqual([{ text: 'DFMSG1:abc', title: 'Message' }]);
     });
 
@@ -93,6 +111,16 @@ describe('saving to files', () => {
                 ['my photo (1).jpg', 'ours'],
                 ['empty', ''],
             ]);
+        });
+
+        test('a stop keeps the files that are whole, and no part of the next', async () => {
+            const items = [await makeItem('a', 'x'), await makeItem('b', new Uint8Array(9 * MIB))];
+            const stop = new AbortController();
+            const saving = save([...items, await makeItem('c', '')], stop.signal);
+            while (phone.saved().length < 2) await Promise.race([settle(), saving]);
+            stop.abort();
+            expect(await saving).toEqual({ saved: [items[0]] });
+            expect(contents(phone.saved())).toEqual([['a', 'x']]);
         });
 
         test('a file of several pieces arrives whole', async () => {

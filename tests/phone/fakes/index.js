@@ -13,7 +13,7 @@
  *   placeAppFile(path, bytes)      a file in the app's storage, by its path as in appFiles()
  *
  * answer(question, value) queues the user's next reply; the usual one is first.
- *   'pick'        [] (cancel) | documents        'share'      'done' | 'cancel'
+ *   'pick'        [] (cancel) | documents        'share'      'done' | 'cancel' | 'confirmed'
  *   'folder'      'grant' | 'cancel'             'biometric'  'accept' | 'cancel' | 'lockout'
  *   'permission'  'full' | 'limited' | 'denied'  'selection'  [] | assets to add when limited
  *

@@ -26,13 +26,13 @@ function filesAt(uris) {
     });
 }
 
-/** Returns whether the user went through with it. */
+/** Returns the user's answer. */
 async function shareSheet(content) {
     state.prompts.push({ kind: 'share' });
     await sheet('share');
-    const done = answerTo('share', 'done') === 'done';
-    if (done) state.shared.push(content);
-    return done;
+    const answer = answerTo('share', 'done');
+    if (answer !== 'cancel') state.shared.push(content);
+    return answer;
 }
 
 async function exportPicker(files) {
@@ -47,7 +47,8 @@ export const multiShare = {
     /** On Android most receivers set no result, which reads as a cancel. */
     async open({ urls, title, saveToFiles, failOnCancel = true }) {
         if (saveToFiles && isIos) return exportPicker(filesAt(urls));
-        if ((await shareSheet({ files: filesAt(urls), title })) && isIos) return { success: true };
+        const answer = await shareSheet({ files: filesAt(urls), title });
+        if (answer === 'confirmed' || (answer === 'done' && isIos)) return { success: true };
         if (failOnCancel) throw new Error('User did not share');
         return { success: false, dismissedAction: true };
     },
@@ -58,8 +59,8 @@ export const textShare = {
     dismissedAction: 'dismissedAction',
 
     async share({ message }, { dialogTitle } = {}) {
-        const done = await shareSheet({ text: message, title: dialogTitle });
-        return { action: done || !isIos ? 'sharedAction' : 'dismissedAction' };
+        const answer = await shareSheet({ text: message, title: dialogTitle });
+        return { action: answer !== 'cancel' || !isIos ? 'sharedAction' : 'dismissedAction' };
     },
 };
 
