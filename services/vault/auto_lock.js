@@ -1,25 +1,38 @@
 const GRACE_MS = 5 * 60_000;
 
+/**
+ * Returns a function that tells the time since now. The wall clock can be set back, and a phone's
+ * monotonic clock stands still while it sleeps, so the longer of the two counts.
+ */
+function stopwatch() {
+    const [wall, monotonic] = [Date.now(), performance.now()];
+    return () =>
+        Date.now() < wall ? Infinity : Math.max(Date.now() - wall, performance.now() - monotonic);
+}
+
 /** Locks the app once it has been in the background for as long as the user allows. */
 export function createAutoLock({ lifecycle, vault, session }) {
-    let excuses = 0;
+    let excuses = [];
     let absence = null;
     let timer;
+
+    const stillHolding = () => excuses.filter(({ holds }) => holds());
 
     function lockIfDue() {
         clearTimeout(timer);
         if (!absence || !session.store.getState().unlocked) return;
-        const chosen = (vault.document()?.config.autoLockSeconds ?? 0) * 1000;
-        const allowed = absence.excused ? Math.max(chosen, GRACE_MS) : chosen;
-        const away = Date.now() - absence.since;
-        // A clock that went backwards cannot say how long it has been.
-        if (away >= allowed || away < 0) session.lock();
-        else timer = setTimeout(lockIfDue, allowed - away);
+        const chosen = vault.document().config.autoLockSeconds * 1000;
+        const left = Math.max(chosen, absence.graceMs) - absence.elapsed();
+        if (left <= 0) session.lock();
+        else timer = setTimeout(lockIfDue, left);
     }
 
     // Android stops timers in the background, so the time is checked again on return.
     lifecycle.subscribe((state) => {
-        if (state === 'background') absence ??= { since: Date.now(), excused: excuses > 0 };
+        if (state === 'background') {
+            const graceMs = Math.max(0, ...stillHolding().map((excuse) => excuse.graceMs));
+            absence ??= { elapsed: stopwatch(), graceMs };
+        }
         lockIfDue();
         if (state === 'active') {
             absence = null;
@@ -33,15 +46,17 @@ export function createAutoLock({ lifecycle, vault, session }) {
     return {
         /**
          * Runs a task that opens our own picker, share sheet or dialog, which Android reports as
-         * going to the background. `tailMs` covers a task that settles before its sheet is up.
+         * going to the background. A trip that begins during the task, or within `tailMs` after it,
+         * may last `graceMs`.
          */
-        async excuse(task, tailMs = 0) {
-            excuses += 1;
+        async excuse(task, tailMs = 0, graceMs = GRACE_MS) {
+            const excuse = { graceMs, holds: () => true };
+            excuses = [...stillHolding(), excuse];
             try {
                 return await task();
             } finally {
-                if (tailMs) setTimeout(() => (excuses -= 1), tailMs);
-                else excuses -= 1;
+                const sinceEnd = stopwatch();
+                excuse.holds = () => sinceEnd() < tailMs;
             }
         },
     };

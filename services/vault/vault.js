@@ -12,6 +12,7 @@ import { Preferences, prunedPreferences } from './preferences.js';
 export function createVault({ storage, vaultFlag }) {
     const store = createStore(() => ({ status: 'loading', document: null, error: null }));
     const inTurn = createTurns();
+    const eraseListeners = [];
 
     // Storage can lose everything and answer like a new install; the flag tells the two apart.
     // If it cannot be set now, the next launch tries again.
@@ -57,6 +58,7 @@ export function createVault({ storage, vaultFlag }) {
     return {
         store,
         update,
+        onErase: (listener) => eraseListeners.push(listener),
         document: () => store.getState().document,
         load: () => inTurn(read),
         configure: (changes) => update((document) => withConfig(document, changes)),
@@ -78,7 +80,10 @@ export function createVault({ storage, vaultFlag }) {
         /** Gives up on a document that has vanished. If it is back, it is loaded instead. */
         startOver: () =>
             inTurn(async () => {
-                if ((await storage.read()) === null) await vaultFlag.remove();
+                if ((await storage.read()) === null) {
+                    await vaultFlag.remove();
+                    await Promise.allSettled(eraseListeners.map(async (listener) => listener()));
+                }
                 await read();
             }),
     };
