@@ -7,6 +7,8 @@ const ES_MODULES = [
     'mime',
     'zustand',
     'uuid',
+    'image-dimensions',
+    'valibot',
 ];
 
 function project(platform) {
