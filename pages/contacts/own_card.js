@@ -1,0 +1,60 @@
+import { useMemo } from 'react';
+import Button from '../../components/controls/button';
+import ButtonRow from '../../components/controls/button_row';
+import CopyButton from '../../components/controls/copy_button';
+import { useApp, useWords } from '../../components/hooks/app_context';
+import useAction from '../../components/hooks/use_action';
+import ErrorText from '../../components/layout/error_text';
+import Label from '../../components/layout/label';
+import Note from '../../components/layout/note';
+import Section from '../../components/layout/section';
+import Fingerprint from '../../components/people/fingerprint';
+import useCardSharing from '../../components/people/use_card_sharing';
+import CardCode from '../identities/card_code';
+
+/** An identity's contact card, with every way to hand it over. */
+export default function OwnCard({ identity }) {
+    const { identities } = useApp();
+    const { t } = useWords();
+    const action = useAction();
+    const sharing = useCardSharing();
+    const { card, error } = useMemo(() => {
+        try {
+            return { card: identities.cardOf(identity) };
+        } catch (thrown) {
+            return { error: thrown };
+        }
+    }, [identities, identity]);
+
+    if (error) return <ErrorText error={error} />;
+    return (
+        <>
+            <CardCode card={card} />
+            <Label kind="small" tone="hint" className="text-center">
+                {t('exchange.scanThis')}
+            </Label>
+            <Section title={t('identities.card')}>
+                <Note>{t('identities.cardIsSafe')}</Note>
+                <Button
+                    icon="share-variant"
+                    label={t('identities.shareText')}
+                    onPress={() => action.run(() => sharing.asText(identity))}
+                />
+                <ButtonRow>
+                    <Button
+                        grow
+                        kind="quiet"
+                        icon="file-outline"
+                        label={t('identities.shareFile')}
+                        onPress={() => action.run(() => sharing.asFile(identity))}
+                    />
+                    <CopyButton grow text={card} action={action} />
+                </ButtonRow>
+                <ErrorText error={action.error} />
+            </Section>
+            <Section title={t('common.fingerprint')}>
+                <Fingerprint explained value={identity.fingerprint} />
+            </Section>
+        </>
+    );
+}
