@@ -1,19 +1,19 @@
-import { TouchableOpacity } from 'react-native';
 import { PADDED_COLUMN } from '../../theme/layout';
 import Icon from '../layout/icon';
+import Touchable from './touchable';
 
 /** For the list under the button, so that its last row can scroll clear. */
 export const LIST_UNDER_BUTTON = { ...PADDED_COLUMN, gap: 8, paddingBottom: 104 };
 
 export default function AddButton({ label, onPress }) {
     return (
-        <TouchableOpacity
+        <Touchable
             accessibilityRole="button"
             aria-label={label}
-            onPress={() => onPress()}
+            onPress={onPress}
             className="absolute bottom-6 right-4 h-16 w-16 items-center justify-center rounded-full bg-action"
         >
             <Icon name="plus" size={32} tone="onFill" />
-        </TouchableOpacity>
+        </Touchable>
     );
 }

@@ -1,34 +1,55 @@
-import { TouchableOpacity } from 'react-native';
 import { GLOW } from '../../theme/layout';
 import Icon from '../layout/icon';
 import Label from '../layout/label';
 import Spinner from '../layout/spinner';
+import Touchable from './touchable';
 
 const KINDS = {
-    main: { box: 'rounded-xl bg-action px-4', tone: 'onFill' },
-    quiet: { box: 'rounded-xl border border-line bg-quiet px-4', tone: 'ink' },
-    danger: { box: 'rounded-xl bg-danger px-4', tone: 'onFill' },
-    glow: { box: 'rounded-2xl bg-glow px-4', tone: 'onGlow' },
-    link: { box: 'px-2', tone: 'accent' },
+    main: { box: 'rounded-xl bg-action', tone: 'onFill' },
+    quiet: { box: 'rounded-xl border border-quietLine bg-quiet', tone: 'onQuiet' },
+    danger: { box: 'rounded-xl bg-danger', tone: 'onFill' },
+    glow: { box: 'rounded-2xl bg-glow', tone: 'onGlow' },
+    link: { box: '', tone: 'accent' },
 };
 
-export default function Button({ label, icon, kind = 'main', busy, disabled, onPress, grow }) {
+/**
+ * A `compact` button has its icon over small words and shares its row equally with the others, so
+ * that three or four fit a narrow footer. `description` is read out in place of a terse `label`.
+ */
+export default function Button(props) {
+    const {
+        label,
+        description,
+        icon,
+        kind = 'main',
+        busy,
+        disabled,
+        onPress,
+        grow,
+        compact,
+    } = props;
     const { box, tone } = KINDS[kind];
-    const layout = 'min-h-[48px] max-w-full flex-row items-center justify-center gap-2 py-2';
+    const full = `flex-row gap-2 py-2 ${kind === 'link' ? 'px-2' : 'px-4'} ${grow ? 'grow' : ''}`;
+    const layout = compact ? 'min-w-[56px] grow basis-0 gap-0.5 p-1' : full;
     return (
-        <TouchableOpacity
+        <Touchable
             accessibilityRole="button"
-            aria-label={label}
+            aria-label={description ?? label}
             aria-busy={Boolean(busy)}
             disabled={Boolean(disabled || busy)}
-            onPress={() => onPress()}
-            className={`${layout} ${box} ${grow ? 'grow' : ''}`}
+            onPress={onPress}
+            className={`min-h-[48px] max-w-full items-center justify-center ${layout} ${box}`}
             style={[kind === 'glow' && GLOW, { opacity: disabled ? 0.45 : 1 }]}
         >
             {busy ? <Spinner tone={tone} /> : icon && <Icon name={icon} size={20} tone={tone} />}
-            <Label kind="strong" tone={tone} className="shrink text-center">
+            <Label
+                kind={compact ? 'caption' : 'strong'}
+                tone={tone}
+                maxFontSizeMultiplier={compact ? 1.4 : undefined}
+                className="shrink text-center"
+            >
                 {label}
             </Label>
-        </TouchableOpacity>
+        </Touchable>
     );
 }

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { TouchableOpacity, View } from 'react-native';
+import { View } from 'react-native';
 import { useWords } from '../hooks/app_context';
 import Dialog from '../layout/dialog';
 import Icon from '../layout/icon';
 import Label from '../layout/label';
 import Row from './row';
+import Touchable from './touchable';
 
 /** A row that opens a dialog to pick one of `options`, each `{ value, label }`. */
 export default function ChoiceRow({ label, options, value, onChange }) {
@@ -31,7 +32,7 @@ export default function ChoiceRow({ label, options, value, onChange }) {
                 >
                     <View role="radiogroup" aria-label={label}>
                         {options.map((option) => (
-                            <TouchableOpacity
+                            <Touchable
                                 key={String(option.value)}
                                 accessibilityRole="radio"
                                 aria-checked={option.value === value}
@@ -47,7 +48,7 @@ export default function ChoiceRow({ label, options, value, onChange }) {
                                     tone={option.value === value ? 'accent' : 'hint'}
                                 />
                                 <Label className="flex-1">{option.label}</Label>
-                            </TouchableOpacity>
+                            </Touchable>
                         ))}
                     </View>
                 </Dialog>

@@ -1,17 +1,25 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { useColors } from '../../theme/palette';
 import { useWords } from '../hooks/app_context';
 import ErrorText from '../layout/error_text';
 import IconButton from './icon_button';
 import Label from '../layout/label';
 
-/** Nothing typed here is offered to the keyboard's dictionary or a spell checker. */
+// Only in a secure input does a phone's keyboard leave quotes and dashes as they are typed, and
+// learn nothing. So there a revealed password is shown under its dots.
+const STAYS_SECURE = Platform.OS !== 'web';
+
+/**
+ * Nothing typed here is offered to the keyboard's dictionary or a spell checker. `secret` is
+ * 'current' or 'new', which tells a password manager whether to fill one in or to make one.
+ */
 export default function Field({ label, hint, error, secret, multiline, onCard, ...props }) {
     const { t } = useWords();
     const colors = useColors();
     const [revealed, setRevealed] = useState(false);
-    const fill = onCard ? 'bg-page' : 'bg-card';
+    const fill = onCard ? 'bg-page' : 'bg-field';
+    const password = secret === 'new' ? 'new-password' : 'current-password';
     const border = error ? 'border-error' : 'border-line';
 
     return (
@@ -21,10 +29,10 @@ export default function Field({ label, hint, error, secret, multiline, onCard, .
                 <TextInput
                     aria-label={label}
                     autoCapitalize={secret ? 'none' : 'sentences'}
-                    autoComplete="off"
+                    autoComplete={secret ? password : 'off'}
                     autoCorrect={false}
                     spellCheck={false}
-                    secureTextEntry={secret && !revealed}
+                    secureTextEntry={Boolean(secret) && (STAYS_SECURE || !revealed)}
                     multiline={multiline}
                     textAlignVertical={multiline ? 'top' : 'center'}
                     placeholderTextColor={colors.hint}
@@ -35,6 +43,7 @@ export default function Field({ label, hint, error, secret, multiline, onCard, .
                 />
                 {secret && (
                     <IconButton
+                        repeatable
                         icon={revealed ? 'eye-off-outline' : 'eye-outline'}
                         tone="hint"
                         label={t(revealed ? 'password.hide' : 'password.show')}
@@ -42,6 +51,11 @@ export default function Field({ label, hint, error, secret, multiline, onCard, .
                     />
                 )}
             </View>
+            {revealed && STAYS_SECURE && Boolean(props.value) && (
+                <Label mono className="px-4">
+                    {props.value}
+                </Label>
+            )}
             {hint && !error && (
                 <Label kind="small" tone="hint">
                     {hint}

@@ -1,15 +1,15 @@
-import { TouchableOpacity } from 'react-native';
 import Icon from '../layout/icon';
+import Touchable from './touchable';
 
-export default function IconButton({ icon, label, onPress, tone, size }) {
+export default function IconButton({ icon, label, tone, size, ...props }) {
     return (
-        <TouchableOpacity
+        <Touchable
             accessibilityRole="button"
             aria-label={label}
-            onPress={() => onPress()}
+            {...props}
             className="h-11 w-11 items-center justify-center"
         >
             <Icon name={icon} tone={tone} size={size} />
-        </TouchableOpacity>
+        </Touchable>
     );
 }

@@ -18,7 +18,7 @@ export default function NewPasswordFields({ label, entry, onChange, action, onSu
     return (
         <>
             <Field
-                secret
+                secret="new"
                 label={label}
                 hint={t('password.rule')}
                 value={entry.password}
@@ -28,7 +28,7 @@ export default function NewPasswordFields({ label, entry, onChange, action, onSu
                 onSubmitEditing={() => second.current.focus()}
             />
             <Field
-                secret
+                secret="new"
                 ref={second}
                 label={t('password.confirm')}
                 value={entry.confirmation}

@@ -1,14 +1,15 @@
-import { TouchableOpacity, View } from 'react-native';
+import { View } from 'react-native';
 import Icon from '../layout/icon';
 import Label from '../layout/label';
+import Touchable from './touchable';
 
 /** A line in a section that leads somewhere, with its current `value` below. */
 export default function Row({ label, value, tone, onPress }) {
     return (
-        <TouchableOpacity
+        <Touchable
             accessibilityRole="button"
             aria-label={value ? `${label}, ${value}` : label}
-            onPress={() => onPress()}
+            onPress={onPress}
             className="min-h-[44px] flex-row items-center gap-2"
         >
             <View className="flex-1">
@@ -20,6 +21,6 @@ export default function Row({ label, value, tone, onPress }) {
                 )}
             </View>
             <Icon name="chevron-right" tone="hint" />
-        </TouchableOpacity>
+        </Touchable>
     );
 }

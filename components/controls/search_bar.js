@@ -8,7 +8,7 @@ export default function SearchBar({ value, onChangeText }) {
     const { t } = useWords();
     const colors = useColors();
     return (
-        <View className="min-h-[48px] flex-row items-center rounded-lg bg-card pl-3">
+        <View className="min-h-[48px] flex-row items-center rounded-lg border border-line bg-field pl-3">
             <Icon name="magnify" tone="hint" />
             <TextInput
                 aria-label={t('common.search')}

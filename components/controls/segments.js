@@ -1,12 +1,13 @@
-import { TouchableOpacity, View } from 'react-native';
+import { View } from 'react-native';
 import Label from '../layout/label';
+import Touchable from './touchable';
 
 /** A few exclusive `options`, each `{ value, label }`, all in view. */
 export default function Segments({ options, value, onChange }) {
     return (
         <View role="tablist" className="flex-row flex-wrap gap-2">
             {options.map((option) => (
-                <TouchableOpacity
+                <Touchable
                     key={option.value}
                     accessibilityRole="tab"
                     aria-selected={option.value === value}
@@ -18,7 +19,7 @@ export default function Segments({ options, value, onChange }) {
                     <Label kind="strong" tone={option.value === value ? 'onFill' : 'ink'}>
                         {option.label}
                     </Label>
-                </TouchableOpacity>
+                </Touchable>
             ))}
         </View>
     );

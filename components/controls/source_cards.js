@@ -1,7 +1,9 @@
-import { ScrollView, TouchableOpacity, View, useWindowDimensions } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { PADDED_COLUMN } from '../../theme/layout';
 import Icon from '../layout/icon';
 import Label from '../layout/label';
+import Touchable from './touchable';
+import Scroller from '../layout/scroller';
 
 /** A tab's starting points as cards, each `{ icon, title, detail, onPress }`. */
 export default function SourceCards({ sources, children }) {
@@ -13,14 +15,14 @@ export default function SourceCards({ sources, children }) {
     );
 
     return (
-        <ScrollView contentContainerStyle={PADDED_COLUMN}>
+        <Scroller contentContainerStyle={PADDED_COLUMN}>
             <View className="flex-row flex-wrap gap-4">
                 {sources.map(({ icon, title, detail, onPress }) => (
-                    <TouchableOpacity
+                    <Touchable
                         key={icon}
                         accessibilityRole="button"
                         aria-label={`${title}, ${detail}`}
-                        onPress={() => onPress()}
+                        onPress={onPress}
                         className="min-h-[172px] justify-between gap-3 rounded-2xl bg-card p-4"
                         style={{ width: Math.floor(room / columns) - 16 }}
                     >
@@ -31,10 +33,10 @@ export default function SourceCards({ sources, children }) {
                                 {detail}
                             </Label>
                         </View>
-                    </TouchableOpacity>
+                    </Touchable>
                 ))}
             </View>
             {children}
-        </ScrollView>
+        </Scroller>
     );
 }

@@ -1,10 +1,11 @@
-import { TouchableOpacity, View } from 'react-native';
+import { View } from 'react-native';
 import Label from '../layout/label';
+import Touchable from './touchable';
 
 /** The whole row is the switch, which makes it a full-size target with one label. */
 export default function ToggleRow({ label, value, onChange }) {
     return (
-        <TouchableOpacity
+        <Touchable
             accessibilityRole="switch"
             aria-label={label}
             aria-checked={value}
@@ -19,6 +20,6 @@ export default function ToggleRow({ label, value, onChange }) {
             >
                 <View className="h-6 w-6 rounded-full bg-onFill" />
             </View>
-        </TouchableOpacity>
+        </Touchable>
     );
 }

@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Palette from '../../theme/palette';
 import { useWords } from '../hooks/app_context';
@@ -6,6 +6,7 @@ import Button from '../controls/button';
 import ButtonRow from '../controls/button_row';
 import Cover from './cover';
 import Label from './label';
+import Scroller from './scroller';
 
 /** A question over the screen, shown while mounted. `confirm` holds the second button's props. */
 export default function Dialog({ title, message, closeLabel, onClose, confirm, children }) {
@@ -20,16 +21,13 @@ export default function Dialog({ title, message, closeLabel, onClose, confirm, c
                         style={{ paddingTop: top + 16, paddingBottom: bottom + 16 }}
                     >
                         <View className="max-h-full w-full max-w-[400px] gap-4 rounded-xl bg-card p-5">
-                            <ScrollView
-                                keyboardShouldPersistTaps="handled"
-                                contentContainerStyle={{ gap: 12 }}
-                            >
+                            <Scroller contentContainerStyle={{ gap: 12 }}>
                                 <Label kind="title" role="heading">
                                     {title}
                                 </Label>
                                 {message && <Label>{message}</Label>}
                                 {children}
-                            </ScrollView>
+                            </Scroller>
                             <ButtonRow>
                                 <Button
                                     grow

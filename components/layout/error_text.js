@@ -1,20 +1,27 @@
-import { useEffect } from 'react';
+import { useContext, useEffect, useRef } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useWords } from '../hooks/app_context';
 import Label from './label';
+import { RevealContext } from './scroller';
 
-/** An error's translated words and what to do next. `inList` keeps it from being announced. */
+/** An error's words and what to do next, announced and scrolled into view unless it is `inList`. */
 export default function ErrorText({ error, inList }) {
     const words = useWords();
+    const reveal = useContext(RevealContext);
+    const view = useRef(null);
     const { message, advice } = error ? words.error(error) : {};
 
     useEffect(() => {
         if (message && !inList) AccessibilityInfo.announceForAccessibility(message);
     }, [message, inList]);
 
+    useEffect(() => {
+        if (error && !inList) reveal(view.current);
+    }, [error, inList, reveal]);
+
     if (!error) return null;
     return (
-        <View role={inList ? undefined : 'alert'} className="gap-1">
+        <View ref={view} collapsable={false} role={inList ? undefined : 'alert'} className="gap-1">
             <Label tone="error">{message}</Label>
             {advice && (
                 <Label kind="small" tone="hint">

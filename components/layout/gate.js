@@ -1,8 +1,9 @@
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Backdrop from './backdrop';
 import Icon from './icon';
 import SettlingText from './settling_text';
+import Scroller from './scroller';
 
 /** The frame of the screens that stand in for the app: welcome, lock and start-up errors. */
 export default function Gate({ title, children }) {
@@ -18,7 +19,7 @@ export default function Gate({ title, children }) {
     return (
         <Backdrop>
             <KeyboardAvoidingView role="main" behavior="padding" style={{ flex: 1 }}>
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={centred}>
+                <Scroller contentContainerStyle={centred}>
                     <View className="w-full max-w-[400px] gap-4">
                         <View className="items-center gap-3 pb-2">
                             <Icon name="lock" size={40} />
@@ -26,7 +27,7 @@ export default function Gate({ title, children }) {
                         </View>
                         {children}
                     </View>
-                </ScrollView>
+                </Scroller>
             </KeyboardAvoidingView>
         </Backdrop>
     );

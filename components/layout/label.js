@@ -7,6 +7,7 @@ const KINDS = {
     strong: 'text-[15px] font-semibold',
     body: 'text-[15px]',
     small: 'text-[13px]',
+    caption: 'text-[12px] font-semibold',
 };
 
 const TONES = {
@@ -14,14 +15,19 @@ const TONES = {
     hint: 'text-hint',
     accent: 'text-accent',
     error: 'text-error',
+    success: 'text-success',
+    onQuiet: 'text-onQuiet',
     onFill: 'text-onFill',
     onGlow: 'text-onGlow',
 };
 
+// Without this a browser widens text to its longest word, where a phone breaks the word.
+const CONTAINED = 'web:min-w-0 web:max-w-full';
+
 export default function Label({ kind = 'body', tone = 'ink', mono, className = '', ...props }) {
     return (
         <Text
-            className={`${KINDS[kind]} ${TONES[tone]} ${className}`}
+            className={`${KINDS[kind]} ${TONES[tone]} ${CONTAINED} ${className}`}
             style={mono ? MONOSPACE : undefined}
             {...props}
         />

@@ -1,26 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN, PADDED_COLUMN } from '../../theme/layout';
+import { COLUMN, PADDED_COLUMN, WIDE_COLUMN } from '../../theme/layout';
 import { useWords } from '../hooks/app_context';
 import IconButton from '../controls/icon_button';
 import Label from './label';
+import Scroller from './scroller';
 
 /**
  * A screen: header, content, and a footer that stays above the keyboard. Content scrolls unless it
  * is a `list` that scrolls itself. A `root` screen has no way back. A `readOnly` one has no controls,
- * so the keyboard is given the content itself to scroll.
+ * so the keyboard is given the content itself to scroll. A `wide` one has room for columns.
  */
-export default function Page({ title, root, actions, footer, list, readOnly, children }) {
+export default function Page({ title, root, actions, footer, list, readOnly, wide, children }) {
     const { t } = useWords();
     const navigation = useNavigation();
     const { top, bottom, left, right } = useSafeAreaInsets();
+    const column = wide ? WIDE_COLUMN : COLUMN;
     const safe = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
 
     return (
         <View role="main" className="flex-1 bg-page" style={safe}>
             <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-                <View className="min-h-[72px] flex-row items-center px-2" style={COLUMN}>
+                <View className="min-h-[72px] flex-row items-center px-2" style={column}>
                     {!root && (
                         <IconButton
                             icon="chevron-left"
@@ -43,22 +45,25 @@ export default function Page({ title, root, actions, footer, list, readOnly, chi
                 {list ? (
                     children
                 ) : (
-                    <ScrollView
-                        keyboardShouldPersistTaps="handled"
+                    <Scroller
                         tabIndex={readOnly ? 0 : undefined}
-                        contentContainerStyle={PADDED_COLUMN}
+                        contentContainerStyle={{ ...PADDED_COLUMN, ...column }}
                     >
                         {children}
-                    </ScrollView>
+                    </Scroller>
                 )}
                 {footer && (
                     <View className="max-h-[50%] border-t border-line">
-                        <ScrollView
-                            keyboardShouldPersistTaps="handled"
-                            contentContainerStyle={{ ...COLUMN, padding: 12, gap: 8 }}
+                        <Scroller
+                            contentContainerStyle={{
+                                ...COLUMN,
+                                paddingHorizontal: 16,
+                                paddingVertical: 10,
+                                gap: 8,
+                            }}
                         >
                             {footer}
-                        </ScrollView>
+                        </Scroller>
                     </View>
                 )}
             </KeyboardAvoidingView>

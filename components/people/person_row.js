@@ -1,26 +1,31 @@
-import { TouchableOpacity, View } from 'react-native';
+import { memo } from 'react';
+import { View } from 'react-native';
 import { shortFingerprint } from '../../services/people/records.js';
+import Touchable from '../controls/touchable';
 import { useWords } from '../hooks/app_context';
 import Icon from '../layout/icon';
 import Label from '../layout/label';
+import Avatar from './avatar';
 
 /** A contact or identity in a list. Given `checked` it is a checkbox, and otherwise a link. */
-export default function PersonRow({ person, detail, starred, checked, onPress }) {
+export default memo(function PersonRow({ person, detail, starred, checked, onPress }) {
     const { t } = useWords();
     const isCheckbox = checked !== undefined;
-    const box = checked ? 'checkbox-marked' : 'checkbox-blank-outline';
+    const box = checked ? 'checkbox-marked-circle' : 'checkbox-blank-circle-outline';
     const facts = [shortFingerprint(person.fingerprint), detail].filter(Boolean);
     const marks = [person.verified && t('contacts.verified'), starred && t('identities.default')];
 
     return (
-        <TouchableOpacity
+        <Touchable
             accessibilityRole={isCheckbox ? 'checkbox' : 'button'}
             aria-label={[person.name, ...facts, ...marks.filter(Boolean)].join(', ')}
             aria-checked={checked}
             onPress={() => onPress(person)}
-            className="min-h-[64px] flex-row items-center gap-3 rounded-xl bg-card px-4 py-2"
+            className={`flex-row items-center gap-3 rounded-xl bg-card px-3 ${
+                isCheckbox ? 'min-h-[52px] py-1' : 'min-h-[64px] py-2'
+            }`}
         >
-            {isCheckbox && <Icon name={box} tone={checked ? 'accent' : 'hint'} />}
+            <Avatar person={person} />
             <View className="flex-1 gap-0.5">
                 <View className="flex-row items-center gap-1.5">
                     <Label kind="strong" numberOfLines={2} className="shrink">
@@ -33,7 +38,7 @@ export default function PersonRow({ person, detail, starred, checked, onPress })
                     {facts.join(' · ')}
                 </Label>
             </View>
-            {!isCheckbox && <Icon name="chevron-right" tone="hint" />}
-        </TouchableOpacity>
+            <Icon name={isCheckbox ? box : 'chevron-right'} tone={checked ? 'accent' : 'hint'} />
+        </Touchable>
     );
-}
+});

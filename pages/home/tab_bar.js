@@ -1,6 +1,7 @@
-import { Text, TouchableOpacity, View, useWindowDimensions } from 'react-native';
+import { Text, View, useWindowDimensions } from 'react-native';
 import { useWords } from '../../components/hooks/app_context';
 import Icon from '../../components/layout/icon';
+import Touchable from '../../components/controls/touchable';
 
 const ROOMY_WIDTH = 430;
 
@@ -14,7 +15,7 @@ export default function TabBar({ tabs, active, onChange }) {
             className={`flex-row flex-wrap justify-center pb-1 ${roomy ? 'gap-4 px-4' : 'gap-0 px-2'}`}
         >
             {tabs.map(({ name, icon }) => (
-                <TouchableOpacity
+                <Touchable
                     key={name}
                     accessibilityRole="tab"
                     aria-label={t(`tabs.${name}`)}
@@ -31,7 +32,7 @@ export default function TabBar({ tabs, active, onChange }) {
                     >
                         {t(`tabs.${name}`)}
                     </Text>
-                </TouchableOpacity>
+                </Touchable>
             ))}
         </View>
     );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlatList, TouchableOpacity, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import Button from '../../components/controls/button';
@@ -12,6 +12,7 @@ import Thumbnail from '../../components/pictures/thumbnail';
 import useAction from '../../components/hooks/use_action';
 import { isLeft } from '../../services/jobs/job_state.js';
 import { kindOf, typeOf } from '../../core/file_types.js';
+import Touchable from '../../components/controls/touchable';
 
 const TILE = 96;
 const NAMES_LISTED = 3;
@@ -35,7 +36,7 @@ function Tile({ entry, onRemove }) {
             <Label kind="small" tone={error ? 'error' : 'hint'} numberOfLines={1}>
                 {error ? t('selection.skipped') : sizeText}
             </Label>
-            <TouchableOpacity
+            <Touchable
                 accessibilityRole="button"
                 aria-label={t('selection.remove', { name })}
                 onPress={() => onRemove(entry.id)}
@@ -44,7 +45,7 @@ function Tile({ entry, onRemove }) {
                 <View className="rounded-full bg-black/70 p-1">
                     <Icon name="close" size={18} tone="onFill" />
                 </View>
-            </TouchableOpacity>
+            </Touchable>
         </View>
     );
 }

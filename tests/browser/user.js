@@ -23,10 +23,27 @@ export async function eventually(check, tries = 200) {
 /** Matches a label that is `name`, or `name` and then details. */
 const leading = (name) => new RegExp(`^${name.replace(/[^\p{L}\p{N} ]/gu, '\\$&')}(, |$)`);
 
+/**
+ * Runs in the page. A deliberate person takes a second before each tap, so none is taken for half
+ * of a double tap. The second passes on the events' clock alone, and costs a test nothing.
+ */
+function takeTimeOverTaps() {
+    let taken = 0;
+    addEventListener('pointerdown', () => (taken += window.inAHurry ? 0 : 1000), true);
+    Object.defineProperty(UIEvent.prototype, 'timeStamp', {
+        configurable: true,
+        get() {
+            return Reflect.get(Event.prototype, 'timeStamp', this) + taken;
+        },
+    });
+}
+
 /** One person at the app's real screens, who finds things by their roles and words. */
 export class User {
     constructor(page) {
         this.page = page;
+        // The page may be closed or reloaded before these arrive.
+        Promise.allSettled([page.addInitScript(takeTimeOverTaps), page.evaluate(takeTimeOverTaps)]);
     }
 
     find = (role, name) => this.page.getByRole(role, { name, exact: true }).last();

@@ -26,10 +26,17 @@ export const happens = (event) =>
         event();
     });
 
+let clock = 0;
+
+/** A finger that comes down on one spot, `pause` ms after it last did. */
+export const touch = (pause = 1000) => ({
+    nativeEvent: { pageX: 100, pageY: 100, timestamp: (clock += pause) },
+});
+
 async function press(role, name) {
     await until(() => expect(screen.getAllByRole(role, { name }).at(-1)).toBeEnabled());
     const target = await find(role, name);
-    await happens(() => fireEvent.press(target));
+    await happens(() => fireEvent.press(target, touch()));
 }
 
 const starting = (name) => new RegExp(`^${name}(, |$)`);

@@ -1,0 +1,54 @@
+import { useRef } from 'react';
+import { TouchableOpacity } from 'react-native';
+
+const SOON_MS = 500;
+const NEAR = 40;
+
+// These change where they stand, so the next touch on one of their kind is meant.
+const STAYING_ROLES = ['checkbox', 'switch', 'tab'];
+
+let lastPress = null;
+
+// The event's own clock: drawing a new screen can hold a touch up for longer than `SOON_MS`.
+const timeOf = ({ nativeEvent }) => nativeEvent.timestamp ?? nativeEvent.timeStamp;
+
+/** Where and when a finger or mouse let go. The keyboard and screen readers press nowhere. */
+function touchOf(event) {
+    const { pageX, pageY, detail } = event?.nativeEvent ?? {};
+    return pageX === undefined || detail === 0 ? null : { pageX, pageY, time: timeOf(event) };
+}
+
+function echoes(first, second, downAt) {
+    if (first.group && first.group === second.group) return false;
+    const began = downAt > first.time ? downAt : second.time;
+    const distance = Math.hypot(second.pageX - first.pageX, second.pageY - first.pageY);
+    return began - first.time < SOON_MS && distance < NEAR;
+}
+
+/**
+ * Everything that can be pressed. The second half of a double tap does nothing, whatever has come
+ * under the finger by then. A `repeatable` button stays in place and may be pressed again at once.
+ */
+export default function Touchable({ onPress, repeatable, ...props }) {
+    const downAt = useRef(0);
+    const role = props.accessibilityRole;
+
+    function press(event) {
+        const touch = touchOf(event);
+        if (touch) touch.group = repeatable ? downAt : STAYING_ROLES.includes(role) && role;
+        if (touch && lastPress && echoes(lastPress, touch, downAt.current)) return;
+        lastPress = touch;
+        onPress();
+    }
+
+    return (
+        <TouchableOpacity
+            activeOpacity={0.55}
+            {...props}
+            onPressIn={(event) => {
+                downAt.current = timeOf(event);
+            }}
+            onPress={press}
+        />
+    );
+}
