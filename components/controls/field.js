@@ -10,6 +10,9 @@ import Label from '../layout/label';
 // learn nothing. So there a revealed password is shown under its dots.
 const STAYS_SECURE = Platform.OS !== 'web';
 
+/** Far more than any name or search, and little enough to draw at once when pasted. */
+export const LONGEST_LINE = 1000;
+
 /**
  * Nothing typed here is offered to the keyboard's dictionary or a spell checker. `secret` is
  * 'current' or 'new', which tells a password manager whether to fill one in or to make one.
@@ -34,6 +37,7 @@ export default function Field({ label, hint, error, secret, multiline, onCard, .
                     spellCheck={false}
                     secureTextEntry={Boolean(secret) && (STAYS_SECURE || !revealed)}
                     multiline={multiline}
+                    maxLength={secret || multiline ? undefined : LONGEST_LINE}
                     textAlignVertical={multiline ? 'top' : 'center'}
                     placeholderTextColor={colors.hint}
                     className={`min-w-0 flex-1 rounded-[14px] px-4 py-3 text-[16px] text-ink ${

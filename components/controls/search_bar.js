@@ -2,6 +2,7 @@ import { TextInput, View } from 'react-native';
 import { useColors } from '../../theme/palette';
 import { useWords } from '../hooks/app_context';
 import Icon from '../layout/icon';
+import { LONGEST_LINE } from './field';
 import IconButton from './icon_button';
 
 export default function SearchBar({ value, onChangeText }) {
@@ -17,6 +18,7 @@ export default function SearchBar({ value, onChangeText }) {
                 autoCapitalize="none"
                 autoCorrect={false}
                 returnKeyType="search"
+                maxLength={LONGEST_LINE}
                 value={value}
                 onChangeText={onChangeText}
                 className="min-h-[48px] min-w-0 flex-1 px-2 text-[16px] text-ink"
