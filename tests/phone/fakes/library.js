@@ -1,9 +1,10 @@
 /** expo-media-library, and the photo library behind it. */
+import { randomUUID } from 'node:crypto';
 import { posix } from 'node:path';
 import types from 'mime';
 
 import * as disk from './disk';
-import { addDocument } from './documents';
+import { addDocument, readDocument } from './documents';
 import {
     answerTo,
     asyncCall,
@@ -19,19 +20,21 @@ import {
 
 const MEDIA_FOLDER = isIos ? '/var/mobile/Media/DCIM' : '/storage/emulated/0/DCIM';
 
+const FIRST_TIME = new Date(2020, 5, 1, 1).getTime();
+
 const canRead = () => ['full', 'limited'].includes(state.permissions.photos);
 
-function visibleAssets() {
-    if (!canRead()) return [];
-    return state.assets.filter(({ selected }) => selected || state.permissions.photos === 'full');
-}
+const isVisible = ({ selected }) => canRead() && (selected || state.permissions.photos === 'full');
+
+const visibleAssets = () => state.assets.filter(isVisible);
 
 function assetFor(id) {
-    const asset = visibleAssets().find((candidate) => candidate.id === id);
+    const asset = state.assets.find((candidate) => candidate.id === id && isVisible(candidate));
     if (!asset) throw nativeError(`Asset not found: ${id}`);
     return asset;
 }
 
+/** `time` is in milliseconds; `live` holds the bytes of a Live Photo's video. */
 export function addAsset({ name, bytes = '', edited, ...rest }) {
     const number = nextId();
     const mime = types.getType(posix.extname(name));
@@ -42,7 +45,7 @@ export function addAsset({ name, bytes = '', edited, ...rest }) {
         type: mime?.startsWith('video/') ? 'video' : 'photo',
         bytes: disk.toBytes(bytes),
         edited: edited && disk.toBytes(edited),
-        time: number,
+        time: FIRST_TIME + number * 1000,
         selected: true,
         ...rest,
     };
@@ -82,18 +85,56 @@ function typeForSaving(uri) {
     return legible ? types.getType(posix.extname(name)) : null;
 }
 
+/** Android tells equal names apart, and writes under a prefix, all within 255 bytes. */
+function nameForSaving(wanted) {
+    if (isIos) return wanted;
+    const isTaken = state.assets.some(({ name }) => name === wanted);
+    const name = isTaken ? wanted.replace(/\.\w+$/, `_${randomUUID().slice(0, 8)}$&`) : wanted;
+    if (Buffer.byteLength(`.pending-1800000000-${name}`) > 255) {
+        throw nativeError('File name too long');
+    }
+    return name;
+}
+
 class Asset {
     constructor(id) {
         this.id = id;
     }
 
+    /** On Android this asks any provider for its display name, and needs no permission. */
+    async getFilename() {
+        await asyncCall('name');
+        return isIos ? assetFor(this.id).name : readDocument(this.id).name;
+    }
+
     async getIsInCloud() {
         if (!isIos) throw nativeError('getIsInCloud is only available on iOS');
+        await asyncCall('isInCloud');
         return Boolean(assetFor(this.id).inCloud);
+    }
+
+    async getMediaSubtypes() {
+        if (!isIos) throw nativeError('getMediaSubtypes is only available on iOS');
+        await asyncCall('subtypes');
+        return assetFor(this.id).live ? ['hdr', 'livePhoto'] : ['hdr'];
+    }
+
+    /** Downloads what it lacks, and writes a new file into tmp, which a failure leaves there. */
+    async getLivePhotoVideoUri() {
+        if (!isIos) throw nativeError('getLivePhotoVideoUri is only available on iOS');
+        const asset = assetFor(this.id);
+        if (!asset.live) return null;
+        download(asset);
+        await asyncCall('extractMotion');
+        const path = `${disk.HOME}/tmp/${randomUUID().toUpperCase()}.MOV`;
+        disk.makeFolder(posix.dirname(path));
+        disk.writeFile(path, disk.toBytes(asset.live));
+        return disk.systemUriOf(path);
     }
 
     /** On iOS, a photo as edited but a video as it was recorded. */
     async getUri() {
+        await asyncCall('assetUri');
         const asset = assetFor(this.id);
         download(asset);
         if (!isIos || !asset.edited || asset.type === 'video') return disk.uriOf(asset.path);
@@ -108,7 +149,9 @@ class Asset {
         const path = disk.pathOf(uri);
         const { bytes } = state.files.get(path);
         if (bytes.length > disk.freeBytes()) throw disk.diskFull();
-        return new Asset(addAsset({ name: posix.basename(path), bytes, saved: true }).id);
+        return new Asset(
+            addAsset({ name: nameForSaving(posix.basename(path)), bytes, saved: true }).id,
+        );
     }
 }
 
@@ -198,6 +241,7 @@ export const mediaLibrary = {
     Asset,
     Query,
     MediaType: { IMAGE: 'image', VIDEO: 'video' },
+    MediaSubtype: { LIVE_PHOTO: 'livePhoto' },
     AssetField: {
         MEDIA_TYPE: 'mediaType',
         CREATION_TIME: 'creationTime',
