@@ -14,6 +14,7 @@ export const itemOf = (file) => ({
     name: file.name,
     mime: file.type || null,
     size: file.size,
+    key: [file.name, file.size, file.lastModified].join('/'),
     owned: false,
     needsCopy: false,
     thumbnail: thumbnailOf(file),

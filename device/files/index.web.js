@@ -1,3 +1,4 @@
+import { CodedError } from '../../core/index.js';
 import { folder, unlessMissing } from '../browser/private_storage';
 import { failingAs } from '../failure';
 
@@ -29,19 +30,26 @@ async function create(area) {
     };
 }
 
+/** A browser refuses to read a file that is no longer as it was when picked. */
+async function readPicked(file, offset, length) {
+    try {
+        return new Uint8Array(await file.slice(offset, offset + length).arrayBuffer());
+    } catch (cause) {
+        const code = cause.name === 'NotReadableError' ? 'source_changed' : 'source_unreadable';
+        throw new CodedError(code, { cause });
+    }
+}
+
 export default {
     create: (area) => failingAs('write_failed', () => create(area)),
 
-    open: async ({ file, name, mime }) => ({
-        name,
-        mime,
-        size: file.size,
-        read: (offset, length) =>
-            failingAs('source_unreadable', async () => {
-                return new Uint8Array(await file.slice(offset, offset + length).arrayBuffer());
-            }),
-        close() {},
-    }),
+    async open({ file, name, mime }) {
+        await readPicked(file, 0, 1);
+        const read = (offset, length) => readPicked(file, offset, length);
+        return { name, mime, size: file.size, read, close() {} };
+    },
+
+    rename: async (item, name) => ({ ...item, name }),
 
     async remove({ owned, area, key }) {
         if (owned) await removeEntry(area, key);
@@ -60,10 +68,5 @@ export default {
     async freeSpace() {
         const { quota, usage } = await navigator.storage.estimate();
         return Math.max(0, quota - usage);
-    },
-
-    async preview({ file, mime }) {
-        const uri = URL.createObjectURL(file.slice(0, file.size, mime));
-        return { uri, release: () => URL.revokeObjectURL(uri) };
     },
 };

@@ -5,26 +5,28 @@ import { failingAs } from '../failure';
 const SHEET_FILES = 10;
 const SHEET_BYTES = 50_000_000;
 
-const saveToFiles = (items, onSaved) =>
+const saveToFiles = (items, onSaved, signal) =>
     failingAs('save_failed', async () => {
         for (const item of items) {
+            if (signal?.aborted) return;
             await download(await detached(item));
             onSaved(item);
         }
     });
 
-/** True if shared, false if the user closed the sheet, null if the browser has none for this. */
+/** 'shared', 'dismissed', or null if the browser has none for this. */
 async function throughSheet(data) {
     if (!navigator.canShare?.(data)) return null;
     return navigator.share(data).then(
-        () => true,
-        (error) => (error.name === 'AbortError' ? false : null),
+        () => 'shared',
+        (error) => (error.name === 'AbortError' ? 'dismissed' : null),
     );
 }
 
 /** Where the browser has no share sheet for something, it is downloaded for the user to attach. */
 export default {
     lingerMs: 0,
+    opensSheetToSave: false,
     saveToFiles,
 
     files: (items) =>
@@ -36,13 +38,13 @@ export default {
                 if (shared !== null) return shared;
             }
             await saveToFiles(items, () => {});
-            return true;
+            return 'shared';
         }),
 
     text: (text, { title }) =>
         failingAs('share_failed', async () => {
             const shared = await throughSheet({ text });
             if (shared === null) await download(new File([text], `${title}.txt`));
-            return shared ?? true;
+            return shared ?? 'shared';
         }),
 };
