@@ -1,19 +1,32 @@
+import { useState } from 'react';
 import { View } from 'react-native';
+import { kindOf, typeOf } from '../../core/file_types.js';
+import { hasPicture } from '../../services/jobs/previews.js';
 import Icon from '../layout/icon';
+import Picture from './picture';
 import SmallImage from './small_image';
+import { pictureKey } from './use_picture';
 
 const ICONS = { photo: 'image-outline', video: 'video-outline', file: 'file-outline' };
 
-/** A square picture, over an icon that stays in view if there is none or it cannot be decoded. */
-export default function Thumbnail({ uri, kind, size }) {
+function Square({ item, size, uri, kind = item.type ?? kindOf(typeOf(item.name, item.mime)) }) {
+    const [{ shape }, setOutcome] = useState({});
     return (
         <View
             aria-hidden
-            className="items-center justify-center bg-line"
+            className="items-center justify-center overflow-hidden bg-line"
             style={{ width: size, height: size }}
         >
-            <Icon name={ICONS[kind]} size={32} tone="hint" />
+            {!shape && <Icon name={ICONS[kind]} size={Math.min(32, size / 2)} tone="hint" />}
+            {item && hasPicture(item) && (
+                <Picture item={item} width={size} height={size} onOutcome={setOutcome} />
+            )}
             {uri && <SmallImage uri={uri} size={size} />}
         </View>
     );
+}
+
+/** An item's picture as a square, or an icon of its kind if it has none that can be shown. */
+export default function Thumbnail(props) {
+    return <Square key={props.item && pictureKey(props.item)} {...props} />;
 }

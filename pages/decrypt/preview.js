@@ -1,37 +1,67 @@
 import { useCallback, useState } from 'react';
-import { Image, View } from 'react-native';
+import { View } from 'react-native';
 import { useApp, useWords } from '../../components/hooks/app_context';
-import LongText from '../../components/layout/long_text';
 import useLoaded from '../../components/hooks/use_loaded';
+import LongText from '../../components/layout/long_text';
+import Note from '../../components/layout/note';
+import Spinner from '../../components/layout/spinner';
+import Picture from '../../components/pictures/picture';
+import { pictureKey, previewError } from '../../components/pictures/use_picture';
+import { previewKindOf } from '../../services/jobs/previews.js';
 
-export default function Preview({ entry }) {
-    const { previews } = useApp();
+const HEIGHT = 280;
+
+function NoPreview({ error }) {
+    return <Note icon="eye-off-outline">{useWords().error(error).message}</Note>;
+}
+
+function PicturePreview({ item }) {
     const { t } = useWords();
-    const { result, output } = entry;
-    const [undecodable, setUndecodable] = useState(false);
-    const preview = useLoaded(
-        useCallback(() => previews.load({ result, output }), [previews, result, output]),
-    );
+    const [width, setWidth] = useState(0);
+    const [{ shape, error }, setOutcome] = useState({});
 
-    if (!preview || undecodable) return null;
+    if (error) return <NoPreview error={error} />;
     return (
-        <View className="overflow-hidden rounded-lg bg-page" tabIndex={preview.uri ? 0 : -1}>
-            {preview.uri ? (
-                <Image
-                    accessible
-                    role="img"
-                    aria-label={t('decrypt.preview')}
-                    source={{ uri: preview.uri }}
-                    resizeMode="contain"
-                    resizeMethod="resize"
-                    onError={() => setUndecodable(true)}
-                    style={{ width: '100%', height: 280 }}
-                />
-            ) : (
-                <View className="p-3">
-                    <LongText text={preview.text} />
-                </View>
+        <View
+            testID="picture-frame"
+            {...(shape && { accessible: true, role: 'img', 'aria-label': t('decrypt.preview') })}
+            className="items-center justify-center overflow-hidden rounded-lg bg-page"
+            style={{ height: HEIGHT }}
+            onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}
+        >
+            {!shape && <Spinner />}
+            {width > 0 && (
+                <Picture large item={item} width={width} height={HEIGHT} onOutcome={setOutcome} />
             )}
         </View>
     );
+}
+
+function TextPreview({ item, whole }) {
+    const { previews } = useApp();
+    const loaded = useLoaded(
+        useCallback(
+            () =>
+                previews.text(item, { whole }).then(
+                    (text) => ({ text }),
+                    (error) => ({ error: previewError(error) }),
+                ),
+            [previews, item, whole],
+        ),
+    );
+
+    if (!loaded) return null;
+    if (loaded.error) return <NoPreview error={loaded.error} />;
+    return (
+        <View className="rounded-lg bg-page p-3">
+            <LongText text={loaded.text} />
+        </View>
+    );
+}
+
+/** One picture, or the start of a text (the `whole` of a message), or why neither can be shown. */
+export default function Preview({ entry, item = entry.output, whole = entry?.result.isMessage }) {
+    if (previewKindOf(item) === 'image')
+        return <PicturePreview key={pictureKey(item)} item={item} />;
+    return <TextPreview item={item} whole={whole} />;
 }

@@ -1,0 +1,58 @@
+import { useEffect, useRef, useState } from 'react';
+import usePicture from './use_picture';
+
+// Started with the page, so that it is there without a network.
+const decoder = new Worker('picture_decoder.js');
+
+/** A browser decodes an <img> at full size while the frame waits, which freezes a grid of photos. */
+function decode(request) {
+    const { port1, port2 } = new MessageChannel();
+    decoder.postMessage(request, [port2, request.bytes.buffer]);
+    return new Promise((resolve, reject) => {
+        port1.onmessage = ({ data }) => {
+            port1.close();
+            (data ? resolve : reject)(data);
+        };
+    });
+}
+
+/** As on phones, but a list's pictures wait until they are in view. */
+export default function Picture({ width, height, detail = 1, ...props }) {
+    const canvas = useRef(null);
+    const [inView, setInView] = useState(false);
+    const [drawn, setDrawn] = useState(false);
+
+    useEffect(() => {
+        const context = canvas.current.getContext('bitmaprenderer');
+        const observer = new IntersectionObserver(
+            (changes) => setInView(changes.at(-1).isIntersecting),
+            { scrollMargin: '200px' },
+        );
+        observer.observe(context.canvas);
+        return () => {
+            observer.disconnect();
+            context.transferFromImageBitmap(null);
+        };
+    }, []);
+
+    async function draw({ read, ...stated }, signal) {
+        const density = detail * devicePixelRatio;
+        const box = { width: width * density, height: height * density, whole: props.large };
+        const bitmap = await decode({ bytes: await read(), stated, box });
+        const shape = { width: bitmap.width, height: bitmap.height };
+        if (signal.aborted) return bitmap.close();
+        Object.assign(canvas.current, shape);
+        canvas.current.getContext('bitmaprenderer').transferFromImageBitmap(bitmap);
+        return shape;
+    }
+
+    function onOutcome(outcome) {
+        setDrawn(true);
+        props.onOutcome(outcome);
+    }
+
+    usePicture({ ...props, onOutcome }, draw, !drawn && (props.large || inView));
+
+    const style = { position: 'absolute', width, height, objectFit: 'contain' };
+    return <canvas ref={canvas} data-testid="picture" style={style} />;
+}
