@@ -1,9 +1,9 @@
-import { BACKUP_MAGIC } from './backup.js';
+import { BACKUP_MAGIC } from './keys/backup.js';
 import { startsWith } from './bytes.js';
-import { hasCard } from './card.js';
-import { CONTAINER_MAGIC } from './header.js';
+import { hasCard } from './text/card.js';
+import { CONTAINER_MAGIC } from './container/header.js';
 import { MAX_ARMOR_LENGTH } from './limits.js';
-import { hasMessage } from './message.js';
+import { hasMessage } from './text/message.js';
 
 /** 'container', 'backup' or null, by the magic in a file's first 8 bytes. */
 export function identifyBytes(firstBytes) {

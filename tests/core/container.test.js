@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { encodeCbor } from '../../core/cbor.js';
-import { decodeHeader } from '../../core/header.js';
+import { decodeHeader } from '../../core/container/header.js';
 import { containerSize, createCore, MAX_FILE_BYTES } from '../../core/index.js';
-import { decodeMeta, encodeMeta } from '../../core/meta.js';
+import { decodeMeta, encodeMeta } from '../../core/container/meta.js';
 import { referenceContainer } from './reference.js';
 import {
     ana,

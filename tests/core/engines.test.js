@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import nodeCrypto from 'node:crypto';
 import { test } from 'node:test';
 
-import { nobleEngine } from '../../core/engines.js';
+import { nobleEngine } from '../../core/engines/node_style.js';
 import { createCore, nodeStyleEngine, trustedEngine, webCryptoEngine } from '../../core/index.js';
 import { CHUNK, decryptBytes, encryptBytes, ENGINES, sampleBytes } from './support.js';
 

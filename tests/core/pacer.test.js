@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate as nextTask } from 'node:timers/promises';
 
-import { createPacer } from '../../core/pacer.js';
+import { createPacer } from '../../core/engines/pacer.js';
 import { messageTask, timerTask, withFairYields } from '../../core/tasks.js';
 import { assertCode } from './support.js';
 

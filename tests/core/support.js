@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import nodeCrypto from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
-import { nobleEngine } from '../../core/engines.js';
+import { nobleEngine } from '../../core/engines/node_style.js';
 import { CodedError, createCore, nodeStyleEngine, webCryptoEngine } from '../../core/index.js';
 import { memorySink, memorySource } from '../../core/streams.js';
 import { keySetFrom } from './vector_cases.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { createCore } from '../../core/index.js';
-import { keySetOf } from '../../core/keys.js';
+import { keySetOf } from '../../core/keys/public_keys.js';
 import { ENGINES, keysOf, quickCore, readVector, vectors } from './support.js';
 import { vectorCases } from './vector_cases.js';
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createCore, wipeKeys } from '../../core/index.js';
-import { expandedKemKey, receivingProofKey, sendingProofKey } from '../../core/key_cache.js';
+import { expandedKemKey, receivingProofKey, sendingProofKey } from '../../core/keys/key_set.js';
 import {
     ana,
     assertCode,

@@ -2,12 +2,12 @@
 import { x25519 } from '@noble/curves/ed25519.js';
 import { ml_kem768 } from '@noble/post-quantum/ml-kem.js';
 
-import { bytesToHex, clean, concatBytes, hexToBytes, randomBytes } from './bytes.js';
-import { CodedError } from './errors.js';
+import { bytesToHex, clean, concatBytes, hexToBytes, randomBytes } from '../bytes.js';
+import { CodedError } from '../errors.js';
 import { HINT_BYTES, preamble } from './header.js';
-import { expandedKemKey } from './key_cache.js';
-import { encapsulate, X25519_BYTES } from './keys.js';
-import { agree, deriveSubkey, NONCE_BYTES, open, seal } from './primitives.js';
+import { expandedKemKey } from '../keys/key_set.js';
+import { encapsulate, X25519_BYTES } from '../keys/public_keys.js';
+import { agree, deriveSubkey, NONCE_BYTES, open, seal } from '../primitives.js';
 
 // A wrapping key seals one value only, so its nonce can be fixed.
 const WRAP_NONCE = new Uint8Array(NONCE_BYTES);

@@ -12,10 +12,10 @@
 import { scryptAsync } from '@noble/hashes/scrypt.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 
-import { createRelease } from './buffer_release.js';
-import { clean, copyOf } from './bytes.js';
-import { KEY_BYTES, open, seal, TAG_BYTES } from './primitives.js';
-import { messageTask, timerTask, withFairYields } from './tasks.js';
+import { createRelease } from '../buffer_release.js';
+import { clean, copyOf } from '../bytes.js';
+import { KEY_BYTES, open, seal, TAG_BYTES } from '../primitives.js';
+import { messageTask, timerTask, withFairYields } from '../tasks.js';
 
 // Where noble pauses on a timer, this keeps the timer's delay a small part of the whole.
 const SCRYPT_SLICE_MS = 30;

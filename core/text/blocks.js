@@ -1,6 +1,6 @@
 import { base64UrlLength, fromBase64Url, NOT_BASE64URL } from './base64url.js';
-import { CodedError } from './errors.js';
-import { MAX_ARMOR_LENGTH } from './limits.js';
+import { CodedError } from '../errors.js';
+import { MAX_ARMOR_LENGTH } from '../limits.js';
 
 const MAX_CANDIDATES = 8;
 

@@ -6,15 +6,15 @@ import {
     startsWith,
     toBigEndian,
     toUtf8,
-} from './bytes.js';
-import { decodeMap, encodeCbor } from './cbor.js';
-import { CodedError } from './errors.js';
-import { assertNotWiped } from './key_cache.js';
-import { fingerprintOf, isWholeKeySet } from './keys.js';
-import { MAX_BACKUP_BYTES } from './limits.js';
-import { isValidName, wellFormed } from './names.js';
+} from '../bytes.js';
+import { decodeMap, encodeCbor } from '../cbor.js';
+import { CodedError } from '../errors.js';
+import { assertNotWiped } from './key_set.js';
+import { fingerprintOf, isWholeKeySet } from './public_keys.js';
+import { MAX_BACKUP_BYTES } from '../limits.js';
+import { isValidName, wellFormed } from '../names.js';
 import { deriveKey, SCRYPT_PARAMS } from './password.js';
-import { NONCE_BYTES, open, seal, TAG_BYTES } from './primitives.js';
+import { NONCE_BYTES, open, seal, TAG_BYTES } from '../primitives.js';
 
 export const BACKUP_MAGIC = toUtf8('DFBAK1');
 

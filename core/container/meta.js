@@ -1,9 +1,9 @@
-import { toUtf8 } from './bytes.js';
-import { decodeMap, encodeCbor, fromCborInteger, toCborInteger } from './cbor.js';
-import { CodedError } from './errors.js';
-import { BINARY_TYPE } from './file_types.js';
-import { MAX_FILE_BYTES } from './limits.js';
-import { shortenName, wellFormed } from './names.js';
+import { toUtf8 } from '../bytes.js';
+import { decodeMap, encodeCbor, fromCborInteger, toCborInteger } from '../cbor.js';
+import { CodedError } from '../errors.js';
+import { BINARY_TYPE } from '../file_types.js';
+import { MAX_FILE_BYTES } from '../limits.js';
+import { shortenName, wellFormed } from '../names.js';
 
 const KINDS = ['file', 'photo', 'video', 'text'];
 const MAX_NAME_BYTES = 1024;

@@ -9,10 +9,10 @@ import {
     startsWith,
     toBigEndian,
     toUtf8,
-} from './bytes.js';
-import { CodedError } from './errors.js';
-import { FINGERPRINT_BYTES, KEM_CIPHERTEXT_BYTES, X25519_BYTES } from './keys.js';
-import { MAX_RECIPIENTS } from './limits.js';
+} from '../bytes.js';
+import { CodedError } from '../errors.js';
+import { FINGERPRINT_BYTES, KEM_CIPHERTEXT_BYTES, X25519_BYTES } from '../keys/public_keys.js';
+import { MAX_RECIPIENTS } from '../limits.js';
 import {
     authenticate,
     deriveSubkey,
@@ -20,7 +20,7 @@ import {
     KEY_BYTES,
     NONCE_BYTES,
     TAG_BYTES,
-} from './primitives.js';
+} from '../primitives.js';
 
 export const CONTAINER_MAGIC = toUtf8('DFX1');
 export const HINT_BYTES = 8;

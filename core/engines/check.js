@@ -1,5 +1,5 @@
-import { bytesToHex, hexToBytes, NO_BYTES, toUtf8 } from './bytes.js';
-import { KEY_BYTES, NONCE_BYTES, TAG_BYTES } from './primitives.js';
+import { bytesToHex, hexToBytes, NO_BYTES, toUtf8 } from '../bytes.js';
+import { KEY_BYTES, NONCE_BYTES, TAG_BYTES } from '../primitives.js';
 
 const TEXT = 'A known answer, over two blocks long.';
 const SCRYPT_COST = { N: 16, r: 2, p: 1 };

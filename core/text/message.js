@@ -1,10 +1,10 @@
-import { decodePayload, findPayloads } from './armor.js';
+import { decodePayload, findPayloads } from './blocks.js';
 import { toBase64Url } from './base64url.js';
-import { fromUtf8, toUtf8 } from './bytes.js';
-import { containerSize, decrypt, encrypt } from './container.js';
-import { CodedError } from './errors.js';
-import { MAX_RECIPIENTS, MAX_TEXT_BYTES } from './limits.js';
-import { memorySink, memorySource } from './streams.js';
+import { fromUtf8, toUtf8 } from '../bytes.js';
+import { containerSize, decrypt, encrypt } from '../container/encrypt.js';
+import { CodedError } from '../errors.js';
+import { MAX_RECIPIENTS, MAX_TEXT_BYTES } from '../limits.js';
+import { memorySink, memorySource } from '../streams.js';
 
 const PREFIX = 'DFMSG1:';
 // The base64url digits that a container's magic fixes.

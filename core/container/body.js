@@ -1,10 +1,10 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 
-import { split } from './bytes.js';
-import { CodedError } from './errors.js';
+import { split } from '../bytes.js';
+import { CodedError } from '../errors.js';
 import { PART } from './file_cipher.js';
-import { TAG_BYTES } from './primitives.js';
-import { pump } from './streams.js';
+import { TAG_BYTES } from '../primitives.js';
+import { pump } from '../streams.js';
 
 const CHUNK_BYTES = 64 * 1024;
 const SEALED_CHUNK_BYTES = CHUNK_BYTES + TAG_BYTES;

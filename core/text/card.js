@@ -1,10 +1,10 @@
-import { decodePayload, findPayloads } from './armor.js';
+import { decodePayload, findPayloads } from './blocks.js';
 import { toBase64Url } from './base64url.js';
-import { copyOf, startsWith } from './bytes.js';
-import { decodeLeadingMap, encodeCbor, fromCborInteger } from './cbor.js';
-import { CodedError } from './errors.js';
-import { canEncryptFor, fingerprintOf } from './keys.js';
-import { isValidName, wellFormed } from './names.js';
+import { copyOf, startsWith } from '../bytes.js';
+import { decodeLeadingMap, encodeCbor, fromCborInteger } from '../cbor.js';
+import { CodedError } from '../errors.js';
+import { canEncryptFor, fingerprintOf } from '../keys/public_keys.js';
+import { isValidName, wellFormed } from '../names.js';
 
 const PREFIX = 'DFCARD1:';
 const VERSION = 1;

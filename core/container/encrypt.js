@@ -1,14 +1,14 @@
 import { bodySize, openBody, sealBody } from './body.js';
-import { clean, concatBytes, equalBytes, randomBytes, split } from './bytes.js';
-import { CodedError } from './errors.js';
+import { clean, concatBytes, equalBytes, randomBytes, split } from '../bytes.js';
+import { CodedError } from '../errors.js';
 import { createFileCipher, PART } from './file_cipher.js';
 import { decodeHeader, encodeHeader, maxHeaderSize, verifyHeader } from './header.js';
-import { receivingProofKey, sendingProofKey } from './key_cache.js';
-import { fingerprintOf, hasPublicKeys } from './keys.js';
-import { MAX_FILE_BYTES, MAX_RECIPIENTS } from './limits.js';
+import { receivingProofKey, sendingProofKey } from '../keys/key_set.js';
+import { fingerprintOf, hasPublicKeys } from '../keys/public_keys.js';
+import { MAX_FILE_BYTES, MAX_RECIPIENTS } from '../limits.js';
 import { decodeMeta, encodeMeta } from './meta.js';
-import { authenticate, HASH_BYTES, KEY_BYTES, NONCE_BYTES, TAG_BYTES } from './primitives.js';
-import { assertEndsAt, readExactly, statedSize } from './streams.js';
+import { authenticate, HASH_BYTES, KEY_BYTES, NONCE_BYTES, TAG_BYTES } from '../primitives.js';
+import { assertEndsAt, readExactly, statedSize } from '../streams.js';
 import { unwrapFileKey, wrapFileKey } from './wrapping.js';
 
 const sealedProofsSize = (recipientCount) => HASH_BYTES * recipientCount + TAG_BYTES;

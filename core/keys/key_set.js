@@ -2,9 +2,9 @@
 // Callers use them at once and hold none across an `await`, since `wipeKeys` may come at any time.
 import { ml_kem768 } from '@noble/post-quantum/ml-kem.js';
 
-import { bytesToHex, clean, copyOf, equalBytes, hexToBytes } from './bytes.js';
-import { CodedError } from './errors.js';
-import { agree, deriveSubkey } from './primitives.js';
+import { bytesToHex, clean, copyOf, equalBytes, hexToBytes } from '../bytes.js';
+import { CodedError } from '../errors.js';
+import { agree, deriveSubkey } from '../primitives.js';
 
 // Keyed by the secret's own array, so `{ ...keySet }` shares the entry and is wiped with it.
 const caches = new WeakMap();

@@ -1,5 +1,5 @@
-import { CodedError } from './errors.js';
-import { assertNotWiped } from './key_cache.js';
+import { CodedError } from '../errors.js';
+import { assertNotWiped } from '../keys/key_set.js';
 
 // Just over a frame, which is how late a phone's timer can be.
 const SLICE_MS = 20;

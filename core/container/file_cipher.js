@@ -1,5 +1,5 @@
-import { CodedError } from './errors.js';
-import { NONCE_BYTES, TAG_BYTES } from './primitives.js';
+import { CodedError } from '../errors.js';
+import { NONCE_BYTES, TAG_BYTES } from '../primitives.js';
 
 /** The last byte of a nonce's counter: what is sealed under it. */
 export const PART = { chunk: 0, lastChunk: 1, meta: 2, proofs: 3 };

@@ -1,4 +1,4 @@
-import { fromUtf8, toUtf8 } from './bytes.js';
+import { fromUtf8, toUtf8 } from '../bytes.js';
 
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_';
 const DIGITS = Uint8Array.from(ALPHABET, (digit) => digit.charCodeAt(0));

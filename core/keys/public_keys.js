@@ -2,8 +2,8 @@ import { ed25519, x25519 } from '@noble/curves/ed25519.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { ml_kem768 } from '@noble/post-quantum/ml-kem.js';
 
-import { bytesToHex, clean, concatBytes, equalBytes, isBytes, randomBytes } from './bytes.js';
-import { agree } from './primitives.js';
+import { bytesToHex, clean, concatBytes, equalBytes, isBytes, randomBytes } from '../bytes.js';
+import { agree } from '../primitives.js';
 
 export const KEM_SECRET_BYTES = 64;
 export const KEM_PUBLIC_BYTES = 1184;

@@ -1,4 +1,4 @@
-import { clean, toUtf8 } from './bytes.js';
+import { clean, toUtf8 } from '../bytes.js';
 
 export const SCRYPT_PARAMS = Object.freeze({ N: 2 ** 17, r: 8, p: 1 });
 
