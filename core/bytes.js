@@ -24,11 +24,9 @@ export const toBigEndian = (value, length) =>
 
 export const fromBigEndian = (bytes) => bytes.reduce((value, byte) => value * 256 + byte, 0);
 
-/** Views of `bytes`, `length` each but for the last. */
-export function split(bytes, length) {
-    const pieces = [];
-    for (let at = 0; at < bytes.length; at += length) {
-        pieces.push(bytes.subarray(at, at + length));
+export function isZero(bytes) {
+    for (let at = 0, end = bytes.length; at < end; at += 1) {
+        if (bytes[at] !== 0) return false;
     }
-    return pieces;
+    return true;
 }

@@ -7,3 +7,8 @@ export class CodedError extends Error {
         this.code = code;
     }
 }
+
+/** Throws `damaged` unless a container passes this check. */
+export function assertIntact(isIntact) {
+    if (!isIntact) throw new CodedError('damaged');
+}

@@ -1,31 +1,52 @@
-import { exportBackup, importBackup } from './keys/backup.js';
-import { decodeCard, encodeCard } from './text/card.js';
-import { decrypt, encrypt } from './container/encrypt.js';
-import { nobleEngine } from './engines/node_style.js';
-import { generateKeys } from './keys/public_keys.js';
-import { decryptText, encryptText } from './text/message.js';
+import { startsWith } from './bytes.js';
+import { decrypt } from './container/decrypt.js';
+import { encrypt } from './container/encrypt.js';
+import { CONTAINER_MAGIC } from './container/layout.js';
+import { nobleEngine } from './engines/noble.js';
 import { createPacer } from './engines/pacer.js';
+import { BACKUP_MAGIC, exportBackup, importBackup } from './keys/backup.js';
+import { generateKeys } from './keys/key_set.js';
 import { deriveKey } from './keys/password.js';
+import { findBlocks } from './text/blocks.js';
+import { decodeCard, encodeCard } from './text/card.js';
+import { decryptText, encryptText } from './text/message.js';
 
-export { fromBase64Url, toBase64Url } from './text/base64url.js';
 export { randomBytes } from './bytes.js';
-export { containerSize } from './container/encrypt.js';
+export { decodeMap, encodeCbor } from './cbor.js';
+export { containerLength, containerSize, itemLength } from './container/layout.js';
 export { trustedEngine } from './engines/check.js';
-export { nodeStyleEngine, webCryptoEngine } from './engines/node_style.js';
+export { nodeStyleEngine } from './engines/node_style.js';
+export { webCryptoEngine } from './engines/web_crypto.js';
 export { CodedError } from './errors.js';
-export { identifyBytes, identifyText } from './identify.js';
-export { wipeKeys } from './keys/key_set.js';
-export { fingerprintOf } from './keys/public_keys.js';
+export { KEM_SECRET_BYTES, wipeKeys } from './keys/key_set.js';
+export { SCRYPT_PARAMS } from './keys/password.js';
+export { fingerprintOf, KEM_PUBLIC_BYTES, X25519_BYTES } from './keys/public_keys.js';
 export * from './limits.js';
 export { isValidName, shortenName } from './names.js';
-export { SCRYPT_PARAMS } from './keys/password.js';
-export { openSecret, sealSecret } from './primitives.js';
+export { KEY_BYTES, openSecret, sealSecret } from './primitives.js';
 export { readRange } from './streams.js';
+export { fromBase64Url, toBase64Url } from './text/base64url.js';
+export {
+    CARD_PREFIX,
+    findBlocks,
+    findMangled,
+    identifyText,
+    MESSAGE_PREFIX,
+} from './text/blocks.js';
+
+/** How much of a file's start `identifyBytes` needs. */
+export const MAGIC_BYTES = Math.max(CONTAINER_MAGIC.length, BACKUP_MAGIC.length);
+
+/** 'container', 'backup' or null. */
+export function identifyBytes(firstBytes) {
+    if (startsWith(firstBytes, CONTAINER_MAGIC)) return 'container';
+    return startsWith(firstBytes, BACKUP_MAGIC) ? 'backup' : null;
+}
 
 /**
  * The formats on one engine. Every engine reads and writes the same bytes.
  *
- * Failures are `CodedError`s, but for what a source, a sink or `onProgress` throws. Work whose
+ * Failures are `CodedError`s, but for what a source, a sink or a callback throws. Work whose
  * `signal` is aborted, or whose key set is wiped, ends as `cancelled`. The contract of sources
  * and sinks is in streams.js: in short, a source may reuse its buffer from one read to the next,
  * and one read and one append may be in flight.
@@ -37,21 +58,26 @@ export function createCore(engine = nobleEngine) {
         engineName: engine.name,
 
         /** `{ fingerprint, kemPublic, x25519Public, kemSecret, x25519Secret }`: a key set. */
-        generateKeys,
+        generateKeys: () => generateKeys(engine),
         encodeCard,
         decodeCard,
+        findBlocks,
 
         /**
-         * `{ source, sink, meta: { name, mime, kind }, sender, recipients, onProgress, signal }`.
-         * `onProgress(done, total)` counts plaintext bytes. On failure, discard the sink.
+         * `{ items, sink, sender, recipients, onProgress, signal }`. `items` is an iterable, or an
+         * async one, of `{ source, meta: { name, mime, kind } }`: the next is asked for once the
+         * last source has been read, and a failure closes the iterator. `onProgress(done, total)`
+         * counts the plaintext bytes of the items reached so far. Appends lag behind reads, so the
+         * sink's error may come during a later item. On failure, discard the sink.
          */
         encrypt: (job) => encrypt(context, job),
 
         /**
-         * `{ source, sink, identities, contacts, onProgress, signal }`, resolving to
-         * `{ meta, senderFingerprint, senderKnown }`. A contact needs only `fingerprint` and
-         * `x25519Public`. The sender is proven last, so show nothing from the sink before this
-         * resolves, and discard the sink if it does not.
+         * `{ source, sinkFor, identities, contacts, onListed, onProgress, signal }`, resolving to
+         * `{ metas, senderFingerprint, senderKnown }`. `onListed({ count, size })` is awaited
+         * first, then `sinkFor(meta, index)` for each item, once the last sink has all its bytes.
+         * A contact needs only `fingerprint` and `x25519Public`. The sender is proven last, so show
+         * nothing of any item before this resolves, and discard every sink if it does not.
          */
         decrypt: (job) => decrypt(context, job),
 
@@ -61,9 +87,12 @@ export function createCore(engine = nobleEngine) {
         /** `{ text, identities, contacts, signal }` to `{ text, senderFingerprint, senderKnown }`. */
         decryptText: (job) => decryptText(context, job),
 
-        /** `{ name, ...keySet }` as bytes sealed under the password, and back. */
-        exportBackup: (identity, password) => exportBackup(engine, identity, password),
-        importBackup: (bytes, password) => importBackup(engine, bytes, password),
+        /**
+         * `{ name, ...keySet, contacts }` as bytes sealed under the password, and back. A contact
+         * is `{ name, fingerprint, kemPublic, x25519Public, verified }`.
+         */
+        exportBackup: (identity, password) => exportBackup(context, identity, password),
+        importBackup: (bytes, password) => importBackup(context, bytes, password),
 
         /** Resolves to 32 bytes of scrypt with `SCRYPT_PARAMS`, over the password in NFC. */
         deriveKey: (password, salt) => deriveKey(engine, password, salt),

@@ -1,7 +1,6 @@
 // Cryptography on short inputs. It always runs on noble, and synchronously, so a key cannot be
 // wiped halfway through a step.
 import { gcm } from '@noble/ciphers/aes.js';
-import { x25519 } from '@noble/curves/ed25519.js';
 import { hkdf } from '@noble/hashes/hkdf.js';
 import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
@@ -42,13 +41,4 @@ export function sealSecret(key, bytes, associatedData) {
 export function openSecret(key, sealed, associatedData) {
     if (sealed.length < NONCE_BYTES + TAG_BYTES) return null;
     return open(key, sealed.subarray(0, NONCE_BYTES), sealed.subarray(NONCE_BYTES), associatedData);
-}
-
-/** The X25519 shared secret, or null when `publicKey` is malformed or a low-order point. */
-export function agree(secretKey, publicKey) {
-    try {
-        return x25519.getSharedSecret(secretKey, publicKey);
-    } catch {
-        return null;
-    }
 }

@@ -1,30 +1,32 @@
-import { bodySize, openBody, sealBody } from './body.js';
-import { clean, concatBytes, equalBytes, randomBytes, split } from '../bytes.js';
+import { clean, concatBytes, randomBytes, toBigEndian } from '../bytes.js';
+import { andThen } from '../engines/pacer.js';
 import { CodedError } from '../errors.js';
+import { canEncryptFor, fingerprintOf } from '../keys/public_keys.js';
+import { MAX_FILE_BYTES, MAX_ITEMS, MAX_RECIPIENTS } from '../limits.js';
+import { HASH_BYTES, KEY_BYTES, NONCE_BYTES, TAG_BYTES } from '../primitives.js';
+import { assertEndsAt, statedSize } from '../streams.js';
+import { moveBody, SEALING } from './body.js';
 import { createFileCipher, PART } from './file_cipher.js';
-import { decodeHeader, encodeHeader, maxHeaderSize, verifyHeader } from './header.js';
-import { receivingProofKey, sendingProofKey } from '../keys/key_set.js';
-import { fingerprintOf, hasPublicKeys } from '../keys/public_keys.js';
-import { MAX_FILE_BYTES, MAX_RECIPIENTS } from '../limits.js';
-import { decodeMeta, encodeMeta } from './meta.js';
-import { authenticate, HASH_BYTES, KEY_BYTES, NONCE_BYTES, TAG_BYTES } from '../primitives.js';
-import { assertEndsAt, readExactly, statedSize } from '../streams.js';
-import { unwrapFileKey, wrapFileKey } from './wrapping.js';
-
-const sealedProofsSize = (recipientCount) => HASH_BYTES * recipientCount + TAG_BYTES;
-
-const proofOf = (proofKey, header, bodyDigest) =>
-    authenticate(proofKey, concatBytes(header.mac, bodyDigest));
-
-/** The most that a container can take; it is over by less than 4 KiB. */
-export const containerSize = (plaintextSize, recipientCount) =>
-    maxHeaderSize(recipientCount) + bodySize(plaintextSize) + sealedProofsSize(recipientCount);
+import { encodeHeader, encodePreamble } from './header.js';
+import {
+    FRAME_LENGTH_BYTES,
+    FRAME_TYPE,
+    paddingFor,
+    SEALED_CHUNK_BYTES,
+    SEALED_FRAME_BYTES,
+    sealedProofsLength,
+} from './layout.js';
+import { encodeMeta } from './meta.js';
+import { createOutput } from './output.js';
+import { createDigest, makeProof } from './proofs.js';
+import { wrapFileKey } from './wrapping.js';
 
 /** Each recipient once. Keys that are not the ones behind a stated fingerprint are refused. */
-function distinctRecipients(recipients) {
+async function distinctRecipients(recipients, checkpoint) {
     const distinct = new Map();
     for (const recipient of recipients) {
-        if (!hasPublicKeys(recipient)) throw new CodedError('invalid_card');
+        await checkpoint();
+        if (!canEncryptFor(recipient)) throw new CodedError('invalid_card');
         const fingerprint = fingerprintOf(recipient);
         if ((recipient.fingerprint ?? fingerprint) !== fingerprint) {
             throw new CodedError('invalid_card');
@@ -37,93 +39,101 @@ function distinctRecipients(recipients) {
     return Array.from(distinct.values());
 }
 
+/** Writes the records after the header: each item, then the end. */
+function createRecordWriter({ engine, cipher, output, recipientCount, checkpoint, onProgress }) {
+    const digest = createDigest(engine, recipientCount);
+    let [record, pieces, done, total] = [0, 0, 0, 0];
+
+    function sealPiece(part, index, plaintext, sealed) {
+        const position = pieces++;
+        const sealing = cipher.sealInto(record, part, index, plaintext, sealed);
+        output.after(andThen(sealing, () => digest.add(position, sealed)));
+    }
+
+    const writePiece = async (part, plaintext) =>
+        sealPiece(part, 0, plaintext, await output.reserve(plaintext.length + TAG_BYTES));
+
+    function writeFrame(type, next) {
+        const length = toBigEndian(next.length + TAG_BYTES, FRAME_LENGTH_BYTES);
+        return writePiece(PART.frame, concatBytes(Uint8Array.of(type), length));
+    }
+
+    function onBlock(length) {
+        done += length;
+        onProgress?.(done, total);
+    }
+
+    return {
+        async writeItem({ source, meta }) {
+            await checkpoint();
+            const size = statedSize(source);
+            total += size;
+            if (record === MAX_ITEMS || total > MAX_FILE_BYTES) throw new CodedError('too_large');
+            if (record === 0) onProgress?.(0, total);
+
+            const metaBytes = encodeMeta({ ...meta, size });
+            await writeFrame(FRAME_TYPE.item, metaBytes);
+            await writePiece(PART.meta, metaBytes);
+            const body = { source, offset: 0, size, convert: sealPiece };
+            await moveBody(SEALING, { engine, output, checkpoint, onBlock }, body);
+            await assertEndsAt(source, size);
+            record += 1;
+        },
+
+        /** `proofFor(position, bodyDigest)` gives the proof for the header's entry there. */
+        async writeEnd(proofFor) {
+            if (record === 0) throw new CodedError('nothing_to_encrypt');
+            const unpadded =
+                output.length() + SEALED_FRAME_BYTES + sealedProofsLength(recipientCount);
+            const trailer = new Uint8Array(HASH_BYTES * recipientCount + paddingFor(unpadded));
+            await writeFrame(FRAME_TYPE.trailer, trailer);
+            await output.drain();
+
+            const bodyDigest = await digest.finish();
+            for (let position = 0; position < recipientCount; position += 1) {
+                await checkpoint();
+                trailer.set(proofFor(position, bodyDigest), position * HASH_BYTES);
+            }
+            const sealed = await output.reserve(trailer.length + TAG_BYTES);
+            output.after(cipher.sealInto(record, PART.trailer, 0, trailer, sealed));
+            await output.drain();
+        },
+    };
+}
+
 export async function encrypt({ engine, pacer }, job) {
-    const { source, sink, meta, sender, onProgress, signal } = job;
+    const { items, sink, sender, onProgress, signal } = job;
     const checkpoint = pacer.checkpointFor(signal, [sender]);
-    await checkpoint();
-    const size = statedSize(source);
-    if (size > MAX_FILE_BYTES) throw new CodedError('too_large');
-    const recipients = distinctRecipients(job.recipients);
-    const metaBytes = encodeMeta({ ...meta, size });
+    const recipients = await distinctRecipients(job.recipients, checkpoint);
+    const blockSize = engine.chunksPerBlock * SEALED_CHUNK_BYTES;
+    const output = createOutput(blockSize, (bytes) => sink.append(bytes));
 
     const fileKey = randomBytes(KEY_BYTES);
     try {
-        const senderFingerprint = sender.fingerprint;
-        const entries = await wrapFileKey({ fileKey, senderFingerprint, recipients, checkpoint });
+        const preamble = encodePreamble(sender.fingerprint, fileKey);
+        const entries = await wrapFileKey({ engine, fileKey, preamble, recipients, checkpoint });
         const baseNonce = randomBytes(NONCE_BYTES);
+        await checkpoint();
+        const { bytes, mac } = encodeHeader({ preamble, entries, baseNonce }, fileKey);
+        (await output.reserve(bytes.length)).set(bytes);
+
         const cipher = await createFileCipher(engine, fileKey, baseNonce);
-        const sealedMeta = await cipher.seal(PART.meta, metaBytes);
-        await checkpoint();
-        const header = encodeHeader({ senderFingerprint, entries, baseNonce, sealedMeta }, fileKey);
-        await sink.append(header.bytes);
-
-        onProgress?.(0, size);
-        await checkpoint();
-        const body = { engine, cipher, size, recipientCount: recipients.length };
-        const digest = await sealBody({ ...body, source, sink, onProgress, checkpoint });
-        await assertEndsAt(source, size);
-
-        const proofs = [];
-        for (const recipient of recipients) {
-            await checkpoint();
-            proofs.push(proofOf(sendingProofKey(sender, recipient), header, digest));
-        }
-        await sink.append(await cipher.seal(PART.proofs, concatBytes(...proofs)));
+        const recipientCount = entries.length;
+        const writer = createRecordWriter({
+            engine,
+            cipher,
+            output,
+            recipientCount,
+            checkpoint,
+            onProgress,
+        });
+        for await (const item of items) await writer.writeItem(item);
+        await writer.writeEnd((position, bodyDigest) =>
+            makeProof(engine, sender, entries[position].recipient, { mac, bodyDigest }),
+        );
         await checkpoint();
     } finally {
         clean(fileKey);
-    }
-}
-
-async function readHeader(source, sourceSize) {
-    const start = new Uint8Array(Math.min(sourceSize, maxHeaderSize(MAX_RECIPIENTS)));
-    return decodeHeader(await readExactly(source, 0, start));
-}
-
-const fillsSource = ({ length, sourceSize }) => length === sourceSize;
-
-/**
- * `accepts({ meta, length, sourceSize })` is asked once the container's length is known and before
- * any of its body is read. By default the container must be the whole source.
- */
-export async function decrypt({ engine, pacer }, job, accepts = fillsSource) {
-    const { source, sink, identities, contacts = [], onProgress, signal } = job;
-    const checkpoint = pacer.checkpointFor(signal, identities);
-    await checkpoint();
-    const sourceSize = statedSize(source);
-    const header = await readHeader(source, sourceSize);
-    const { senderFingerprint } = header;
-    const recipientCount = header.entries.length;
-
-    const { fileKey, identity, position } = await unwrapFileKey({ header, identities, checkpoint });
-    try {
-        await checkpoint();
-        verifyHeader(header, fileKey);
-        const cipher = await createFileCipher(engine, fileKey, header.baseNonce);
-        const meta = decodeMeta(await cipher.open(PART.meta, header.sealedMeta));
-        const proofsOffset = header.size + bodySize(meta.size);
-        const sealedProofs = new Uint8Array(sealedProofsSize(recipientCount));
-        const length = proofsOffset + sealedProofs.length;
-        if (!accepts({ meta, length, sourceSize })) throw new CodedError('damaged');
-
-        onProgress?.(0, meta.size);
-        await checkpoint();
-        const body = { engine, cipher, size: meta.size, recipientCount, offset: header.size };
-        const digest = await openBody({ ...body, source, sink, onProgress, checkpoint });
-        await readExactly(source, proofsOffset, sealedProofs);
-        await assertEndsAt(source, sourceSize);
-        const proof = split(await cipher.open(PART.proofs, sealedProofs), HASH_BYTES)[position];
-
-        await checkpoint();
-        const isSender = ({ fingerprint }) => fingerprint === senderFingerprint;
-        const sender = identities.find(isSender) ?? contacts.find(isSender);
-        if (sender) {
-            const proofKey = receivingProofKey(sender, identity);
-            const isProven = proofKey && equalBytes(proof, proofOf(proofKey, header, digest));
-            if (!isProven) throw new CodedError('sender_forged');
-        }
-        return { meta, senderFingerprint, senderKnown: sender !== undefined };
-    } finally {
-        clean(fileKey);
+        await output.stop();
     }
 }

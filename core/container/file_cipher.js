@@ -1,39 +1,45 @@
-import { CodedError } from '../errors.js';
+import { andThen } from '../engines/pacer.js';
+import { assertIntact } from '../errors.js';
 import { NONCE_BYTES, TAG_BYTES } from '../primitives.js';
 
 /** The last byte of a nonce's counter: what is sealed under it. */
-export const PART = { chunk: 0, lastChunk: 1, meta: 2, proofs: 3 };
+export const PART = { chunk: 0, lastChunk: 1, meta: 2, trailer: 3, frame: 4 };
 
-/** All that a container seals under its file key, each part with a nonce of its own. */
+const RECORD_END = 4;
+const INDEX_END = NONCE_BYTES - 1;
+
+function mixIn(nonce, end, value) {
+    for (let at = end - 1, rest = value; rest > 0; at -= 1, rest >>>= 8) nonce[at] ^= rest;
+}
+
+/**
+ * All that a container seals under its file key. A piece's nonce comes from its record (the
+ * number of its item), its `PART` and, for a chunk, its index. A piece that does not open is
+ * `damaged`.
+ */
 export async function createFileCipher(engine, fileKey, baseNonce) {
     const cipher = await engine.aesGcm(fileKey);
 
-    // A container has at most 2^16 chunks, so the index never reaches the upper bytes.
-    function nonceFor(part, index) {
-        const nonce = baseNonce.slice();
-        nonce[NONCE_BYTES - 1] ^= part;
-        for (let at = NONCE_BYTES - 2, rest = index; rest > 0; at -= 1, rest >>>= 8) {
-            nonce[at] ^= rest;
-        }
+    function nonceFor(record, part, index) {
+        const nonce = new Uint8Array(baseNonce);
+        mixIn(nonce, RECORD_END, record);
+        mixIn(nonce, INDEX_END, index);
+        nonce[INDEX_END] ^= part;
         return nonce;
     }
 
-    const sealInto = (part, index, plaintext, output) =>
-        cipher.seal(nonceFor(part, index), plaintext, output);
-    const openInto = (part, index, sealed, output) =>
-        cipher.open(nonceFor(part, index), sealed, output);
+    const sealInto = (record, part, index, plaintext, output) =>
+        cipher.seal(nonceFor(record, part, index), plaintext, output);
 
-    async function seal(part, plaintext) {
-        const sealed = new Uint8Array(plaintext.length + TAG_BYTES);
-        await sealInto(part, 0, plaintext, sealed);
-        return sealed;
-    }
+    const openInto = (record, part, index, sealed, output) =>
+        andThen(cipher.open(nonceFor(record, part, index), sealed, output), assertIntact);
 
-    async function open(part, sealed) {
+    async function open(record, part, sealed) {
+        assertIntact(sealed.length >= TAG_BYTES);
         const plaintext = new Uint8Array(sealed.length - TAG_BYTES);
-        if (!(await openInto(part, 0, sealed, plaintext))) throw new CodedError('damaged');
+        await openInto(record, part, 0, sealed, plaintext);
         return plaintext;
     }
 
-    return { sealInto, openInto, seal, open };
+    return { sealInto, openInto, open };
 }

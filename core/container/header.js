@@ -6,44 +6,20 @@ import {
     fromBigEndian,
     hexToBytes,
     NO_BYTES,
-    startsWith,
-    toBigEndian,
-    toUtf8,
 } from '../bytes.js';
-import { CodedError } from '../errors.js';
-import { FINGERPRINT_BYTES, KEM_CIPHERTEXT_BYTES, X25519_BYTES } from '../keys/public_keys.js';
+import { assertIntact, CodedError } from '../errors.js';
+import { FINGERPRINT_BYTES } from '../keys/public_keys.js';
 import { MAX_RECIPIENTS } from '../limits.js';
-import {
-    authenticate,
-    deriveSubkey,
-    HASH_BYTES,
-    KEY_BYTES,
-    NONCE_BYTES,
-    TAG_BYTES,
-} from '../primitives.js';
+import { authenticate, deriveSubkey, HASH_BYTES, NONCE_BYTES } from '../primitives.js';
+import { CONTAINER_MAGIC, ENTRY_FIELDS, VERSION } from './layout.js';
 
-export const CONTAINER_MAGIC = toUtf8('DFX1');
-export const HINT_BYTES = 8;
-
-const VERSION = 1;
-const WRAPPED_KEY_BYTES = KEY_BYTES + TAG_BYTES;
-const ENTRY_BYTES = HINT_BYTES + KEM_CIPHERTEXT_BYTES + X25519_BYTES + WRAPPED_KEY_BYTES;
-const PREAMBLE_BYTES = CONTAINER_MAGIC.length + 1 + FINGERPRINT_BYTES;
 const META_LENGTH_BYTES = 2;
-const MAX_SEALED_META_BYTES = 4096;
 
-export const maxHeaderSize = (recipientCount) =>
-    PREAMBLE_BYTES +
-    1 +
-    ENTRY_BYTES * recipientCount +
-    NONCE_BYTES +
-    META_LENGTH_BYTES +
-    MAX_SEALED_META_BYTES +
-    HASH_BYTES;
-
-/** The magic, the version and the sender: the start of a header, and of each wrap's transcript. */
-export const preamble = (senderFingerprint) =>
-    concatBytes(CONTAINER_MAGIC, Uint8Array.of(VERSION), hexToBytes(senderFingerprint));
+/** Hides a sender's fingerprint from all who lack the file key, or brings it back. */
+function toggleMask(bytes, fileKey) {
+    const mask = deriveSubkey(fileKey, NO_BYTES, 'DFX1 mask');
+    return mask.map((byte, at) => byte ^ bytes[at]);
+}
 
 function headerMac(fileKey, fields) {
     const key = deriveSubkey(fileKey, NO_BYTES, 'DFX1 header');
@@ -52,55 +28,58 @@ function headerMac(fileKey, fields) {
     return mac;
 }
 
+/** The magic, the version and the sender: the start of a header, and of each wrap's transcript. */
+export function encodePreamble(senderFingerprint, fileKey) {
+    const maskedSender = toggleMask(hexToBytes(senderFingerprint), fileKey);
+    return concatBytes(CONTAINER_MAGIC, Uint8Array.of(VERSION), maskedSender);
+}
+
 /** A whole header as `{ bytes, mac }`. */
-export function encodeHeader({ senderFingerprint, entries, baseNonce, sealedMeta }, fileKey) {
+export function encodeHeader({ preamble, entries, baseNonce }, fileKey) {
     const fields = concatBytes(
-        preamble(senderFingerprint),
+        preamble,
         Uint8Array.of(entries.length),
-        ...entries.map(({ hint, kemCiphertext, ephemeralPublic, wrappedKey }) =>
-            concatBytes(hint, kemCiphertext, ephemeralPublic, wrappedKey),
-        ),
+        ...entries.flatMap((entry) => Object.keys(ENTRY_FIELDS).map((field) => entry[field])),
         baseNonce,
-        toBigEndian(sealedMeta.length, META_LENGTH_BYTES),
-        sealedMeta,
     );
     const mac = headerMac(fileKey, fields);
     return { bytes: concatBytes(fields, mac), mac };
 }
 
-/** The header at the start of `bytes`. Nothing in it is trusted before `verifyHeader`. */
-export function decodeHeader(bytes) {
-    if (!startsWith(bytes, CONTAINER_MAGIC)) throw new CodedError('not_encrypted');
-
-    let offset = CONTAINER_MAGIC.length;
-    function take(length) {
-        if (offset + length > bytes.length) throw new CodedError('damaged');
-        offset += length;
-        return bytes.subarray(offset - length, offset);
+/** The header of either version. Nothing in it is trusted before `verifyHeader`. */
+export async function readHeader(cursor) {
+    const parts = [];
+    async function take(length) {
+        parts.push(await cursor.take(length));
+        return parts[parts.length - 1];
     }
 
-    const [version] = take(1);
-    if (version !== VERSION) throw new CodedError(version > VERSION ? 'newer_version' : 'damaged');
-    const senderFingerprint = bytesToHex(take(FINGERPRINT_BYTES));
-    const [count] = take(1);
-    if (count < 1 || count > MAX_RECIPIENTS) throw new CodedError('damaged');
-    const entries = Array.from({ length: count }, () => ({
-        hint: take(HINT_BYTES),
-        kemCiphertext: take(KEM_CIPHERTEXT_BYTES),
-        ephemeralPublic: take(X25519_BYTES),
-        wrappedKey: take(WRAPPED_KEY_BYTES),
-    }));
-    const baseNonce = take(NONCE_BYTES);
-    const metaLength = fromBigEndian(take(META_LENGTH_BYTES));
-    if (metaLength < TAG_BYTES || metaLength > MAX_SEALED_META_BYTES) {
-        throw new CodedError('damaged');
+    const magic = await take(Math.min(CONTAINER_MAGIC.length, cursor.remaining()));
+    if (!equalBytes(magic, CONTAINER_MAGIC)) throw new CodedError('not_encrypted');
+    const [version] = await take(1);
+    if (version > VERSION) throw new CodedError('newer_version');
+    assertIntact(version > 0);
+    const sender = await take(FINGERPRINT_BYTES);
+    const preamble = concatBytes(...parts);
+
+    const [count] = await take(1);
+    assertIntact(count >= 1 && count <= MAX_RECIPIENTS);
+    const entries = Array.from({ length: count }, () => ({}));
+    for (const entry of entries) {
+        for (const [field, length] of Object.entries(ENTRY_FIELDS))
+            entry[field] = await take(length);
     }
-    const sealedMeta = take(metaLength);
-    const fields = bytes.subarray(0, offset);
-    const mac = take(HASH_BYTES);
-    return { senderFingerprint, entries, baseNonce, sealedMeta, fields, mac, size: offset };
+    const baseNonce = await take(NONCE_BYTES);
+    const sealedMeta =
+        version === 1 ? await take(fromBigEndian(await take(META_LENGTH_BYTES))) : null;
+    const fields = concatBytes(...parts);
+    const mac = await cursor.take(HASH_BYTES);
+    return { version, preamble, sender, entries, baseNonce, sealedMeta, fields, mac };
 }
 
-export function verifyHeader({ fields, mac }, fileKey) {
-    if (!equalBytes(headerMac(fileKey, fields), mac)) throw new CodedError('damaged');
-}
+export const verifyHeader = ({ fields, mac }, fileKey) =>
+    assertIntact(equalBytes(headerMac(fileKey, fields), mac));
+
+/** The fingerprint that a header gives as its sender's: a claim, until the proof is checked. */
+export const claimedSender = ({ version, sender }, fileKey) =>
+    bytesToHex(version === 1 ? sender : toggleMask(sender, fileKey));

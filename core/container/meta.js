@@ -1,6 +1,6 @@
 import { toUtf8 } from '../bytes.js';
 import { decodeMap, encodeCbor, fromCborInteger, toCborInteger } from '../cbor.js';
-import { CodedError } from '../errors.js';
+import { assertIntact } from '../errors.js';
 import { BINARY_TYPE } from '../file_types.js';
 import { MAX_FILE_BYTES } from '../limits.js';
 import { shortenName, wellFormed } from '../names.js';
@@ -25,7 +25,7 @@ export function encodeMeta({ name, mime, size, kind }) {
 /** `name` and `mime` come from someone else: they are in range, but not safe to show or use. */
 export function decodeMeta(bytes) {
     const fields = decodeMap(bytes);
-    if (!fields) throw new CodedError('damaged');
+    assertIntact(fields);
     const meta = {
         name: fields.get('name'),
         mime: fields.get('mime'),
@@ -38,6 +38,6 @@ export function decodeMeta(bytes) {
         meta.size !== null &&
         meta.size <= MAX_FILE_BYTES &&
         KINDS.includes(meta.kind);
-    if (!isValid) throw new CodedError('damaged');
+    assertIntact(isValid);
     return meta;
 }

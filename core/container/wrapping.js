@@ -1,86 +1,129 @@
 // The hybrid key exchange: a file key is wrapped for each recipient under ML-KEM-768 and X25519.
-import { x25519 } from '@noble/curves/ed25519.js';
 import { ml_kem768 } from '@noble/post-quantum/ml-kem.js';
 
-import { bytesToHex, clean, concatBytes, hexToBytes, randomBytes } from '../bytes.js';
-import { CodedError } from '../errors.js';
-import { HINT_BYTES, preamble } from './header.js';
+import { bytesToHex, clean, concatBytes, equalBytes, hexToBytes, randomBytes } from '../bytes.js';
+import { assertIntact, CodedError } from '../errors.js';
 import { expandedKemKey } from '../keys/key_set.js';
-import { encapsulate, X25519_BYTES } from '../keys/public_keys.js';
-import { agree, deriveSubkey, NONCE_BYTES, open, seal } from '../primitives.js';
+import { agree, X25519_BYTES } from '../keys/public_keys.js';
+import { deriveSubkey, NONCE_BYTES, open, seal } from '../primitives.js';
+import { ENTRY_FIELDS } from './layout.js';
 
 // A wrapping key seals one value only, so its nonce can be fixed.
 const WRAP_NONCE = new Uint8Array(NONCE_BYTES);
 
-/** Consumes the two shared secrets. */
-function wrappingKey({ kemShared, x25519Shared, senderFingerprint, recipient, entry }) {
+/** Consumes `kemShared`. */
+function wrappingKey({ kemShared, x25519Shared, preamble, recipient, entry }) {
     const transcript = concatBytes(
-        preamble(senderFingerprint),
+        preamble,
         hexToBytes(recipient.fingerprint),
         entry.kemCiphertext,
         entry.ephemeralPublic,
     );
     const secret = concatBytes(kemShared, x25519Shared);
     const key = deriveSubkey(secret, transcript, 'DFX1 wrap');
-    clean(secret, kemShared, x25519Shared);
+    clean(secret, kemShared);
     return key;
 }
 
-function wrapFor(recipient, { fileKey, senderFingerprint, ephemeralSecret, ephemeralPublic }) {
-    const kem = encapsulate(recipient.kemPublic);
-    const x25519Shared = kem && agree(ephemeralSecret, recipient.x25519Public);
-    if (!x25519Shared) throw new CodedError('invalid_card');
+/** What lets a recipient, and nobody else, find their entry. */
+function hintFor(recipient, ephemeralPublic, x25519Shared) {
+    const salt = concatBytes(ephemeralPublic, hexToBytes(recipient.fingerprint));
+    return deriveSubkey(x25519Shared, salt, 'DFX1 hint').subarray(0, ENTRY_FIELDS.hint);
+}
 
-    const hint = hexToBytes(recipient.fingerprint).subarray(0, HINT_BYTES);
-    const entry = { hint, kemCiphertext: kem.cipherText, ephemeralPublic };
-    const kemShared = kem.sharedSecret;
-    const key = wrappingKey({ kemShared, x25519Shared, senderFingerprint, recipient, entry });
+function wrapFor(recipient, { engine, fileKey, preamble, ephemeralSecret, ephemeralPublic }) {
+    const { cipherText, sharedSecret: kemShared } = ml_kem768.encapsulate(recipient.kemPublic);
+    const x25519Shared = agree(engine, ephemeralSecret, recipient.x25519Public);
+    const hint = hintFor(recipient, ephemeralPublic, x25519Shared);
+    const entry = { recipient, hint, kemCiphertext: cipherText, ephemeralPublic };
+    const key = wrappingKey({ kemShared, x25519Shared, preamble, recipient, entry });
     const wrappedKey = seal(key, WRAP_NONCE, fileKey);
-    clean(key);
+    clean(key, x25519Shared);
     return { ...entry, wrappedKey };
 }
 
-function unwrapAs(recipient, entry, senderFingerprint) {
-    const kemKey = expandedKemKey(recipient);
-    const x25519Shared = agree(recipient.x25519Secret, entry.ephemeralPublic);
-    if (!x25519Shared) return null;
-
-    const kemShared = ml_kem768.decapsulate(entry.kemCiphertext, kemKey);
-    const key = wrappingKey({ kemShared, x25519Shared, senderFingerprint, recipient, entry });
+function unwrapAs(recipient, { entry, preamble, x25519Shared }) {
+    const kemShared = ml_kem768.decapsulate(entry.kemCiphertext, expandedKemKey(recipient));
+    const key = wrappingKey({ kemShared, x25519Shared, preamble, recipient, entry });
     const fileKey = open(key, WRAP_NONCE, entry.wrappedKey);
     clean(key);
     return fileKey;
 }
 
-/** One header entry for each recipient. They share a new ephemeral key. */
-export async function wrapFileKey({ fileKey, senderFingerprint, recipients, checkpoint }) {
-    await checkpoint();
+// The order in which people were chosen is nobody's business.
+const byHint = (one, other) => (bytesToHex(one.hint) < bytesToHex(other.hint) ? -1 : 1);
+
+/** The header's entries, each with its `recipient`, whose keys must pass `canEncryptFor`. */
+export async function wrapFileKey({ engine, fileKey, preamble, recipients, checkpoint }) {
     const ephemeralSecret = randomBytes(X25519_BYTES);
     try {
-        const ephemeralPublic = x25519.getPublicKey(ephemeralSecret);
-        const shared = { fileKey, senderFingerprint, ephemeralSecret, ephemeralPublic };
+        const ephemeralPublic = engine.x25519Public(ephemeralSecret);
+        const shared = { engine, fileKey, preamble, ephemeralSecret, ephemeralPublic };
         const entries = [];
         for (const recipient of recipients) {
             await checkpoint();
             entries.push(wrapFor(recipient, shared));
         }
-        return entries;
+        return entries.sort(byHint);
     } finally {
         clean(ephemeralSecret);
     }
 }
 
-/** `{ fileKey, identity, position }` for the first entry that one of `identities` unwraps. */
-export async function unwrapFileKey({ header, identities, checkpoint }) {
-    const candidates = header.entries.flatMap((entry, position) =>
+// An attempt is `{ identity, ephemeralPublic, findEntry(x25519Shared) }`.
+
+/** In version 1, a hint is the start of its recipient's fingerprint. */
+const attemptsByPublicHint = (entries, identities) =>
+    entries.flatMap((entry) =>
         identities
             .filter(({ fingerprint }) => fingerprint.startsWith(bytesToHex(entry.hint)))
-            .map((identity) => ({ entry, position, identity })),
+            .map((identity) => ({
+                identity,
+                ephemeralPublic: entry.ephemeralPublic,
+                findEntry: () => entry,
+            })),
     );
-    for (const { entry, position, identity } of candidates) {
+
+function attemptsByKeyedHint(entries, identities) {
+    const { ephemeralPublic } = entries[0];
+    assertIntact(entries.every((entry) => equalBytes(entry.ephemeralPublic, ephemeralPublic)));
+    return identities.map((identity) => ({
+        identity,
+        ephemeralPublic,
+        findEntry(x25519Shared) {
+            const hint = hintFor(identity, ephemeralPublic, x25519Shared);
+            return entries.find((entry) => equalBytes(entry.hint, hint));
+        },
+    }));
+}
+
+/** `{ fileKey, identity, position }` for the first of `identities` that unwraps an entry. */
+export async function unwrapFileKey({ engine, header, identities, checkpoint }) {
+    const { version, preamble, entries } = header;
+    const attempts = (version === 1 ? attemptsByPublicHint : attemptsByKeyedHint)(
+        entries,
+        identities,
+    );
+    let failure = 'not_for_you';
+    for (const { identity, ephemeralPublic, findEntry } of attempts) {
         await checkpoint();
-        const fileKey = unwrapAs(identity, entry, header.senderFingerprint);
-        if (fileKey) return { fileKey, identity, position };
+        const x25519Shared = agree(engine, identity.x25519Secret, ephemeralPublic);
+        if (!x25519Shared) {
+            failure = 'damaged';
+            continue;
+        }
+        try {
+            const entry = findEntry(x25519Shared);
+            if (!entry) continue;
+            await checkpoint();
+            const fileKey = unwrapAs(identity, { entry, preamble, x25519Shared });
+            if (fileKey) return { fileKey, identity, position: entries.indexOf(entry) };
+            failure = 'damaged';
+        } finally {
+            clean(x25519Shared);
+        }
     }
-    throw new CodedError(candidates.length > 0 ? 'damaged' : 'not_for_you');
+    // A wipe just after a checkpoint gives a wrong hint, and is no fault of the container.
+    await checkpoint();
+    throw new CodedError(failure);
 }

@@ -4,6 +4,12 @@ import { assertNotWiped } from '../keys/key_set.js';
 // Just over a frame, which is how late a phone's timer can be.
 const SLICE_MS = 20;
 
+/** Resolves in a task of its own. Phones have no other way: `setImmediate` is a microtask there. */
+export const timerTask = () => new Promise((resolve) => setTimeout(resolve, 0));
+
+/** `next(result)`, at once unless `result` is a promise: on a phone, a promise a chunk is costly. */
+export const andThen = (result, next) => (result?.then ? result.then(next) : next(result));
+
 /**
  * Shares the JavaScript thread: after a slice of work in which no other task could run, work
  * waits for `nextTask()`. That task is asked for when the slice starts, so it is due by the time

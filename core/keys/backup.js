@@ -9,12 +9,12 @@ import {
 } from '../bytes.js';
 import { decodeMap, encodeCbor } from '../cbor.js';
 import { CodedError } from '../errors.js';
-import { assertNotWiped } from './key_set.js';
-import { fingerprintOf, isWholeKeySet } from './public_keys.js';
-import { MAX_BACKUP_BYTES } from '../limits.js';
+import { MAX_BACKUP_BYTES, MAX_CONTACTS } from '../limits.js';
 import { isValidName, wellFormed } from '../names.js';
+import { NONCE_BYTES, TAG_BYTES } from '../primitives.js';
+import { assertNotWiped, isWholeKeySet } from './key_set.js';
 import { deriveKey, SCRYPT_PARAMS } from './password.js';
-import { NONCE_BYTES, open, seal, TAG_BYTES } from '../primitives.js';
+import { canEncryptFor, decodePerson } from './public_keys.js';
 
 export const BACKUP_MAGIC = toUtf8('DFBAK1');
 
@@ -25,78 +25,107 @@ const COST_OFFSET = BACKUP_MAGIC.length + SALT_BYTES;
 const NONCE_OFFSET = COST_OFFSET + COST.length;
 const HEADER_BYTES = NONCE_OFFSET + NONCE_BYTES;
 
-function assertRestorable(identity) {
-    if (!isValidName(identity.name) || !isWholeKeySet(identity)) {
-        throw new CodedError('invalid_backup');
+function assertValid(isValid) {
+    if (!isValid) throw new CodedError('invalid_backup');
+}
+
+function encodeContact({ name, kemPublic, x25519Public, verified }) {
+    assertValid(isValidName(name) && canEncryptFor({ kemPublic, x25519Public }));
+    const keys = { kem: kemPublic, x25519: x25519Public };
+    return { name: wellFormed(name), ...keys, verified: verified === true };
+}
+
+function decodeContact(fields) {
+    const person = fields instanceof Map && decodePerson(fields);
+    assertValid(person && typeof fields.get('verified') === 'boolean');
+    return { ...person, verified: fields.get('verified') };
+}
+
+async function eachContact(contacts, convert, checkpoint) {
+    assertValid(Array.isArray(contacts) && contacts.length <= MAX_CONTACTS);
+    const converted = [];
+    for (const contact of contacts) {
+        await checkpoint();
+        converted.push(convert(contact));
     }
+    return converted;
 }
 
-function encodeIdentity({ name, kemSecret, x25519Secret, kemPublic, x25519Public }) {
+function encodeContent({ name, kemSecret, x25519Secret, kemPublic, x25519Public }, contacts) {
     const publicKeys = { kem: kemPublic, x25519: x25519Public };
-    return encodeCbor({ name: wellFormed(name), kemSecret, x25519Secret, ...publicKeys });
+    return encodeCbor({ name: wellFormed(name), kemSecret, x25519Secret, ...publicKeys, contacts });
 }
 
-function decodeIdentity(bytes) {
+async function decodeContent({ engine, pacer }, bytes) {
     const fields = decodeMap(bytes);
-    if (!fields) throw new CodedError('invalid_backup');
-    const stored = {
-        name: fields.get('name'),
-        kemPublic: fields.get('kem'),
-        x25519Public: fields.get('x25519'),
-        kemSecret: fields.get('kemSecret'),
-        x25519Secret: fields.get('x25519Secret'),
-    };
-    assertRestorable(stored);
+    const person = fields && decodePerson(fields);
+    assertValid(person);
+    const [kemSecret, x25519Secret] = [fields.get('kemSecret'), fields.get('x25519Secret')];
+    assertValid(isWholeKeySet(engine, { ...person, kemSecret, x25519Secret }));
+    const stored = fields.has('contacts') ? fields.get('contacts') : [];
+    const contacts = await eachContact(stored, decodeContact, pacer.checkpointFor(undefined, []));
     return {
-        name: stored.name,
-        fingerprint: fingerprintOf(stored),
-        kemPublic: copyOf(stored.kemPublic),
-        x25519Public: copyOf(stored.x25519Public),
-        kemSecret: copyOf(stored.kemSecret),
-        x25519Secret: copyOf(stored.x25519Secret),
+        ...person,
+        kemSecret: copyOf(kemSecret),
+        x25519Secret: copyOf(x25519Secret),
+        contacts,
     };
+}
+
+/** Runs `work(cipher, nonce)` under the key that the password gives with this header's salt. */
+async function withCipher(engine, header, password, work) {
+    const key = await deriveKey(
+        engine,
+        password,
+        header.subarray(BACKUP_MAGIC.length, COST_OFFSET),
+    );
+    try {
+        return await work(await engine.aesGcm(key), header.subarray(NONCE_OFFSET));
+    } finally {
+        clean(key);
+    }
 }
 
 /** Writes only what `importBackup` would restore. */
-export async function exportBackup(engine, identity, password) {
+export async function exportBackup({ engine, pacer }, identity, password) {
+    const checkpoint = pacer.checkpointFor(undefined, [identity]);
     assertNotWiped(identity);
-    assertRestorable(identity);
-    const salt = randomBytes(SALT_BYTES);
-    const nonce = randomBytes(NONCE_BYTES);
-    const header = concatBytes(BACKUP_MAGIC, salt, COST, nonce);
+    assertValid(isValidName(identity.name) && isWholeKeySet(engine, identity));
+    const contacts = await eachContact(identity.contacts ?? [], encodeContact, checkpoint);
+    const header = concatBytes(
+        BACKUP_MAGIC,
+        randomBytes(SALT_BYTES),
+        COST,
+        randomBytes(NONCE_BYTES),
+    );
 
-    const key = await deriveKey(engine, password, salt);
-    const plaintext = encodeIdentity(identity);
-    try {
+    return withCipher(engine, header, password, async (cipher, nonce) => {
         // A lock may have come while the key was derived.
         assertNotWiped(identity);
-        return concatBytes(header, seal(key, nonce, plaintext, header));
-    } finally {
-        clean(key, plaintext);
-    }
+        const plaintext = encodeContent(identity, contacts);
+        try {
+            const backup = new Uint8Array(HEADER_BYTES + plaintext.length + TAG_BYTES);
+            backup.set(header);
+            await cipher.seal(nonce, plaintext, backup.subarray(HEADER_BYTES), header);
+            return backup;
+        } finally {
+            clean(plaintext);
+        }
+    });
 }
 
-export async function importBackup(engine, bytes, password) {
-    const isBackup =
-        bytes.length >= HEADER_BYTES + TAG_BYTES &&
-        bytes.length <= MAX_BACKUP_BYTES &&
-        startsWith(bytes, BACKUP_MAGIC) &&
-        startsWith(bytes.subarray(COST_OFFSET), COST);
-    if (!isBackup) throw new CodedError('invalid_backup');
+export async function importBackup(context, bytes, password) {
+    assertValid(bytes.length >= HEADER_BYTES + TAG_BYTES && bytes.length <= MAX_BACKUP_BYTES);
+    assertValid(startsWith(bytes, BACKUP_MAGIC) && startsWith(bytes.subarray(COST_OFFSET), COST));
 
-    const header = bytes.subarray(0, HEADER_BYTES);
-    const salt = header.subarray(BACKUP_MAGIC.length, COST_OFFSET);
-    const key = await deriveKey(engine, password, salt);
-    const plaintext = open(
-        key,
-        header.subarray(NONCE_OFFSET),
-        bytes.subarray(HEADER_BYTES),
-        header,
-    );
-    clean(key);
-    if (!plaintext) throw new CodedError('wrong_password');
+    const [header, sealed] = [bytes.subarray(0, HEADER_BYTES), bytes.subarray(HEADER_BYTES)];
+    const plaintext = new Uint8Array(sealed.length - TAG_BYTES);
     try {
-        return decodeIdentity(plaintext);
+        const opened = await withCipher(context.engine, header, password, (cipher, nonce) =>
+            cipher.open(nonce, sealed, plaintext, header),
+        );
+        if (!opened) throw new CodedError('wrong_password');
+        return await decodeContent(context, plaintext);
     } finally {
         clean(plaintext);
     }

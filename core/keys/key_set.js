@@ -1,18 +1,49 @@
-// Keys derived from a key set, kept for as long as it lives so that a batch derives them once.
-// Callers use them at once and hold none across an `await`, since `wipeKeys` may come at any time.
+/**
+ * A key set is `{ fingerprint, kemPublic, x25519Public, kemSecret, x25519Secret }`. It keeps the
+ * keys that are derived from it, so that a job of many containers derives them once. Callers use
+ * those at once and hold none across an `await`, since `wipeKeys` may come at any time.
+ */
+import { sha256 } from '@noble/hashes/sha2.js';
 import { ml_kem768 } from '@noble/post-quantum/ml-kem.js';
 
-import { bytesToHex, clean, copyOf, equalBytes, hexToBytes } from '../bytes.js';
+import {
+    bytesToHex,
+    clean,
+    equalBytes,
+    hexToBytes,
+    isBytes,
+    isZero,
+    randomBytes,
+} from '../bytes.js';
 import { CodedError } from '../errors.js';
-import { agree, deriveSubkey } from '../primitives.js';
+import { deriveSubkey } from '../primitives.js';
+import { agree, canEncryptFor, fingerprintOf, X25519_BYTES } from './public_keys.js';
 
-// Keyed by the secret's own array, so `{ ...keySet }` shares the entry and is wiped with it.
-const caches = new WeakMap();
+export const KEM_SECRET_BYTES = 64;
 
-function isZero(secret) {
-    let bits = 0;
-    for (let at = 0; at < secret.length; at += 1) bits |= secret[at];
-    return bits === 0;
+// A hidden property of the secret's own array, so `{ ...keySet }` shares it and is wiped with it.
+const DERIVED = Symbol('derived keys');
+
+/** The whole key set that belongs to two secret keys. It holds them without a copy. */
+export function keySetOf(engine, { kemSecret, x25519Secret }) {
+    const { publicKey: kemPublic, secretKey } = ml_kem768.keygen(kemSecret);
+    clean(secretKey);
+    const publicKeys = { kemPublic, x25519Public: engine.x25519Public(x25519Secret) };
+    return { fingerprint: fingerprintOf(publicKeys), ...publicKeys, kemSecret, x25519Secret };
+}
+
+export const generateKeys = (engine) =>
+    keySetOf(engine, {
+        kemSecret: randomBytes(KEM_SECRET_BYTES),
+        x25519Secret: randomBytes(X25519_BYTES),
+    });
+
+/** Whether all four keys are present and the public ones belong to the secret ones. */
+export function isWholeKeySet(engine, keys) {
+    const hasSecretKeys =
+        isBytes(keys.kemSecret, KEM_SECRET_BYTES) && isBytes(keys.x25519Secret, X25519_BYTES);
+    if (!hasSecretKeys || !canEncryptFor(keys)) return false;
+    return keySetOf(engine, keys).fingerprint === fingerprintOf(keys);
 }
 
 /** Throws `cancelled` if the key set has been wiped. */
@@ -20,25 +51,27 @@ export function assertNotWiped({ kemSecret, x25519Secret }) {
     if (isZero(kemSecret) || isZero(x25519Secret)) throw new CodedError('cancelled');
 }
 
-function forget(secret) {
-    const cache = caches.get(secret);
-    if (cache) clean(cache.derivedFrom, ...cache.keys.values());
-    caches.delete(secret);
+function forgetDerived(secret) {
+    secret[DERIVED]?.keys.forEach((key) => clean(key));
+    delete secret[DERIVED];
 }
 
 /** Zeroes a key set's secrets and all that was derived from them. Work that uses it cancels. */
 export function wipeKeys({ kemSecret, x25519Secret }) {
-    forget(kemSecret);
-    forget(x25519Secret);
+    forgetDerived(kemSecret);
+    forgetDerived(x25519Secret);
     clean(kemSecret, x25519Secret);
 }
 
-function cached(secret, name, derive) {
-    if (!caches.has(secret) || !equalBytes(caches.get(secret).derivedFrom, secret)) {
-        forget(secret);
-        caches.set(secret, { derivedFrom: copyOf(secret), keys: new Map() });
+function derived(secret, name, derive) {
+    // The array may have been filled with another secret since.
+    const origin = sha256(secret);
+    if (!secret[DERIVED] || !equalBytes(secret[DERIVED].origin, origin)) {
+        forgetDerived(secret);
+        const value = { origin, keys: new Map() };
+        Object.defineProperty(secret, DERIVED, { value, configurable: true });
     }
-    const { keys } = caches.get(secret);
+    const { keys } = secret[DERIVED];
     const key = keys.get(name) ?? derive();
     if (key) keys.set(name, key);
     return key;
@@ -47,13 +80,14 @@ function cached(secret, name, derive) {
 /** The ML-KEM decapsulation key that a key set's seed expands to. */
 export function expandedKemKey(keySet) {
     assertNotWiped(keySet);
-    return cached(keySet.kemSecret, 'expanded', () => ml_kem768.keygen(keySet.kemSecret).secretKey);
+    const { kemSecret } = keySet;
+    return derived(kemSecret, 'expanded', () => ml_kem768.keygen(kemSecret).secretKey);
 }
 
-function proofKey(own, peer, saltHex) {
+function proofKey(engine, own, peer, saltHex) {
     assertNotWiped(own);
-    return cached(own.x25519Secret, saltHex + bytesToHex(peer.x25519Public), () => {
-        const shared = agree(own.x25519Secret, peer.x25519Public);
+    return derived(own.x25519Secret, saltHex + bytesToHex(peer.x25519Public), () => {
+        const shared = agree(engine, own.x25519Secret, peer.x25519Public);
         if (!shared) return null;
         const key = deriveSubkey(shared, hexToBytes(saltHex), 'DFX1 sender');
         clean(shared);
@@ -62,9 +96,9 @@ function proofKey(own, peer, saltHex) {
 }
 
 /** The proof key as the sender derives it, or null if the recipient's key is unusable. */
-export const sendingProofKey = (sender, recipient) =>
-    proofKey(sender, recipient, sender.fingerprint + recipient.fingerprint);
+export const sendingProofKey = (engine, sender, recipient) =>
+    proofKey(engine, sender, recipient, sender.fingerprint + recipient.fingerprint);
 
 /** The same key as the recipient derives it, or null if the sender's key is unusable. */
-export const receivingProofKey = (sender, recipient) =>
-    proofKey(recipient, sender, sender.fingerprint + recipient.fingerprint);
+export const receivingProofKey = (engine, sender, recipient) =>
+    proofKey(engine, recipient, sender, sender.fingerprint + recipient.fingerprint);

@@ -1,63 +1,70 @@
-import { ed25519, x25519 } from '@noble/curves/ed25519.js';
 import { sha256 } from '@noble/hashes/sha2.js';
-import { ml_kem768 } from '@noble/post-quantum/ml-kem.js';
 
-import { bytesToHex, clean, concatBytes, equalBytes, isBytes, randomBytes } from '../bytes.js';
-import { agree } from '../primitives.js';
+import { bytesToHex, concatBytes, copyOf, isBytes } from '../bytes.js';
+import { isValidName } from '../names.js';
 
-export const KEM_SECRET_BYTES = 64;
 export const KEM_PUBLIC_BYTES = 1184;
-export const KEM_CIPHERTEXT_BYTES = 1088;
 export const X25519_BYTES = 32;
 export const FINGERPRINT_BYTES = 32;
 
-// X25519 public keys come from a table that noble builds on first use, without yielding. On
-// Hermes its default window of 6 takes 240 ms; this one takes 70 ms, and 4 ms more for each key.
-const BASE_TABLE_WINDOW = 3;
-ed25519.Point.BASE.precompute(BASE_TABLE_WINDOW);
+const KEM_MODULUS = 3329;
+const KEM_COEFFICIENTS_BYTES = 1152;
+
+// Every encoding of a point of low order, but for the top bit, which X25519 ignores.
+const LOW_ORDER_POINTS = [
+    '0000000000000000000000000000000000000000000000000000000000000000',
+    '0100000000000000000000000000000000000000000000000000000000000000',
+    'e0eb7a7c3b41b8ae1656e3faf19fc46ada098deb9c32b1fd866205165f49b800',
+    '5f9c95bca3508c24b1d0b1559c83ef5b04445cc4581c8e86d8224eddd09f1157',
+    'ecffffffffffffffffffffffffffffffffffffffffffffffffffffffffffff7f',
+    'edffffffffffffffffffffffffffffffffffffffffffffffffffffffffffff7f',
+    'eeffffffffffffffffffffffffffffffffffffffffffffffffffffffffffff7f',
+];
 
 /** The fingerprint of two public keys, as 64 hex digits. */
 export const fingerprintOf = ({ kemPublic, x25519Public }) =>
     bytesToHex(sha256(concatBytes(kemPublic, x25519Public)));
 
-/** The whole key set that belongs to two secret keys. It holds them without a copy. */
-export function keySetOf({ kemSecret, x25519Secret }) {
-    const { publicKey: kemPublic, secretKey } = ml_kem768.keygen(kemSecret);
-    clean(secretKey);
-    const publicKeys = { kemPublic, x25519Public: x25519.getPublicKey(x25519Secret) };
-    return { fingerprint: fingerprintOf(publicKeys), ...publicKeys, kemSecret, x25519Secret };
-}
+// Neither check runs a key exchange, which for a backup's contacts would take half a minute.
 
-export const generateKeys = () =>
-    keySetOf({ kemSecret: randomBytes(KEM_SECRET_BYTES), x25519Secret: randomBytes(X25519_BYTES) });
-
-/** `{ cipherText, sharedSecret }`, or null when `kemPublic` fails the FIPS 203 key check. */
-export function encapsulate(kemPublic) {
-    // Drawn here so that a missing random source is not taken for a bad key.
-    const randomness = randomBytes(ml_kem768.lengths.msgRand);
-    try {
-        return ml_kem768.encapsulate(kemPublic, randomness);
-    } catch {
-        return null;
-    } finally {
-        clean(randomness);
+/** The check of FIPS 203, section 7.2: every 12-bit coefficient is below the modulus. */
+function isUsableKemKey(key) {
+    if (!isBytes(key, KEM_PUBLIC_BYTES)) return false;
+    for (let at = 0; at < KEM_COEFFICIENTS_BYTES; at += 3) {
+        const low = key[at] | ((key[at + 1] & 15) << 8);
+        const high = (key[at + 1] >> 4) | (key[at + 2] << 4);
+        if (low >= KEM_MODULUS || high >= KEM_MODULUS) return false;
     }
+    return true;
 }
 
-export const hasPublicKeys = ({ kemPublic, x25519Public }) =>
-    isBytes(kemPublic, KEM_PUBLIC_BYTES) && isBytes(x25519Public, X25519_BYTES);
+function isUsableX25519Key(key) {
+    if (!isBytes(key, X25519_BYTES)) return false;
+    const point = copyOf(key);
+    point[X25519_BYTES - 1] &= 0x7f;
+    return !LOW_ORDER_POINTS.includes(bytesToHex(point));
+}
 
 /** Whether a file can be encrypted for these public keys. */
-export const canEncryptFor = (keys) =>
-    hasPublicKeys(keys) &&
-    encapsulate(keys.kemPublic) !== null &&
-    agree(randomBytes(X25519_BYTES), keys.x25519Public) !== null;
+export const canEncryptFor = ({ kemPublic, x25519Public }) =>
+    isUsableKemKey(kemPublic) && isUsableX25519Key(x25519Public);
 
-/** Whether all four keys are present and the public ones belong to the secret ones. */
-export function isWholeKeySet(keys) {
-    const hasSecretKeys =
-        isBytes(keys.kemSecret, KEM_SECRET_BYTES) && isBytes(keys.x25519Secret, X25519_BYTES);
-    if (!hasSecretKeys || !hasPublicKeys(keys)) return false;
-    const { kemPublic, x25519Public } = keySetOf(keys);
-    return equalBytes(kemPublic, keys.kemPublic) && equalBytes(x25519Public, keys.x25519Public);
+/** The X25519 shared secret, or null when `publicKey` is malformed or would make it all zeros. */
+export const agree = (engine, secret, publicKey) =>
+    isUsableX25519Key(publicKey) ? engine.x25519(secret, publicKey) : null;
+
+/**
+ * `{ name, fingerprint, kemPublic, x25519Public }` from the CBOR map of a card or of a backup's
+ * contact, or null if that may not become a contact.
+ */
+export function decodePerson(fields) {
+    const name = fields.get('name');
+    const keys = { kemPublic: fields.get('kem'), x25519Public: fields.get('x25519') };
+    if (!isValidName(name) || !canEncryptFor(keys)) return null;
+    return {
+        name,
+        fingerprint: fingerprintOf(keys),
+        kemPublic: copyOf(keys.kemPublic),
+        x25519Public: copyOf(keys.x25519Public),
+    };
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import nodeCrypto from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
-import { nobleEngine } from '../../core/engines/node_style.js';
+import { nobleEngine } from '../../core/engines/noble.js';
 import { CodedError, createCore, nodeStyleEngine, webCryptoEngine } from '../../core/index.js';
 import { memorySink, memorySource } from '../../core/streams.js';
 import { keySetFrom } from './vector_cases.js';
@@ -30,12 +30,18 @@ export const quickEngine = {
 };
 export const quickCore = createCore(quickEngine);
 
-export const readVector = (file) =>
-    new Uint8Array(readFileSync(new URL(`../vectors/${file}`, import.meta.url)));
-export const readVectorText = (file) => Buffer.from(readVector(file)).toString();
-export const vectors = JSON.parse(readVectorText('vectors.json'));
+function vectorSet(folder) {
+    const read = (file) =>
+        new Uint8Array(readFileSync(new URL(`../${folder}/${file}`, import.meta.url)));
+    const readText = (file) => Buffer.from(read(file)).toString();
+    return { folder, read, readText, vectors: JSON.parse(readText('vectors.json')) };
+}
 
-/** A new copy of one of the vectors' key sets: 'ana', 'bo' or 'chie'. */
+/** The vectors of versions 1 and 2. Each has an ana, a bo and a chie of its own. */
+export const VECTOR_SETS = ['vectors', 'vectors_2'].map(vectorSet);
+export const [{ read: readVector, readText: readVectorText, vectors }] = VECTOR_SETS;
+
+/** A new copy of one of the first vectors' key sets: 'ana', 'bo' or 'chie'. */
 export const keysOf = (name) => keySetFrom(vectors.identities[name]);
 export const [ana, bo, chie] = ['ana', 'bo', 'chie'].map(keysOf);
 
@@ -48,20 +54,34 @@ export function sampleBytes(length) {
     return new Uint8Array(stream.update(new Uint8Array(length)));
 }
 
+export const itemOf = (bytes, meta = META) => ({ source: memorySource(bytes), meta });
+
 /** A container from ana to bo, unless `job` says otherwise. */
-export async function encryptBytes(core, plaintext, job) {
+export async function encryptItems(core, items, job) {
     const sink = memorySink();
-    const source = job?.source ?? memorySource(plaintext);
-    await core.encrypt({ source, sink, meta: META, sender: ana, recipients: [bo], ...job });
+    await core.encrypt({ items, sink, sender: ana, recipients: [bo], ...job });
     return sink.bytes();
 }
 
-/** Opened by bo, who knows ana, unless `job` says otherwise. */
-export async function decryptBytes(core, container, job) {
-    const sink = memorySink();
+/** The same for one item, whose `source` and `meta` the job may give. */
+export function encryptBytes(core, plaintext, { source, meta = META, ...job } = {}) {
+    return encryptItems(core, [{ source: source ?? memorySource(plaintext), meta }], job);
+}
+
+/** Opened by bo, who knows ana, unless `job` says otherwise. `plaintext` is the first item's. */
+export async function decryptBytes(core, container, { sink, ...job } = {}) {
+    const sinks = [];
+    const sinkFor = (_, index) => (sinks[index] = sink ?? memorySink());
     const source = memorySource(container);
-    const result = await core.decrypt({ source, sink, identities: [bo], contacts: [ana], ...job });
-    return { ...result, plaintext: sink.bytes() };
+    const result = await core.decrypt({
+        source,
+        sinkFor,
+        identities: [bo],
+        contacts: [ana],
+        ...job,
+    });
+    const plaintexts = sinks.map((one) => one.bytes());
+    return { ...result, plaintexts, plaintext: plaintexts[0] };
 }
 
 /** The code that `action` fails with, or 'accepted'. Any other failure fails the test. */

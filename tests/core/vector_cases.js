@@ -30,31 +30,56 @@ export function vectorCases(vectors, readFile) {
             : 'unknown';
     const person = (identity) => ({ name: identity.name, fingerprint: identity.fingerprint });
 
+    const outcomeOf = (work) =>
+        work.catch((error) => {
+            if (error instanceof CodedError) return { error: error.code };
+            throw error;
+        });
+
+    const blockReaders = {
+        card: async (core, text) => ({ name: core.decodeCard(text).name }),
+        message: async (core, text) => ({
+            text: (await core.decryptText({ text, ...reader })).text,
+        }),
+    };
+
     const groups = {
         async containers(core, bytes) {
-            const sink = memorySink();
-            const result = await core.decrypt({ source: memorySource(bytes), sink, ...reader });
-            const hash = bytesToHex(sha256(sink.bytes()));
-            return { meta: result.meta, sha256: hash, sender: senderOf(result) };
+            const sinks = [];
+            const sinkFor = (_, index) => (sinks[index] = memorySink());
+            const result = await core.decrypt({ source: memorySource(bytes), sinkFor, ...reader });
+            const hashOf = (index) => bytesToHex(sha256(sinks[index].bytes()));
+            const items = result.metas.map((meta, index) => ({ meta, sha256: hashOf(index) }));
+            return { items, sender: senderOf(result) };
         },
         async messages(core, bytes) {
             const result = await core.decryptText({ text: fromUtf8(bytes), ...reader });
             return { text: result.text, sender: senderOf(result) };
         },
         cards: async (core, bytes) => person(core.decodeCard(fromUtf8(bytes))),
-        backups: async (core, bytes, password) => person(await core.importBackup(bytes, password)),
+        async threads(core, bytes) {
+            const read = ({ type, text }) => outcomeOf(blockReaders[type](core, text));
+            return { blocks: await Promise.all(core.findBlocks(fromUtf8(bytes)).map(read)) };
+        },
+        async backups(core, bytes, password) {
+            const { contacts, ...identity } = await core.importBackup(bytes, password);
+            const listed = contacts.map((one) => ({ ...person(one), verified: one.verified }));
+            return { ...person(identity), contacts: listed };
+        },
     };
 
+    /** Version 1's vectors state a lone item without a list, and no contacts. */
+    function inCurrentShape(group, { meta, sha256: hash, ...expected }) {
+        if (meta) return { ...expected, items: [{ meta, sha256: hash }] };
+        return group === 'backups' && !expected.error ? { contacts: [], ...expected } : expected;
+    }
+
     return Object.keys(groups).flatMap((group) =>
-        vectors[group].map(({ file, password, ...expected }) => ({
+        (vectors[group] ?? []).map(({ file, password, ...expected }) => ({
             group,
             file,
-            expected,
-            run: (core) =>
-                groups[group](core, readFile(file), password).catch((error) => {
-                    if (error instanceof CodedError) return { error: error.code };
-                    throw error;
-                }),
+            expected: inCurrentShape(group, expected),
+            run: (core) => outcomeOf(groups[group](core, readFile(file), password)),
         })),
     );
 }

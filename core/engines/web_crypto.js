@@ -1,0 +1,47 @@
+import { NO_BYTES } from '../bytes.js';
+import { nobleEngine } from './noble.js';
+
+// Browsers delay timers by 4 ms, and by a second or more in a hidden tab.
+const messageTask = () =>
+    new Promise((resolve) => {
+        const { port1, port2 } = new MessageChannel();
+        port1.onmessage = () => {
+            port1.close();
+            resolve();
+        };
+        port2.postMessage(null);
+    });
+
+const gcm = (iv, additionalData = NO_BYTES) => ({ name: 'AES-GCM', iv, additionalData });
+
+/** An engine on a browser's `crypto.subtle`, which has no scrypt, and no X25519 that answers at once. */
+export function webCryptoEngine(subtle) {
+    return {
+        ...nobleEngine,
+        name: 'webcrypto',
+        // 4 MiB, which a browser's private storage writes three times faster than 64 KiB.
+        chunksPerBlock: 64,
+        nextTask: messageTask,
+        async aesGcm(keyBytes) {
+            const uses = ['encrypt', 'decrypt'];
+            const key = await subtle.importKey('raw', keyBytes, 'AES-GCM', false, uses);
+            return {
+                async seal(nonce, plaintext, output, associatedData) {
+                    const algorithm = gcm(nonce, associatedData);
+                    output.set(new Uint8Array(await subtle.encrypt(algorithm, key, plaintext)));
+                },
+                async open(nonce, sealed, output, associatedData) {
+                    const algorithm = gcm(nonce, associatedData);
+                    try {
+                        output.set(new Uint8Array(await subtle.decrypt(algorithm, key, sealed)));
+                        return true;
+                    } catch (error) {
+                        if (error.name === 'OperationError') return false;
+                        throw error;
+                    }
+                },
+            };
+        },
+        sha256: async (bytes) => new Uint8Array(await subtle.digest('SHA-256', bytes)),
+    };
+}
