@@ -107,6 +107,16 @@ test('the clipboard copies and pastes, or says that it failed', async () => {
     await expect(clipboard.paste()).rejects.toMatchObject(coded('clipboard_failed'));
 });
 
+test("a browser's refusal to copy or paste is a failure", async () => {
+    const refuse = () => Promise.reject(new Error('NotAllowedError'));
+    const system = { writeText: jest.fn(refuse), readText: refuse };
+    globalThis.navigator = { clipboard: system };
+    const browserClipboard = require('../../device/clipboard.web').default;
+    await expect(browserClipboard.copy('x')).rejects.toMatchObject(coded('clipboard_failed'));
+    await expect(browserClipboard.paste()).rejects.toMatchObject(coded('clipboard_failed'));
+    expect(system.writeText).toHaveBeenCalledWith('x');
+});
+
 test('the lifecycle has three states', () => {
     const seen = [];
     const stop = lifecycle.subscribe((state) => seen.push(state));
