@@ -14,6 +14,7 @@ export function resetProcess() {
         launchUrl: null,
         linkingUrl: null,
         holds: new Map(),
+        storageMemory: new Map(),
         openHandles: 0,
         picking: false,
         screen: { captureBlocked: false, captureKeys: new Set(), blurred: false, awake: false },

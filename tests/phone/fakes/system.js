@@ -5,6 +5,9 @@ import { freeBytes } from './disk';
 import { answerTo, asyncCall, isIos, listen, nativeError, state, systemScreen } from './state';
 
 const ANDROID_ROW_BYTES = 2 * 1024 * 1024;
+const STORAGE_FULL = isIos
+    ? 'Failed to write value.Error Domain=NSCocoaErrorDomain Code=640'
+    : 'database or disk is full (code 13 SQLITE_FULL)';
 const ANDROID_CLIP_CHARACTERS = 500_000;
 
 async function biometricPrompt(text) {
@@ -47,9 +50,17 @@ export const localAuthentication = {
     isEnrolledAsync: async () => state.biometrics,
 };
 
+/** What iOS believes of a key until the process ends, whatever is on the disk. */
+const remember = (key, value) => isIos && state.storageMemory.set(key, value);
+
 export const asyncStorage = {
+    /** After a read that failed, iOS takes the key for absent. */
     async getItem(key) {
-        await asyncCall('storageRead');
+        await asyncCall('storageRead').catch((error) => {
+            remember(key, null);
+            throw error;
+        });
+        if (state.storageMemory.has(key)) return state.storageMemory.get(key);
         const value = state.storage.get(key) ?? null;
         if (!isIos && Buffer.byteLength(value ?? '') > ANDROID_ROW_BYTES) {
             throw new Error('Row too big to fit into CursorWindow');
@@ -57,16 +68,23 @@ export const asyncStorage = {
         return value;
     },
 
+    /** After a write that failed, iOS reads back the value that it could not write. */
     async setItem(key, value) {
-        await asyncCall('storageWrite');
-        if (Buffer.byteLength(value) > freeBytes()) {
-            throw new Error(
-                isIos
-                    ? 'Failed to write value.Error Domain=NSCocoaErrorDomain Code=640'
-                    : 'database or disk is full (code 13 SQLITE_FULL)',
-            );
+        try {
+            await asyncCall('storageWrite');
+            if (Buffer.byteLength(value) > freeBytes()) throw new Error(STORAGE_FULL);
+        } catch (error) {
+            if (state.storage.has(key)) remember(key, value);
+            throw error;
         }
+        state.storageMemory.delete(key);
         state.storage.set(key, value);
+    },
+
+    async removeItem(key) {
+        await asyncCall('storageWrite');
+        state.storageMemory.delete(key);
+        state.storage.delete(key);
     },
 };
 
