@@ -30,6 +30,9 @@ export function fromCborInteger(value) {
     return isWhole && value >= 0 ? Number(value) : null;
 }
 
+/** The value that is the whole of `bytes`, with Maps for maps. Throws on anything but CBOR. */
+export const decodeCbor = (bytes) => newDecoder().decode(bytes);
+
 function mapOrNull(decode) {
     try {
         const value = decode();
@@ -40,7 +43,7 @@ function mapOrNull(decode) {
 }
 
 /** The Map that is the whole of `bytes`, or null. Its byte strings are views of `bytes`. */
-export const decodeMap = (bytes) => mapOrNull(() => newDecoder().decode(bytes));
+export const decodeMap = (bytes) => mapOrNull(() => decodeCbor(bytes));
 
 /** Like `decodeMap`, but whatever follows the map is ignored. */
 export const decodeLeadingMap = (bytes) =>

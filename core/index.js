@@ -7,20 +7,26 @@ import { createPacer } from './engines/pacer.js';
 import { BACKUP_MAGIC, exportBackup, importBackup } from './keys/backup.js';
 import { generateKeys } from './keys/key_set.js';
 import { deriveKey } from './keys/password.js';
+import { createSecretBox } from './keys/secret_box.js';
 import { findBlocks } from './text/blocks.js';
 import { decodeCard, encodeCard } from './text/card.js';
 import { decryptText, encryptText } from './text/message.js';
 
 export { randomBytes } from './bytes.js';
-export { decodeMap, encodeCbor } from './cbor.js';
+export { decodeCbor, encodeCbor } from './cbor.js';
 export { containerLength, containerSize, itemLength } from './container/layout.js';
 export { trustedEngine } from './engines/check.js';
 export { nodeStyleEngine } from './engines/node_style.js';
 export { webCryptoEngine } from './engines/web_crypto.js';
 export { CodedError } from './errors.js';
 export { KEM_SECRET_BYTES, wipeKeys } from './keys/key_set.js';
-export { SCRYPT_PARAMS } from './keys/password.js';
-export { fingerprintOf, KEM_PUBLIC_BYTES, X25519_BYTES } from './keys/public_keys.js';
+export { SALT_BYTES, SCRYPT_PARAMS } from './keys/password.js';
+export {
+    canEncryptFor,
+    fingerprintOf,
+    KEM_PUBLIC_BYTES,
+    X25519_BYTES,
+} from './keys/public_keys.js';
 export * from './limits.js';
 export { isValidName, shortenName } from './names.js';
 export { KEY_BYTES, openSecret, sealSecret } from './primitives.js';
@@ -96,5 +102,11 @@ export function createCore(engine = nobleEngine) {
 
         /** Resolves to 32 bytes of scrypt with `SCRYPT_PARAMS`, over the password in NFC. */
         deriveKey: (password, salt) => deriveKey(engine, password, salt),
+
+        /** `{ seal(bytes, context), open(sealed, context), wipe() }` under a subkey of `key`. */
+        secretBox: (key, label) => createSecretBox(context, key, label),
+
+        /** Lets the rest of the app run, if that is due. Await it between the steps of long work. */
+        pause: context.pacer.checkpointFor(undefined, []),
     };
 }

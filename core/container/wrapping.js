@@ -116,6 +116,9 @@ export async function unwrapFileKey({ engine, header, identities, checkpoint }) 
             const entry = findEntry(x25519Shared);
             if (!entry) continue;
             await checkpoint();
+            // The first time, this takes as long as the unwrapping.
+            expandedKemKey(identity);
+            await checkpoint();
             const fileKey = unwrapAs(identity, { entry, preamble, x25519Shared });
             if (fileKey) return { fileKey, identity, position: entries.indexOf(entry) };
             failure = 'damaged';

@@ -13,12 +13,11 @@ import { MAX_BACKUP_BYTES, MAX_CONTACTS } from '../limits.js';
 import { isValidName, wellFormed } from '../names.js';
 import { NONCE_BYTES, TAG_BYTES } from '../primitives.js';
 import { assertNotWiped, isWholeKeySet } from './key_set.js';
-import { deriveKey, SCRYPT_PARAMS } from './password.js';
+import { deriveKey, SALT_BYTES, SCRYPT_PARAMS } from './password.js';
 import { canEncryptFor, decodePerson } from './public_keys.js';
 
 export const BACKUP_MAGIC = toUtf8('DFBAK1');
 
-const SALT_BYTES = 16;
 const { N, r, p } = SCRYPT_PARAMS;
 const COST = concatBytes(...[N, r, p].map((value) => toBigEndian(value, 4)));
 const COST_OFFSET = BACKUP_MAGIC.length + SALT_BYTES;

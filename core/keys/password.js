@@ -1,5 +1,6 @@
 import { clean, toUtf8 } from '../bytes.js';
 
+export const SALT_BYTES = 16;
 export const SCRYPT_PARAMS = Object.freeze({ N: 2 ** 17, r: 8, p: 1 });
 
 /** The 32-byte key of a vault or a backup. Keyboards differ in how they compose accents: NFC. */
