@@ -1,0 +1,60 @@
+/** quick-crypto, and Nitro with the native objects behind it, on node:crypto. */
+import nodeCrypto from 'node:crypto';
+import { isArrayBuffer } from 'node:util/types';
+
+const REGISTRY = 'react-native/Libraries/TurboModule/TurboModuleRegistry';
+
+/** Native code takes whole buffers and no views, and has read them by the time that it returns. */
+function taken(buffer) {
+    if (!isArrayBuffer(buffer)) throw new Error('Object is not an ArrayBuffer');
+    return Buffer.from(buffer.slice(0));
+}
+
+const given = (bytes) => new Uint8Array(bytes).buffer;
+
+function createCipher({ isCipher, cipherType, cipherKey, iv }) {
+    // With no tag length, Node takes short tags, as quick-crypto does with one.
+    const create = isCipher ? nodeCrypto.createCipheriv : nodeCrypto.createDecipheriv;
+    const cipher = create(cipherType, taken(cipherKey), taken(iv));
+    return {
+        setAAD: (data) => Boolean(cipher.setAAD(taken(data))),
+        setAuthTag: (tag) => Boolean(cipher.setAuthTag(taken(tag))),
+        update: (data) => given(cipher.update(taken(data))),
+        final: () => given(cipher.final()),
+        getAuthTag: () => given(cipher.getAuthTag()),
+    };
+}
+
+const HYBRID_OBJECTS = {
+    CipherFactory: () => ({ createCipher }),
+    Hash() {
+        let hash;
+        return {
+            createHash(algorithm) {
+                hash = nodeCrypto.createHash(algorithm);
+            },
+            update(data) {
+                hash.update(taken(data));
+            },
+            digest: () => given(hash.digest()),
+        };
+    },
+};
+
+export const NitroModules = {
+    createHybridObject: (name) => HYBRID_OBJECTS[name](),
+    // Its memory is not zeroed.
+    createNativeArrayBuffer: (size) => new Uint8Array(size).fill(0xa5).buffer,
+};
+
+export const quickCrypto = { ...nodeCrypto };
+
+/** Makes the libraries loadable, and the `linked` native modules known to React Native. */
+export function installQuickCrypto(linked = ['NitroModules', 'QuickBase64']) {
+    jest.doMock('react-native-quick-crypto', () => ({ __esModule: true, default: quickCrypto }));
+    jest.doMock('react-native-nitro-modules', () => ({ NitroModules }));
+    jest.doMock(REGISTRY, () => {
+        const actual = jest.requireActual(REGISTRY);
+        return { ...actual, get: (name) => (linked.includes(name) ? {} : actual.get(name)) };
+    });
+}
