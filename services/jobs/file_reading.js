@@ -1,3 +1,4 @@
+import { kindOf, typeOf } from '../../core/file_types.js';
 import {
     CodedError,
     MAX_ARMOR_LENGTH,
@@ -7,7 +8,16 @@ import {
     readRange,
 } from '../../core/index.js';
 
-const MAGIC_BYTES = 8;
+const HEAD_BYTES = 1024;
+
+// Text holds NUL only as the other half of UTF-16's letters, and never three in a row.
+const WIDE_LETTERS = /(?:\w\0){4}/;
+const ZEROS = '\0\0\0';
+
+const MISFITS = {
+    encrypted: { media: 'is_media', binary: 'plain_file', text: 'not_encrypted' },
+    card: { media: 'no_code', binary: 'invalid_card', text: 'invalid_card' },
+};
 
 /** Runs `task` on an item's bytes, then closes it, which deletes any copy made to read it. */
 export async function withSource(files, item, task, signal) {
@@ -20,25 +30,43 @@ export async function withSource(files, item, task, signal) {
     }
 }
 
-export const readText = async (source, length) =>
-    new TextDecoder().decode(await readRange(source, 0, Math.min(length, source.size)));
+const startOf = (source, length) => readRange(source, 0, Math.min(length, source.size));
+
+const isText = (text) => !text.includes('\0') || (!text.includes(ZEROS) && WIDE_LETTERS.test(text));
 
 /**
- * What a file is, by its content alone: `{ type: 'container' }`, `{ type: 'backup', bytes }`,
- * `{ type: 'card' | 'message', text }` or `{ type: null }`.
+ * What a file is, by its content alone: `{ type: 'container' }`, `{ type: 'backup', bytes }` or
+ * `{ type: 'card' | 'message', text }`. A text with both is a message. Anything else, such as an
+ * archive that merely holds a card, is `{ type: null, form }`, where the form serves only to choose
+ * advice: 'empty', 'media', 'binary', 'text' or 'long_text'.
  */
 export async function identify(source) {
-    const type = identifyBytes(await readRange(source, 0, Math.min(MAGIC_BYTES, source.size)));
+    if (!source.size) return { type: null, form: 'empty' };
+    const head = await startOf(source, HEAD_BYTES);
+    const type = identifyBytes(head);
     if (type === 'backup') {
         // One byte over the limit is enough for the core to refuse it.
-        const length = Math.min(source.size, MAX_BACKUP_BYTES + 1);
-        return { type, bytes: Uint8Array.from(await readRange(source, 0, length)) };
+        return { type, bytes: Uint8Array.from(await startOf(source, MAX_BACKUP_BYTES + 1)) };
     }
-    if (type || source.size > MAX_ARMOR_LENGTH) return { type };
-    const text = await readText(source, source.size);
-    // An archive or document that merely holds a card is a file to encrypt.
-    const textType = text.includes('\0') ? null : identifyText(text);
-    return textType ? { type: textType, text } : { type: null };
+    if (type) return { type };
+
+    const isLong = source.size > MAX_ARMOR_LENGTH;
+    const text = new TextDecoder().decode(isLong ? head : await startOf(source, source.size));
+    if (!isText(text)) {
+        const isMedia = kindOf(typeOf(source.name, source.mime)) !== 'file';
+        return { type: null, form: isMedia ? 'media' : 'binary' };
+    }
+    if (isLong) return { type: null, form: 'long_text' };
+    const textType = identifyText(text);
+    return textType ? { type: textType, text } : { type: null, form: 'text' };
+}
+
+/** The error for having `found` this where something 'encrypted', a 'card' or a 'backup' was wanted. */
+export function misfit({ type, form }, wanted) {
+    if (type) return new CodedError(`is_${type}`);
+    if (form === 'empty') return new CodedError('empty_file');
+    if (wanted === 'backup') return new CodedError('invalid_backup');
+    return new CodedError(form === 'long_text' ? 'text_too_long' : MISFITS[wanted][form]);
 }
 
 /** The error for finding `type` where something else was wanted: it says where that one belongs. */
