@@ -38,6 +38,7 @@ export function wordsIn(language) {
     const t = (key, values) => i18n.t(key, { ...values, locale: language });
 
     const decimals = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
+    const percents = new Intl.NumberFormat(language, { style: 'percent' });
     const dates = new Intl.DateTimeFormat(language, {
         year: 'numeric',
         month: 'short',
@@ -66,5 +67,13 @@ export function wordsIn(language) {
         };
     }
 
-    return { language, t, size, duration, error, date: (iso) => dates.format(new Date(iso)) };
+    return {
+        language,
+        t,
+        size,
+        duration,
+        error,
+        percent: (amount) => percents.format(amount / 100),
+        date: (iso) => dates.format(new Date(iso)),
+    };
 }

@@ -19,6 +19,7 @@ import Home from './home/home';
 import AddIdentity from './identities/add_identity';
 import ExportBackup from './identities/export_backup';
 import IdentityDetail from './identities/identity_detail';
+import Receiving from './receiving';
 import About from './settings/about';
 import NewPassword from './settings/new_password';
 import Settings from './settings/settings';
@@ -71,6 +72,7 @@ export default function Navigator() {
                 <Stack.Screen name="NewPassword" component={NewPassword} />
                 <Stack.Screen name="About" component={About} />
             </Stack.Navigator>
+            <Receiving />
         </NavigationContainer>
     );
 }

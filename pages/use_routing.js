@@ -3,31 +3,41 @@ import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '../components/hooks/app_context';
 
-const SCREEN_FOR = { card: 'ImportCard', backup: 'AddIdentity', message: 'OpenMessage' };
+const SCREEN_FOR = {
+    card: 'ImportCard',
+    backup: 'AddIdentity',
+    message: 'OpenMessage',
+    draft: 'WriteText',
+};
 const TEXT_SCREENS = ['WriteText', 'TextRecipients'];
 
-/** Where the user lands after unlocking: their unfinished work, or the step that set-up has reached. */
-export function firstRoutes({ job, messages, vault }) {
-    const home = { name: 'Home' };
-    const unfinished = [
-        messages.store.getState().result && { name: 'TextResult' },
-        job.store.getState().phase && { name: 'Job' },
-    ].filter(Boolean);
-    if (unfinished.length) return [home, ...unfinished];
+/** Nothing interrupts the making or saving of an identity. */
+const isUndisturbed = ({ name }) => name === 'AddIdentity' || name === 'ExportBackup';
 
-    return vault.document().identities.length ? [home] : [home, { name: 'AddIdentity' }];
+/** Where the user lands after unlocking: the step that set-up has reached, or their unfinished work. */
+export function firstRoutes({ job, messages, vault }) {
+    const steps = vault.document().identities.length
+        ? [
+              messages.store.getState().writing && 'WriteText',
+              messages.store.getState().result && 'TextResult',
+              job.store.getState().phase && 'Job',
+          ]
+        : ['AddIdentity'];
+    return ['Home', ...steps].filter(Boolean).map((name) => ({ name }));
 }
 
-/** The next arrival that can be shown without interrupting the making or saving of an identity. */
 function nextArrival(inbox, routes) {
     const top = routes.at(-1);
     const shown = routes.map(({ params }) => params?.arrivalId);
     const fits = ({ type }) =>
-        top.name === 'AddIdentity'
-            ? type === 'backup' && !top.params?.arrivalId
-            : top.name !== 'ExportBackup';
-    const { waiting } = inbox.store.getState();
-    return waiting.find((one) => !shown.includes(one.id) && inbox.canOpen(one) && fits(one));
+        !isUndisturbed(top) ||
+        (type === 'backup' && top.name === 'AddIdentity' && !top.params?.arrivalId);
+    return inbox.store
+        .getState()
+        .waiting.find(
+            (one) =>
+                SCREEN_FOR[one.type] && !shown.includes(one.id) && inbox.canOpen(one) && fits(one),
+        );
 }
 
 /**
@@ -35,13 +45,14 @@ function nextArrival(inbox, routes) {
  * Returns the function that does so, for the navigator to call when the stack changes.
  */
 export default function useRouting(navigation) {
-    const { job, inbox, messages } = useApp();
+    const { job, inbox } = useApp();
     const phase = useStore(job.store, (state) => state.phase);
     const waiting = useStore(inbox.store, (state) => state.waiting);
 
     const route = useCallback(() => {
         if (!navigation.isReady()) return;
         const state = navigation.getRootState();
+        const top = state.routes.at(-1);
         const without = (names) => state.routes.filter(({ name }) => !names.includes(name));
         const show = (routes) =>
             navigation.dispatch(
@@ -49,26 +60,24 @@ export default function useRouting(navigation) {
             );
 
         const hasJob = Boolean(job.store.getState().phase);
-        if (hasJob !== state.routes.some(({ name }) => name === 'Job')) {
-            const below = without(['PhotoGrid', 'TextRecipients']);
-            show(hasJob ? [...below, { name: 'Job' }] : without(['Job']));
-            return;
-        }
-
+        const showsJob = state.routes.some(({ name }) => name === 'Job');
         const arrival = nextArrival(inbox, state.routes);
-        if (arrival?.items) {
-            inbox.open(arrival);
-        } else if (arrival?.type === 'text') {
+
+        if (showsJob && !hasJob) {
+            show(without(['Job']));
+        } else if (hasJob && !showsJob && !isUndisturbed(top)) {
+            // One list of recipients at a time is enough to keep track of.
+            show([...without(['PhotoGrid', 'TextRecipients']), { name: 'Job' }]);
+        } else if (arrival?.type === 'draft') {
             inbox.dismiss(arrival.id);
-            messages.receive(arrival.text);
-            show([...without(TEXT_SCREENS), { name: 'WriteText' }]);
+            show([...without(TEXT_SCREENS), { name: SCREEN_FOR.draft }]);
         } else if (arrival) {
-            const go = state.routes.at(-1).name === 'AddIdentity' ? 'replace' : 'push';
+            const go = top.name === 'AddIdentity' ? 'replace' : 'push';
             navigation.dispatch(
                 StackActions[go](SCREEN_FOR[arrival.type], { arrivalId: arrival.id }),
             );
         }
-    }, [navigation, job, inbox, messages]);
+    }, [navigation, job, inbox]);
 
     useEffect(route, [route, phase, waiting]);
     return route;

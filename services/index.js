@@ -13,6 +13,7 @@ const FACE = {
     core: ['engineName'],
     lifecycle: ['current', 'subscribe'],
     screen: ['vibrate'],
+    share: ['asksForFolder'],
 };
 
 function readOnly(member) {
@@ -47,7 +48,7 @@ export async function startServices(device, translate) {
     addJobServices(app);
 
     await Promise.all([app.tempFiles.sweepAll(), startVault(app), device.screen.protect()]);
-    device.arrivals.subscribe(app.inbox.receive);
+    device.arrivals.subscribe(app.inbox.receive, app.inbox.setReceiving);
     return app;
 }
 

@@ -3,21 +3,20 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import Dialog from '../../components/layout/dialog';
-import { isLeft, isUnsent } from '../../services/jobs/job_state.js';
+import { lossOnLeaving } from '../../services/jobs/job_facts.js';
 import DecryptResult from '../decrypt/decrypt_result';
 import EncryptResult from '../encrypt/encrypt_result';
 import FileRecipients from '../recipients/file_recipients';
 import Progress from './progress';
+import RepeatDialog from './repeat_dialog';
+import SpaceQuestion from './space_question';
 
-const RESULTS = { encrypt: EncryptResult, decrypt: DecryptResult };
-
-/** What leaving would lose, as a key under `leave`, or null if nothing worth a question. */
-function lossFrom({ phase, direction, entries }) {
-    if (phase === 'choosing') return entries.filter(isLeft).length > 1 ? 'selection' : null;
-    if (direction === 'decrypt') return null;
-    if (entries.some(isUnsent)) return 'unsent';
-    return entries.some(isLeft) ? 'selection' : null;
-}
+const SCREENS = {
+    choosing: FileRecipients,
+    running: Progress,
+    encrypt: EncryptResult,
+    decrypt: DecryptResult,
+};
 
 /** Every way back, Done included, comes through here, and closes the job instead of the screen. */
 function LeaveGuard() {
@@ -27,9 +26,9 @@ function LeaveGuard() {
 
     usePreventRemove(true, () => {
         const state = job.store.getState();
-        if (state.exporting) return;
+        if (state.sending) return;
         if (state.phase === 'running') job.cancel();
-        else if (lossFrom(state)) setLoss(lossFrom(state));
+        else if (lossOnLeaving(state)) setLoss(lossOnLeaving(state));
         else job.close();
     });
 
@@ -44,42 +43,26 @@ function LeaveGuard() {
     );
 }
 
-function Shortage() {
-    const { job } = useApp();
-    const words = useWords();
-    const shortage = useStore(job.store, (state) => state.shortage);
-    if (!shortage) return null;
-    const several = job.store.getState().entries.filter(isLeft).length > 1;
-    return (
-        <Dialog
-            title={words.t('space.title')}
-            message={words.error({ code: 'no_space', ...shortage }).message}
-            onClose={job.dismissShortage}
-            confirm={
-                several && {
-                    label: words.t('space.whatFits'),
-                    onPress: () => job.run({ whatFits: true }),
-                }
-            }
-        />
-    );
+function screenFor({ phase, direction, repeating }) {
+    return phase === 'stopped' || (phase === 'running' && repeating) ? direction : phase;
 }
 
-/** One route for the whole job: the job's phase decides which screen it shows. */
+/** One route for the whole job: its phase decides which screen it shows. */
 export default function Job() {
     const { job } = useApp();
-    const phase = useStore(job.store, (state) => state.phase);
-    const direction = useStore(job.store, (state) => state.direction);
-    if (!phase) return null;
+    const Screen = SCREENS[useStore(job.store, screenFor)];
+    const isRepeating = useStore(
+        job.store,
+        ({ phase, repeating }) => phase === 'running' && repeating,
+    );
+    if (!Screen) return null;
 
-    const Screen = { choosing: FileRecipients, running: Progress, stopped: RESULTS[direction] }[
-        phase
-    ];
     return (
         <>
             <Screen />
             <LeaveGuard />
-            <Shortage />
+            <SpaceQuestion />
+            {isRepeating && <RepeatDialog />}
         </>
     );
 }

@@ -10,8 +10,7 @@ import Note from '../../components/layout/note';
 import Section from '../../components/layout/section';
 import Thumbnail from '../../components/pictures/thumbnail';
 import useAction from '../../components/hooks/use_action';
-import { isLeft } from '../../services/jobs/job_state.js';
-import { kindOf, typeOf } from '../../core/file_types.js';
+import { withStatus } from '../../services/jobs/job_facts.js';
 import Touchable from '../../components/controls/touchable';
 
 const TILE = 96;
@@ -19,16 +18,12 @@ const NAMES_LISTED = 3;
 
 function Tile({ entry, onRemove }) {
     const { t, size } = useWords();
-    const { name, input, error } = entry;
+    const { name, item, error } = entry;
     const sizeText = entry.size === null ? '' : size(entry.size);
     return (
         <View style={{ width: TILE }} className="mr-2 gap-0.5">
             <View className="overflow-hidden rounded-lg">
-                <Thumbnail
-                    uri={input?.thumbnail}
-                    kind={kindOf(typeOf(name, input?.mime))}
-                    size={TILE}
-                />
+                <Thumbnail item={item} size={TILE} />
             </View>
             <Label kind="small" numberOfLines={1} ellipsizeMode="middle">
                 {name}
@@ -39,7 +34,7 @@ function Tile({ entry, onRemove }) {
             <Touchable
                 accessibilityRole="button"
                 aria-label={t('selection.remove', { name })}
-                onPress={() => onRemove(entry.id)}
+                onPress={() => onRemove([entry.id])}
                 className="absolute right-0 top-0 h-11 w-11 items-end p-1"
             >
                 <View className="rounded-full bg-black/70 p-1">
@@ -72,8 +67,8 @@ export default function Selection() {
     const { t, size } = useWords();
     const navigation = useNavigation();
     const action = useAction();
-    const entries = useStore(job.store, (state) => state.entries);
-    const usable = entries.filter(isLeft);
+    const entries = useStore(job.store, (state) => state.inputs);
+    const usable = withStatus(entries, 'waiting');
     const skipped = entries.filter(({ error }) => error);
 
     const total = size(usable.reduce((sum, entry) => sum + (entry.size ?? 0), 0));

@@ -1,82 +1,34 @@
-import { idsOf } from './job_state.js';
-import { createTurns } from '../in_turn.js';
 import { BINARY_TYPE } from '../../core/file_types.js';
 
 // React Native's text share settles before Android has put its sheet up.
 const TEXT_SHEET_MS = 1000;
+// Android's chooser closes, and the app is in front for a moment before the chosen one is.
+const TARGET_START_MS = 3000;
 
-// Not SVG or a vendor's type: Android's library refuses any with a plus or a dot.
-const LIBRARY_TYPE = /^(image|video)\/[\w-]+$/;
-
-const hasOutput = (entry) => Boolean(entry.output);
-const outputsOf = (entries) => entries.map(({ output }) => output);
-
-export const suitsPhotos = (entry) => hasOutput(entry) && LIBRARY_TYPE.test(entry.result.mime);
-
-/** Every way out of the app: the share sheet, Files and Photos. */
-export function createExports({ share, photos, screen, job, tempFiles, autoLock }) {
-    const inTurn = createTurns();
-    const isPlaintext = () => job.store.getState().direction === 'decrypt';
-
-    /** The entries as they are now: a lock or an earlier export may have taken their files away. */
-    function current(entries) {
-        const ids = new Set(idsOf(entries));
-        return job.store.getState().entries.filter((entry) => ids.has(entry.id) && entry.output);
+/**
+ * The system's ways out of the app, with the auto-lock excused while their sheets are up. A share
+ * resolves to 'shared', 'dismissed' or 'unknown'.
+ */
+export function createExports({ share, tempFiles, autoLock }) {
+    /** Runs `save(items, onSaved, signal)`. Any sheet is down by the time that a file is saved. */
+    async function saving(save, items, onSaved, signal) {
+        if (!share.opensSheetToSave) return save(items, onSaved, signal);
+        let whole;
+        const begin = (resolve, reject) => {
+            whole = save(items, (item) => resolve(onSaved(item)), signal);
+            whole.then(resolve, reject);
+        };
+        await autoLock.excuse(() => new Promise(begin));
+        return whole;
     }
 
-    /** One export at a time. The job is marked, so that it is not closed under it. */
-    const exporting = (wanted, send) =>
-        inTurn(async () => {
-            const entries = current(wanted);
-            if (!entries.length) return;
-            job.store.setState({ exporting: true });
-            screen.keepAwake(true);
-            try {
-                await autoLock.excuse(() => send(entries));
-            } finally {
-                job.store.setState({ exporting: false });
-                screen.keepAwake(job.store.getState().phase === 'running');
-            }
-        });
-
-    /** `save(items, onSaved)` may stop part-way; what it did not save is kept for another try. */
-    const savingWith = (save) => async (entries) => {
-        const plaintext = isPlaintext();
-        const byOutput = new Map(entries.map((entry) => [entry.output, entry]));
-        const removals = [];
-        function onSaved(output) {
-            const { id, result } = byOutput.get(output);
-            job.change([id], plaintext ? { saved: true, result, output: null } : { saved: true });
-            if (plaintext) removals.push(tempFiles.remove(output));
-        }
-        try {
-            await save(outputsOf(entries), onSaved);
-        } finally {
-            await Promise.all(removals);
-        }
-    };
-
-    const sharingAs = (title) => async (entries) => {
-        const plaintext = isPlaintext();
-        if (!(await share.files(outputsOf(entries), { title }))) return;
-        const changes = plaintext ? { shared: true, output: null } : { shared: true };
-        job.change(idsOf(current(entries)), changes);
-        if (plaintext) await tempFiles.removeAfterShare(outputsOf(entries));
-    };
-
-    /** One file that the library refuses does not hold up the others. */
-    async function saveEachToPhotos(items, onSaved) {
-        let failure;
-        for (const item of items) {
-            try {
-                await photos.save(item);
-                onSaved(item);
-            } catch (error) {
-                if (error?.code === 'photos_denied') throw error;
-                failure ??= error;
-            }
-        }
-        if (failure) throw failure;
+    function sharing(items, { title, isPlaintext }) {
+        const send = () => share.files(items, { title });
+        // A lock would delete decrypted files just as the chosen app comes forward to read them.
+        const isReadLater = isPlaintext && share.lingerMs > 0;
+        return isReadLater
+            ? autoLock.excuse(send, TARGET_START_MS, share.lingerMs)
+            : autoLock.excuse(send);
     }
 
     const writeSmallFile = ({ name, bytes, mime = BINARY_TYPE, area = 'sealed' }) =>
@@ -86,25 +38,21 @@ export function createExports({ share, photos, screen, job, tempFiles, autoLock 
         });
 
     return {
-        saveToFiles: (entries) => exporting(entries, savingWith(share.saveToFiles)),
-        saveToPhotos: (entries) =>
-            exporting(entries.filter(suitsPhotos), savingWith(saveEachToPhotos)),
-        share: (entries, title) => exporting(entries, sharingAs(title)),
+        saving,
+        sharing,
+
         shareText: (text, title) =>
             autoLock.excuse(() => share.text(text, { title }), TEXT_SHEET_MS),
 
-        /** Shares a card or backup, `{ name, bytes }`. The next launch deletes the file. */
-        async shareFile(file, title) {
-            const item = await writeSmallFile(file);
-            return autoLock.excuse(() => share.files([item], { title }));
-        },
+        /** Shares a card, backup or encrypted message, `{ name, bytes }`. The next launch deletes the file. */
+        shareFile: async (file, title) => sharing([await writeSmallFile(file)], { title }),
 
         /** Saves a card, backup or message, and tells whether the user went through with it. */
         async saveFile(file) {
             const item = await writeSmallFile(file);
             let saved = false;
             try {
-                await autoLock.excuse(() => share.saveToFiles([item], () => (saved = true)));
+                await saving(share.saveToFiles, [item], () => (saved = true));
             } finally {
                 await tempFiles.remove(item);
             }

@@ -1,34 +1,33 @@
 import { createStore } from 'zustand/vanilla';
 import { MAX_ARMOR_LENGTH, identifyText } from '../../core/index.js';
-import { needsAttention } from './job_state.js';
-import { identify, withSource } from './file_reading.js';
 import { createTurns } from '../in_turn.js';
+import { identify, withSource } from './file_reading.js';
+import { isDealtWith } from './job_facts.js';
 
 /**
- * What is waiting for the user's attention, oldest first. An arrival is
- * `{ type: 'encrypt' | 'decrypt', items }`, `{ type: 'card' | 'message' | 'text', text }` or
- * `{ type: 'backup', name, bytes }`.
+ * What other apps have sent, oldest first. Files, `{ type: 'encrypt' | 'decrypt', items }`, and
+ * plain text, `{ type: 'text', text }`, are taken up here as soon as they can be; text then waits as
+ * `{ type: 'draft' }`. That and the rest wait for their screens: `{ type: 'card' | 'message', text }`
+ * and `{ type: 'backup', name, bytes }`. `receiving` is true while something is being copied in.
  */
-export function createInbox({ files, session, job, messages, tempFiles }) {
-    const store = createStore(() => ({ waiting: [] }));
+export function createInbox({ files, vault, session, job, messages, tempFiles }) {
+    const store = createStore(() => ({ waiting: [], receiving: false }));
     const inTurn = createTurns();
     let nextId = 1;
 
+    const isUnlocked = () => session.store.getState().unlocked;
+    const change = (edit) => store.setState(({ waiting }) => ({ waiting: edit(waiting) }));
+    const dismiss = (id) => change((all) => all.filter((one) => one.id !== id));
+
     function enqueue(arrivals) {
         // A result that was dealt with and left on screen makes way.
-        const { phase, entries, exporting } = job.store.getState();
-        const unfinished = exporting || entries.some(needsAttention);
-        if (phase === 'stopped' && !unfinished) job.close();
-        const added = arrivals.map((arrival) => ({ ...arrival, id: nextId++ }));
-        store.setState(({ waiting }) => ({ waiting: [...waiting, ...added] }));
+        if (isDealtWith(job.store.getState())) job.close();
+        change((all) => [...all, ...arrivals.map((arrival) => ({ ...arrival, id: nextId++ }))]);
     }
-
-    const dismiss = (id) =>
-        store.setState(({ waiting }) => ({ waiting: waiting.filter((one) => one.id !== id) }));
 
     /** Routes by content, never by name or type. */
     async function sort({ items, texts }) {
-        const batches = { decrypt: [], encrypt: [] };
+        const jobs = { decrypt: [], encrypt: [] };
         const others = texts.map((text) => ({
             type: (text.length <= MAX_ARMOR_LENGTH && identifyText(text)) || 'text',
             text,
@@ -40,39 +39,63 @@ export function createInbox({ files, session, job, messages, tempFiles }) {
                 others.push({ ...found, name: item.name });
                 await tempFiles.remove(item);
             } else {
-                batches[found.type ? 'decrypt' : 'encrypt'].push(item);
+                jobs[found.type ? 'decrypt' : 'encrypt'].push(item);
             }
         }
-        const filled = Object.entries(batches).filter(([, list]) => list.length);
+        const filled = Object.entries(jobs).filter(([, list]) => list.length);
         enqueue([...filled.map(([type, list]) => ({ type, items: list })), ...others]);
     }
 
-    /** Whether `arrival` can be shown now without taking unfinished work off the screen. */
+    /** Whether `arrival` can be opened now without taking unfinished work off the screen. */
     function canOpen({ type }) {
         const { phase } = job.store.getState();
         if (type === 'text' && messages.store.getState().result) return false;
+        // The identity that it is for may be about to be restored.
+        if (type === 'decrypt' && !vault.document().identities.length) return false;
         return !phase || (phase === 'choosing' && ['encrypt', 'card', 'backup'].includes(type));
     }
+
+    function takeUpNext() {
+        if (!isUnlocked()) return;
+        const { waiting } = store.getState();
+        const arrival = waiting.find((one) => (one.items || one.type === 'text') && canOpen(one));
+        if (!arrival) return;
+        const { id, type, items, text } = arrival;
+        if (items) {
+            job.take(type, items);
+            dismiss(id);
+        } else {
+            messages.receive(text);
+            change((all) => all.map((one) => (one.id === id ? { id, type: 'draft' } : one)));
+        }
+    }
+
+    // Whoever erases the vault must not get its owner's files. A backup is what they need next.
+    vault.onErase(() => {
+        const { waiting } = store.getState();
+        change((all) => all.filter(({ type }) => type === 'backup'));
+        return tempFiles.removeAll(waiting.flatMap(({ items }) => items ?? []));
+    });
+
+    // Not from inside the change that made way for it.
+    const takeUpSoon = () => Promise.resolve().then(takeUpNext);
+    for (const other of [store, session.store, vault.store, job.store, messages.store])
+        other.subscribe(takeUpSoon);
 
     return {
         store,
         dismiss,
         canOpen,
         receive: (delivery) => inTurn(() => sort(delivery)),
+        setReceiving: (receiving) => store.setState({ receiving }),
 
         /** Hands picked items to the job, or keeps them if a lock or other work came during the pick. */
         async deliver(type, items) {
             if (!items.length) return;
-            const { phase, direction } = job.store.getState();
-            const isFree = !phase || (phase !== 'running' && direction === type);
-            if (isFree && session.store.getState().unlocked) await job.take(type, items);
+            const { phase, direction, sending } = job.store.getState();
+            const isFree = !phase || (phase !== 'running' && !sending && direction === type);
+            if (isFree && isUnlocked()) await job.take(type, items);
             else enqueue([{ type, items }]);
-        },
-
-        /** Starts on an arrival of files. */
-        open({ id, type, items }) {
-            dismiss(id);
-            return job.take(type, items);
         },
     };
 }

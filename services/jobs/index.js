@@ -1,29 +1,39 @@
 import { createExports } from './exports.js';
 import { createInbox } from './inbox.js';
 import { createJob } from './job.js';
+import { createJobStore } from './job_store.js';
 import { createLibrary } from './library.js';
 import { createMessages } from './messages.js';
 import { createPicking } from './picking.js';
 import { createPreviews } from './previews.js';
+import { createReading } from './reading.js';
+import { createRunner } from './runner.js';
+import { createSending } from './sending.js';
 import { createTempFiles } from './temp_files.js';
 
 export function addJobServices(app) {
     app.tempFiles = createTempFiles(app);
-    app.messages = createMessages(app);
-    app.job = createJob(app);
     app.exports = createExports(app);
+    app.messages = createMessages(app);
+    app.jobStore = createJobStore();
+    app.runner = createRunner(app);
+    app.sending = createSending(app);
+    app.job = createJob(app);
     app.previews = createPreviews(app);
     app.inbox = createInbox(app);
+    app.reading = createReading(app);
     app.picking = createPicking(app);
     app.library = createLibrary(app);
 }
 
 export const JOBS_FACE = {
     job: true,
-    inbox: ['store', 'dismiss', 'canOpen', 'open'],
+    inbox: ['store', 'dismiss', 'canOpen'],
     messages: true,
-    exports: true,
+    sending: true,
+    exports: ['shareText', 'shareFile', 'saveFile'],
     previews: true,
+    reading: true,
     picking: true,
     library: true,
 };

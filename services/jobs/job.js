@@ -1,201 +1,130 @@
-import { createStore } from 'zustand/vanilla';
-import { CodedError } from '../../core/index.js';
-import { NOBODY, audienceActions } from '../people/audience.js';
-import { createRunner } from './runner.js';
-import { decryptWork, encryptWork } from './work.js';
-import { UNTOUCHED, canRetry, idsOf, isLeft, withItems } from './job_state.js';
-import { createTurns } from '../in_turn.js';
-import { createNumbering } from './file_names.js';
-import { createProgress } from './progress.js';
+import { CodedError, MAX_FILE_BYTES } from '../../core/index.js';
+import { visibleName } from '../names.js';
+import { audienceActions } from '../people/audience.js';
+import { idsOf, isHandedOut, withStatus } from './job_facts.js';
 
-const NO_JOB = {
-    phase: null,
-    direction: null,
-    entries: [],
-    audience: NOBODY,
-    sentTo: null,
-    shortage: null,
-    exporting: false,
-};
+const keyOf = ({ key, uri }) => key ?? uri;
 
-/**
- * The files being encrypted or decrypted. It lives outside the screens, so it outlives a lock.
- *
- * `phase` goes 'choosing' (recipients; encryption only), 'running', 'stopped'.
- */
-export function createJob({ core, files, screen, vault, session, tempFiles }) {
-    const store = createStore(() => NO_JOB);
-    const progress = createProgress();
-    const runner = createRunner({ files, session, tempFiles });
-    const inTurn = createTurns();
-    let controller = null;
-    let numbered;
+/** Why an item cannot be worked on, if that is known before it is opened. */
+function problemWith(item, direction) {
+    if (item.problem) return item.problem;
+    return direction === 'encrypt' && item.size > MAX_FILE_BYTES ? 'too_large' : null;
+}
 
-    const state = store.getState;
+/** The files being encrypted or decrypted, and what the user can do about them. */
+export function createJob({ jobStore, runner, sending, screen, vault, session, tempFiles }) {
+    const { store, current, note, dispatch } = jobStore;
     const audience = audienceActions({
         vault,
-        read: () => state().audience,
-        write: (choice) => store.setState({ audience: choice }),
+        read: () => current().audience,
+        write: (choice) => dispatch('audienceChosen', { audience: choice }),
     });
-    const isEncrypting = () => state().direction === 'encrypt';
+    let nextId = 0;
 
-    function change(ids, changes) {
-        const wanted = new Set(ids);
-        const entries = state().entries.map((entry) =>
-            wanted.has(entry.id) ? { ...entry, ...changes } : entry,
-        );
-        store.setState({ entries });
+    /** Notes each item once. One that is picked again takes its old place. Gives the spare items. */
+    function add(items) {
+        const { inputs, direction } = current();
+        const byKey = new Map(inputs.map((input) => [keyOf(input.item), input]));
+        const vacant = inputs.filter(({ status, item }) => status === 'stale' || item.problem);
+        const vacantByName = new Map(vacant.map((input) => [input.name, input]));
+        const spare = [];
+
+        for (const item of items) {
+            const name = visibleName(item.name);
+            const before = (keyOf(item) && byKey.get(keyOf(item))) || vacantByName.get(name);
+            const isListed = before && !before.error;
+            if (before && before.item.uri !== item.uri) spare.push(isListed ? item : before.item);
+            if (isListed) continue;
+
+            const input = { id: before?.id ?? nextId++, name, size: item.size, item };
+            byKey.set(keyOf(item), input);
+            vacantByName.delete(name);
+            note('inputAdded', { input });
+            const problem = problemWith(item, direction);
+            if (problem) note('inputsFailed', { ids: [input.id], error: new CodedError(problem) });
+        }
+        return spare;
     }
-
-    /** Deletes plaintext that a picker or another app handed over as a copy. */
-    function dropCopies(entries) {
-        const copies = isEncrypting() ? entries.filter(({ input }) => input?.owned) : [];
-        if (!copies.length) return;
-        change(idsOf(copies.filter(isLeft)), { error: new CodedError('copy_removed') });
-        change(idsOf(copies), { input: null });
-        return Promise.all(copies.map(({ input }) => tempFiles.remove(input)));
-    }
-
-    function stop() {
-        controller?.abort();
-        controller = null;
-        screen.keepAwake(false);
-        // With nothing encrypted yet, the recipients can still be changed.
-        const startsOver = isEncrypting() && state().entries.every(({ result }) => !result);
-        if (startsOver) change(idsOf(state().entries.filter(canRetry)), UNTOUCHED);
-        store.setState({ phase: startsOver ? 'choosing' : 'stopped' });
-        return dropCopies(state().entries);
-    }
-
-    function currentWork() {
-        return isEncrypting()
-            ? encryptWork({ core, audience: state().sentTo, numbered })
-            : decryptWork({ core, document: vault.document(), numbered });
-    }
-
-    function report(entry, outcome) {
-        change([entry.id], outcome);
-        return dropCopies([{ ...entry, ...outcome }]);
-    }
-
-    /** What is lacking for `entries`, once output that was saved elsewhere has made room. */
-    async function makeRoom(entries, work) {
-        const check = () =>
-            runner.shortageFor(
-                entries.map(({ input }) => input),
-                work,
-            );
-        if (!(await check())) return null;
-        const { entries: all, exporting } = state();
-        const spare = all.filter(
-            ({ output, saved, shared }) => output && saved && !shared && !exporting,
-        );
-        change(idsOf(spare), { output: null });
-        await Promise.all(spare.map(({ output }) => tempFiles.remove(output)));
-        return check();
-    }
-
-    /** Works on every entry that is left. If they do not all fit, only with `whatFits`. */
-    async function run({ whatFits = false } = {}) {
-        if (controller || !state().phase) return;
-        const { signal } = (controller = new AbortController());
-        const { phase: phaseBefore } = state();
-        const entries = state().entries.filter(isLeft);
-        const work = currentWork();
-        const meter = progress.track(
-            entries.map(({ name, input }) => ({
-                name,
-                size: input.size ?? input.guessedSize ?? 0,
-            })),
-        );
-        store.setState({ phase: 'running', shortage: null });
-        screen.keepAwake(true);
-
-        // A cancelled run may still be closing its files.
-        const shortage = await inTurn(async () => {
-            const lacking = await makeRoom(entries, work);
-            if (lacking && !whatFits) return lacking;
-            await runner.run({ entries, work, meter, signal, report });
-        }).catch((error) => {
-            if (!signal.aborted) change(idsOf(state().entries.filter(isLeft)), { error });
-        });
-        if (signal.aborted) return;
-        controller = null;
-        screen.keepAwake(false);
-        store.setState(shortage ? { phase: phaseBefore, shortage } : { phase: 'stopped' });
-        if (!shortage) await dropCopies(state().entries);
-    }
-
-    /** Shared output stays until the next launch, because another app may still be reading it. */
-    const release = (entries) =>
-        Promise.all(
-            entries
-                .flatMap(({ input, output, shared }) => [input, shared ? null : output])
-                .filter(Boolean)
-                .map(tempFiles.remove),
-        );
 
     async function close() {
-        if (controller) stop();
-        const { entries } = state();
-        store.setState(NO_JOB);
-        await release(entries);
+        runner.stop();
+        const { direction, inputs, outputs } = jobStore.reset();
+        const ready = withStatus(outputs, 'ready');
+        const filesOf = (isOut) =>
+            ready.filter((output) => isHandedOut(output) === isOut).map(({ file }) => file);
+        await Promise.all([
+            (direction === 'encrypt' ? tempFiles.keepShared : tempFiles.removeAfterShare)(
+                filesOf(true),
+            ),
+            tempFiles.removeAll([...filesOf(false), ...inputs.map(({ item }) => item)]),
+        ]);
     }
 
+    const isBusy = (job) => job.phase === 'running' || job.sending !== null;
+    store.subscribe(
+        (now, before) => isBusy(now) !== isBusy(before) && screen.keepAwake(isBusy(now)),
+    );
+
+    vault.onErase(close);
     session.onLock(() => {
-        if (controller) stop();
-        else dropCopies(state().entries);
-        if (state().direction !== 'decrypt') return;
-        // The lock sweeps decrypted files away, so they are left to do again.
-        change(idsOf(state().entries.filter(({ output }) => output)), UNTOUCHED);
+        runner.stop();
+        dispatch('locked');
     });
 
     return {
         store,
-        progress: progress.store,
+        progress: runner.progress,
         audience,
-        change,
-        run,
         close,
-        cancel: () => controller && stop(),
-        dismissShortage: () => store.setState({ shortage: null }),
+        cancel: runner.stop,
 
         /** Adds items to the open job, or opens one. Past 'choosing', work starts at once. */
         async take(direction, items) {
-            if (!state().phase) {
-                numbered = createNumbering();
-                store.setState({
-                    direction,
-                    phase: direction === 'encrypt' ? 'choosing' : 'stopped',
-                });
-            }
-            store.setState({ entries: withItems(state().entries, items, direction) });
-            if (state().phase === 'stopped') await run();
+            if (!current().phase) note('opened', { direction });
+            const spare = add(items);
+            const running = current().phase === 'stopped' && runner.run();
+            await Promise.all([running, tempFiles.removeAll(spare)]);
+        },
+
+        async remove(ids) {
+            const unwanted = new Set(ids);
+            const { inputs } = current();
+            const removed = inputs.filter(({ id }) => unwanted.has(id));
+            if (removed.length === inputs.length) return close();
+            dispatch('inputsRemoved', { ids });
+            await tempFiles.removeAll(removed.map(({ item }) => item));
         },
 
         async start() {
-            if (state().phase !== 'choosing') return;
-            const chosen = audience.confirm();
-            if (!state().entries.some(isLeft)) throw new CodedError('nothing_to_encrypt');
-            store.setState({ sentTo: chosen });
-            await run();
+            const { phase, inputs } = current();
+            if (phase !== 'choosing') return;
+            if (!withStatus(inputs, 'waiting').length) throw new CodedError('nothing_to_encrypt');
+            const { sendAs } = vault.document().preferences;
+            note('audienceConfirmed', { senderId: audience.confirm().sender.id, sendAs });
+            await runner.run();
         },
 
-        /** Does these entries again: failed ones, or decrypted ones whose file is gone. */
-        async redo(entries) {
-            if (controller) return;
-            const wanted = new Set(idsOf(entries));
-            const spent = state().entries.filter(({ id, output }) => wanted.has(id) && !output);
-            change(idsOf(spent), UNTOUCHED);
-            await run();
+        /** Works on the inputs that are left. */
+        resume: () => runner.run(),
+
+        retry() {
+            if (current().phase !== 'stopped') return undefined;
+            note('retryAsked');
+            return runner.run();
         },
 
-        async remove(id) {
-            const { entries } = state();
-            const rest = entries.filter((entry) => entry.id !== id);
-            if (!rest.length) return close();
-            store.setState({ entries: rest });
-            await release(entries.filter((entry) => entry.id === id));
+        /** Brings back these deleted outputs or, with no `ids`, all that a lock has cleared. */
+        decryptAgain: (ids = idsOf(withStatus(current().outputs, 'cleared'))) =>
+            runner.run({ again: ids }),
+
+        /** Goes on after `question`: to do what fits, or with shared files deleted if they `arrived`. */
+        doWhatFits: () => runner.run({ whatFits: true, arrived: false }),
+        async answerArrival(arrived) {
+            if (arrived) await sending.confirmShare();
+            await runner.run({ arrived });
         },
+        dismissQuestion: () => dispatch('questionDismissed'),
+
+        tick: (ids, ticked) => dispatch('outputsTicked', { ids, ticked }),
     };
 }

@@ -1,56 +1,162 @@
 /**
- * A job's entries. One holds its `input` item, and then either an `error`, or a `result` with its
- * `output` file. `input` and `output` become null when their files are deleted.
+ * A job's state, and the only code that changes it. `phase` goes 'choosing' (encryption only),
+ * 'running', 'stopped'. Many inputs can make one output, and one input many.
+ *
+ * An input, `{ id, name, size, item, status, error }`, is
+ * - 'waiting', or 'done' with the errors of any messages in it that stayed `unopened`;
+ * - 'failed' for a reason that may pass, 'stale' if it must be picked again, or 'refused' for good.
+ *
+ * An output, `{ id, inputIds, name, size, file, status, marks }`, is
+ * - 'ready', with its `file`;
+ * - 'freed' once it has gone elsewhere and its file is deleted, or 'cleared' by a lock.
+ *
+ * `marks` are the ways that an output has gone: 'files', 'photos' and 'share', or 'offered' to a
+ * share sheet that did not say what became of it.
  */
-import { CodedError, MAX_FILE_BYTES } from '../../core/index.js';
-import { visibleName } from '../names.js';
+import { NOBODY } from '../people/audience.js';
 
-export const UNTOUCHED = { result: null, output: null, error: null, saved: false, shared: false };
+export const NO_JOB = {
+    direction: null,
+    phase: null,
+    audience: NOBODY,
+    sendAs: null,
+    inputs: [],
+    outputs: [],
+    /** Whether the run under way only brings back decrypted files that were deleted. */
+    repeating: false,
+    /** Whether the last run met a full disk. */
+    ranOutOfSpace: false,
+    /** What must be answered before a run: `{ about: 'space', needed, free }` or `{ about: 'arrival' }`. */
+    question: null,
+    /** The way that outputs are leaving now, if they are. */
+    sending: null,
+};
 
-// What is wrong with the item itself, and will be again.
-const VERDICTS =
-    /^(too_large|not_encrypted|not_for_you|newer_version|damaged|sender_forged|is_.*)$/;
+// Any other code is a verdict on the item itself, and would be given again.
+const PASSING = /^(source_unreadable|write_failed|disk_full|no_space|vault_corrupt|cancelled)$/;
 
-let nextId = 0;
-
-export const idsOf = (entries) => entries.map(({ id }) => id);
-
-/** Neither done nor failed. */
-export const isLeft = ({ result, error }) => !result && !error;
-
-/** Not done, and its only readable copy has been deleted. */
-export const needsPicking = ({ input, result }) => !input && !result;
-
-/** Failed, with its input still at hand, for a reason that may pass. */
-export const canRetry = ({ error, input }) =>
-    Boolean(error && input && !input.problem && !VERDICTS.test(error.code));
-
-/** Has output that exists nowhere else yet. */
-export const isUnsent = ({ output, saved, shared }) => Boolean(output) && !saved && !shared;
-
-/** Has something that the user can still do about it. */
-export const needsAttention = (entry) =>
-    [isUnsent, isLeft, canRetry, needsPicking].some((check) => check(entry));
-
-/** Why an item cannot be worked on, if that is known before it is opened. */
-function problemWith(item, direction) {
-    if (item.problem) return new CodedError(item.problem);
-    const tooLarge = direction === 'encrypt' && item.size > MAX_FILE_BYTES;
-    return tooLarge ? new CodedError('too_large') : null;
+function statusAfter({ code }, item) {
+    if (code === 'source_changed') return 'stale';
+    const mayPass = !item.problem && (typeof code !== 'string' || PASSING.test(code));
+    return mayPass ? 'failed' : 'refused';
 }
 
-/** `entries` and the `items` not yet among them. One that is picked again takes its old place. */
-export function withItems(entries, items, direction) {
-    const byId = new Map(entries.map((entry) => [entry.id, entry]));
-    const present = new Set(entries.map(({ input }) => input?.uri));
-    const vacant = entries.filter((entry) => needsPicking(entry) || entry.input?.problem);
+const WAITING = { status: 'waiting', error: null };
 
-    for (const input of items.filter(({ uri }) => !uri || !present.has(uri))) {
-        const name = visibleName(input.name);
-        const place = vacant.findIndex((entry) => entry.name === name);
-        const id = place < 0 ? nextId++ : vacant.splice(place, 1)[0].id;
-        const error = problemWith(input, direction);
-        byId.set(id, { ...UNTOUCHED, id, name, size: input.size, input, error });
+const EVENTS = {
+    opened: (_, { direction }) => ({
+        direction,
+        phase: direction === 'encrypt' ? 'choosing' : 'stopped',
+    }),
+
+    audienceChosen: (_, { audience }) => ({ audience }),
+
+    /** An `id` that is there already is picked again, and keeps its place. */
+    inputAdded({ inputs }, { input }) {
+        inputs.put({ ...input, ...WAITING });
+    },
+
+    inputsRemoved({ inputs }, { ids }) {
+        ids.forEach(inputs.remove);
+    },
+
+    inputsFailed({ inputs }, { ids, error }) {
+        for (const id of ids) {
+            inputs.change(id, ({ item }) => ({ status: statusAfter(error, item), error }));
+        }
+        return ['disk_full', 'no_space'].includes(error.code) && { ranOutOfSpace: true };
+    },
+
+    retryAsked({ inputs }) {
+        inputs.changeEach('failed', () => WAITING);
+    },
+
+    audienceConfirmed: ({ job }, { senderId, sendAs }) => ({
+        audience: { ...job.audience, senderId },
+        sendAs,
+    }),
+
+    runStarted: (_, { repeating }) => ({ phase: 'running', repeating, question: null }),
+
+    roomMade: () => ({ ranOutOfSpace: false }),
+
+    questionRaised: (_, { question, phase }) => ({ question, phase }),
+
+    questionDismissed: () => ({ question: null }),
+
+    /** An output that was made before keeps its place, its marks and its tick. */
+    outputsMade({ inputs, outputs }, { inputIds, made, unopened = [] }) {
+        for (const id of inputIds)
+            inputs.change(id, () => ({ status: 'done', error: null, unopened }));
+        for (const output of made) {
+            const { marks = [], ticked = true } = outputs.get(output.id) ?? {};
+            outputs.put({ ...output, inputIds, status: 'ready', marks, ticked });
+        }
+    },
+
+    runEnded: () => ({ phase: 'stopped' }),
+
+    /** With nothing encrypted yet, the recipients can still be changed. */
+    runInterrupted({ job, inputs, outputs }) {
+        if (job.direction === 'decrypt' || outputs.rows().length) return { phase: 'stopped' };
+        inputs.changeEach('failed', () => WAITING);
+        return { phase: 'choosing' };
+    },
+
+    outputsTicked({ outputs }, { ids, ticked }) {
+        for (const id of ids) outputs.change(id, () => ({ ticked }));
+    },
+
+    sendingStarted: (_, { way }) => ({ sending: way }),
+
+    outputRenamed({ outputs }, { id, file }) {
+        outputs.change(id, () => ({ file }));
+    },
+
+    outputSent({ outputs }, { id, mark }) {
+        outputs.change(id, ({ marks }) => ({ marks: [...new Set([...marks, mark])] }));
+    },
+
+    outputsFreed({ outputs }, { ids }) {
+        for (const id of ids) outputs.change(id, () => ({ status: 'freed', file: null }));
+    },
+
+    sendingEnded: () => ({ sending: null }),
+
+    locked({ job, outputs }) {
+        if (job.direction !== 'decrypt') return;
+        outputs.changeEach('ready', () => ({ status: 'cleared', file: null }));
+    },
+};
+
+/** A working copy of `rows`, made only if it is used. */
+function tableOf(rows) {
+    let copy = null;
+    const byId = () => (copy ??= new Map(rows.map((row) => [row.id, row])));
+
+    function change(id, changesTo) {
+        const row = byId().get(id);
+        if (row) copy.set(id, { ...row, ...changesTo(row) });
     }
-    return [...byId.values()];
+
+    return {
+        change,
+        get: (id) => byId().get(id),
+        put: (row) => byId().set(row.id, row),
+        remove: (id) => byId().delete(id),
+        changeEach: (status, changesTo) =>
+            byId().forEach((row) => row.status === status && change(row.id, changesTo)),
+        rows: () => (copy ? [...copy.values()] : rows),
+    };
+}
+
+/** The job after `events`, each `{ type, ...facts }`. Any number of them cost one copy of its lists. */
+export function reduce(before, events) {
+    const inputs = tableOf(before.inputs);
+    const outputs = tableOf(before.outputs);
+    const job = events.reduce(
+        (now, event) => ({ ...now, ...EVENTS[event.type]({ job: now, inputs, outputs }, event) }),
+        before,
+    );
+    return { ...job, inputs: inputs.rows(), outputs: outputs.rows() };
 }

@@ -1,58 +1,85 @@
-import { CodedError, MAX_FILE_BYTES } from '../../core/index.js';
-import { spaceNeeded } from './work.js';
-import { withSource } from './file_reading.js';
+import { createTurns } from '../in_turn.js';
+import { createNumbering } from './file_names.js';
+import { idsOf, withStatus } from './job_facts.js';
+import { planOpening } from './opening.js';
+import { createProgress } from './progress.js';
+import { createRoom } from './room.js';
+import { planSealing } from './sealing.js';
 
-/** Works through a job's entries, one at a time, and reports each. It keeps no state. */
-export function createRunner({ files, session, tempFiles }) {
-    /** `{ needed, free }` if the items do not fit, or null. */
-    async function shortageFor(items, work) {
-        const needed = spaceNeeded(items, work);
-        const free = await files.freeSpace().catch(() => null);
-        return free !== null && needed > free ? { needed, free } : null;
+const PLANS = { encrypt: planSealing, decrypt: planOpening };
+
+/**
+ * Runs the job in either direction. A plan is `{ inputs, identities, spaceNeeded, work }`, and
+ * `work(keySets, run)` reports each outcome as one of the job's events.
+ */
+export function createRunner(app) {
+    const { jobStore, session, tempFiles } = app;
+    const { store, current, note, dispatch } = jobStore;
+    const progress = createProgress();
+    const room = createRoom(app);
+    const inTurn = createTurns();
+    let controller = null;
+    let numbered;
+
+    store.subscribe((now, before) => {
+        if (now.phase && !before.phase) numbered = createNumbering();
+    });
+
+    async function work(plan, meter, signal) {
+        dispatch('roomMade');
+        await session.withKeys(plan.identities, (keySets) =>
+            plan.work(keySets, {
+                meter,
+                signal,
+                numbered,
+                failed(inputs, error) {
+                    if (signal.aborted) return;
+                    inputs.forEach(meter.drop);
+                    note('inputsFailed', { ids: idsOf(inputs), error });
+                },
+                /** What is finished after a cancel or a lock is deleted instead. */
+                async made(inputs, made, unopened) {
+                    if (signal.aborted) return tempFiles.removeAll(made.map(({ file }) => file));
+                    note('outputsMade', { inputIds: idsOf(inputs), made, unopened });
+                },
+            }),
+        );
     }
 
-    async function requireRoom(item, work) {
-        const shortage = await shortageFor([item], work);
-        if (shortage) throw new CodedError('no_space', shortage);
-    }
+    /** `again` are outputs to decrypt once more; the other options answer a `question`. */
+    async function run({ again = [], ...answers } = {}) {
+        const job = current();
+        if (controller || !job.phase || job.sending) return;
+        const plan = PLANS[job.direction](app, job, again);
+        if (!plan.inputs.length) return;
+        const { signal } = (controller = new AbortController());
+        const meter = progress.track(plan.inputs);
+        dispatch('runStarted', { repeating: again.length > 0 });
 
-    async function runEntry({ id, input }, { work, convert, meter, signal }) {
-        async function produce(source) {
-            // Some sizes are only learnt by opening. One past the limit is the core's to refuse.
-            if (input.size !== source.size && source.size <= MAX_FILE_BYTES) {
-                await requireRoom({ size: source.size }, work);
-            }
-            meter.resize(source.size);
-            let facts;
-            const output = await tempFiles.write(work.area, async (sink) => {
-                facts = await convert({ source, sink, signal, onProgress: meter.advance }, id);
-                return facts;
-            });
-            return { output, result: { ...facts, size: output.size } };
-        }
-
-        try {
-            await requireRoom(input, work);
-            return await withSource(files, input, produce, signal);
-        } catch (error) {
-            return { error };
-        }
-    }
-
-    /** Once `signal` aborts, nothing more is reported and the unfinished output is deleted. */
-    async function run({ entries, work, meter, signal, report }) {
-        if (signal.aborted) return;
-        await session.withKeys(work.identities, async (keySets) => {
-            const job = { work, convert: work.prepare(keySets), meter, signal };
-            for (const entry of entries) {
-                const outcome = await runEntry(entry, job);
-                if (signal.aborted) return outcome.output && tempFiles.remove(outcome.output);
-                meter.next(!outcome.error);
-                await report(entry, outcome);
-                if (signal.aborted) return;
-            }
+        // A cancelled run may still be closing its files.
+        const question = await inTurn(async () => {
+            const open = await room.make(plan.spaceNeeded, { ...answers, phase: job.phase });
+            return open ?? (signal.aborted ? null : work(plan, meter, signal));
+        }).catch((error) => {
+            if (signal.aborted) return;
+            note('inputsFailed', { ids: idsOf(withStatus(current().inputs, 'waiting')), error });
         });
+        if (signal.aborted) return;
+        controller = null;
+        if (question) dispatch('questionRaised', { question, phase: job.phase });
+        else dispatch('runEnded');
     }
 
-    return { run, shortageFor };
+    return {
+        progress: progress.store,
+        run,
+
+        /** Answers at once. The container in progress is deleted as its work unwinds. */
+        stop() {
+            if (!controller) return;
+            controller.abort();
+            controller = null;
+            dispatch('runInterrupted');
+        },
+    };
 }

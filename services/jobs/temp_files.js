@@ -1,4 +1,5 @@
 import { AREAS } from '../../core/areas.js';
+import { inSlices } from '../slices.js';
 
 const PLAINTEXT_AREAS = ['plain', 'staging'];
 
@@ -8,9 +9,15 @@ const PLAINTEXT_AREAS = ['plain', 'staging'];
  */
 export function createTempFiles({ files, lifecycle, share: { lingerMs }, session }) {
     const lingering = new Set();
+    const shared = [];
     let sweeping = Promise.resolve();
 
     const remove = (item) => files.remove(item).catch(() => {});
+    const removeAll = (items) =>
+        inSlices(
+            items.filter(({ owned }) => owned),
+            remove,
+        );
 
     function sweep(areas) {
         const deletions = [...areas.map((area) => files.clear(area)), files.clearLeftovers()];
@@ -18,12 +25,17 @@ export function createTempFiles({ files, lifecycle, share: { lingerMs }, session
         return sweeping;
     }
 
+    async function create(area) {
+        await sweeping;
+        return files.create(area);
+    }
+
     function countDown(share, state) {
         clearTimeout(share.timer);
         if (state !== 'active') return;
         share.timer = setTimeout(() => {
             lingering.delete(share);
-            share.items.forEach(remove);
+            removeAll(share.items);
         }, lingerMs);
     }
 
@@ -36,12 +48,19 @@ export function createTempFiles({ files, lifecycle, share: { lingerMs }, session
     });
 
     return {
+        create,
         remove,
+        removeAll,
         sweepAll: () => sweep(AREAS),
+
+        /** Another app may read a shared container at any time, so it stays until the next launch. */
+        keepShared: (items) => void items.forEach((item) => shared.push(item)),
+        holdsShared: () => shared.length > 0,
+        removeShared: () => removeAll(shared.splice(0)),
 
         /** Removes shared plaintext once the user has been back long enough for it to be read. */
         async removeAfterShare(items) {
-            if (!lingerMs) return Promise.all(items.map(remove));
+            if (!lingerMs || !items.length) return removeAll(items);
             const share = { items };
             lingering.add(share);
             countDown(share, lifecycle.current());
@@ -52,8 +71,7 @@ export function createTempFiles({ files, lifecycle, share: { lingerMs }, session
          * Nothing of the file is left if anything fails.
          */
         async write(area, fill) {
-            await sweeping;
-            const sink = await files.create(area);
+            const sink = await create(area);
             try {
                 const { name, mime } = await fill(sink);
                 return await sink.finish(name, mime);

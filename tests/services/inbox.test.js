@@ -1,17 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MAX_TEXT_BYTES } from '../../core/index.js';
 import { addFile } from './memory_device.js';
 import {
     PASSWORD,
     chooseForSelf,
-    entriesOf,
+    jobOf,
+    outputNames,
+    sealed,
+    settle,
     failAt,
     identityOf,
     outcomes,
     person,
     phaseOf,
-    refuses,
     strangerCard,
 } from './world.js';
 
@@ -21,8 +22,7 @@ const waitingIn = ({ inbox }) =>
         .waiting.map(({ type, items = [] }) => [type, ...items.map(({ name }) => name)]);
 
 async function armor(app, text) {
-    app.messages.resetAudience();
-    app.messages.audience.toggle(identityOf(app).fingerprint);
+    app.messages.audience.include(identityOf(app).fingerprint);
     app.messages.setDraft(text);
     await app.messages.encryptDraft();
     return app.messages.store.getState().result.armored;
@@ -44,6 +44,7 @@ test('arrivals are routed by content, never by name', async () => {
     const items = Object.entries(files).map(([name, bytes]) =>
         addFile(app.disk, name, bytes, { owned: true }),
     );
+    app.session.lock();
     await app.device.send({ items, texts: [card, message, 'a note'] });
     assert.deepEqual(waitingIn(app), [
         ['decrypt', 'container.jpg', 'message.dfcard'],
@@ -58,7 +59,7 @@ test('an arrival waits for unsent output, but not for a result that was dealt wi
     await app.job.start();
     await app.device.send({ items: [], texts: ['first'] });
     assert.equal(app.inbox.canOpen({ type: 'text' }), false);
-    await app.exports.share(entriesOf(app));
+    await app.sending.send('share');
     await app.device.send({ items: [], texts: ['second'] });
     assert.deepEqual([phaseOf(app), app.inbox.canOpen({ type: 'text' })], [null, true]);
 });
@@ -90,7 +91,7 @@ test('a pick to decrypt never joins a selection that arrived meanwhile', async (
     const app = await person();
     await chooseForSelf(app, [addFile(app.disk, 'arrived', 'a')]);
     await app.inbox.deliver('decrypt', [addFile(app.disk, 'picked', 'b')]);
-    assert.deepEqual([entriesOf(app).length, waitingIn(app)], [1, [['decrypt', 'picked']]]);
+    assert.deepEqual([jobOf(app).inputs.length, waitingIn(app)], [1, [['decrypt', 'picked']]]);
 });
 
 test('Decrypt opens a saved message, and says what other files are', async () => {
@@ -101,31 +102,49 @@ test('Decrypt opens a saved message, and says what other files are', async () =>
         'decrypt',
         contents.map((bytes) => addFile(app.disk, 'mail.txt', bytes)),
     );
-    assert.deepEqual(outcomes(app), ['message.txt', 'is_card', 'is_backup', 'not_encrypted']);
-    assert.deepEqual(await app.previews.load(entriesOf(app)[0]), { text: 'hello' });
+    assert.deepEqual(outcomes(app), ['done', 'is_card', 'is_backup', 'not_encrypted']);
+    assert.equal(await app.previews.text(jobOf(app).outputs[0].file), 'hello');
 });
 
-test('a draft outlives a lock until it is encrypted, and then only its result does', async () => {
+test('each message in a file is listed, those that do not open are counted, and its cards wait', async () => {
+    const [app, other] = [await person(), await person('Bo')];
+    const blocks = [
+        await armor(app, 'Monday'),
+        await armor(other, 'not ours'),
+        await armor(app, 'Tuesday'),
+    ];
+    const thread = [...blocks, blocks[0], strangerCard('Chie')].join('\n\n');
+    await app.job.take('decrypt', [addFile(app.disk, 'mail.txt', thread)]);
+    const { inputs, outputs } = jobOf(app);
+    assert.deepEqual(await Promise.all(outputs.map(({ file }) => app.previews.text(file))), [
+        'Monday',
+        'Tuesday',
+    ]);
+    assert.notEqual(outputs[0].group, outputs[1].group);
+    assert.deepEqual([inputs[0].unopened.length, waitingIn(app)], [1, [['card']]]);
+});
+
+test('an arrival is decrypted at unlock, with no screen to start it', async () => {
     const app = await person();
-    const { fingerprint } = identityOf(app);
-    app.messages.setDraft('typed');
+    const items = [await sealed(app, { a: 'a' })];
     app.session.lock();
-    app.messages.receive('shared');
-    assert.equal(app.messages.store.getState().draft, 'typed\n\nshared');
+    await app.device.send({ items, texts: [] });
+    await settle();
+    assert.equal(phaseOf(app), null);
+    const stopped = new Promise((resolve) =>
+        app.job.store.subscribe(({ outputs }) => outputs.length && resolve()),
+    );
     await app.passwords.unlock(PASSWORD);
-    const armored = await armor(app, 'typed');
-    app.session.lock();
-    assert.deepEqual(app.messages.store.getState(), {
-        draft: '',
-        audience: { chosen: [fingerprint], senderId: null },
-        result: { armored, recipientNames: ['Ana'] },
-        sent: false,
-    });
+    await stopped;
+    assert.deepEqual([outputNames(app), waitingIn(app)], [['a'], []]);
 });
 
-test('the longest message opens, and one byte more is refused', async () => {
+test('shared text joins the draft with no screen to add it', async () => {
     const app = await person();
-    const longest = 'é'.repeat(MAX_TEXT_BYTES / 2);
-    assert.equal((await app.messages.open(await armor(app, longest))).text, longest);
-    await refuses(() => armor(app, `${longest}.`), 'message_too_long');
+    await app.device.send({ items: [], texts: ['a note'] });
+    await settle();
+    assert.deepEqual(
+        [app.messages.store.getState().draft, waitingIn(app)],
+        ['a note', [['draft']]],
+    );
 });

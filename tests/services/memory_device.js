@@ -25,7 +25,10 @@ const FAILURES = {
     photos: 'save_failed',
 };
 
-/** What outlives the app's process. `cache` maps a file's key to `{ area, chunks }`. */
+/**
+ * What outlives the app's process. `cache` maps a file's key to `{ area, chunks }`. A
+ * `claimedSpace` is reported as free whatever the `capacity`, as browsers do.
+ */
 export const newDisk = () => ({
     document: null,
     vaultFlag: false,
@@ -33,6 +36,7 @@ export const newDisk = () => ({
     cache: new Map(),
     originals: new Map(),
     saved: [],
+    shared: [],
     capacity: Infinity,
     nextKey: 0,
 });
@@ -54,7 +58,14 @@ export function addFile(disk, name, bytes, { owned = false, ...rest } = {}) {
 
 function filesOn(disk, call) {
     const used = () =>
-        [...disk.cache.values()].reduce((sum, file) => sum + bytesOf(file).length, 0);
+        [...disk.cache.values()]
+            .flatMap(({ chunks }) => chunks)
+            .reduce((sum, { length }) => sum + length, 0);
+
+    function requireRoom({ length }) {
+        if (disk.capacity < Infinity && used() + length > disk.capacity)
+            throw new CodedError('disk_full');
+    }
 
     function put(area, chunks) {
         const uri = `file-${disk.nextKey++}`;
@@ -66,6 +77,7 @@ function filesOn(disk, call) {
         const file = disk.cache.get(item.uri) ?? disk.originals.get(item.uri);
         if (!file) throw new CodedError('source_unreadable');
         const bytes = bytesOf(file);
+        if (item.needsCopy) requireRoom(bytes);
         const staged = item.needsCopy && put('staging', [bytes]);
         return {
             name: item.name,
@@ -81,7 +93,7 @@ function filesOn(disk, call) {
         const uri = put(area, chunks);
         return {
             append: call('sink.append', (bytes) => {
-                if (used() + bytes.length > disk.capacity) throw new CodedError('disk_full');
+                requireRoom(bytes);
                 chunks.push(Buffer.from(bytes));
             }),
             finish: call('sink.finish', (name, mime) => {
@@ -99,8 +111,16 @@ function filesOn(disk, call) {
         clear: call('files.clear', (area) =>
             disk.cache.forEach((file, uri) => file.area === area && disk.cache.delete(uri)),
         ),
+        rename: call('files.rename', (item, name) => {
+            if (!disk.cache.has(item.uri)) throw new CodedError('write_failed');
+            return { ...item, name };
+        }),
+        peek: async ({ uri }, length) => bytesOf(disk.originals.get(uri)).subarray(0, length),
         clearLeftovers: call('files.clearLeftovers', () => {}),
-        freeSpace: call('files.freeSpace', () => disk.capacity - used()),
+        freeSpace: call(
+            'files.freeSpace',
+            () => disk.claimedSpace ?? (disk.capacity < Infinity ? disk.capacity - used() : null),
+        ),
     };
 }
 
@@ -121,14 +141,16 @@ export function memoryDevice(disk, { realScrypt = false, lingerMs = 0 } = {}) {
                 new CodedError(FAILURES[name.split('.')[0]]),
             );
 
-    function save({ name, uri }) {
+    function contentOf({ name, uri }) {
         if (!disk.cache.has(uri)) throw new CodedError('save_failed');
-        disk.saved.push({ name, bytes: bytesOf(disk.cache.get(uri)) });
+        return { name, bytes: bytesOf(disk.cache.get(uri)) };
     }
+    const save = (item) => disk.saved.push(contentOf(item));
 
     const device = {
         intercept: (name, perform) => perform(),
         nextPick: [],
+        shareOutcome: 'shared',
         setAppState(state) {
             appState = state;
             listeners.forEach((listener) => listener(state));
@@ -146,6 +168,7 @@ export function memoryDevice(disk, { realScrypt = false, lingerMs = 0 } = {}) {
         files: filesOn(disk, call),
         storage: {
             read: call('storage.read', () => disk.document),
+            remove: call('storage.remove', () => (disk.document = null)),
             write: call('storage.write', (text) => (disk.document = text)),
         },
         vaultFlag: {
@@ -162,10 +185,16 @@ export function memoryDevice(disk, { realScrypt = false, lingerMs = 0 } = {}) {
         photos: { save: call('photos.save', save) },
         share: {
             lingerMs,
-            files: call('share.files', () => true),
-            async saveToFiles(items, onSaved) {
-                for (const item of items)
+            opensSheetToSave: true,
+            files: call('share.files', (items) => {
+                if (device.shareOutcome !== 'dismissed') disk.shared.push(items.map(contentOf));
+                return device.shareOutcome;
+            }),
+            async saveToFiles(items, onSaved, signal) {
+                for (const item of items) {
+                    if (signal?.aborted) return;
                     await call('share.save', save)(item).then(() => onSaved(item));
+                }
             },
         },
     };

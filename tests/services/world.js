@@ -31,11 +31,15 @@ export async function person(name = 'Ana', options) {
 
 export const identityOf = (app) => app.vault.document().identities[0];
 export const cardOf = (app) => app.identities.cardOf(identityOf(app));
-export const importCard = (app, card) => app.contacts.accept(app.cards.inspect(card).card);
-export const entriesOf = (app) => app.job.store.getState().entries;
-export const phaseOf = (app) => app.job.store.getState().phase;
+export const importCard = (app, card) => app.contacts.accept(app.cards.read(card).offers[0].card);
+export const jobOf = (app) => app.job.store.getState();
+export const phaseOf = (app) => jobOf(app).phase;
+
+/** Each input's error code, or else its status. */
 export const outcomes = (app) =>
-    entriesOf(app).map(({ error, result }) => error?.code ?? result?.name ?? 'left');
+    jobOf(app).inputs.map(({ error, status }) => error?.code ?? status);
+export const namesOf = (rows) => rows.map(({ name }) => name);
+export const outputNames = (app) => namesOf(jobOf(app).outputs);
 
 export function strangerCard(name) {
     const core = createCore();
@@ -47,15 +51,18 @@ export async function chooseForSelf(app, items) {
     app.job.audience.toggle(identityOf(app).fingerprint);
 }
 
-/** Encrypts `content` to the app's own identity, and gives the container as a picked file. */
-export async function sealed(app, name, content) {
-    await chooseForSelf(app, [addFile(app.disk, name, content)]);
+/** Encrypts `{ name: content }` to the app's own identity, and gives the container as a picked file. */
+export async function sealed(app, contents) {
+    await chooseForSelf(app, addFiles(app, contents));
     await app.job.start();
-    const [{ output }] = entriesOf(app);
-    const item = addFile(app.disk, output.name, bytesOf(app.disk.cache.get(output.uri)));
+    const [{ name, file }] = jobOf(app).outputs;
+    const item = addFile(app.disk, name, bytesOf(app.disk.cache.get(file.uri)));
     await app.job.close();
     return item;
 }
+
+export const addFiles = ({ disk }, contents, options) =>
+    Object.entries(contents).map(([name, content]) => addFile(disk, name, content, options));
 
 /** Runs `act` just before the `count`th call named `name`. */
 export function before(app, name, count, act) {

@@ -1,0 +1,144 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import Button from '../../components/controls/button';
+import IconButton from '../../components/controls/icon_button';
+import Touchable from '../../components/controls/touchable';
+import { useApp, useWords } from '../../components/hooks/app_context';
+import FileName from '../../components/layout/file_name';
+import Icon from '../../components/layout/icon';
+import Label from '../../components/layout/label';
+import Note from '../../components/layout/note';
+import Section from '../../components/layout/section';
+import Thumbnail from '../../components/pictures/thumbnail';
+import { previewKindOf } from '../../services/jobs/previews.js';
+import Marks from '../job/marks';
+import Preview from './preview';
+
+const THUMBNAIL = 64;
+
+function Facts({ output }) {
+    const { size } = useWords();
+    return (
+        <View className="min-w-0 flex-1 gap-0.5">
+            <FileName kind="strong" name={output.name} />
+            <Label kind="small" tone="hint">
+                {size(output.size)}
+            </Label>
+            <Marks output={output} />
+        </View>
+    );
+}
+
+function Tick({ output }) {
+    const { job } = useApp();
+    const { size } = useWords();
+    const { id, name, ticked } = output;
+    return (
+        <Touchable
+            accessibilityRole="checkbox"
+            aria-label={`${name}, ${size(output.size)}`}
+            aria-checked={ticked}
+            onPress={() => job.tick([id], !ticked)}
+            className="min-h-[44px] flex-1 flex-row items-center gap-3 self-stretch"
+        >
+            <Facts output={output} />
+            <Icon
+                name={ticked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+                tone={ticked ? 'accent' : 'hint'}
+            />
+        </Touchable>
+    );
+}
+
+/** Makes `children` a button that shows the output large. */
+function Showing({ output, onShow, children }) {
+    const { t } = useWords();
+    return (
+        <Touchable
+            accessibilityRole="button"
+            aria-label={t('decrypt.show', { name: output.name })}
+            onPress={() => onShow(output.id)}
+        >
+            {children}
+        </Touchable>
+    );
+}
+
+/** One of several decrypted files. */
+export const OpenedRow = memo(function OpenedRow({ output, onShow }) {
+    const { job } = useApp();
+    const { t } = useWords();
+    const { id, name, file, status } = output;
+    const picture = (
+        <View className="overflow-hidden rounded-lg">
+            {file ? (
+                <Thumbnail item={file} size={THUMBNAIL} />
+            ) : (
+                <View
+                    className="items-center justify-center bg-line"
+                    style={{ width: THUMBNAIL, height: THUMBNAIL }}
+                >
+                    <Icon name="file-lock-outline" size={32} tone="hint" />
+                </View>
+            )}
+        </View>
+    );
+
+    return (
+        <View
+            testID="opened"
+            className="grow flex-row items-center gap-3 rounded-xl bg-card py-2 pl-2 pr-3"
+        >
+            {file && previewKindOf(file) ? (
+                <Showing output={output} onShow={onShow}>
+                    {picture}
+                </Showing>
+            ) : (
+                picture
+            )}
+            {file ? <Tick output={output} /> : <Facts output={output} />}
+            {status === 'freed' && (
+                <IconButton
+                    icon="restore"
+                    tone="accent"
+                    label={`${t('decrypt.again')}, ${name}`}
+                    onPress={() => job.decryptAgain([id])}
+                />
+            )}
+        </View>
+    );
+});
+
+/** A file that is `alone`, or a message, with its content in view. */
+export function OpenedCard({ output, alone, onShow }) {
+    const { job } = useApp();
+    const { t } = useWords();
+    const { id, file, status, isMessage } = output;
+    const kind = file && previewKindOf(file);
+    const preview = kind && <Preview item={file} whole={isMessage} />;
+
+    return (
+        <Section>
+            <View testID="opened" className="flex-row">
+                {file && !alone ? <Tick output={output} /> : <Facts output={output} />}
+            </View>
+            {kind === 'image' ? (
+                <Showing output={output} onShow={onShow}>
+                    {preview}
+                </Showing>
+            ) : (
+                preview
+            )}
+            {status === 'freed' && (
+                <>
+                    <Note>{t('decrypt.copyRemoved')}</Note>
+                    <Button
+                        kind="link"
+                        label={t('decrypt.again')}
+                        onPress={() => job.decryptAgain([id])}
+                    />
+                </>
+            )}
+        </Section>
+    );
+}

@@ -1,0 +1,161 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { idsOf, lossOnLeaving } from '../../services/jobs/job_facts.js';
+import { choosing, lettered, opened } from './jobs.js';
+import { cached, holds } from './memory_device.js';
+import { MARKER, before, jobOf, namesOf, settle } from './world.js';
+
+const marksOf = (app) => jobOf(app).outputs.map(({ marks }) => marks);
+const isUnlocked = (app) => app.session.store.getState().unlocked;
+
+async function encrypted(letters, options) {
+    const app = await choosing(lettered(letters), options);
+    await app.job.start();
+    return app;
+}
+
+test('Share uses a random name and Save the real one, unless the switch is on', async () => {
+    const [app, other] = [await encrypted('ab'), await encrypted('ab')];
+    const [{ hiddenName }] = jobOf(app).outputs;
+    assert.match(hiddenName, /^[0-9a-f]{8}\.dfx$/);
+    assert.notEqual(hiddenName, jobOf(other).outputs[0].hiddenName);
+    for (const shareRealNames of [false, true, false]) {
+        await app.vault.prefer({ shareRealNames });
+        await app.sending.send('share');
+    }
+    await app.sending.send('files');
+    assert.deepEqual(namesOf(app.disk.shared.flat()), [hiddenName, 'a +1.dfx', hiddenName]);
+    assert.deepEqual(namesOf(app.disk.saved), ['a +1.dfx']);
+});
+
+test('the main buttons send what has not gone that way, and all once all have', async () => {
+    const app = await choosing(lettered('abcd'), { sendAs: 'each' });
+    before(app, 'files.create', 3, app.job.cancel);
+    await app.job.start();
+    await app.sending.send('files');
+    await app.job.resume();
+    await app.sending.send('files');
+    const all = ['a.dfx', 'b.dfx', 'c.dfx', 'd.dfx'];
+    assert.deepEqual(namesOf(app.disk.saved.splice(0)), all);
+    await app.sending.send('files', { id: jobOf(app).outputs[1].id });
+    await app.sending.send('files');
+    assert.deepEqual(namesOf(app.disk.saved), ['b.dfx', ...all]);
+    await app.sending.send('share');
+    assert.equal(app.disk.shared[0].length, 4);
+});
+
+test('a dismissed sheet is no share, and an unconfirmed one is neither skipped nor deleted', async () => {
+    const app = await encrypted('ab', { sendAs: 'each', owned: true });
+    app.device.shareOutcome = 'dismissed';
+    await app.sending.send('share');
+    assert.deepEqual(marksOf(app), [[], []]);
+    app.device.shareOutcome = 'unknown';
+    await app.sending.send('share', { id: jobOf(app).outputs[0].id });
+    await app.sending.send('share');
+    assert.deepEqual(
+        app.disk.shared.map(({ length }) => length),
+        [1, 2],
+    );
+    assert.deepEqual([lossOnLeaving(jobOf(app)), holds(app.disk, MARKER)], ['unsent', true]);
+    await app.sending.confirmShare();
+    assert.deepEqual([lossOnLeaving(jobOf(app)), holds(app.disk, MARKER)], [null, false]);
+});
+
+test('Done deletes output unless another app may be reading it', async () => {
+    const app = await encrypted('abcd', { sendAs: 'each' });
+    const [shared, offered, saved] = jobOf(app).outputs;
+    await app.sending.send('share', shared);
+    app.device.shareOutcome = 'unknown';
+    await app.sending.send('share', offered);
+    await app.sending.send('files', saved);
+    assert.equal(app.disk.cache.size, 4);
+    await app.job.close();
+    assert.deepEqual([...app.disk.cache.keys()], [shared.file.uri, offered.file.uri]);
+});
+
+test('only ticked files leave, and only those are deleted', async () => {
+    const app = await opened({
+        'a.heic': 'a',
+        'b.svg': 'b',
+        'c.mov': 'c',
+        'd.pdf': 'd',
+        'e.jpg': 'e',
+    });
+    app.job.tick(idsOf(jobOf(app).outputs.slice(3)), false);
+    await app.sending.send('photos');
+    assert.deepEqual(namesOf(app.disk.saved), ['a.heic', 'c.mov']);
+    await app.sending.send('share');
+    assert.deepEqual(namesOf(app.disk.shared.flat()), ['b.svg']);
+    assert.deepEqual(marksOf(app), [['photos'], ['share'], ['photos'], [], []]);
+    assert.equal(cached(app.disk, 'plain').length, 2);
+});
+
+for (const [way, call] of [
+    ['files', 'share.save'],
+    ['photos', 'photos.save'],
+]) {
+    test(`a long save to ${way} shows its count, and a cancel keeps the rest`, async (t) => {
+        const app = await opened({ 'a.jpg': 'a', 'b.jpg': 'b', 'c.jpg': 'c' });
+        t.mock.timers.enable({ apis: ['setTimeout', 'Date'], now: 1000 });
+        let seen;
+        before(app, call, 2, () => {
+            t.mock.timers.tick(500);
+            seen = [app.sending.progress.getState(), app.device.awake];
+            app.sending.cancel();
+        });
+        await app.sending.send(way);
+        assert.deepEqual(seen, [{ done: 1, count: 3, isLong: true }, true]);
+        assert.deepEqual([marksOf(app), app.disk.cache.size], [[[way], [way], []], 1]);
+    });
+}
+
+test('on Android shared plaintext stays until the user has been back for a minute', async (t) => {
+    for (const shareOutcome of ['shared', 'unknown']) {
+        const app = await opened(lettered('a'), { lingerMs: 60_000 });
+        await app.vault.configure({ autoLockSeconds: 900 });
+        t.mock.timers.enable({ apis: ['setTimeout'] });
+        const stillThereAfter = async (ms) => {
+            t.mock.timers.tick(ms);
+            await settle();
+            return holds(app.disk, MARKER);
+        };
+        app.device.shareOutcome = shareOutcome;
+        await app.sending.send('share');
+        await app.job.close();
+        app.device.setAppState('background');
+        assert.equal(await stillThereAfter(120_000), true);
+        app.device.setAppState('active');
+        assert.deepEqual([await stillThereAfter(59_999), await stillThereAfter(1)], [true, false]);
+        t.mock.timers.reset();
+    }
+});
+
+test('"immediately" gives the app that decrypted files were shared to one minute', async (t) => {
+    const app = await opened(lettered('a'), { lingerMs: 60_000 });
+    await app.vault.configure({ autoLockSeconds: 0 });
+    t.mock.timers.enable({ apis: ['setTimeout', 'Date'] });
+    await app.sending.send('share');
+    t.mock.timers.tick(200);
+    app.device.setAppState('background');
+    t.mock.timers.tick(59_000);
+    assert.deepEqual([isUnlocked(app), holds(app.disk, MARKER)], [true, true]);
+    t.mock.timers.tick(1000);
+    await settle();
+    assert.deepEqual([isUnlocked(app), holds(app.disk, MARKER)], [false, false]);
+});
+
+test('a save excuses an absence only while a sheet of the system is up', async () => {
+    for (const [opensSheetToSave, file, stays] of [
+        [true, 1, true],
+        [true, 3, false],
+        [false, 1, false],
+    ]) {
+        const app = await encrypted('abc', { sendAs: 'each' });
+        await app.vault.configure({ autoLockSeconds: 0 });
+        app.share.opensSheetToSave = opensSheetToSave;
+        before(app, 'share.save', file, () => app.device.setAppState('background'));
+        await app.sending.send('files');
+        assert.deepEqual([isUnlocked(app), app.disk.saved.length], [stays, 3]);
+        app.device.setAppState('active');
+    }
+});
