@@ -159,7 +159,7 @@ test('randomness is installed where there is none, for arrays of any length', ()
 });
 
 test('a file goes through the core on the engine and back', async () => {
-    const core = createCore(engine.load());
+    const core = createCore(await engine.load());
     const keys = core.generateKeys();
     const content = 'abc'.repeat(50_000);
 

@@ -1,14 +1,13 @@
 /** Installs the fake phone. The factories close over it, so it outlives `jest.resetModules()`. */
 import 'react-native-gesture-handler/jestSetup';
 
-import nodeCrypto from 'node:crypto';
-
 import expoConfig from '../../../app.config';
 import { cameraModule } from './camera';
 import { documentPicker } from './documents';
 import { fileSystem, legacyFileSystem } from './file_system';
 import phone from './index';
 import { mediaLibrary } from './library';
+import { installQuickCrypto } from './quick_crypto';
 import { linking, multiShare, sharing, textShare } from './sharing';
 import { isIos, state } from './state';
 import * as system from './system';
@@ -35,13 +34,13 @@ const MODULES = {
     'expo-constants': asDefault({ expoConfig }),
     '@react-native-async-storage/async-storage': asDefault(system.asyncStorage),
     'react-native-share': asDefault(multiShare),
-    'react-native-quick-crypto': asDefault(nodeCrypto),
     'react-native/Libraries/AppState/AppState': asDefault(system.appState),
     'react-native/Libraries/Share/Share': asDefault(textShare),
     'react-native/Libraries/Vibration/Vibration': asDefault(system.vibration),
 };
 
 Object.entries(MODULES).forEach(([name, exports]) => jest.doMock(name, () => exports));
+installQuickCrypto();
 
 jest.doMock(PLATFORM, () => {
     const actual = jest.requireActual(PLATFORM);
