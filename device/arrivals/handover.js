@@ -1,17 +1,16 @@
 /** The folders where pickers and other apps leave copies for the app, and their sweeping. */
 import { Directory, File, Paths } from 'expo-file-system';
-import { getLinkingURL } from 'expo-linking';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { deleteIfPresent, ownedItem, unusableItem } from '../files/areas';
 import { fillSlot, requireReadable, requireSize } from '../files/copies';
 import { quietly } from '../failure';
-import lifecycle from '../lifecycle';
+import { withKey } from '../files/sameness';
 
 /** The last is the disk cache of Android's Image, which is meant for network pictures only. */
 const LIBRARY_CACHES = ['DocumentPicker', 'expo-sharing', 'image_cache'];
-const APPLE_INBOX = /^(Documents\/Inbox|tmp\/[^/]+-Inbox)\/[^/]/;
+const APPLE_INBOX = /^Documents\/Inbox\/[^/]/;
 
 let underWay = 0;
 
@@ -36,7 +35,7 @@ export function isInAppleInbox(uri) {
 export async function incomingItem(described, fill) {
     try {
         const file = await fillSlot('incoming', described, fill);
-        return ownedItem(file, described.name, described.mime);
+        return await withKey(ownedItem(file, described.name, described.mime));
     } catch (error) {
         return unusableItem(described, error.code);
     }
@@ -51,21 +50,15 @@ export const adoptCopy = (uri, described) =>
         await copy.move(target);
     });
 
-function appleInboxEntries() {
-    const temporary = new Directory(appleHome(), 'tmp');
-    // iOS puts an opened file there before it wakes the app, and names it only afterwards.
-    const inboxes =
-        lifecycle.current() === 'background' ? [] : [new Directory(Paths.document, 'Inbox')];
-    if (temporary.exists) {
-        inboxes.push(...temporary.list().filter(({ name }) => name.endsWith('-Inbox')));
-    }
-    const waiting = getLinkingURL();
-    const kept = waiting?.startsWith('file:') ? pathInAppleHome(waiting) : null;
-    return inboxes
-        .filter((inbox) => inbox instanceof Directory && inbox.exists)
-        .flatMap((inbox) => inbox.list())
-        .filter(({ uri }) => pathInAppleHome(uri) !== kept);
-}
+const entriesOf = (folder) => (folder instanceof Directory && folder.exists ? folder.list() : []);
+
+/** What other apps have opened in this one on iOS. It is taken in, and never swept. */
+export const appleInbox = () => entriesOf(new Directory(Paths.document, 'Inbox'));
+
+const applePickerCopies = () =>
+    entriesOf(new Directory(appleHome(), 'tmp'))
+        .filter(({ name }) => name.endsWith('-Inbox'))
+        .flatMap(entriesOf);
 
 /**
  * Deletes what nobody is waiting for. While a handover is under way it does nothing, and the
@@ -83,7 +76,7 @@ export function sweepHandovers() {
     };
     const discard = (entry) => attempt(() => deleteIfPresent(entry));
     LIBRARY_CACHES.forEach((name) => discard(new Directory(Paths.cache, name)));
-    if (Platform.OS === 'ios') attempt(() => appleInboxEntries().forEach(discard));
+    if (Platform.OS === 'ios') attempt(() => applePickerCopies().forEach(discard));
     // This also empties the share extension's folder.
     attempt(() => getSharedPayloads().length === 0 && clearSharedPayloads());
     if (failures.length > 0) throw failures[0];

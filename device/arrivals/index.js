@@ -2,45 +2,63 @@ import { addEventListener, clearInitialURL, getInitialURL, getLinkingURL } from 
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { droppedItem, isFileUri, openedItem, sharedContent } from './items';
+import { copiedItem, droppedItem, inboxItems, isFileUri, sharedContent } from './items';
 import { quietly } from '../failure';
-import { duringHandover } from './handover';
+import { appleInbox, duringHandover, isInAppleInbox } from './handover';
 import lifecycle from '../lifecycle';
 
 /** The link with which expo-sharing announces a share. */
 const SHARE_SIGNAL = /^[^:]+:\/\/expo-sharing\/?$/;
 
-function waitingPayloads() {
+const onIos = Platform.OS === 'ios';
+
+function orElse(fallback, ask) {
     try {
-        return getSharedPayloads();
+        return ask();
     } catch {
-        return [];
+        return fallback;
     }
 }
 
+const waitingPayloads = () => orElse([], getSharedPayloads);
+
 const keyOf = (payloads) => JSON.stringify(payloads.map(({ value }) => value));
 
-function subscribe(listener) {
+/** `onReceiving` hears true as an intake starts, and false once all have reached `listener`. */
+function subscribe(listener, onReceiving) {
     // One arrival is announced in several ways, so each is remembered until it has been taken in.
     const pending = new Set();
     let queue = Promise.resolve();
+    let undelivered = 0;
     let subscribed = true;
 
-    function takeIn(key, work) {
+    async function takeIn(key, work) {
         if (pending.has(key)) return;
         pending.add(key);
         const previous = queue;
         queue = duringHandover(() => previous.then(work).finally(() => pending.delete(key)));
-        queue.then((arrival) => subscribed && listener(arrival));
+        if (undelivered++ === 0) onReceiving?.(true);
+        try {
+            const arrival = await queue;
+            if (subscribed && arrival.items.length + arrival.texts.length > 0) {
+                await listener(arrival);
+            }
+        } finally {
+            if (--undelivered === 0) onReceiving?.(false);
+        }
+    }
+
+    /** Of the files that start the app, iOS names one, so all that wait in its inbox are taken. */
+    function takeInbox() {
+        if (orElse([], appleInbox).length === 0) return;
+        takeIn(Symbol('inbox'), async () => ({ items: await inboxItems(), texts: [] }));
     }
 
     function takeOpened(url) {
         if (!isFileUri(url ?? '')) return;
-        takeIn(url, async () => {
-            const item = await openedItem(url);
-            await quietly(() => getLinkingURL() === url && clearInitialURL());
-            return { items: [item], texts: [] };
-        });
+        if (getLinkingURL() === url) clearInitialURL();
+        if (onIos && orElse(false, () => isInAppleInbox(url))) takeInbox();
+        else takeIn(url, async () => ({ items: [await copiedItem(url)], texts: [] }));
     }
 
     /** Returns whether the library held anything. */
@@ -50,7 +68,7 @@ function subscribe(listener) {
         const key = keyOf(payloads);
         const isLatest = () => keyOf(waitingPayloads()) === key;
         takeIn(key, async () => {
-            const content = await sharedContent(payloads, isLatest());
+            const content = await sharedContent(payloads, isLatest);
             // Clearing would also destroy a share that came meanwhile.
             await quietly(() => isLatest() && clearSharedPayloads());
             return content;
@@ -59,7 +77,7 @@ function subscribe(listener) {
     }
 
     function reportIfDropped(url) {
-        if (Platform.OS !== 'android' || !SHARE_SIGNAL.test(url ?? '')) return;
+        if (onIos || !SHARE_SIGNAL.test(url ?? '')) return;
         takeIn(url, () => ({ items: [droppedItem()], texts: [] }));
     }
 
@@ -74,6 +92,7 @@ function subscribe(listener) {
     });
     // No link is sent when Android starts a new activity for a running app.
     const stopWatching = lifecycle.subscribe((state) => state === 'active' && takeWaiting());
+    if (onIos) takeInbox();
     if (!takeWaiting()) quietly(getInitialURL).then(reportIfDropped);
 
     return () => {

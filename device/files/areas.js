@@ -13,29 +13,56 @@ import { isImage } from './file_types';
 /** File systems start refusing writes a little before they report no space at all. */
 const RESERVE_BYTES = 4 * 1024 * 1024;
 
-export function areaFolder(area) {
-    if (!AREAS.includes(area)) throw new RangeError(`Unknown area: ${area}`);
-    return new Directory(Paths.cache, area);
+/** Making a `File` or `Directory` parses a URL, slowly on a phone, so the areas are kept as text. */
+const AREA_URIS = new Map(AREAS.map((area) => [area, new Directory(Paths.cache, area).uri]));
+
+const IN_SLOT = /^(.+\/)([\w-]+\/)[^/]+$/;
+
+function areaUri(area) {
+    if (!AREA_URIS.has(area)) throw new RangeError(`Unknown area: ${area}`);
+    return AREA_URIS.get(area);
 }
 
+export const areaFolder = (area) => new Directory(areaUri(area));
+
 export function newSlot(area) {
-    const slot = new Directory(areaFolder(area), randomUUID());
+    const slot = new Directory(areaUri(area) + randomUUID());
     slot.create({ intermediates: true });
     return slot;
 }
 
 /** The slot of an owned item; null for anything that is not the app's to move or delete. */
 export function slotOf(item) {
-    if (!item.owned) return null;
-    const slot = new File(item.uri).parentDirectory;
-    const area = slot.parentDirectory.uri;
-    return AREAS.some((name) => areaFolder(name).uri === area) ? slot : null;
+    const [, area, slot] = (item.owned && IN_SLOT.exec(item.uri)) || [];
+    return [...AREA_URIS.values()].includes(area) ? new Directory(area + slot) : null;
 }
 
 /** The library's own joining resolves `..` and leaves brackets in a form that Android rejects. */
 export function fileIn(folder, name) {
     if (/^\.{0,2}$|\//.test(name)) throw new RangeError('Not a file name');
     return new File(folder.uri + encodeURIComponent(name));
+}
+
+/** Gives an owned item's file the name `name`, and returns that file. */
+export async function moveWithinSlot(item, name) {
+    const file = fileIn(slotOf(item), name);
+    if (file.uri !== item.uri) await new File(item.uri).move(file);
+    return file;
+}
+
+/** Lends each file its item's name for the length of `work(uris)`, which spares a second copy. */
+export async function underOwnNames(items, work) {
+    const files = [];
+    try {
+        for (const item of items) files.push(await moveWithinSlot(item, item.name));
+        return await work(files.map(({ uri }) => uri));
+    } finally {
+        for (const [index, file] of files.entries()) {
+            const { uri } = items[index];
+            // A lock may have deleted it meanwhile.
+            if (file.uri !== uri && file.exists) await file.move(new File(uri));
+        }
+    }
 }
 
 export function deleteIfPresent(entry) {

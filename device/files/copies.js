@@ -34,21 +34,25 @@ export function requireSize(file, reported) {
     if (reported && file.size !== reported) throw new CodedError('source_unreadable');
 }
 
-/** Copies a content:// or file:// URI, whole or not at all. */
-export async function copyChecked(uri, target) {
-    const source = new File(uri);
-    const isProvided = uri.startsWith('content:');
-    // The legacy call reads to the end, but leaves its streams open, so it is the second choice.
-    const copyAsStream = () => copyAsync({ from: uri, to: target.uri });
-    // `File` tidies a URI as if it were a path, and a provider's grant is for the exact one.
-    if (isProvided && source.uri !== uri) return copyAsStream();
-    // For a provider `exists` opens the file on this thread, which may start a download.
-    if (!isProvided) requireReadable(source);
-    await source.copy(target);
-    // A provider that streams its bytes copies as empty, with no error.
-    if (target.size === 0) {
+/** Null where `File` would tidy the URI as if it were a path: a grant is for the exact one. */
+export function providedFile(uri) {
+    const file = new File(uri);
+    return file.uri === uri ? file : null;
+}
+
+/**
+ * Copies a content:// or file:// URI. Resolves to whether it came as a stream, which can end early
+ * with no error.
+ */
+export async function copyWhole(uri, target) {
+    const source = uri.startsWith('content:') ? providedFile(uri) : new File(uri);
+    if (source) {
+        await source.copy(target);
+        // A provider that streams its bytes copies as empty, with no error.
+        if (target.size > 0) return false;
         target.delete();
-        await copyAsStream();
     }
-    requireSize(target, source.size);
+    // This leaves its streams open and holds up Android's other modules, so it comes second.
+    await copyAsync({ from: uri, to: target.uri });
+    return true;
 }

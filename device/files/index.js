@@ -6,23 +6,27 @@ import {
     areaFolder,
     deleteIfPresent,
     fileIn,
+    moveWithinSlot,
     newSlot,
     ownedItem,
     slotOf,
     writeFailure,
 } from './areas';
-import { copyChecked, fillSlot } from './copies';
+import { fillSlot } from './copies';
+import { copyOriginal, firstBytes, requireUnchanged } from './originals';
+import { forgetCopy } from './sameness';
 import { coded, failingAs, quietly } from '../failure';
 import { correctedType, SIGNATURE_BYTES } from './file_types';
 import { sweepHandovers } from '../arrivals/handover';
 import { copyAppleAsset, isAppleAsset } from '../photos/asset_bytes';
+import { sweepMotion } from '../photos/live_photos';
 
 const deleteStaged = (file) => deleteIfPresent(file.parentDirectory);
 
 /** A copy cannot be stopped, so a cancel walks away from it and deletes it when it lands. */
 function stage(item, signal) {
     const copy = (target) =>
-        isAppleAsset(item.uri) ? copyAppleAsset(item, target) : copyChecked(item.uri, target);
+        isAppleAsset(item.uri) ? copyAppleAsset(item, target) : copyOriginal(item, target);
     return new Promise((resolve, reject) => {
         const cancel = () => reject(new CodedError('cancelled'));
         signal?.addEventListener('abort', cancel);
@@ -52,9 +56,11 @@ async function open(item, signal) {
     }
 
     try {
-        handle = (staged ?? new File(item.uri)).open(FileMode.ReadOnly);
+        const file = staged ?? new File(item.uri);
+        handle = file.open(FileMode.ReadOnly);
         const { size } = handle;
         if (size === null) throw new CodedError('source_unreadable');
+        if (!staged && !item.owned) requireUnchanged(item, file, size);
         const { name, mime } = isAppleAsset(item.uri)
             ? correctedType(item, await read(0, SIGNATURE_BYTES))
             : item;
@@ -84,8 +90,7 @@ async function create(area) {
     try {
         await writing(() => {
             slot = newSlot(area);
-            // The slot's random name is one that `finish` will not be given.
-            partial = fileIn(slot, slot.name);
+            partial = fileIn(slot, 'partial');
             partial.create();
             handle = partial.open(FileMode.WriteOnly);
         });
@@ -100,30 +105,35 @@ async function create(area) {
             writing(async () => {
                 handle.close();
                 const file = fileIn(slot, name);
-                await partial.move(file);
+                if (file.uri !== partial.uri) await partial.move(file);
                 return ownedItem(file, name, mime);
             }),
         discard,
     };
 }
 
-async function rename(item, name) {
-    if (name === item.name) return item;
-    const file = fileIn(slotOf(item), name);
-    if (file.uri !== item.uri) await new File(item.uri).move(file);
-    return ownedItem(file, name, item.mime);
+function remove(item) {
+    forgetCopy(item);
+    deleteIfPresent(slotOf(item));
 }
 
 export default {
     open,
     create,
-    rename: (item, name) => writing(() => rename(item, name)),
-    remove: (item) => failingAs('write_failed', () => deleteIfPresent(slotOf(item))),
-    clear: (area) => failingAs('write_failed', () => deleteIfPresent(areaFolder(area))),
+
+    /** The start of a `needsCopy` item without the copy, or null if it cannot be had so. */
+    peek: async (item, length) => (await quietly(() => firstBytes(item, length))) ?? null,
+
+    rename: (item, name) =>
+        writing(async () => ownedItem(await moveWithinSlot(item, name), name, item.mime)),
+    remove: (item) => failingAs('write_failed', () => remove(item)),
+    clear: (area) =>
+        failingAs('write_failed', () => {
+            deleteIfPresent(areaFolder(area));
+            if (area === 'staging') sweepMotion();
+        }),
     clearLeftovers: () => failingAs('write_failed', sweepHandovers),
 
     /** Unlike `Paths.availableDiskSpace`, this counts what iOS frees on demand. */
     freeSpace: async () => (await quietly(getFreeDiskStorageAsync)) ?? null,
-
-    preview: async ({ uri }) => ({ uri, release() {} }),
 };

@@ -7,10 +7,10 @@ import { isImage } from './file_types';
 import { adoptCopy, duringHandover, pathInAppleHome } from '../arrivals/handover';
 
 /** iOS hands over a copy inside the app's container; Android, the original's content:// URI. */
-function pickedItem({ uri, name, mimeType, size }) {
+function pickedItem({ uri, name, mimeType, size, lastModified: modified }) {
     const described = { name, mime: mimeType ?? typeOf(name), size: size ?? null };
     if (Platform.OS === 'ios' && pathInAppleHome(uri) !== null) return adoptCopy(uri, described);
-    const item = { ...described, uri, owned: false, needsCopy: !uri.startsWith('file:') };
+    const item = { ...described, uri, modified, owned: false, needsCopy: !uri.startsWith('file:') };
     return isImage(item.mime) ? { ...item, thumbnail: uri } : item;
 }
 
@@ -18,7 +18,9 @@ async function pickDocuments(multiple) {
     // The library's own cache copy blocks Android's UI thread, and is a second one on iOS.
     const options = { type: '*/*', multiple, copyToCacheDirectory: false };
     const { canceled, assets } = await getDocumentAsync(options);
-    return canceled ? [] : Promise.all(assets.map(pickedItem));
+    const items = [];
+    for (const asset of canceled ? [] : assets) items.push(await pickedItem(asset));
+    return items;
 }
 
 export default {

@@ -1,14 +1,19 @@
 /** Saving into a folder that the user grants on Android. */
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
-import { CodedError } from '../../core/index.js';
+import { CodedError, shortenName } from '../../core/index.js';
 import { fileIn } from '../files/areas';
-import { quietly } from '../failure';
+import { nextTurn, PIECE_BYTES } from '../files/pieces';
+import { failingAs, quietly } from '../failure';
 import { BINARY_TYPE, extensionOf } from '../../core/file_types.js';
 
-const PIECE_BYTES = 4 * 1024 * 1024;
+/** The most that is held in memory to be written as one stream. */
+const ONE_STREAM_BYTES = 24 * 1024 * 1024;
 
-const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
+/** A file system's 255 bytes, less the longest number that Android adds, " (32)". */
+const NUMBERED_NAME_BYTES = 250;
+
+const inFolder = (work) => failingAs('folder_refused', work);
 
 /** A provider keeps a name's extension only when it is given Android's own type for it. */
 function androidType(name) {
@@ -16,29 +21,43 @@ function androidType(name) {
     return (extension && fileIn(Paths.cache, `file.${extension}`).type) || BINARY_TYPE;
 }
 
-/** Each piece opens the target anew: garbage collection can close a handle on a document. */
+/** The provider numbers a name that is taken, and fails if that makes it too long. */
+function createDocument(folder, name) {
+    try {
+        return folder.createFile(name, androidType(name));
+    } catch (error) {
+        const shorter = shortenName(name, NUMBERED_NAME_BYTES);
+        if (shorter === name) throw error;
+        return createDocument(folder, shorter);
+    }
+}
+
+/**
+ * Garbage collection can close a handle on a document, so each piece opens the target anew. A cloud
+ * folder may refuse to append, or start again from nothing.
+ */
 async function fill(target, handle, signal) {
     const { size } = handle;
     for (let written = 0; written < size;) {
         if (signal?.aborted) throw new CodedError('cancelled');
-        const piece = handle.readBytes(PIECE_BYTES);
-        if (piece.length === 0) break;
-        target.write(piece, { append: written > 0 });
+        const piece = handle.readBytes(size <= ONE_STREAM_BYTES ? size : PIECE_BYTES);
+        if (piece.length === 0) throw new CodedError('save_failed');
+        await inFolder(() => target.write(piece, { append: written > 0 }));
         written += piece.length;
         await nextTurn();
     }
-    if (target.size !== size) throw new CodedError('save_failed');
+    if (target.size !== size) throw new CodedError('folder_refused');
 }
 
 /**
- * The provider makes the document, numbering its name on a clash. `File.copy` is not used because
- * it never says which document it made, and deleting a partial one would take a guess.
+ * `File.copy` is not used: it cannot be stopped, lists the whole folder for each file, and never
+ * says which document it made, so deleting a partial one would take a guess.
  */
 async function saveOne(item, folder, signal) {
     const handle = new File(item.uri).open(FileMode.ReadOnly);
     try {
-        const target = folder.createFile(item.name, androidType(item.name));
-        if (target.size > 0) throw new CodedError('save_failed');
+        const target = await inFolder(() => createDocument(folder, item.name));
+        if (target.size > 0) throw new CodedError('folder_refused');
         try {
             await fill(target, handle, signal);
         } catch (error) {

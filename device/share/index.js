@@ -6,6 +6,7 @@ import MultiShare from 'react-native-share';
 import { CodedError } from '../../core/index.js';
 import { failingAs } from '../failure';
 import { BINARY_TYPE } from '../../core/file_types.js';
+import { underOwnNames } from '../files/areas';
 import { saveToFolder } from './folder_save';
 import lifecycle from '../lifecycle';
 
@@ -14,9 +15,8 @@ const ANDROID_LINGER_MS = 60_000;
 const onAndroid = Platform.OS === 'android';
 
 /** Given a missing file, the system's sheets share nothing or crash. */
-function urisOf(items, code) {
+function requireFiles(items, code) {
     if (!items.every(({ uri }) => new File(uri).exists)) throw new CodedError(code);
-    return items.map(({ uri }) => uri);
 }
 
 /** Settles with `sheet`, or when the user comes back to the app, whichever is first. */
@@ -34,7 +34,8 @@ function untilBack(sheet) {
  * that it never declares. Most apps then answer as a closed sheet does, so only an OK is certain.
  */
 async function shareFiles(items, title) {
-    const urls = urisOf(items, 'share_failed');
+    requireFiles(items, 'share_failed');
+    const urls = items.map(({ uri }) => uri);
     const sheet = () => MultiShare.open({ urls, title, failOnCancel: false });
     if (!onAndroid) return (await sheet()).success ? 'shared' : 'dismissed';
     if (urls.length === 1) {
@@ -54,7 +55,8 @@ async function shareText(message, title) {
 /** The system's export picker, which asks the user before it replaces a file. */
 async function exportToFiles(items, onSaved) {
     try {
-        await MultiShare.open({ urls: urisOf(items, 'save_failed'), saveToFiles: true });
+        requireFiles(items, 'save_failed');
+        await underOwnNames(items, (urls) => MultiShare.open({ urls, saveToFiles: true }));
     } catch (error) {
         if (error.code === 'CANCELLED') return;
         throw error;

@@ -6,7 +6,9 @@ import phone from './fakes';
 import { APP_ID } from './fakes/state';
 import { AWKWARD_NAMES, isIos, MIB, onAndroid, onIos, readAll, settle } from './helpers';
 
-let received, unsubscribe;
+let received, receiving, unsubscribe;
+
+const TRANSFER = isIos ? 'move' : 'copy';
 
 const document = (name, more) => phone.addDocument({ name, bytes: `in ${name.length}`, ...more });
 
@@ -15,7 +17,11 @@ async function launch() {
     await files.clear('incoming');
     await files.clearLeftovers();
     received = [];
-    unsubscribe = arrivals.subscribe((arrival) => received.push(arrival));
+    receiving = [];
+    unsubscribe = arrivals.subscribe(
+        (arrival) => received.push(arrival),
+        (busy) => receiving.push([busy, received.length]),
+    );
     await settle();
 }
 
@@ -36,8 +42,17 @@ afterEach(() => {
 describe('at launch', () => {
     test('nothing arrives unasked', async () => {
         await launch();
-        expect(await outcomes()).toEqual([]);
+        expect([await outcomes(), receiving]).toEqual([[], []]);
     });
+
+    onIos(() =>
+        test('several opened files arrive together, though only one is announced', async () => {
+            phone.openIn(document('a'), document('bb'), document('ccc'));
+            await launch();
+            expect(await outcomes()).toEqual([['in 1', 'in 2', 'in 3']]);
+            expect(received[0].items.map(({ name }) => name)).toEqual(['a', 'bb', 'ccc']);
+        }),
+    );
 
     test.each([
         ['share', (sent) => phone.share({ documents: [sent] })],
@@ -76,9 +91,30 @@ describe('while running', () => {
         },
     );
 
-    test('a file of a text type is a file', async () => {
-        phone.share({ documents: [document('a.csv')] });
-        expect(await outcomes()).toEqual([['in 5']]);
+    test.each(['a.csv', 'a.txt'])('%s is a file, with or without a caption', async (name) => {
+        phone.share({ documents: [document(name)] });
+        await settle();
+        phone.share({ documents: [document(name)], text: 'caption' });
+        expect(await outcomes()).toEqual([['in 5'], isIos ? ['in 5', 'caption'] : ['in 5']]);
+    });
+
+    test('an opened file keeps its name', async () => {
+        phone.openIn(document('scan [1].pdf.dfx'));
+        await settle();
+        expect(received).toMatchObject([{ items: [{ name: 'scan [1].pdf.dfx' }] }]);
+    });
+
+    test('receiving is reported from the first share until the last is delivered', async () => {
+        const finish = phone.hold(TRANSFER);
+        ['a', 'bb'].forEach((name) => phone.share({ documents: [document(name)] }));
+        await settle();
+        expect(receiving).toEqual([[true, 0]]);
+        finish();
+        await settle();
+        expect(receiving).toEqual([
+            [true, 0],
+            [false, 2],
+        ]);
     });
 
     test('the same file can be sent again', async () => {
@@ -88,10 +124,12 @@ describe('while running', () => {
             await settle();
         }
         expect(await outcomes()).toEqual([['in 5'], ['in 5'], ['in 5']]);
+        const keys = received.map(({ items }) => items[0].key);
+        expect(keys).toEqual(Array(3).fill(received[0].items[0].uri));
     });
 
     test('a lock and further shares during an intake lose nothing', async () => {
-        const finish = phone.hold('move');
+        const finish = phone.hold(TRANSFER);
         for (const name of ['a', 'bb', 'ccc']) {
             phone.share({ documents: [document(name)] });
             await settle();
@@ -103,7 +141,7 @@ describe('while running', () => {
     });
 
     test('an item that cannot be taken in is reported, and the rest go on', async () => {
-        phone.fail('move');
+        phone.fail(TRANSFER);
         phone.share({ documents: [document('a'), document('bb')] });
         expect(await outcomes()).toEqual([['source_unreadable', 'in 2']]);
         expect(phone.appFiles()).toHaveLength(1);
@@ -128,6 +166,18 @@ describe('while running', () => {
     );
 
     onIos(() => {
+        test('files opened together come once, and one that fails does not linger', async () => {
+            phone.fail('move');
+            phone.openIn(document('a'), document('bb'));
+            expect(await outcomes()).toEqual([['source_unreadable', 'in 2']]);
+            expect(phone.appFiles()).toHaveLength(1);
+        });
+
+        test('an item that the extension could not copy is not lost in silence', async () => {
+            phone.share({ documents: [document('a', { unreadable: true }), document('bb')] });
+            expect(await outcomes()).toEqual([['not_handed_over', 'in 2']]);
+        });
+
         test('a file opened where it lies is copied, not moved', async () => {
             const { path } = phone.addAsset({ name: 'a.jpg', bytes: 'theirs' });
             for (const time of [1, 2]) {
@@ -152,26 +202,46 @@ describe('while running', () => {
         test('one provider that refuses does not fail the share', async () => {
             phone.share({ documents: [document('a', { unreadable: true }), document('b.png')] });
             expect(await outcomes()).toEqual([['source_unreadable', 'in 5']]);
-            expect(received[0].items[1].name).toMatch(/\.png$/);
+            expect(received[0].items[1].name).toBe('b.png');
         });
 
-        test('a copy that the library silently gave up is a full disk', async () => {
+        test('a file whose provider gives no name is named after its type', async () => {
+            phone.fail('name');
+            phone.share({ documents: [document('b.png')] });
+            await settle();
+            expect(received[0].items[0].name).toMatch(/^\d+\.png$/);
+        });
+
+        test('copying holds up neither the other modules nor the screen', async () => {
+            const unsized = { uri: 'content://com.example.files/1', reportedSize: null };
+            phone.share({ documents: [document('a'), document('bb', unsized)] });
+            expect(await outcomes()).toEqual([['in 1', 'in 2']]);
+            expect(phone.stalls).toEqual([]);
+        });
+
+        test('a copy that does not fit is a full disk', async () => {
             phone.setCapacity(8 * MIB);
             phone.share({ documents: [document('a', { bytes: new Uint8Array(9 * MIB) })] });
             expect(await outcomes()).toEqual([['disk_full']]);
         });
 
-        test('a copy that is cut short is refused', async () => {
-            phone.share({ documents: [document('a', { reportedSize: 99 })] });
-            expect(await outcomes()).toEqual([['source_unreadable']]);
+        test('a stream is copied once, and refused if it is cut short', async () => {
+            const streams = [99, 4, null].map((reportedSize, index) =>
+                document('a', { streamed: true, reportedSize, uri: `content://mail/${index}` }),
+            );
+            phone.share({ documents: streams });
+            expect(await outcomes()).toEqual([['source_unreadable', 'in 1', 'in 1']]);
+            expect(phone.stalls).toEqual(['queue', 'queue', 'queue']);
+            expect(phone.appFiles()).toHaveLength(2);
         });
     });
 });
 
-test('a lone plain-text file, which Android drops, is not lost in silence', async () => {
-    phone.share({ documents: [document('a.txt')] });
-    await launch();
-    phone.share({ documents: [document('a.txt')] });
-    const outcome = [isIos ? 'in 5' : 'not_handed_over'];
-    expect(await outcomes()).toEqual([outcome, outcome]);
-});
+onAndroid(() =>
+    test('a share in which the library finds nothing is not lost in silence', async () => {
+        phone.share({});
+        await launch();
+        phone.share({});
+        expect(await outcomes()).toEqual([['not_handed_over'], ['not_handed_over']]);
+    }),
+);

@@ -21,6 +21,9 @@ export const AWKWARD_NAMES = [
     '.hidden',
 ];
 
+/** 255 bytes, the most that a file system takes. */
+export const longestName = (letter) => `${'写'.repeat(82)}${letter.repeat(5)}.txt`;
+
 export const textOf = (bytes) => Buffer.from(bytes).toString('latin1');
 
 export const contents = (list) => list.map(({ name, bytes }) => [name, textOf(bytes)]);

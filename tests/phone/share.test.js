@@ -1,7 +1,20 @@
 import files from '../../device/files';
 import share from '../../device/share';
 import phone from './fakes';
-import { AWKWARD_NAMES, coded, contents, isIos, makeItem, MIB, onAndroid, settle } from './helpers';
+import {
+    AWKWARD_NAMES,
+    coded,
+    contents,
+    isIos,
+    longestName,
+    makeItem,
+    MIB,
+    onAndroid,
+    settle,
+} from './helpers';
+
+const NAMES = [...AWKWARD_NAMES, longestName('a')];
+const LARGE = 25 * MIB;
 
 const makeItems = (names) => Promise.all(names.map((name) => makeItem(name, `in ${name.length}`)));
 
@@ -32,9 +45,9 @@ describe('sharing', () => {
     });
 
     test('several files go in one sheet', async () => {
-        expect(await share.files(await makeItems(AWKWARD_NAMES), { title: 'All' })).toBe(DONE);
+        expect(await share.files(await makeItems(NAMES), { title: 'All' })).toBe(DONE);
         expect(phone.prompts).toHaveLength(1);
-        expect(contents(phone.shared[0].files)).toEqual(expectedContents(AWKWARD_NAMES));
+        expect(contents(phone.shared[0].files)).toEqual(expectedContents(NAMES));
     });
 
     test('a cancel is reported only where it is certain', async () => {
@@ -91,6 +104,17 @@ describe('saving to files', () => {
         expect(phone.prompts).toEqual([{ kind: 'folder' }]);
     });
 
+    test("a file is saved under its item's name, and keeps its own for a share", async () => {
+        const file = await makeItem('7f3a9c21.dfx', 'sealed');
+        const item = { ...file, name: longestName('a') };
+        phone.answer('folder', 'cancel');
+        await save([item]);
+        expect((await save([item])).saved[0]).toBe(item);
+        expect(contents(phone.saved())).toEqual([[item.name, 'sealed']]);
+        await share.files([file], {});
+        expect(contents(phone.shared[0].files)).toEqual([[file.name, 'sealed']]);
+    });
+
     test('a cancel is quiet and saves nothing', async () => {
         phone.answer('folder', 'cancel');
         expect(await save(await makeItems(['a']))).toEqual({ saved: [] });
@@ -114,7 +138,7 @@ describe('saving to files', () => {
         });
 
         test('a stop keeps the files that are whole, and no part of the next', async () => {
-            const items = [await makeItem('a', 'x'), await makeItem('b', new Uint8Array(9 * MIB))];
+            const items = [await makeItem('a', 'x'), await makeItem('b', new Uint8Array(LARGE))];
             const stop = new AbortController();
             const saving = save([...items, await makeItem('c', '')], stop.signal);
             while (phone.saved().length < 2) await Promise.race([settle(), saving]);
@@ -124,15 +148,48 @@ describe('saving to files', () => {
         });
 
         test('a file of several pieces arrives whole', async () => {
-            const bytes = Buffer.alloc(9 * MIB, 'seven b');
+            const bytes = Buffer.alloc(LARGE, 'seven b');
             await save([await makeItem('large', bytes)]);
             expect(bytes.equals(phone.saved()[0].bytes)).toBe(true);
         });
 
-        test.each(['saveCreate', 'saveWrite', 'read'])('a failed %s costs one', async (call) => {
+        test('a clash on the longest name shortens ours to make room for a number', async () => {
+            const name = longestName('a');
+            phone.addSaved({ name, bytes: 'theirs' });
+            const items = [await makeItem(name, 'one'), await makeItem(name, 'two')];
+            expect(await save(items)).toEqual({ saved: items });
+            expect(contents(phone.saved())).toEqual([
+                [name, 'theirs'],
+                [expect.stringMatching(/^写+…写+aaaaa\.txt$/), 'one'],
+                [expect.stringMatching(/^写+…写+aaaaa \(1\)\.txt$/), 'two'],
+            ]);
+        });
+
+        test.each(['refuses', 'truncates'])(
+            'a folder that %s appends takes one stream',
+            async (way) => {
+                const sizes = [LARGE, 18 * MIB];
+                const items = await Promise.all(
+                    sizes.map((size) => makeItem('a', Buffer.alloc(size))),
+                );
+                phone.setCloudFolder(way);
+                const { saved, code } = await save(items);
+                expect([saved.map(({ size }) => size), code]).toEqual([
+                    [18 * MIB],
+                    'folder_refused',
+                ]);
+                expect(phone.saved().map(({ bytes }) => bytes.length)).toEqual([18 * MIB]);
+            },
+        );
+
+        test.each([
+            ['saveCreate', 'folder_refused'],
+            ['saveWrite', 'folder_refused'],
+            ['read', 'save_failed'],
+        ])('a failed %s costs one', async (call, code) => {
             const items = await makeItems(['a', 'b', 'c']);
             phone.fail(call, { skip: 1 });
-            expect(await save(items)).toEqual({ saved: [items[0], items[2]], code: 'save_failed' });
+            expect(await save(items)).toEqual({ saved: [items[0], items[2]], code });
             expect(contents(phone.saved())).toEqual(expectedContents(['a', 'c']));
         });
 

@@ -1,7 +1,7 @@
 /** The phone's one volume, in memory. */
 import { posix } from 'node:path';
 
-import { APP_ID, isIos, nativeError, state } from './state';
+import { APP_ID, isIos, nativeError, nextId, state } from './state';
 
 export const HOME = isIos
     ? '/var/mobile/Containers/Data/Application/5D1B0C0E-APP'
@@ -40,20 +40,25 @@ export const diskFull = () =>
     nativeError(isIos ? 'Der Datenträger ist voll.' : 'write failed: ENOSPC (No space left)');
 
 export function makeFolder(path) {
+    if (state.files.has(posix.dirname(path))) throw nativeError('Not a directory');
     for (let folder = path; folder !== '/'; folder = posix.dirname(folder)) {
         state.folders.add(folder);
     }
 }
 
+export function requireShortName(name) {
+    if (Buffer.byteLength(name) > 255) throw nativeError('File name too long');
+}
+
 export function requireParent(path) {
     if (!state.folders.has(posix.dirname(path))) throw nativeError('No such file or directory');
-    if (Buffer.byteLength(posix.basename(path)) > 255) throw nativeError('File name too long');
+    requireShortName(posix.basename(path));
 }
 
 /** Puts a file in place for the system or the user, whatever the free space. */
 export function placeFile(path, bytes) {
     makeFolder(posix.dirname(path));
-    state.files.set(path, { bytes });
+    state.files.set(path, { bytes, modified: nextId() });
 }
 
 /** Writes what fits, then fails, as a real disk does. */

@@ -2,27 +2,39 @@
 import { posix } from 'node:path';
 import types from 'mime';
 
-import { HOME, placeFile, systemUriOf, toBytes } from './disk';
+import { HOME, placeFile, requireShortName, systemUriOf, toBytes } from './disk';
 import { answerTo, APP_ID, isIos, nativeError, nextId, sheet, state } from './state';
 
 export const BINARY = 'application/octet-stream';
-export const GRANTED_TREE = 'content://com.android.externalstorage.documents/tree/primary%3ASaved';
+export const LOCAL_STORAGE = 'com.android.externalstorage.documents';
+export const GRANTED_TREE = `content://${LOCAL_STORAGE}/tree/primary%3ASaved`;
 
-export function addDocument({ name, bytes = '', mime, streamed = false, ...rest }) {
+export function addDocument({ name, bytes = '', mime, streamed = false, local, ...rest }) {
+    const authority = local ? LOCAL_STORAGE : 'com.example.documents';
     const document = {
         name,
         bytes: toBytes(bytes),
         mime: mime ?? types.getType(posix.extname(name)) ?? BINARY,
-        uri: `content://com.example.documents/document/${nextId()}`,
+        uri: `content://${authority}/document/${nextId()}`,
         streamed,
+        modified: nextId(),
         ...rest,
     };
     state.documents.set(document.uri, document);
     return document;
 }
 
-export const reportedSize = (document) =>
-    document.reportedSize ?? (document.streamed ? null : document.bytes.length);
+/** The user, or another app, changes a document or a library asset's original. */
+export function edit({ uri, path }, bytes) {
+    const stored = state.files.get(path) ?? state.documents.get(uri);
+    stored.bytes = toBytes(bytes);
+    stored.modified &&= nextId();
+}
+
+export const reportedSize = (document) => {
+    if (document.reportedSize !== undefined) return document.reportedSize;
+    return document.streamed ? null : document.bytes.length;
+};
 
 export function readDocument(uri) {
     const document = state.documents.get(uri);
@@ -43,6 +55,7 @@ export function saveDocument(name, mime, bytes) {
     let free = stem + ending;
     for (let count = 1; taken.has(free.toLowerCase()); count++)
         free = `${stem} (${count})${ending}`;
+    if (!isIos) requireShortName(free);
     const uri = `${GRANTED_TREE}/document/${encodeURIComponent(`primary:Saved/${free}`)}`;
     return addDocument({ name: free, mime, bytes, uri, saved: true });
 }
@@ -50,7 +63,8 @@ export function saveDocument(name, mime, bytes) {
 /** Copies a document into an iOS inbox, under a name that is free there. */
 export function copyToInbox(inbox, { name, bytes, unreadable }) {
     const wanted = `${HOME}/${inbox}/${name}`;
-    const path = state.files.has(wanted) ? `${HOME}/${inbox}/${nextId()}/${name}` : wanted;
+    const apart = `${HOME}/${inbox}/${nextId()}${inbox.startsWith('tmp') ? '/' : '-'}${name}`;
+    const path = state.files.has(wanted) ? apart : wanted;
     if (!unreadable) placeFile(path, bytes);
     return systemUriOf(path);
 }
@@ -67,6 +81,7 @@ export const documentPicker = {
             name: document.name,
             mimeType: document.mime,
             size: isIos ? document.bytes.length : reportedSize(document),
+            lastModified: document.modified ?? Date.now(),
         }));
         await sheet('pick').finally(() => (state.picking = false));
         return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };

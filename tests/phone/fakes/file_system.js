@@ -3,11 +3,12 @@ import { posix } from 'node:path';
 import types from 'mime';
 
 import * as disk from './disk';
-import { GRANTED_TREE, readDocument, reportedSize, saveDocument } from './documents';
+import { GRANTED_TREE, LOCAL_STORAGE, readDocument, reportedSize, saveDocument } from './documents';
 import { copyAssetTo } from './library';
 import { answerTo, asyncCall, call, isIos, nativeError, sheet, state } from './state';
 
 const isContent = (uri) => uri.startsWith('content:');
+const isDocument = (uri) => isContent(uri) && uri.includes('/document/');
 
 function storedFile(uri) {
     const file = state.files.get(disk.pathOf(uri));
@@ -59,6 +60,7 @@ class Handle {
 
 class Entry {
     validatePath() {
+        state.pathsParsed += 1;
         if (isIos && !this.uri.startsWith('file:')) throw nativeError('wrong type');
     }
 
@@ -83,8 +85,18 @@ class FileSystemFile extends Entry {
 
     get size() {
         if (!this.exists) return null;
-        if (isContent(this.uri)) return reportedSize(readDocument(this.uri)) ?? 0;
-        return storedFile(this.uri).bytes.length;
+        if (!isContent(this.uri)) return storedFile(this.uri).bytes.length;
+        const document = readDocument(this.uri);
+        if (isDocument(this.uri)) return reportedSize(document) ?? 0;
+        if (reportedSize(document) === null) state.stalls.push('script');
+        return reportedSize(document) ?? document.bytes.length;
+    }
+
+    /** A document's provider answers 0 if it does not know, and other providers are not asked. */
+    get lastModified() {
+        if (!this.exists) return isIos ? null : 0;
+        if (!isContent(this.uri)) return storedFile(this.uri).modified;
+        return isDocument(this.uri) ? (readDocument(this.uri).modified ?? 0) : null;
     }
 
     /** Android finds no type in a path with a space or a letter beyond ASCII. */
@@ -107,7 +119,9 @@ class FileSystemFile extends Entry {
         if (isContent(this.uri)) {
             call('saveWrite');
             const document = readDocument(this.uri);
-            const kept = append ? [document.bytes] : [];
+            if (append && state.cloudFolder === 'refuses')
+                throw nativeError('Unsupported mode: wa');
+            const kept = append && state.cloudFolder !== 'truncates' ? [document.bytes] : [];
             document.bytes = disk.toBytes(Buffer.concat([...kept, bytes]));
             if (document.bytes.length > disk.freeBytes()) throw disk.diskFull();
             return;
@@ -117,11 +131,15 @@ class FileSystemFile extends Entry {
         disk.writeFile(disk.pathOf(this.uri), bytes);
     }
 
-    /** Handles on content URIs throw, or are closed by garbage collection. */
+    /** Garbage collection soon closes a handle on a document, and other providers have none. */
     open(mode) {
         call('open');
-        if (!mode || isContent(this.uri)) throw nativeError('File handle is not supported');
-        return new Handle(storedFile(this.uri), mode);
+        if (mode && !isContent(this.uri)) return new Handle(storedFile(this.uri), mode);
+        if (!mode || !isDocument(this.uri)) throw nativeError('File handle is not supported');
+        if (!this.uri.includes(LOCAL_STORAGE)) state.stalls.push('script');
+        const handle = new Handle(readDocument(this.uri), mode);
+        Promise.resolve().then(() => handle.close());
+        return handle;
     }
 
     /** A failure leaves a partial target, and a streamed document copies as empty. */
@@ -193,6 +211,7 @@ export const legacyFileSystem = {
     async copyAsync({ from, to }) {
         await asyncCall('copy');
         if (from.startsWith('ph://')) return copyAssetTo(from, disk.pathOf(to));
+        if (!isIos) state.stalls.push('queue');
         const source = isContent(from) ? readDocument(from) : storedFile(from);
         return disk.writeFile(disk.pathOf(to), source.bytes);
     },

@@ -7,8 +7,10 @@
  *     phone.answer('pick', [phone.addDocument({ name: 'a.txt', bytes: 'hello' })]);
  *
  * Content (`bytes` is a string or bytes)
- *   addDocument({ name, bytes, mime?, streamed?, reportedSize?, unreadable? })
- *   addAsset({ name, bytes, album?, seconds?, inCloud?, edited?, selected?, pathClosed? })
+ *   addDocument({ name, bytes, mime?, streamed?, reportedSize?, unreadable?, local? })
+ *   addAsset({ name, bytes, album?, seconds?, time?, live?, inCloud?, edited?, selected?,
+ *              pathClosed? })
+ *   edit(document | asset, bytes)  the original changes
  *   addSaved({ name, bytes })      a file already in the folder that the user saves to
  *   placeAppFile(path, bytes)      a file in the app's storage, by its path as in appFiles()
  *
@@ -18,18 +20,20 @@
  *   'permission'  'full' | 'limited' | 'denied'  'selection'  [] | assets to add when limited
  *
  * Events; a share or open-in sent before the app listens is the one that launches it
- *   share({ documents?, text? })   openIn(document | url)   scan(text)   setAppState(state)
+ *   share({ documents?, text? })   openIn(...documents | url)  scan(text)   setAppState(state)
  *   relaunch()                     ends the process, keeps the disk; pair with jest.resetModules
  *   recreateActivity()             Android replaces the activity under a running app
  *
  * Conditions
  *   setPermission('photos' | 'photosAdd' | 'camera', level)   setCapacity(bytes for the app)
  *   setBiometrics(enrolled)   invalidateKeystore()   setLanguages(tags)   setAndroidApi(level)
+ *   setCloudFolder('refuses' | 'truncates')   what the folder saved into does with an append
  *   fail(call, { skip?, error? })  the call throws once, after `skip` good ones
  *   hold(call)                     the next such call waits for the function that this returns
- *   Calls that can be held: pick folder share permission selection biometric copy move resolve
+ *   Calls that can be held: pick folder share permission selection biometric copy move resolve name
  *   query savePhoto freeSpace storageRead storageWrite keystoreGet keystoreSet keystoreDelete
- *   clip paste protect keepAwake. Synchronous: create open read write delete saveCreate saveWrite.
+ *   clip paste protect keepAwake isInCloud subtypes assetUri extractMotion.
+ *   Synchronous: create open read write delete saveCreate saveWrite.
  *
  * What happened
  *   appFiles()     [{ path, bytes }]: the app's container and, on iOS, its app group
@@ -39,10 +43,12 @@
  *   prompts        [{ kind, text? }]: biometric photos photosAdd camera share folder settings
  *   requests       network use; calls: every native call, in order
  *   storage, secrets (Maps)   clipboard (settable)   screen { captureBlocked, blurred, awake }
+ *   stalls         a whole file read on Android's one 'queue' for modules, or in the 'script'
+ *   pathsParsed    how many File and Directory objects were made
  *   vibrations     openHandles     platform
  */
 import { APP_GROUP, formatDisk, HOME, isBelow, placeFile, toBytes } from './disk';
-import { addDocument, savedDocuments, saveDocument } from './documents';
+import { addDocument, edit, savedDocuments, saveDocument } from './documents';
 import { addAsset } from './library';
 import { openIn, sendShare } from './sharing';
 import { emit, nativeError, resetProcess, resetState, setAppState, state } from './state';
@@ -52,6 +58,8 @@ const RECORDS = [
     'prompts',
     'requests',
     'calls',
+    'stalls',
+    'pathsParsed',
     'storage',
     'secrets',
     'clipboard',
@@ -87,6 +95,7 @@ const phone = {
 
     addDocument,
     addAsset,
+    edit,
     addSaved: ({ name, bytes }) => saveDocument(name, undefined, bytes),
     placeAppFile(path, bytes) {
         const inGroup = path.startsWith('group/');
@@ -101,6 +110,7 @@ const phone = {
 
     setPermission: (kind, level) => (state.permissions[kind] = level),
     setCapacity: (bytes) => (state.capacity = bytes),
+    setCloudFolder: (way) => (state.cloudFolder = way),
     setBiometrics: (enrolled) => (state.biometrics = enrolled),
     invalidateKeystore: () => state.secrets.clear(),
     setLanguages: (tags) => (state.languages = tags),

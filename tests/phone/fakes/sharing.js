@@ -2,7 +2,7 @@
 import { posix } from 'node:path';
 
 import * as disk from './disk';
-import { copyToInbox, readDocument, reportedSize, saveDocument } from './documents';
+import { BINARY, copyToInbox, readDocument, reportedSize, saveDocument } from './documents';
 import {
     answerTo,
     asyncCall,
@@ -71,7 +71,8 @@ function shareTypeOf(mime) {
 }
 
 /** iOS's extension copies each file before the app hears of it. */
-function filePayload({ name, bytes, mime, uri }) {
+function filePayload({ name, bytes, mime, uri, unreadable }) {
+    if (isIos && unreadable) return { value: '', shareType: 'file', mimeType: BINARY };
     const path = `${disk.SHARE_STORE}/${nextId()}/${name}`;
     if (isIos) disk.placeFile(path, bytes);
     const value = isIos ? disk.systemUriOf(path) : uri;
@@ -89,6 +90,7 @@ function resolvePayload({ isFile, ...payload }) {
     const originalName = document.name.replace(/[/\\]/g, '_');
     try {
         disk.makeFolder(folder);
+        state.stalls.push('queue');
         disk.writeFile(`${folder}/${originalName}`, document.bytes);
     } catch {
         disk.deleteTree(folder);
@@ -138,17 +140,21 @@ function deliver(url) {
     setAppState('active');
 }
 
+/**
+ * The main activity retypes a lone text file, so that the library takes it in place of its
+ * caption. A share that names no file and no plain text leaves the library with nothing.
+ */
 export function sendShare({ documents = [], text }) {
-    const dropped = !isIos && documents.length === 1 && documents[0].mime === 'text/plain';
-    state.payloads = dropped ? [] : documents.map(filePayload);
-    if (text !== undefined) {
+    state.payloads = documents.map(filePayload);
+    if (text !== undefined && (isIos || documents.length === 0)) {
         const shareType = WEB_ADDRESS.test(text) ? 'url' : 'text';
         state.payloads.push({ value: text, shareType, mimeType: 'text/plain' });
     }
     deliver(SHARE_LINK);
 }
 
-export function openIn(target) {
-    if (typeof target === 'string') deliver(target);
-    else deliver(isIos ? copyToInbox('Documents/Inbox', target) : target.uri);
+/** iOS copies all the files before it announces the first. */
+export function openIn(...targets) {
+    const urlOf = (target) => (isIos ? copyToInbox('Documents/Inbox', target) : target.uri);
+    targets.map((target) => (typeof target === 'string' ? target : urlOf(target))).forEach(deliver);
 }

@@ -1,5 +1,5 @@
 /** The keystore, storage, clipboard, screen and the other small modules. */
-import { randomFillSync, randomUUID } from 'node:crypto';
+import { createHash, randomFillSync, randomUUID } from 'node:crypto';
 
 import { freeBytes } from './disk';
 import { answerTo, asyncCall, isIos, listen, nativeError, state, systemScreen } from './state';
@@ -141,4 +141,9 @@ export const localization = {
     getLocales: () => state.languages.map((languageTag) => ({ languageTag })),
 };
 
-export const crypto = { getRandomValues: (array) => randomFillSync(array), randomUUID };
+export const crypto = {
+    getRandomValues: (array) => randomFillSync(array),
+    randomUUID,
+    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+    digest: async (name, bytes) => Uint8Array.from(createHash(name).update(bytes).digest()).buffer,
+};
