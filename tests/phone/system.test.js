@@ -165,17 +165,17 @@ test('a file goes through the core on the engine and back', async () => {
 
     async function transform(item, area, run) {
         const [source, sink] = [await files.open(item), await files.create(area)];
-        await run({ source, sink });
+        await run(source, sink);
         await source.close();
         return sink.finish('output', null);
     }
 
     const meta = { name: 'a', mime: 'text/plain', kind: 'file' };
-    const sealed = await transform(await makeItem('a', content), 'sealed', (ends) =>
-        core.encrypt({ ...ends, meta, sender: keys, recipients: [keys] }),
+    const sealed = await transform(await makeItem('a', content), 'sealed', (source, sink) =>
+        core.encrypt({ items: [{ source, meta }], sink, sender: keys, recipients: [keys] }),
     );
-    const opened = await transform(sealed, 'plain', (ends) =>
-        core.decrypt({ ...ends, identities: [keys], contacts: [] }),
+    const opened = await transform(sealed, 'plain', (source, sink) =>
+        core.decrypt({ source, sinkFor: () => sink, identities: [keys], contacts: [] }),
     );
     expect(await readAll(opened)).toBe(content);
 });
