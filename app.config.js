@@ -81,7 +81,11 @@ module.exports = {
     plugins: [
         './plugins/with_android_manifest',
         './plugins/with_no_backup',
+        './plugins/with_share_extension',
+        './plugins/with_share_intents',
         ...(development ? [] : ['./plugins/with_no_local_network']),
+        // An app built for iOS 27 does not start without it.
+        ['expo-build-properties', { ios: { enableSceneSupport: true } }],
         ['expo-dev-client', { addGeneratedScheme: development }],
         [
             'expo-splash-screen',

@@ -36,7 +36,7 @@ const FAKED_CLASSES = [
     ['Album', 'library', 'expo-media-library'],
     ['Query', 'library', 'expo-media-library'],
 ];
-const IOS_ONLY = ['getIsInCloud'];
+const IOS_ONLY = ['getIsInCloud', 'getLivePhotoVideoUri', 'getMediaSubtypes'];
 
 /** What a native class defines on Android and on iOS. */
 function nativeMembers(packageName, className) {

@@ -4,10 +4,14 @@ import path from 'node:path';
 import { describe, test } from 'node:test';
 
 import { libraryManifests, mergedPermissions, nameOf, prebuild, readXml } from './project.js';
+import { parse, statementsOf } from './syntax.js';
+import { replaceOnce } from '../../plugins/native_text.js';
 
 const ANDROID = 'android/app/src/main';
 const IOS = 'ios/OfflineFileEncryption';
 const EXTENSION = 'ios/expo-sharing-extension';
+const ACTIVITY = `${ANDROID}/java/org/offlinefileencryption/app/MainActivity.kt`;
+const CONTROLLER = `${EXTENSION}/ShareIntoViewController.swift`;
 const APP_GROUP = 'group.org.offlinefileencryption.app';
 
 /** Every permission of a release build, with the last API level on which it is asked for. */
@@ -95,6 +99,31 @@ test('a development build adds the network and nothing else of note', () => {
     assert.equal(development.info.NSAppTransportSecurity.NSAllowsLocalNetworking, true);
 });
 
+describe('native edits', () => {
+    test('stop the prebuild when their anchor is missing or repeated', () => {
+        assert.equal(replaceOnce('a b', 'b', '$&c'), 'a $&c');
+        assert.throws(() => replaceOnce('a', 'b', 'c'), /Expected this once/);
+        assert.throws(() => replaceOnce('b b', 'b', 'c'), /Expected this once/);
+    });
+
+    test('are made once, however often prebuild runs', () => {
+        const edited = () => [ACTIVITY, CONTROLLER].map(release.text);
+        const first = edited();
+        release.again();
+        assert.deepEqual(edited(), first);
+    });
+
+    test('are checked by parsers that notice a lost bracket', async () => {
+        for (const [language, file] of Object.entries({ kotlin: ACTIVITY, swift: CONTROLLER })) {
+            const broken = release
+                .text(file)
+                .replace('octet-stream")', 'octet-stream"')
+                .replace('nil))', 'nil)');
+            assert.equal((await parse(language, broken)).hasError, true);
+        }
+    });
+});
+
 for (const [variant, project] of Object.entries({ release, development })) {
     describe(`the ${variant} projects`, () => {
         const { application, info } = project;
@@ -124,6 +153,50 @@ for (const [variant, project] of Object.entries({ release, development })) {
             assert.ok(accepted(project, 'VIEW').includes('content application/octet-stream'));
             const required = project.manifest['uses-feature'].map(({ $ }) => $['android:required']);
             assert.deepEqual(required, ['false', 'false']);
+        });
+
+        test("drop a replayed intent, and retype a text file's, before the libraries see them", async () => {
+            const activity = await parse('kotlin', project.text(ACTIVITY));
+            assert.equal(activity.hasError, false);
+            assert.deepEqual(statementsOf(activity, 'onCreate').slice(-4), [
+                'val fromRecents = (intent.flags and Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0',
+                'if (savedInstanceState != null || fromRecents) setIntent(Intent(Intent.ACTION_MAIN))',
+                'retypeTextFile(intent)',
+                'super.onCreate(null)',
+            ]);
+            assert.deepEqual(statementsOf(activity, 'onNewIntent'), [
+                'retypeTextFile(intent)',
+                'super.onNewIntent(intent)',
+            ]);
+        });
+
+        test('start in a scene on iOS, and still pass links on', async () => {
+            const { UIWindowSceneSessionRoleApplication: scenes } =
+                info.UIApplicationSceneManifest.UISceneConfigurations;
+            assert.deepEqual(
+                scenes.map((scene) => scene.UISceneDelegateClassName),
+                ['EXExpoAppSceneDelegate'],
+            );
+            const source = project.text(`${IOS}/AppDelegate.swift`);
+            assert.equal((await parse('swift', source)).hasError, false);
+            assert.match(source, /AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
+            assert.doesNotMatch(source, /startReactNative/);
+            assert.match(source, /super\.application\(app, open: url, options: options\)/);
+        });
+
+        test("have a share extension that bears the app's name and drops nothing", async () => {
+            const { CFBundleDisplayName } = project.plist(`${EXTENSION}/Info.plist`);
+            assert.equal(CFBundleDisplayName, 'Offline File Encryption');
+            const controller = await parse('swift', project.text(CONTROLLER));
+            assert.equal(controller.hasError, false);
+            assert.equal(
+                statementsOf(controller, 'parseProvider').at(-1),
+                'return await handleFile(provider, type: .file, utType: .data)',
+            );
+            assert.match(
+                statementsOf(controller, 'processInputItems').at(-2),
+                /else {.* results\.append\(SharePayload\(type: \.file, value: ""/,
+            );
         });
 
         test('have a share extension for files, images, movies and text', () => {

@@ -49,6 +49,7 @@ export function prebuild(variant, prepare) {
     const text = (file) => fs.readFileSync(at(file), 'utf8');
     return {
         at,
+        again: () => expo('cli', 'prebuild', '--no-install', '--no-clean'),
         text,
         plist: (file) => JSON.parse(JSON.stringify(plist.parse(text(file)))),
         autolinking: (command) => JSON.parse(expo('autolinking', command, '-p', 'android', '-j')),
