@@ -1,7 +1,7 @@
 import { Camera } from 'expo-camera';
 
-import { quietly } from '../failure';
-import prepareDecoder from './decoder';
+import { failingAs, quietly } from '../failure';
+import { decodePicture, prepareDecoder } from './decoder';
 
 export default {
     async requestAccess() {
@@ -10,4 +10,8 @@ export default {
     },
 
     isAllowed: async () => Boolean((await quietly(Camera.getCameraPermissionsAsync))?.granted),
+
+    /** The text of each QR code in an item. Its picture is decoded whole: measure it first. */
+    codesIn: (item) =>
+        failingAs('no_code', async () => (await decodePicture(item)).filter(Boolean)),
 };

@@ -1,5 +1,23 @@
 /** expo-camera. React is passed in, so that the stand-in survives `jest.resetModules()`. */
-import { listen, permissionDialog, state } from './state';
+import { pathOf } from './disk';
+import { readDocument } from './documents';
+import { asyncCall, isIos, listen, permissionDialog, state } from './state';
+
+const CODE_MARK = 'QR:';
+
+/** A picture that, to this fake, shows a QR code of each text. */
+export const withCodes = (picture, ...texts) =>
+    Buffer.concat([picture, Buffer.from(texts.map((text) => CODE_MARK + text).join(''))]);
+
+/** On Android `data` is ML Kit's value for display, which need not be the whole code. */
+const resultOf = (text) =>
+    isIos ? { type: 'qr', data: text } : { type: 256, data: text.slice(0, 100), raw: text };
+
+async function scanFromURLAsync(url) {
+    await asyncCall('scanPicture');
+    const { bytes } = url.startsWith('content:') ? readDocument(url) : state.files.get(pathOf(url));
+    return Buffer.from(bytes).toString().split(CODE_MARK).slice(1).map(resultOf);
+}
 
 function permission() {
     const level = state.permissions.camera;
@@ -17,34 +35,19 @@ async function requestCameraPermissionsAsync() {
 }
 
 export function cameraModule(React, View) {
-    const { createElement: draw, useCallback, useEffect, useState } = React;
+    const { createElement: draw, useEffect } = React;
 
     function CameraView({ onBarcodeScanned, testID = 'camera', ...props }) {
         useEffect(() => {
             if (!onBarcodeScanned || !permission().granted) return undefined;
-            return listen('scan', (data) => onBarcodeScanned({ type: 'qr', data })).remove;
+            return listen('scan', (text) => onBarcodeScanned(resultOf(text))).remove;
         }, [onBarcodeScanned]);
         return draw(View, { testID, ...props });
     }
 
-    /** As the real hook: null until the first answer. */
-    function useCameraPermissions() {
-        const [status, setStatus] = useState(null);
-        const remember = useCallback((answer) => {
-            setStatus(answer);
-            return answer;
-        }, []);
-        const get = useCallback(() => getCameraPermissionsAsync().then(remember), [remember]);
-        const ask = useCallback(() => requestCameraPermissionsAsync().then(remember), [remember]);
-        useEffect(() => {
-            get();
-        }, [get]);
-        return [status, ask, get];
-    }
-
     return {
         CameraView,
-        useCameraPermissions,
+        scanFromURLAsync,
         Camera: { getCameraPermissionsAsync, requestCameraPermissionsAsync },
     };
 }
