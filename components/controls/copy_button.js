@@ -16,6 +16,7 @@ export default function CopyButton({ text, action, onCopied, ...props }) {
     }, [copied]);
 
     async function copy() {
+        setCopied(false);
         await clipboard.copy(text);
         setCopied(true);
         onCopied?.();

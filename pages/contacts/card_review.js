@@ -1,45 +1,64 @@
-import { useApp, useWords } from '../../components/hooks/app_context';
 import Button from '../../components/controls/button';
 import ButtonRow from '../../components/controls/button_row';
+import { useWords } from '../../components/hooks/app_context';
+import useAction from '../../components/hooks/use_action';
 import ErrorText from '../../components/layout/error_text';
-import Fingerprint from '../../components/people/fingerprint';
 import Label from '../../components/layout/label';
-import Note from '../../components/layout/note';
 import Page from '../../components/layout/page';
 import Section from '../../components/layout/section';
-import useAction from '../../components/hooks/use_action';
+import Fingerprint from '../../components/people/fingerprint';
 import Namesake from './namesake';
 
-/** A card's name and fingerprint, for the user to look at before it becomes a contact. */
-export default function CardReview({ card, existing, onAccepted, onCancel }) {
-    const { contacts } = useApp();
+function acceptKey({ card, existing }) {
+    if (!existing) return 'import.add';
+    return existing.name === card.name ? 'common.continue' : 'import.updateName';
+}
+
+/**
+ * A card's name and fingerprint, for the user to look at before it becomes a contact. `place` is
+ * its `{ count, total }` among the cards of one text.
+ */
+export default function CardReview({ offer, place, onAccept, onDecline, children }) {
+    const { card, existing } = offer;
     const { t } = useWords();
     const action = useAction();
+    const isAlone = place.total === 1;
 
-    return (
-        <Page title={t('contacts.import')}>
-            <Section>
-                <Label kind="title">{card.name}</Label>
-                <Fingerprint value={card.fingerprint} />
-            </Section>
-            {existing && <Label>{t('import.existing', { name: existing.name })}</Label>}
-            <Namesake person={card} />
-            <Note>{t('contacts.compare')}</Note>
-            {/* Not in the footer, where a double tap on Continue would add the card unseen. */}
+    const count = !isAlone && (
+        <Label kind="strong" tone="accent" className="px-2">
+            {t('common.countOf', place)}
+        </Label>
+    );
+
+    const footer = (
+        <>
             <ErrorText error={action.error} />
             <ButtonRow>
-                <Button grow kind="quiet" label={t('common.cancel')} onPress={onCancel} />
-                {existing?.name !== card.name && (
-                    <Button
-                        grow
-                        label={t(existing ? 'import.updateName' : 'import.add')}
-                        busy={action.busy}
-                        onPress={() =>
-                            action.run(async () => onAccepted(await contacts.accept(card)))
-                        }
-                    />
-                )}
+                <Button
+                    grow
+                    kind="quiet"
+                    label={t(isAlone ? 'common.cancel' : 'import.skip')}
+                    onPress={onDecline}
+                />
+                <Button
+                    grow
+                    label={t(acceptKey(offer))}
+                    busy={action.busy}
+                    onPress={() => action.run(onAccept)}
+                />
             </ButtonRow>
+        </>
+    );
+
+    return (
+        <Page readOnly title={t('contacts.import')} actions={count} footer={footer}>
+            <Namesake person={card} />
+            {existing && <Label>{t('import.existing', { name: existing.name })}</Label>}
+            <Section>
+                <Label kind="title">{card.name}</Label>
+                <Fingerprint explained value={card.fingerprint} />
+            </Section>
+            {children}
         </Page>
     );
 }

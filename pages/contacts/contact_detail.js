@@ -11,6 +11,8 @@ import Section from '../../components/layout/section';
 import ToggleRow from '../../components/controls/toggle_row';
 import useAction from '../../components/hooks/use_action';
 import useClose from '../../components/hooks/use_close';
+import { withFingerprint } from '../../services/people/records.js';
+import CardBack from './card_back';
 import Namesake from './namesake';
 
 export default function ContactDetail({ route }) {
@@ -19,9 +21,11 @@ export default function ContactDetail({ route }) {
     const action = useAction();
     const close = useClose();
     const [asking, setAsking] = useState(false);
-    const { id } = route.params;
+    const { id, isNew } = route.params;
     const contact = useVault('contacts').find((one) => one.id === id);
+    const identities = useVault('identities');
     if (!contact) return null;
+    const own = withFingerprint(identities, contact.fingerprint);
 
     function remove() {
         setAsking(false);
@@ -30,6 +34,8 @@ export default function ContactDetail({ route }) {
 
     return (
         <Page title={contact.name}>
+            {isNew && <CardBack />}
+            {own && <Note tone="ink">{t('contacts.ownKeys', { name: own.name })}</Note>}
             <Namesake person={contact} />
             <Section title={t('common.fingerprint')}>
                 <Fingerprint value={contact.fingerprint} />

@@ -1,44 +1,68 @@
 import { FlatList, View } from 'react-native';
 import AddButton, { LIST_UNDER_BUTTON } from '../../components/controls/add_button';
+import SearchBar from '../../components/controls/search_bar';
 import { useVault, useWords } from '../../components/hooks/app_context';
 import EmptyState from '../../components/layout/empty_state';
+import Scroller from '../../components/layout/scroller';
 import PersonRow from '../../components/people/person_row';
-import SearchBar from '../../components/controls/search_bar';
+import SendMyCard from '../../components/people/send_my_card';
 import usePeopleSearch from '../../components/people/use_people_search';
+import { withFingerprint } from '../../services/people/records.js';
 
-export default function ContactsTab({ navigation }) {
+const ICON = 'card-account-details-outline';
+
+/** Holds the search, which therefore goes with the last contact. */
+function ContactList({ contacts, onOpen }) {
     const { t, date } = useWords();
-    const contacts = useVault('contacts');
+    const identities = useVault('identities');
     const { query, setQuery, found } = usePeopleSearch(contacts);
 
-    const search = (
-        <View className="pb-2">
+    function detailOf({ fingerprint, addedAt }) {
+        const own = withFingerprint(identities, fingerprint);
+        return own
+            ? t('contacts.ownIdentity', { name: own.name })
+            : t('contacts.added', { date: date(addedAt) });
+    }
+
+    const header = (
+        <View className="gap-2 pb-2">
             <SearchBar value={query} onChangeText={setQuery} />
+            {query === '' && <SendMyCard />}
         </View>
     );
 
     return (
+        <FlatList
+            data={found}
+            extraData={identities}
+            windowSize={5}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={LIST_UNDER_BUTTON}
+            ListHeaderComponent={header}
+            ListEmptyComponent={<EmptyState icon={ICON} message={t('common.noMatch')} />}
+            renderItem={({ item }) => (
+                <PersonRow person={item} detail={detailOf(item)} onPress={onOpen} />
+            )}
+        />
+    );
+}
+
+export default function ContactsTab({ navigation }) {
+    const { t } = useWords();
+    const contacts = useVault('contacts');
+    const open = ({ id }) => navigation.navigate('ContactDetail', { id });
+
+    return (
         <>
-            <FlatList
-                data={found}
-                windowSize={5}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={LIST_UNDER_BUTTON}
-                ListHeaderComponent={contacts.length ? search : null}
-                ListEmptyComponent={
-                    <EmptyState
-                        icon="card-account-details-outline"
-                        message={t(contacts.length ? 'common.noMatch' : 'contacts.empty')}
-                    />
-                }
-                renderItem={({ item }) => (
-                    <PersonRow
-                        person={item}
-                        detail={t('contacts.added', { date: date(item.addedAt) })}
-                        onPress={({ id }) => navigation.navigate('ContactDetail', { id })}
-                    />
-                )}
-            />
+            {contacts.length ? (
+                <ContactList contacts={contacts} onOpen={open} />
+            ) : (
+                <Scroller contentContainerStyle={LIST_UNDER_BUTTON}>
+                    <EmptyState icon={ICON} message={t('contacts.empty')}>
+                        <SendMyCard />
+                    </EmptyState>
+                </Scroller>
+            )}
             <AddButton
                 label={t('contacts.import')}
                 onPress={() => navigation.navigate('ImportCard')}

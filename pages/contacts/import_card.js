@@ -1,66 +1,51 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { useApp, useWords } from '../../components/hooks/app_context';
+import { useState } from 'react';
 import Button from '../../components/controls/button';
 import ButtonRow from '../../components/controls/button_row';
+import PasteField from '../../components/controls/paste_field';
+import { useApp, useWords } from '../../components/hooks/app_context';
+import useAction from '../../components/hooks/use_action';
 import ErrorText from '../../components/layout/error_text';
 import Label from '../../components/layout/label';
 import Page from '../../components/layout/page';
-import PasteField from '../../components/controls/paste_field';
-import useAction from '../../components/hooks/use_action';
-import useClose from '../../components/hooks/use_close';
-import useArrival from '../../components/hooks/use_arrival';
-import CardReview from './card_review';
+import Spinner from '../../components/layout/spinner';
+import AlsoHeld from '../messages/also_held';
+import useReading from '../messages/use_reading';
+import CardOffers from './card_offers';
 import QrScanner from './qr_scanner';
 
-export default function ImportCard({ navigation }) {
-    const { cards, picking, job } = useApp();
+/** The ways in for a card. Their errors go in the footer, which is always in view. */
+function CardSources({ reading }) {
+    const { picking } = useApp();
     const { t } = useWords();
-    const fetched = useAction();
-    const pasted = useAction();
-    const close = useClose();
-    const arrival = useArrival();
-    const [text, setText] = useState('');
+    const action = useAction();
     const [scanning, setScanning] = useState(false);
-    const [found, setFound] = useState(null);
-
-    function inspect(cardText) {
-        setFound(cards.inspect(cardText));
-        setScanning(false);
-    }
-
-    const inspectArrival = useEffectEvent(
-        () => arrival && fetched.run(() => inspect(arrival.text)),
-    );
-    useEffect(() => {
-        inspectArrival();
-    }, []);
 
     async function chooseFile() {
-        const file = await picking.smallFile('card');
-        if (file) inspect(file.text);
+        reading.reset();
+        const text = await picking.cardText();
+        if (text) await reading.open(text);
     }
 
-    /** On the way to encrypting something, go straight back to it. */
-    function leave(id) {
-        const { routes } = navigation.getState();
-        const isChoosing = job.store.getState().phase || routes.at(-2)?.name === 'TextRecipients';
-        if (isChoosing || !navigation.isFocused()) close();
-        else navigation.replace('ContactDetail', { id });
+    function scanned(text) {
+        action.clear();
+        reading.open(text);
     }
 
-    if (found) return <CardReview {...found} onAccepted={leave} onCancel={() => setFound(null)} />;
+    const footer = (
+        <>
+            <ErrorText error={action.error ?? reading.error} />
+            <Button
+                label={t('common.continue')}
+                busy={action.busy === true}
+                onPress={() => action.run(() => reading.open(reading.typed))}
+            />
+        </>
+    );
 
     return (
-        <Page
-            title={t('contacts.import')}
-            footer={
-                <Button
-                    label={t('common.continue')}
-                    onPress={() => pasted.run(() => inspect(text))}
-                />
-            }
-        >
-            <Label>{t('import.intro')}</Label>
+        <Page title={t('contacts.import')} footer={footer}>
+            <AlsoHeld reading={reading} />
+            {scanning ? <QrScanner onScanned={scanned} /> : <Label>{t('import.intro')}</Label>}
             <ButtonRow>
                 <Button
                     grow
@@ -74,19 +59,31 @@ export default function ImportCard({ navigation }) {
                     kind="quiet"
                     icon="folder-outline"
                     label={t('common.chooseFile')}
-                    onPress={() => fetched.run(chooseFile)}
+                    busy={action.busy === 'file'}
+                    onPress={() => action.run(chooseFile, 'file')}
                 />
             </ButtonRow>
-            <ErrorText error={fetched.error} />
-            {scanning && <QrScanner onScanned={(data) => fetched.run(() => inspect(data))} />}
             <PasteField
                 label={t('import.cardText')}
                 placeholder="DFCARD1:…"
-                value={text}
-                onChangeText={setText}
-                onPaste={inspect}
-                action={pasted}
+                value={reading.typed}
+                onChangeText={reading.setTyped}
+                onPaste={reading.open}
+                action={action}
             />
+        </Page>
+    );
+}
+
+export default function ImportCard() {
+    const { t } = useWords();
+    const reading = useReading('card');
+
+    if (reading.found) return <CardOffers reading={reading} />;
+    if (!reading.pending) return <CardSources reading={reading} />;
+    return (
+        <Page title={t('contacts.import')}>
+            <Spinner size="large" />
         </Page>
     );
 }

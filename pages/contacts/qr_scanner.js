@@ -26,10 +26,12 @@ export default function QrScanner({ onScanned }) {
         if (isActive && granted === false) camera.isAllowed().then(setAllowedLater);
     }, [camera, isActive, granted]);
 
-    // The camera reports a code for every frame that holds it.
-    function report({ data }) {
-        if (data !== lastSeen.current) onScanned(data);
-        lastSeen.current = data;
+    // The camera reports a code for every frame that holds it. Android's `data` is meant for
+    // display, and may leave some of it out.
+    function report({ raw, data }) {
+        const text = raw ?? data;
+        if (text && text !== lastSeen.current) onScanned(text);
+        lastSeen.current = text;
     }
 
     if (granted === undefined) return <Spinner size="large" />;

@@ -1,53 +1,103 @@
-import { useApp, useWords } from '../../components/hooks/app_context';
+import { useState } from 'react';
+import { View } from 'react-native';
 import Button from '../../components/controls/button';
 import ButtonRow from '../../components/controls/button_row';
 import CopyButton from '../../components/controls/copy_button';
+import { useApp, useWords } from '../../components/hooks/app_context';
+import useAction from '../../components/hooks/use_action';
+import useClose from '../../components/hooks/use_close';
 import ErrorText from '../../components/layout/error_text';
+import Label from '../../components/layout/label';
 import LongText from '../../components/layout/long_text';
+import Note from '../../components/layout/note';
 import Page from '../../components/layout/page';
 import Section from '../../components/layout/section';
 import Sender from '../../components/people/sender';
-import useAction from '../../components/hooks/use_action';
-import useClose from '../../components/hooks/use_close';
 import { messageFile } from '../../services/jobs/messages.js';
+import AlsoHeld from './also_held';
 
-/** A decrypted message. It is only in memory unless the user saves it. */
-export default function OpenedMessage({ text, ...sender }) {
+/** The ways out for one message's text, beside `children`. */
+function Actions({ text, copyKind, children }) {
     const { exports } = useApp();
     const { t } = useWords();
     const action = useAction();
-    const close = useClose();
+    const [saved, setSaved] = useState(false);
 
-    const footer = (
+    async function save() {
+        setSaved(false);
+        setSaved(await exports.saveFile(messageFile(text)));
+    }
+
+    return (
         <>
             <ErrorText error={action.error} />
+            {saved && (
+                <Note icon="check" tone="success">
+                    {t('result.saved')}
+                </Note>
+            )}
             <ButtonRow>
-                <CopyButton grow text={text} action={action} />
+                <CopyButton compact kind={copyKind} text={text} action={action} />
                 <Button
-                    grow
+                    compact
                     kind="quiet"
                     icon="share-variant"
                     label={t('common.share')}
                     onPress={() => action.run(() => exports.shareText(text, t('text.message')))}
                 />
                 <Button
-                    grow
+                    compact
                     kind="quiet"
                     icon="tray-arrow-down"
                     label={t('common.saveToFiles')}
-                    onPress={() => action.run(() => exports.saveFile(messageFile(text)))}
+                    onPress={() => action.run(save)}
                 />
-                <Button grow label={t('common.discard')} onPress={close} />
+                {children}
             </ButtonRow>
         </>
     );
+}
+
+/** The messages of one text, each under its sender. They are only in memory unless saved. */
+export default function OpenedMessages({ reading }) {
+    const { t } = useWords();
+    const close = useClose();
+    const messages = reading.found;
+    const isAlone = messages.length === 1;
+    const anyOpened = messages.some(({ error }) => !error);
+
+    const discard = { kind: 'quiet', label: t('common.discard'), onPress: close };
+    const footer = isAlone ? (
+        <Actions text={messages[0].text} copyKind="main">
+            <Button compact icon="trash-can-outline" {...discard} />
+        </Actions>
+    ) : (
+        <Button {...discard} />
+    );
 
     return (
-        <Page title={t('result.decrypted')} footer={footer}>
-            <Sender {...sender} />
-            <Section>
-                <LongText text={text} />
-            </Section>
+        <Page title={t(anyOpened ? 'result.decrypted' : 'result.notDecrypted')} footer={footer}>
+            <AlsoHeld reading={reading} />
+            {messages.map(({ text, error, ...sender }, index) => (
+                <Section key={index}>
+                    {!isAlone && (
+                        <Label kind="small" tone="hint">
+                            {t('common.countOf', { count: index + 1, total: messages.length })}
+                        </Label>
+                    )}
+                    {error ? (
+                        <ErrorText inList error={error} />
+                    ) : (
+                        <>
+                            <Sender {...sender} />
+                            <View className="border-t border-line py-2">
+                                <LongText text={text} />
+                            </View>
+                            {!isAlone && <Actions text={text} copyKind="quiet" />}
+                        </>
+                    )}
+                </Section>
+            ))}
         </Page>
     );
 }

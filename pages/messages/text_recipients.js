@@ -7,7 +7,7 @@ export default function TextRecipients({ navigation }) {
     async function encrypt() {
         await messages.encryptDraft();
         if (navigation.isFocused()) navigation.navigate('TextResult');
-        else messages.dropResult({ withDraft: false });
+        else messages.backToDraft();
     }
 
     return <Recipients owner={messages} onEncrypt={encrypt} />;

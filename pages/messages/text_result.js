@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { useApp, useWords } from '../../components/hooks/app_context';
+import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import Button from '../../components/controls/button';
 import ButtonRow from '../../components/controls/button_row';
 import CopyButton from '../../components/controls/copy_button';
@@ -8,10 +8,17 @@ import Dialog from '../../components/layout/dialog';
 import ErrorText from '../../components/layout/error_text';
 import Label from '../../components/layout/label';
 import LongText from '../../components/layout/long_text';
+import Note from '../../components/layout/note';
 import Page from '../../components/layout/page';
 import Section from '../../components/layout/section';
 import useAction from '../../components/hooks/use_action';
 import WaitingNote from '../../components/layout/waiting_note';
+import Sender from '../../components/people/sender';
+import { sealedMessageFile } from '../../services/jobs/messages.js';
+import { shortFingerprint, withFingerprint } from '../../services/people/records.js';
+
+const UNSENT = { title: 'leave.unsentTitle', message: 'leave.unsentText' };
+const UNSURE = { title: 'text.wasItSent', message: 'text.maybeSent' };
 
 const isDone = (move) => move.type === 'POP_TO_TOP';
 
@@ -19,58 +26,76 @@ export default function TextResult({ navigation }) {
     const { exports, messages } = useApp();
     const { t } = useWords();
     const action = useAction();
-    const [{ armored, recipientNames }] = useState(messages.store.getState().result);
-    const [heldMove, setHeldMove] = useState(null);
+    const everyone = [...useVault('identities'), ...useVault('contacts')];
+    const [{ armored, sender, recipients }] = useState(messages.store.getState().result);
+    const [question, setQuestion] = useState(null);
+    const title = t('text.encrypted');
+    const nameOf = (one) => withFingerprint(everyone, one)?.name ?? shortFingerprint(one);
 
     function leave(move) {
-        setHeldMove(null);
-        messages.dropResult({ withDraft: isDone(move) });
+        setQuestion(null);
+        if (isDone(move)) messages.discard();
+        else messages.backToDraft();
         navigation.dispatch(move);
     }
 
     // Going back to the draft loses nothing. Done does, and so does Back once a lock has taken it.
     usePreventRemove(true, ({ data: { action: move } }) => {
-        const { draft, sent } = messages.store.getState();
-        if (sent || (draft && !isDone(move))) leave(move);
-        else setHeldMove(move);
+        const { draft, delivery } = messages.store.getState();
+        if (delivery === 'shared' || (draft && !isDone(move))) leave(move);
+        else setQuestion({ move, ...(delivery === 'unknown' ? UNSURE : UNSENT) });
     });
 
-    async function share() {
-        if (await exports.shareText(armored, t('text.encrypted'))) messages.markSent();
-    }
+    const sending = (share) => () => action.run(async () => messages.noteDelivery(await share()));
 
     const footer = (
         <>
             <ErrorText error={action.error} />
             <ButtonRow>
-                <CopyButton grow text={armored} action={action} onCopied={messages.markSent} />
                 <Button
-                    grow
+                    compact
                     icon="share-variant"
                     label={t('common.share')}
-                    onPress={() => action.run(share)}
+                    onPress={sending(() => exports.shareText(armored, title))}
                 />
-                <Button grow kind="quiet" label={t('common.done')} onPress={navigation.popToTop} />
+                <Button
+                    compact
+                    kind="quiet"
+                    icon="file-outline"
+                    label={t('identities.shareFile')}
+                    onPress={sending(() => exports.shareFile(sealedMessageFile(armored), title))}
+                />
+                <CopyButton
+                    compact
+                    text={armored}
+                    action={action}
+                    onCopied={() => messages.noteDelivery('shared')}
+                />
             </ButtonRow>
+            <Button kind="quiet" label={t('common.done')} onPress={navigation.popToTop} />
         </>
     );
 
     return (
-        <Page title={t('text.encrypted')} footer={footer}>
-            <Label kind="strong">{t('result.for', { names: recipientNames.join(', ') })}</Label>
+        <Page title={title} footer={footer}>
+            <Sender senderKnown senderFingerprint={sender} />
+            <Label kind="strong">
+                {t('result.for', { names: recipients.map(nameOf).join(', ') })}
+            </Label>
+            <Note>{t('text.fileIsSafer')}</Note>
             <WaitingNote />
             <Section>
                 <LongText mono kind="small" text={armored} />
             </Section>
-            {heldMove && (
+            {question && (
                 <Dialog
-                    title={t('leave.unsentTitle')}
-                    message={t('leave.unsentText')}
-                    onClose={() => setHeldMove(null)}
+                    title={t(question.title)}
+                    message={t(question.message)}
+                    onClose={() => setQuestion(null)}
                     confirm={{
                         kind: 'danger',
                         label: t('common.discard'),
-                        onPress: () => leave(heldMove),
+                        onPress: () => leave(question.move),
                     }}
                 />
             )}

@@ -71,11 +71,3 @@ export function misfit({ type, form }, wanted) {
 
 /** The error for finding `type` where something else was wanted: it says where that one belongs. */
 export const misplaced = (type, otherwise) => new CodedError(type ? `is_${type}` : otherwise);
-
-/** Refuses a card pasted where a message belongs, or the reverse. A mail may hold both. */
-export function refuseOtherText(text, wanted) {
-    if (text.length > MAX_ARMOR_LENGTH) throw new CodedError('text_too_long');
-    const found = identifyText(text);
-    const prefix = wanted === 'card' ? 'DFCARD1:' : 'DFMSG1:';
-    if (found && found !== wanted && !text.includes(prefix)) throw misplaced(found);
-}

@@ -1,30 +1,51 @@
-import { MAX_ARMOR_LENGTH } from '../../core/index.js';
-import { identify, misplaced, withSource } from './file_reading.js';
+import { CodedError } from '../../core/index.js';
+import { identify, misfit, withSource } from './file_reading.js';
+import { measurePicture } from './picture_size.js';
 
-const NOT_FOUND = { card: 'invalid_card', backup: 'invalid_backup' };
+// A scan decodes the whole picture, at four bytes a pixel. This is over a phone's usual photo.
+const MAX_SCAN_PIXELS = 26e6;
 
 /** Choosing files in the system's file browser. */
-export function createPicking({ picker, files, inbox, tempFiles, autoLock }) {
+export function createPicking({ picker, files, scanner, inbox, tempFiles, autoLock }) {
     const pick = (multiple) => autoLock.excuse(() => picker.pick({ multiple }));
+
+    /** Asks for one file, and gives what `read(item, found)` makes of it, or null on cancel. */
+    async function withPicked(read) {
+        const [item] = await pick(false);
+        if (!item) return null;
+        try {
+            return await read(item, await withSource(files, item, identify));
+        } finally {
+            await tempFiles.remove(item);
+        }
+    }
+
+    /** The text of the QR codes in a picture. */
+    async function scan(item, found) {
+        const picture = await withSource(files, item, measurePicture).catch(() => null);
+        if (!picture) throw misfit(found, 'card');
+        const fits = picture.width * picture.height <= MAX_SCAN_PIXELS;
+        const codes = fits ? await scanner.codesIn(item) : [];
+        if (!codes.length) throw new CodedError('no_code');
+        return codes.join('\n');
+    }
 
     return {
         files: async (direction) => inbox.deliver(direction, await pick(true)),
 
-        /** Asks for a 'card' or 'backup' file: its `{ name, text | bytes }`, or null on cancel. */
-        async smallFile(type) {
-            const [item] = await pick(false);
-            if (!item) return null;
-            try {
-                const tooLarge = item.size > MAX_ARMOR_LENGTH;
-                const found = tooLarge ? {} : await withSource(files, item, identify);
-                // A saved mail may hold a message and a card; the card's reader decides.
-                if (found.type === type || (type === 'card' && found.text)) {
-                    return { ...found, name: item.name };
-                }
-                throw misplaced(found.type, NOT_FOUND[type]);
-            } finally {
-                await tempFiles.remove(item);
-            }
-        },
+        /** Asks for a file with cards in it, as text or as a picture, and gives its text. */
+        cardText: () =>
+            withPicked((item, found) => {
+                if (found.text) return found.text;
+                if (['media', 'binary'].includes(found.form)) return scan(item, found);
+                throw misfit(found, 'card');
+            }),
+
+        /** Asks for a backup, and gives its `{ name, bytes }`. */
+        smallFile: () =>
+            withPicked(({ name }, found) => {
+                if (found.type !== 'backup') throw misfit(found, 'backup');
+                return { name, bytes: found.bytes };
+            }),
     };
 }

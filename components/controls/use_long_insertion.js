@@ -1,0 +1,4 @@
+/** A phone tells of a paste only once it is in the field. There, `maxLength` bounds the work. */
+export default function useLongInsertion() {
+    return undefined;
+}
