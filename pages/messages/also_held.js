@@ -1,7 +1,9 @@
+import { useStore } from 'zustand';
 import Button from '../../components/controls/button';
-import { useWords } from '../../components/hooks/app_context';
+import { useApp, useWords } from '../../components/hooks/app_context';
 import ErrorText from '../../components/layout/error_text';
 import Label from '../../components/layout/label';
+import Note from '../../components/layout/note';
 import Section from '../../components/layout/section';
 
 const WORDS = {
@@ -12,12 +14,16 @@ const WORDS = {
 /** Offers the messages in a text that was read for its cards, or the reverse. */
 export default function AlsoHeld({ reading: { type, other, passOn } }) {
     const { t } = useWords();
+    const isWaiting = useStore(useApp().inbox.store, ({ waiting }) =>
+        waiting.some(({ text }) => text === other?.text),
+    );
     if (!other?.text && !other?.error) return null;
     return (
         <Section>
             <Label>{t(WORDS[type].note)}</Label>
             <ErrorText inList error={other.error} />
-            {other.text !== '' && (
+            {isWaiting && <Note icon="tray-full">{t('result.waiting')}</Note>}
+            {other.text !== '' && !isWaiting && (
                 <Button kind="quiet" label={t(WORDS[type].button)} onPress={passOn} />
             )}
         </Section>

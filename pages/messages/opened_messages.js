@@ -7,6 +7,7 @@ import { useApp, useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
 import useClose from '../../components/hooks/use_close';
 import ErrorText from '../../components/layout/error_text';
+import FolderNote from '../../components/layout/folder_note';
 import Label from '../../components/layout/label';
 import LongText from '../../components/layout/long_text';
 import Note from '../../components/layout/note';
@@ -16,8 +17,8 @@ import Sender from '../../components/people/sender';
 import { messageFile } from '../../services/jobs/messages.js';
 import AlsoHeld from './also_held';
 
-/** The ways out for one message's text, beside `children`. */
-function Actions({ text, copyKind, children }) {
+/** The ways out for one message's text. */
+function Actions({ text, copyKind }) {
     const { exports } = useApp();
     const { t } = useWords();
     const action = useAction();
@@ -52,7 +53,6 @@ function Actions({ text, copyKind, children }) {
                     label={t('common.saveToFiles')}
                     onPress={() => action.run(save)}
                 />
-                {children}
             </ButtonRow>
         </>
     );
@@ -66,13 +66,11 @@ export default function OpenedMessages({ reading }) {
     const isAlone = messages.length === 1;
     const anyOpened = messages.some(({ error }) => !error);
 
-    const discard = { kind: 'quiet', label: t('common.discard'), onPress: close };
-    const footer = isAlone ? (
-        <Actions text={messages[0].text} copyKind="main">
-            <Button compact icon="trash-can-outline" {...discard} />
-        </Actions>
-    ) : (
-        <Button {...discard} />
+    const footer = (
+        <>
+            {isAlone && <Actions text={messages[0].text} copyKind="main" />}
+            <Button kind="quiet" label={t('common.discard')} onPress={close} />
+        </>
     );
 
     return (
@@ -98,6 +96,7 @@ export default function OpenedMessages({ reading }) {
                     )}
                 </Section>
             ))}
+            {anyOpened && <FolderNote />}
         </Page>
     );
 }

@@ -17,8 +17,12 @@ import Sender from '../../components/people/sender';
 import { sealedMessageFile } from '../../services/jobs/messages.js';
 import { shortFingerprint, withFingerprint } from '../../services/people/records.js';
 
-const UNSENT = { title: 'leave.unsentTitle', message: 'leave.unsentText' };
-const UNSURE = { title: 'text.wasItSent', message: 'text.maybeSent' };
+const UNSENT = {
+    title: 'leave.unsentTitle',
+    message: 'leave.unsentText',
+    answer: 'common.discard',
+};
+const UNSURE = { title: 'result.didItGo', message: 'text.maybeSent', answer: 'result.itWent' };
 
 const isDone = (move) => move.type === 'POP_TO_TOP';
 
@@ -94,7 +98,7 @@ export default function TextResult({ navigation }) {
                     onClose={() => setQuestion(null)}
                     confirm={{
                         kind: 'danger',
-                        label: t('common.discard'),
+                        label: t(question.answer),
                         onPress: () => leave(question.move),
                     }}
                 />

@@ -32,13 +32,15 @@ export async function withSource(files, item, task, signal) {
 
 const startOf = (source, length) => readRange(source, 0, Math.min(length, source.size));
 
+const decode = (bytes) => new TextDecoder().decode(bytes);
+
 const isText = (text) => !text.includes('\0') || (!text.includes(ZEROS) && WIDE_LETTERS.test(text));
 
 /**
  * What a file is, by its content alone: `{ type: 'container' }`, `{ type: 'backup', bytes }` or
  * `{ type: 'card' | 'message', text }`. A text with both is a message. Anything else, such as an
  * archive that merely holds a card, is `{ type: null, form }`, where the form serves only to choose
- * advice: 'empty', 'media', 'binary', 'text' or 'long_text'.
+ * advice: 'empty', 'media', 'binary', 'text', or 'long_text' if it has blocks but is over the limit.
  */
 export async function identify(source) {
     if (!source.size) return { type: null, form: 'empty' };
@@ -50,15 +52,17 @@ export async function identify(source) {
     }
     if (type) return { type };
 
-    const isLong = source.size > MAX_ARMOR_LENGTH;
-    const text = new TextDecoder().decode(isLong ? head : await startOf(source, source.size));
+    // Most files show in their head that they are not text, and are read no further.
+    const isBinary = decode(head).includes(ZEROS);
+    const text = decode(isBinary ? head : await startOf(source, MAX_ARMOR_LENGTH));
     if (!isText(text)) {
         const isMedia = kindOf(typeOf(source.name, source.mime)) !== 'file';
         return { type: null, form: isMedia ? 'media' : 'binary' };
     }
-    if (isLong) return { type: null, form: 'long_text' };
     const textType = identifyText(text);
-    return textType ? { type: textType, text } : { type: null, form: 'text' };
+    if (!textType) return { type: null, form: 'text' };
+    if (source.size > MAX_ARMOR_LENGTH) return { type: null, form: 'long_text' };
+    return { type: textType, text };
 }
 
 /** The error for having `found` this where something 'encrypted', a 'card' or a 'backup' was wanted. */
@@ -68,6 +72,3 @@ export function misfit({ type, form }, wanted) {
     if (wanted === 'backup') return new CodedError('invalid_backup');
     return new CodedError(form === 'long_text' ? 'text_too_long' : MISFITS[wanted][form]);
 }
-
-/** The error for finding `type` where something else was wanted: it says where that one belongs. */
-export const misplaced = (type, otherwise) => new CodedError(type ? `is_${type}` : otherwise);

@@ -98,7 +98,8 @@ test('the error for a wrong file fits what it is', async () => {
         ['cards.tar', `${tar}${Buffer.from(chie.card, 'utf16le')}`, 'plain_file'],
         ['note.txt', 'Dear Bo', 'not_encrypted'],
         ['note.txt', Buffer.from('\ufeffDear Bo', 'utf16le'), 'not_encrypted'],
-        ['mail.eml', 'x'.repeat(MAX_ARMOR_LENGTH + 1), 'text_too_long'],
+        ['server.log', 'x'.repeat(MAX_ARMOR_LENGTH + 1), 'not_encrypted'],
+        ['mail.eml', `${chie.card}.${'x'.repeat(MAX_ARMOR_LENGTH)}`, 'text_too_long'],
         ['card.jpg', chie.card, 'is_card'],
         ['keys', 'DFBAK1', 'is_backup'],
     ];

@@ -58,7 +58,9 @@ test('a message is not taken for sent unless the phone says that it was', async 
     await user.tap('Share');
     await user.until(() => expect(phone.prompts.at(-1).kind).toBe('share'));
     await user.tap('Done');
-    await user.sees(phone.platform === 'ios' ? /has not been copied or shared/ : 'Was it sent?');
+    await user.sees(
+        phone.platform === 'ios' ? /has not been copied or shared/ : 'Did the share go through?',
+    );
     await user.tap('Cancel');
 
     phone.fail('clip');
