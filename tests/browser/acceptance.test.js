@@ -64,7 +64,7 @@ async function textRoundTrip() {
 
 function tampered() {
     const copy = file(container.name, container.buffer);
-    copy.buffer[copy.buffer.length - 1000] ^= 1;
+    copy.buffer[copy.buffer.length >> 1] ^= 1;
     return copy;
 }
 
