@@ -21,7 +21,7 @@ export function createJob({ jobStore, runner, sending, screen, vault, session, t
     });
     let nextId = 0;
 
-    /** Notes each item once. One that is picked again takes its old place. Gives the spare items. */
+    /** Notes each item once. One that is picked again may have changed, and takes its old place. Gives the spare items. */
     function add(items) {
         const { inputs, direction } = current();
         const byKey = new Map(inputs.map((input) => [keyOf(input.item), input]));
@@ -32,9 +32,9 @@ export function createJob({ jobStore, runner, sending, screen, vault, session, t
         for (const item of items) {
             const name = visibleName(item.name);
             const before = (keyOf(item) && byKey.get(keyOf(item))) || vacantByName.get(name);
-            const isListed = before && !before.error;
-            if (before && before.item.uri !== item.uri) spare.push(isListed ? item : before.item);
-            if (isListed) continue;
+            const isDone = before?.status === 'done';
+            if (before && before.item.uri !== item.uri) spare.push(isDone ? item : before.item);
+            if (isDone) continue;
 
             const input = { id: before?.id ?? nextId++, name, size: item.size, item };
             byKey.set(keyOf(item), input);

@@ -137,14 +137,15 @@ test('an item over 4 GiB is marked at once, and the rest go on', async () => {
     assert.equal(jobOf(app).inputs[0].status, 'refused');
 });
 
-test('a file added twice is listed once, and its second copy deleted', async () => {
+test('a file added twice is listed once, and only its latest copy kept', async () => {
     const app = await choosing({ a: 'a' }, { owned: true, key: 'same' });
     const [first] = jobOf(app).inputs;
-    await app.job.take('encrypt', [
-        first.item,
-        addFile(app.disk, 'a', 'a', { owned: true, key: 'same' }),
-    ]);
-    assert.deepEqual([jobOf(app).inputs, [...app.disk.cache.keys()]], [[first], [first.item.uri]]);
+    const item = addFile(app.disk, 'a', 'a', { owned: true, key: 'same' });
+    await app.job.take('encrypt', [first.item, item]);
+    assert.deepEqual(
+        [jobOf(app).inputs, [...app.disk.cache.keys()]],
+        [[{ ...first, item }], [item.uri]],
+    );
     await app.job.take('encrypt', [addFile(app.disk, 'a', 'another file of that name')]);
     assert.equal(jobOf(app).inputs.length, 2);
     await app.job.remove([first.id]);
