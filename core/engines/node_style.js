@@ -36,11 +36,14 @@ function aesGcm(nodeCrypto, key) {
             const plaintext = decipher.update(sealed.subarray(0, -TAG_BYTES));
             try {
                 decipher.final();
+                output.set(plaintext);
+                return true;
             } catch {
                 return false;
+            } finally {
+                // quick-crypto's Buffer has a `fill` of its own, which is a loop in JavaScript.
+                Uint8Array.prototype.fill.call(plaintext, 0);
             }
-            output.set(plaintext);
-            return true;
         },
     };
 }

@@ -1,4 +1,4 @@
-import { NO_BYTES } from '../bytes.js';
+import { clean, NO_BYTES } from '../bytes.js';
 import { nobleEngine } from './noble.js';
 
 // Browsers delay timers by 4 ms, and by a second or more in a hidden tab.
@@ -33,7 +33,11 @@ export function webCryptoEngine(subtle) {
                 async open(nonce, sealed, output, associatedData) {
                     const algorithm = gcm(nonce, associatedData);
                     try {
-                        output.set(new Uint8Array(await subtle.decrypt(algorithm, key, sealed)));
+                        const plaintext = new Uint8Array(
+                            await subtle.decrypt(algorithm, key, sealed),
+                        );
+                        output.set(plaintext);
+                        clean(plaintext);
                         return true;
                     } catch (error) {
                         if (error.name === 'OperationError') return false;

@@ -1,5 +1,5 @@
 // Finds cards and messages in the text that mail and chat programs have made of them.
-import { startsWith } from '../bytes.js';
+import { NO_BYTES, startsWith } from '../bytes.js';
 import { decodeLeadingMap, encodeCbor } from '../cbor.js';
 import { CodedError } from '../errors.js';
 import { MAX_ARMOR_LENGTH, MAX_BLOCKS } from '../limits.js';
@@ -13,10 +13,10 @@ const SOFT_BREAK = /=[ \t]*[\r\n]/g;
 const FILLER = /[\s\u0085\0>|\p{Cf}]+/gu;
 const DASH = /[\u2013\u2014]/g;
 
-// The base64url digits that a container's magic fixes.
+// The base64url digits that a container's magic fixes, and the first of any CBOR map.
 const MESSAGE_START = 'REZYM';
-const CARD_FIELDS = ['name', 'kem', 'x25519', 'sum', 'v'];
-const CBOR_MAP_TYPE = 5;
+const CBOR_MAP_START = /^[o-v]/;
+const CARD_KEYS = ['name', 'kem', 'x25519', 'sum', 'v'].map(encodeCbor);
 const LETTER_V = 0x76;
 // Forty times a card of today. It bounds the work that a hostile one can ask of the decoder.
 const MAX_CARD_BYTES = 64 * 1024;
@@ -37,22 +37,20 @@ export function payloadSource(payload) {
     return { size, read };
 }
 
-const cardBytes = (payload) => payloadSource(payload).read(0, MAX_CARD_BYTES);
+const mapBytes = (payload) =>
+    CBOR_MAP_START.test(payload) ? payloadSource(payload).read(0, MAX_CARD_BYTES) : NO_BYTES;
 
 /** The CBOR map at the start of a card's payload, or null if there is none that has a `v`. */
 export function cardFields(payload) {
-    const bytes = cardBytes(payload);
+    const bytes = mapBytes(payload);
     // A failed decoding is slow, and a text can mention the prefix a hundred thousand times.
     const fields = bytes.includes(LETTER_V) ? decodeLeadingMap(bytes) : null;
     return fields?.has('v') ? fields : null;
 }
 
-const CARD_STARTS = CARD_FIELDS.map(encodeCbor);
-
 function beginsLikeCard(payload) {
-    const bytes = cardBytes(payload);
-    const afterHead = bytes.subarray(1);
-    return bytes[0] >> 5 === CBOR_MAP_TYPE && CARD_STARTS.some((key) => startsWith(afterHead, key));
+    const afterHead = mapBytes(payload).subarray(1);
+    return afterHead.length > 0 && CARD_KEYS.some((key) => startsWith(afterHead, key));
 }
 
 const isBlock = ({ type, payload }) =>

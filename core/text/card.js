@@ -12,19 +12,22 @@ const VERSION = 1;
 const SUM_BYTES = 4;
 
 /** Catches a changed character, which would otherwise make a contact whose key nobody holds. */
-const sumOf = ({ name, fingerprint }) =>
+const sumOf = (name, fingerprint) =>
     sha256(concatBytes(hexToBytes(fingerprint), toUtf8(name))).subarray(0, SUM_BYTES);
 
-function isUnchanged(fields, person) {
+function isUnchanged(fields, { name, fingerprint }) {
     if (!Array.from(fields.keys()).every((key) => typeof key === 'string')) return false;
+    if (!fields.has('sum')) return true;
     const sum = fields.get('sum');
-    return !fields.has('sum') || (isBytes(sum, SUM_BYTES) && equalBytes(sum, sumOf(person)));
+    // cbor-x drops a U+FEFF from the start of a long text.
+    const isSumOf = (written) => equalBytes(sum, sumOf(written, fingerprint));
+    return isBytes(sum, SUM_BYTES) && [name, `\uFEFF${name}`].some(isSumOf);
 }
 
 /** The text that lets others encrypt for these keys. Throws `invalid_card` on a bad name. */
 export function encodeCard({ name, kemPublic, x25519Public }) {
     if (!isValidName(name)) throw new CodedError('invalid_card');
-    const sum = sumOf({ name, fingerprint: fingerprintOf({ kemPublic, x25519Public }) });
+    const sum = sumOf(name, fingerprintOf({ kemPublic, x25519Public }));
     const card = { name: wellFormed(name), kem: kemPublic, x25519: x25519Public, sum, v: VERSION };
     return CARD_PREFIX + toBase64Url(encodeCbor(card));
 }

@@ -13,13 +13,18 @@ const HEAP_MB = 192;
 const CONTAINER = ['not_encrypted', 'newer_version', 'not_for_you', 'damaged'];
 const CARD = ['invalid_card', 'newer_version', 'too_large'];
 const ALLOWED_CODES = {
-    container: CONTAINER,
-    'sealed meta': ['damaged'],
+    'container 1': CONTAINER,
+    'container 2': CONTAINER,
+    'sealed meta 1': ['damaged'],
+    'sealed meta 2': ['damaged'],
+    'sealed frames': ['damaged'],
     card: CARD,
     'card armor': CARD,
     'message armor': [...CONTAINER, 'too_large'],
+    thread: [...CONTAINER, ...CARD],
     backup: ['invalid_backup', 'wrong_password'],
     'sealed backup': ['invalid_backup'],
+    'sealed contact': ['invalid_backup'],
 };
 
 for (const [target, codes] of Object.entries(ALLOWED_CODES)) {

@@ -5,22 +5,42 @@ import { parentPort, workerData } from 'node:worker_threads';
 import fc from 'fast-check';
 
 import { encodeCbor } from '../../core/cbor.js';
-import { identifyText, isValidName, MAX_ARMOR_LENGTH } from '../../core/index.js';
-import { armored, PASSWORD, referenceBackup, referenceContainer } from './reference.js';
+import {
+    canEncryptFor,
+    createCore,
+    findMangled,
+    identifyText,
+    isValidName,
+    MAX_ARMOR_LENGTH,
+} from '../../core/index.js';
+import { cardFields } from '../../core/text/blocks.js';
+import {
+    armored,
+    frameOf,
+    PASSWORD,
+    referenceBackup,
+    referenceV1,
+    referenceV2,
+} from './reference.js';
 import {
     assertSameBytes,
     bo,
     decryptBytes,
+    ENGINES,
     META,
+    metaBytes,
     outcomeOf,
     quickCore as core,
     readVector,
     readVectorText,
+    sampleBytes,
     seeded,
 } from './support.js';
 
 // The worker's heap limit does not count array buffers.
 const MAX_BUFFER_BYTES = 256 * 2 ** 20;
+
+const TEXT = 'Привіт! こんにちは 👋\nsecond line\n';
 
 const hex = (text) => Buffer.from(text, 'hex');
 const join = (parts) => Buffer.concat(parts);
@@ -76,21 +96,51 @@ function hostileCbor(fields, maxBytes) {
 }
 
 const textPiece = fc.oneof(
-    fc.constantFrom('DFMSG1:', 'DFCARD1:', 'REZYM', 'pGRuYW1l', 'A', '> ', '\u200B', '\uD800', '='),
+    fc.constantFrom(
+        'DFMSG1:',
+        'DFCARD1:',
+        'REZYM',
+        'pGRuYW1l',
+        'A',
+        '> ',
+        '\u200B',
+        '\uD800',
+        '=',
+        '=\n',
+        '|',
+        '—',
+    ),
     fc.string({ unit: 'binary', maxLength: 3 }),
 );
 const longText = fc
     .array(fc.tuple(textPiece, fc.constantFrom(1, 1, 1, 9, 2 ** 17)), { maxLength: 6 })
     .map((runs) => runs.map(([piece, count]) => piece.repeat(count)).join(''))
     .map((text) => text.slice(0, MAX_ARMOR_LENGTH + 1));
-const mutatedText = (file) => mutated(readVectorText(file), textPiece, (parts) => parts.join(''));
+const mutatedText = (text) => mutated(text, textPiece, (parts) => parts.join(''));
 
-async function openContainer(bytes) {
-    const { meta, plaintext } = await decryptBytes(core, bytes);
-    assert.deepEqual(Object.keys(meta), ['name', 'mime', 'size', 'kind']);
-    assert.deepEqual([typeof meta.name, typeof meta.mime], ['string', 'string']);
-    assert.equal(meta.size, plaintext.length);
+async function openContainer(bytes, reader) {
+    const { metas, plaintexts } = await decryptBytes(reader, bytes);
+    metas.forEach((meta, at) => {
+        assert.deepEqual(Object.keys(meta), ['name', 'mime', 'size', 'kind']);
+        assert.deepEqual([typeof meta.name, typeof meta.mime], ['string', 'string']);
+        assert.equal(meta.size, plaintexts[at].length);
+    });
 }
+
+const cores = ENGINES.map((engine) => createCore(engine));
+const openOnAnEngine = (bytes) => openContainer(bytes, cores[bytes.length % cores.length]);
+
+const ITEMS = [0, 70, 3].map((size) => [metaBytes(size), sampleBytes(size)]);
+
+/** A container whose tags are all right, and one of whose frames says anything. */
+const hostileFrames = fc
+    .tuple(fc.nat(ITEMS.length), fc.nat(2), fc.oneof(fc.nat(400), fc.nat(2 ** 24 - 1)))
+    .map(([target, ...said]) => {
+        let record = 0;
+        return referenceV2(ITEMS, {
+            frame: (...truth) => frameOf(...(record++ === target ? said : truth)),
+        });
+    });
 
 function openCard(text) {
     identifyText(text);
@@ -100,12 +150,23 @@ function openCard(text) {
 
 async function openMessage(text) {
     const opened = await core.decryptText({ text, identities: [bo] });
-    assert.equal(opened.text, 'Привіт! こんにちは 👋\nsecond line\n');
+    assert.equal(opened.text, TEXT);
+}
+
+async function openThread(text) {
+    findMangled(text);
+    for (const block of core.findBlocks(text)) {
+        await (block.type === 'card' ? openCard : openMessage)(block.text);
+    }
 }
 
 async function openBackup(bytes) {
-    const { name, fingerprint } = await core.importBackup(bytes, PASSWORD);
+    const { name, fingerprint, contacts } = await core.importBackup(bytes, PASSWORD);
     assert.deepEqual([isValidName(name), fingerprint], [true, bo.fingerprint]);
+    for (const contact of contacts) {
+        assert.ok(isValidName(contact.name) && canEncryptFor(contact));
+        assert.equal(typeof contact.verified, 'boolean');
+    }
 }
 
 /** Of sealed bytes, only a mutation that changed nothing may open. */
@@ -118,25 +179,52 @@ const mutationsOf = (original, open) => [
 ];
 
 const PUBLIC_KEYS = { kem: bo.kemPublic, x25519: bo.x25519Public };
-const CARD = { name: 'Bo', ...PUBLIC_KEYS, v: 1 };
+const CARD_TEXT = core.encodeCard({ name: 'Bo', ...bo });
+const CARD = Object.fromEntries(cardFields(CARD_TEXT.slice('DFCARD1:'.length)));
+const CONTACT = { name: 'Bo', ...PUBLIC_KEYS, verified: true };
 const BACKUP = {
     name: 'Bo',
     kemSecret: bo.kemSecret,
     x25519Secret: bo.x25519Secret,
     ...PUBLIC_KEYS,
+    contacts: [CONTACT],
 };
+const BEFORE_CONTACT = encodeCbor({ ...BACKUP, contacts: [0] }).subarray(0, -1);
+
+const MESSAGE = armored(
+    'DFMSG1:',
+    referenceV2([[metaBytes(Buffer.byteLength(TEXT), { kind: 'text' }), Buffer.from(TEXT)]]),
+);
+const THREAD = [MESSAGE, CARD_TEXT, MESSAGE].join('\n> ');
+
+const hostileMeta = hostileCbor({ ...META, size: 0 }, 4000);
 
 const TARGETS = {
-    container: mutationsOf(readVector('shared_ephemeral.dfx'), openContainer),
-    'sealed meta': [
-        hostileCbor({ ...META, size: 0 }, 4000).map((meta) => referenceContainer(meta)),
-        openContainer,
-    ],
+    'container 1': mutationsOf(readVector('shared_ephemeral.dfx'), openOnAnEngine),
+    'container 2': mutationsOf(referenceV2(ITEMS), openOnAnEngine),
+    'sealed meta 1': [hostileMeta.map((meta) => referenceV1(meta)), openOnAnEngine],
+    'sealed meta 2': [hostileMeta.map((meta) => referenceV2([...ITEMS, [meta]])), openOnAnEngine],
+    'sealed frames': [hostileFrames, openOnAnEngine],
     card: [hostileCbor(CARD, 60000).map((bytes) => armored('DFCARD1:', bytes)), openCard],
-    'card armor': [fc.oneof(mutatedText('card_quoted_reply.txt'), longText), openCard],
-    'message armor': [fc.oneof(mutatedText('message_quoted_reply.txt'), longText), openMessage],
+    'card armor': [
+        fc.oneof(mutatedText(readVectorText('card_quoted_reply.txt')), longText),
+        openCard,
+    ],
+    'message armor': [
+        fc.oneof(
+            mutatedText(readVectorText('message_quoted_reply.txt')),
+            mutatedText(MESSAGE),
+            longText,
+        ),
+        openMessage,
+    ],
+    thread: [mutatedText(THREAD), openThread],
     backup: mutationsOf(referenceBackup(encodeCbor(BACKUP)), openBackup),
     'sealed backup': [hostileCbor(BACKUP, 14000).map(referenceBackup), openBackup],
+    'sealed contact': [
+        hostileCbor(CONTACT, 14000).map((bytes) => referenceBackup(join([BEFORE_CONTACT, bytes]))),
+        openBackup,
+    ],
 };
 
 const [inputs, open] = TARGETS[workerData.target];

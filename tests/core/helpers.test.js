@@ -8,6 +8,7 @@ import {
     fromBase64Url,
     identifyBytes,
     isValidName,
+    MAGIC_BYTES,
     openSecret,
     sealSecret,
     shortenName,
@@ -56,18 +57,27 @@ test('a name is 1 to 64 code points', () => {
     assert.ok(!['', 'a'.repeat(65), '🌊'.repeat(65), null, ['a']].some(isValidName));
 });
 
-test('shortenName keeps the extension where there is room for it', () => {
+test('shortenName cuts the middle, and keeps the extension where there is room for it', () => {
     const cases = [
         ['report.pdf', 10, 'report.pdf'],
-        ['report.pdf', 7, 'rep.pdf'],
-        ['a.b.tar.gz', 6, 'a.b.gz'],
-        ['🌊🌊🌊.jpg', 14, '🌊🌊.jpg'],
-        ['no extension', 5, 'no ex'],
-        ['.profile', 4, '.pro'],
-        ['v1.a long sentence', 6, 'v1.a l'],
+        ['annual report.pdf', 13, 'ann…ort.pdf'],
+        ['annual report.numbers', 12, 'a….numbers'],
+        ['🌊🌊🌊🌊🐟.jpg', 19, '🌊🌊…🐟.jpg'],
+        ['no extension', 9, 'no …ion'],
+        ['.profile', 7, '.p…le'],
+        ['v1.a long sentence', 9, 'v1.…nce'],
+        ['report.pdf', 3, 'rep'],
         ['\uFEFFa\uD800.txt', 99, '\uFEFFa\uFFFD.txt'],
     ];
     for (const [name, limit, expected] of cases) assert.equal(shortenName(name, limit), expected);
+});
+
+test('long names that differ only at their end still differ when shortened', () => {
+    const [draft, final] = ['_draft_1.txt', '_FINAL_2.txt'].map((end) =>
+        shortenName(end.padStart(300, 'x'), 255),
+    );
+    assert.deepEqual([draft.slice(-12), final.slice(-12)], ['_draft_1.txt', '_FINAL_2.txt']);
+    assert.equal(Buffer.byteLength(draft), 255);
 });
 
 test('shortenName fits any name, splits no code point, and changes none that fits', () => {
@@ -76,16 +86,16 @@ test('shortenName fits any name, splits no code point, and changes none that fit
     const property = fc.property(names, fc.nat(60), (name, limit) => {
         const short = shortenName(name, limit);
         assert.ok(Buffer.byteLength(short) <= limit);
-        assert.ok([...short].every((character) => [...name].includes(character)));
+        assert.ok([...short].every((character) => [...name, '…'].includes(character)));
         if (Buffer.byteLength(name) <= limit) assert.equal(short, name);
     });
     fc.assert(property, seeded(500));
 });
 
 test('identifyBytes goes by the magic', () => {
-    const files = ['small.dfx', 'version_2.dfx', 'bo.dfbak', 'plain_file.dfx', 'zero_bytes.dfx'];
+    const files = ['small.dfx', 'version_9.dfx', 'bo.dfbak', 'plain_file.dfx', 'zero_bytes.dfx'];
     assert.deepEqual(
-        files.map((file) => identifyBytes(readVector(file).subarray(0, 8))),
+        files.map((file) => identifyBytes(readVector(file).subarray(0, MAGIC_BYTES))),
         ['container', 'container', 'backup', null, null],
     );
 });

@@ -11,6 +11,7 @@ import {
     CHUNK,
     decryptBytes,
     encryptBytes,
+    encryptItems,
     ENGINES,
     META,
     quickCore,
@@ -21,10 +22,10 @@ import {
 
 // Past 256 chunks, the index needs a second byte of the nonce.
 const LONGEST = 257 * CHUNK + 3;
-const EDGE_SIZES = [0, 1, CHUNK - 1, CHUNK, CHUNK + 1, LONGEST];
+const EDGE_SIZES = [0, 1, CHUNK - 1, LONGEST, CHUNK, 0, CHUNK + 1];
 const RECIPIENT_COUNTS = [1, 2, 50];
 
-const sample = sampleBytes(LONGEST);
+const sample = sampleBytes(LONGEST + EDGE_SIZES.length);
 const others = strangers(49);
 const cores = ENGINES.map((engine) => createCore(engine));
 
@@ -44,46 +45,49 @@ function shortReads(bytes, limits) {
     };
 }
 
-async function roundTrip({ writer, reader, size, count, position, limits }) {
-    const plaintext = sample.subarray(0, size);
+async function roundTrip({ writer, reader, sizes, count, position, limits }) {
+    const plaintexts = sizes.map((size, at) => sample.subarray(at, at + size));
+    const metas = sizes.map((size, at) => ({ ...META, name: `${'é'.repeat(at)}.pdf`, size }));
     const recipients = others.slice(0, count - 1);
     recipients.splice(position % count, 0, bo);
 
-    const source = shortReads(plaintext, limits);
-    const container = await encryptBytes(writer, plaintext, { source, recipients });
-    const spare = containerSize(size, count) - container.length;
-    assert.ok(spare >= 0 && spare < 4096, `containerSize is over by ${spare}`);
+    const items = plaintexts.map((bytes, at) => ({
+        source: shortReads(bytes, limits),
+        meta: metas[at],
+    }));
+    const container = await encryptItems(writer, items, { recipients });
+    const planned = metas.map((meta) => ({ size: meta.size, meta }));
+    assert.equal(container.length, containerSize(planned, count));
 
-    const job = { source: shortReads(container, limits) };
-    const { plaintext: opened, ...result } = await decryptBytes(reader, container, job);
-    assertSameBytes(opened, plaintext);
-    const meta = { ...META, size };
-    assert.deepEqual(result, { meta, senderFingerprint: ana.fingerprint, senderKnown: true });
+    const opened = await decryptBytes(reader, container, { source: shortReads(container, limits) });
+    plaintexts.forEach((plaintext, at) => assertSameBytes(opened.plaintexts[at], plaintext));
+    assert.deepEqual(
+        [opened.metas, opened.senderFingerprint, opened.senderKnown],
+        [metas, ana.fingerprint, true],
+    );
 }
 
 cores.forEach((writer, at) => {
     const reader = cores[(at + 1) % cores.length];
     for (const count of RECIPIENT_COUNTS) {
         test(`${writer.engineName} to ${reader.engineName}: chunk edges, ${count} recipients`, async () => {
-            for (const size of EDGE_SIZES) {
-                const limits = [1, CHUNK - 1, 7, 3 * CHUNK + 5];
-                await roundTrip({ writer, reader, size, count, position: size, limits });
-            }
+            const limits = [1, CHUNK - 1, 7, 3 * CHUNK + 5];
+            await roundTrip({ writer, reader, sizes: EDGE_SIZES, count, position: at, limits });
         });
     }
 });
 
-test('any size near a chunk or block edge survives any short reads, on any two engines', () => {
+test('any items near a chunk or block edge survive any short reads, on any two engines', () => {
     const nearEdge = fc
-        .tuple(
-            fc.constantFrom(0, 1, 2, 15, 16, 17, 32, 48, 64, 128),
-            fc.integer({ min: -2, max: 2 }),
-        )
+        .tuple(fc.constantFrom(0, 1, 2, 7, 8, 9, 16, 32, 64, 128), fc.integer({ min: -2, max: 2 }))
         .map(([chunks, offset]) => Math.max(0, chunks * CHUNK + offset));
     const trips = fc.record({
         writer: fc.constantFrom(...cores),
         reader: fc.constantFrom(...cores),
-        size: fc.oneof(nearEdge, fc.nat(3 * CHUNK)),
+        sizes: fc.array(fc.oneof(nearEdge, fc.nat(3 * CHUNK), fc.nat(99)), {
+            minLength: 1,
+            maxLength: 4,
+        }),
         count: fc.constantFrom(...RECIPIENT_COUNTS),
         position: fc.nat(49),
         limits: fc

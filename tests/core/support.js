@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import nodeCrypto from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { mock } from 'node:test';
 
+import { encodeCbor } from '../../core/cbor.js';
 import { nobleEngine } from '../../core/engines/noble.js';
 import { CodedError, createCore, nodeStyleEngine, webCryptoEngine } from '../../core/index.js';
 import { memorySink, memorySource } from '../../core/streams.js';
@@ -54,6 +56,9 @@ export function sampleBytes(length) {
     return new Uint8Array(stream.update(new Uint8Array(length)));
 }
 
+export const metaBytes = (size, fields) =>
+    encodeCbor({ name: META.name, mime: META.mime, size, kind: META.kind, ...fields });
+
 export const itemOf = (bytes, meta = META) => ({ source: memorySource(bytes), meta });
 
 /** A container from ana to bo, unless `job` says otherwise. */
@@ -72,7 +77,7 @@ export function encryptBytes(core, plaintext, { source, meta = META, ...job } = 
 export async function decryptBytes(core, container, { sink, ...job } = {}) {
     const sinks = [];
     const sinkFor = (_, index) => (sinks[index] = sink ?? memorySink());
-    const source = memorySource(container);
+    const source = job.source ?? memorySource(container);
     const result = await core.decrypt({
         source,
         sinkFor,
@@ -101,6 +106,23 @@ export const assertCode = async (action, code, message) =>
 /** Without the diff of megabytes that a failed deepEqual would print. */
 export const assertSameBytes = (actual, expected) =>
     assert.ok(Buffer.compare(actual, expected) === 0, 'the bytes differ');
+
+/** Resolves to `{ result, draws }`: a copy of each array that `work` filled with randomness. */
+export async function withDraws(work) {
+    const draws = [];
+    const { mock: spy } = mock.method(globalThis.crypto, 'getRandomValues', (bytes) => {
+        draws.push([...nodeCrypto.randomFillSync(bytes)]);
+        return bytes;
+    });
+    try {
+        const result = await work();
+        // noble draws 16 bytes of its own, to blind a multiplication.
+        const own = draws.filter(({ length }) => length !== 16);
+        return { result, draws: own.map((draw) => Uint8Array.from(draw)) };
+    } finally {
+        spy.restore();
+    }
+}
 
 /** For work that must be refused before it has any output. */
 export const untouchedSink = { append: () => assert.fail('there was output') };

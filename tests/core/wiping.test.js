@@ -13,6 +13,7 @@ import {
     keysOf,
     outcomeOf,
     quickCore as core,
+    quickEngine as engine,
     sampleBytes,
     untouchedSink,
 } from './support.js';
@@ -22,23 +23,47 @@ const MESSAGE = await core.encryptText({ text: 'hello', sender: ana, recipients:
 
 const isZero = (bytes) => bytes.every((byte) => byte === 0);
 
-test('a batch derives each key once, and a proof key depends on its direction', () => {
-    assert.equal(sendingProofKey(ana, bo), sendingProofKey({ ...ana }, { ...bo }));
+test('a key set derives each key once, and a proof key depends on its direction', () => {
+    assert.equal(sendingProofKey(engine, ana, bo), sendingProofKey(engine, { ...ana }, { ...bo }));
     assert.equal(expandedKemKey(bo), expandedKemKey(bo));
-    assert.deepEqual(sendingProofKey(ana, bo), receivingProofKey(ana, bo));
-    assert.notDeepEqual(sendingProofKey(ana, bo), receivingProofKey(bo, ana));
+    assert.deepEqual(sendingProofKey(engine, ana, bo), receivingProofKey(engine, ana, bo));
+    assert.notDeepEqual(sendingProofKey(engine, ana, bo), receivingProofKey(engine, bo, ana));
 });
 
 test('wipeKeys zeroes the secrets and what was derived from them, and nothing public', () => {
     const keys = keysOf('ana');
-    const derived = [sendingProofKey(keys, bo), receivingProofKey(bo, keys), expandedKemKey(keys)];
+    const derived = [
+        sendingProofKey(engine, keys, bo),
+        receivingProofKey(engine, bo, keys),
+        expandedKemKey(keys),
+    ];
     wipeKeys({ ...keys });
     assert.ok([keys.kemSecret, keys.x25519Secret, ...derived].every(isZero));
     assert.deepEqual([keys.kemPublic, keys.x25519Public], [ana.kemPublic, ana.x25519Public]);
 });
 
+test('what a copy of a key set derives is wiped with the original, and shows in neither', () => {
+    const keys = Object.freeze(keysOf('ana'));
+    const derived = [sendingProofKey(engine, { ...keys }, bo), expandedKemKey({ ...keys })];
+    assert.deepEqual(keys, keysOf('ana'));
+    wipeKeys(keys);
+    assert.ok(derived.every(isZero));
+    assert.deepEqual([keys.kemSecret, keys.x25519Secret].flatMap(Object.getOwnPropertySymbols), []);
+});
+
+test('nothing is derived from a wiped key set', async () => {
+    const keys = keysOf('ana');
+    wipeKeys(keys);
+    await assertCode(() => expandedKemKey(keys), 'cancelled');
+    await assertCode(() => sendingProofKey(engine, keys, bo), 'cancelled');
+});
+
 test('a key set that was wiped, by wipeKeys or by hand, is refused though it is cached', async () => {
-    for (const wipe of [wipeKeys, (keys) => keys.x25519Secret.fill(0)]) {
+    for (const wipe of [
+        wipeKeys,
+        (keys) => keys.x25519Secret.fill(0),
+        (keys) => keys.kemSecret.fill(0),
+    ]) {
         const keys = keysOf('bo');
         const container = await encryptBytes(core, BYTES, { sender: keys });
         await decryptBytes(core, container, { identities: [keys] });
@@ -53,10 +78,13 @@ test('a key set that was wiped, by wipeKeys or by hand, is refused though it is 
 test('a key set that is overwritten with other keys does not use the old cache', async () => {
     const keys = keysOf('chie');
     await encryptBytes(core, BYTES, { sender: { ...keys, fingerprint: ana.fingerprint } });
+    const old = expandedKemKey(keys);
     for (const field of ['kemSecret', 'x25519Secret']) keys[field].set(ana[field]);
     const sender = { ...keys, fingerprint: ana.fingerprint };
     const container = await encryptBytes(core, BYTES, { sender });
     assert.equal((await decryptBytes(core, container)).senderKnown, true);
+    assert.deepEqual(expandedKemKey(keys), expandedKemKey(ana));
+    assert.ok(isZero(old));
 });
 
 test('a cached proof key is not used for a contact whose key has changed', async () => {
@@ -105,7 +133,10 @@ for (const [name, { start, verify }] of Object.entries(OPERATIONS)) {
 
 test('a backup is not written of keys that were wiped during scrypt', async () => {
     const keys = keysOf('bo');
-    const exporting = core.exportBackup({ name: 'Bo', ...keys }, 'password');
-    wipeKeys(keys);
-    await assertCode(() => exporting, 'cancelled');
+    function scrypt(...args) {
+        wipeKeys(keys);
+        return engine.scrypt(...args);
+    }
+    const locking = createCore({ ...engine, scrypt });
+    await assertCode(() => locking.exportBackup({ name: 'Bo', ...keys }, 'password'), 'cancelled');
 });
