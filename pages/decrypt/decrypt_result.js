@@ -12,7 +12,7 @@ import Note from '../../components/layout/note';
 import Section from '../../components/layout/section';
 import Sender from '../../components/people/sender';
 import Viewer from '../../components/pictures/viewer';
-import { idsOf, totalSize, withStatus } from '../../services/jobs/job_facts.js';
+import { idsOf, nextStep, totalSize, withStatus } from '../../services/jobs/job_facts.js';
 import { previewKindOf } from '../../services/jobs/previews.js';
 import Outcome from '../job/outcome';
 import { OpenedCard, OpenedRow } from './opened_row';
@@ -71,7 +71,8 @@ function TickAll({ ready }) {
     );
 }
 
-function Summary({ inputs, outputs }) {
+function Summary({ state }) {
+    const { inputs, outputs } = state;
     const { job } = useApp();
     const { t, error } = useWords();
     const ready = withStatus(outputs, 'ready');
@@ -84,7 +85,7 @@ function Summary({ inputs, outputs }) {
                 <Section>
                     <Label>{t('decrypt.removedByLock')}</Label>
                     <Button
-                        kind={withStatus(inputs, 'waiting').length ? 'quiet' : 'main'}
+                        kind={nextStep(state) === 'again' ? 'main' : 'quiet'}
                         icon="lock-open-variant"
                         label={t('decrypt.again')}
                         onPress={() => job.decryptAgain()}
@@ -126,7 +127,7 @@ export default function DecryptResult() {
                 title={t(outputs.length ? 'result.decrypted' : 'result.notDecrypted')}
                 state={state}
                 action={action}
-                summary={<Summary {...state} />}
+                summary={<Summary state={state} />}
                 groups={groups}
             />
             {shown && <Shown file={shown} onClose={() => show(null)} />}

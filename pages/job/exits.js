@@ -8,7 +8,7 @@ import FolderNote from '../../components/layout/folder_note';
 import Label from '../../components/layout/label';
 import Spinner from '../../components/layout/spinner';
 import {
-    hasGone,
+    nextStep,
     nextToSend,
     suitsPhotos,
     unconfirmedIn,
@@ -65,13 +65,6 @@ function LongSave() {
     );
 }
 
-/** The way that the one blue button takes, if no work is left for it to continue. */
-function mainWay({ direction, inputs, outputs }) {
-    if (withStatus(inputs, 'waiting').length || withStatus(outputs, 'cleared').length) return null;
-    if (direction === 'decrypt') return withStatus(outputs, 'ready').length ? 'files' : 'leave';
-    return outputs.every(hasGone) ? 'leave' : 'share';
-}
-
 /** The ways out of a stopped job, in one row. */
 export default function Exits({ state, action }) {
     const { sending, library } = useApp();
@@ -82,7 +75,7 @@ export default function Exits({ state, action }) {
 
     const ready = withStatus(state.outputs, 'ready');
     const holdsPlaintext = state.direction === 'decrypt' && ready.length > 0;
-    const kindOf = (way) => (way === mainWay(state) ? 'main' : 'quiet');
+    const kindOf = (way) => (way === nextStep(state) ? 'main' : 'quiet');
     const ways = holdsPlaintext
         ? ['files', ready.some(suitsPhotos) && 'photos', 'share']
         : ['share', 'files'];

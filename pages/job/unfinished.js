@@ -6,7 +6,7 @@ import { useApp, useWords } from '../../components/hooks/app_context';
 import ErrorText from '../../components/layout/error_text';
 import FileName from '../../components/layout/file_name';
 import Label from '../../components/layout/label';
-import { withStatus } from '../../services/jobs/job_facts.js';
+import { nextStep, withStatus } from '../../services/jobs/job_facts.js';
 
 /** An input that is not done, and why. */
 export function UnfinishedRow({ input }) {
@@ -26,10 +26,12 @@ export function UnfinishedRow({ input }) {
 }
 
 /** What can be done about the inputs that are not done. */
-export function Remedies({ inputs, direction, action }) {
+export function Remedies({ state, action }) {
     const { job, picking } = useApp();
     const { t } = useWords();
     const navigation = useNavigation();
+    const { inputs, direction } = state;
+    const kindOf = (step) => (step === nextStep(state) ? 'main' : 'quiet');
     const left = withStatus(inputs, 'waiting').length;
     const canRetry = inputs.some(({ status }) => status === 'failed');
     const [stale] = withStatus(inputs, 'stale');
@@ -48,7 +50,7 @@ export function Remedies({ inputs, direction, action }) {
             {canRetry && (
                 <Button
                     grow
-                    kind="quiet"
+                    kind={kindOf('retry')}
                     icon="refresh"
                     label={t('common.retry')}
                     onPress={job.retry}

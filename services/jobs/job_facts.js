@@ -37,6 +37,16 @@ export function nextToSend({ direction, outputs }, way) {
     return unsent.length ? unsent : ready;
 }
 
+/** What a stopped job calls for first: 'resume', 'again', 'retry', a way of sending, or 'leave'. */
+export function nextStep({ direction, inputs, outputs }) {
+    const has = (rows, wanted) => rows.some(({ status }) => status === wanted);
+    if (has(inputs, 'waiting')) return 'resume';
+    if (has(outputs, 'cleared')) return 'again';
+    if (direction === 'decrypt' && has(outputs, 'ready')) return 'files';
+    if (!outputs.every(hasGone)) return 'share';
+    return has(inputs, 'failed') ? 'retry' : 'leave';
+}
+
 /** What leaving would lose: 'unsent', 'unencrypted', 'selection', or null if not worth a question. */
 export function lossOnLeaving({ direction, phase, inputs, outputs }) {
     if (direction === 'decrypt') return null;

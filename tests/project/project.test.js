@@ -13,7 +13,6 @@ const NEEDED_BY = {
     'react-native-nitro-modules': 'react-native-quick-crypto',
     'react-native-quick-base64': 'react-native-quick-crypto',
     'react-native-screens': '@react-navigation/stack',
-    'react-native-svg': 'react-native-qrcode-svg',
     'react-native-web': 'expo',
     'react-test-renderer': '@testing-library/react-native',
     tailwindcss: 'nativewind',

@@ -25,6 +25,8 @@ test('files that launch the app wait through set-up, and a card can join them', 
 
     await share(document('card.jpg', user.fixture('card.dfcard')));
     await user.tap('Add contact');
+    await user.find('switch', 'Verified');
+    await user.tap('Back');
     await user.encryptFor('Богдан');
     await user.sees('a.dfx +1.dfx');
     await user.tap('Save to Files');
