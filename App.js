@@ -10,6 +10,7 @@ import Cover from './components/layout/cover';
 import device from './device';
 import { languageFor, wordsIn } from './locales';
 import Lock from './pages/lock/lock';
+import OutcomeDialog from './pages/lock/outcome_dialog';
 import Navigator from './pages/navigator';
 import Trouble from './pages/welcome/trouble';
 import Welcome from './pages/welcome/welcome';
@@ -19,12 +20,6 @@ import Palette from './theme/palette';
 /** The chosen language or, with none chosen, the system's. */
 const languageOf = (chosen) => languageFor([chosen, ...device.about.languages()]);
 const translate = (chosen, key) => wordsIn(languageOf(chosen)).t(key);
-
-const startUp = () =>
-    launch(device, translate).then(
-        (app) => ({ app }),
-        (error) => ({ error }),
-    );
 
 function Frame({ chosenLanguage, dark, children }) {
     // The system's language can change while the app is away.
@@ -46,40 +41,63 @@ function Launched() {
     const { vault, session } = useApp();
     const status = useStore(vault.store, (state) => state.status);
     const error = useStore(vault.store, (state) => state.error);
-    const language = useStore(vault.store, ({ document }) => document?.config.language);
-    const dark = useStore(vault.store, ({ document }) => document?.config.dark ?? true);
+    const language = useStore(vault.store, ({ document }) => document.config.language);
+    const dark = useStore(vault.store, ({ document }) => document.config.dark);
     const unlocked = useStore(session.store, (state) => state.unlocked);
 
     return (
-        <Frame chosenLanguage={language} dark={dark || !unlocked}>
+        <Frame chosenLanguage={language} dark={dark}>
             {status === 'failed' && (
-                <Trouble error={error} onRetry={vault.load} onStartOver={vault.startOver} />
+                <Trouble error={error} onRetry={vault.load} onStartOver={vault.erase} />
             )}
             {status === 'empty' && <Welcome />}
             {status === 'ready' && (unlocked ? <Navigator /> : <Lock />)}
+            {unlocked && <OutcomeDialog />}
             <Cover />
         </Frame>
     );
 }
 
-export default function App() {
-    const [{ app, error }, setOutcome] = useState({});
+/**
+ * The root for one JavaScript runtime. Android mounts it anew with each activity, as after a change
+ * of font size, and the services and the work in them must carry on. A failed launch is forgotten.
+ */
+export function createApp() {
+    let launching = null;
 
-    useEffect(() => {
-        startUp().then(setOutcome);
-    }, []);
+    const startUp = () =>
+        (launching ??= launch(device, translate).then(
+            (app) => ({ app }),
+            (error) => {
+                launching = null;
+                return { error };
+            },
+        ));
 
-    return (
-        <SafeAreaProvider>
-            <AppContext.Provider value={app}>
-                {app && <Launched />}
-                {error && (
-                    <Frame dark>
-                        <Trouble error={error} onRetry={() => startUp().then(setOutcome)} />
-                    </Frame>
-                )}
-                {!app && !error && <Backdrop />}
-            </AppContext.Provider>
-        </SafeAreaProvider>
-    );
+    return function App() {
+        const [{ app, error }, setOutcome] = useState({});
+
+        useEffect(() => {
+            startUp().then(setOutcome);
+        }, []);
+
+        return (
+            <SafeAreaProvider>
+                <AppContext.Provider value={app}>
+                    {app && <Launched />}
+                    {error && (
+                        <Frame dark>
+                            <Trouble error={error} onRetry={() => startUp().then(setOutcome)} />
+                        </Frame>
+                    )}
+                    {!app && !error && <Backdrop />}
+                </AppContext.Provider>
+            </SafeAreaProvider>
+        );
+    };
+}
+
+export default function Root() {
+    const [App] = useState(createApp);
+    return <App />;
 }

@@ -9,8 +9,28 @@ const KEY = 'vault';
 /** Android stores a larger value without complaint, and can never read it back. */
 const ANDROID_MAX_BYTES = 2_000_000;
 
+/**
+ * iOS replaces a value this long in one step. A shorter one lives elsewhere, and a kill while it
+ * moves from one place to the other loses it. The padding is white space to JSON.
+ */
+const IOS_OWN_FILE_LENGTH = 1025;
+
+let lastReadFailed = false;
+
+async function read() {
+    const failedBefore = lastReadFailed;
+    lastReadFailed = true;
+    const text = await AsyncStorage.getItem(KEY);
+    // Until the app is restarted, iOS answers for a file it once failed to read that there is none.
+    if (text === null && failedBefore && Platform.OS === 'ios') {
+        throw new CodedError('storage_needs_restart');
+    }
+    lastReadFailed = false;
+    return text?.trimEnd() ?? null;
+}
+
 export default {
-    read: () => failingAs('storage_failed', () => AsyncStorage.getItem(KEY)),
+    read: () => failingAs('storage_failed', read),
 
     write: (text) =>
         failingAs('storage_failed', async () => {
@@ -20,6 +40,8 @@ export default {
             ) {
                 throw new CodedError('storage_failed');
             }
-            await AsyncStorage.setItem(KEY, text);
+            await AsyncStorage.setItem(KEY, text.padEnd(IOS_OWN_FILE_LENGTH));
         }),
+
+    remove: () => failingAs('storage_failed', () => AsyncStorage.removeItem(KEY)),
 };

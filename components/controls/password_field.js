@@ -37,7 +37,7 @@ export default function PasswordField({ action, label, ...props }) {
 
     return (
         <>
-            <Field secret label={label ?? t('password.label')} error={error} {...props} />
+            <Field secret="current" label={label ?? t('password.label')} error={error} {...props} />
             {delay > 0 && !action.busy && (
                 <Label tone="error">{t('password.wait', { time: duration(delay) })}</Label>
             )}

@@ -10,7 +10,7 @@ export const useApp = () => useContext(AppContext);
 /** `t`, `size`, `date` and the rest, in the app's language. */
 export const useWords = () => useContext(WordsContext);
 
-/** A part of the vault document: 'config', 'identities', 'contacts' or 'preferences'. */
+/** A part of the vault document: 'config', 'identities', 'contacts', 'damaged' or 'preferences'. */
 export const useVault = (part) => useStore(useApp().vault.store, ({ document }) => document[part]);
 
 export function useIsActive(lifecycle) {

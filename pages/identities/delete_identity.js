@@ -3,23 +3,22 @@ import { useApp, useWords } from '../../components/hooks/app_context';
 import Dialog from '../../components/layout/dialog';
 import ErrorText from '../../components/layout/error_text';
 import Field from '../../components/controls/field';
+import Fingerprint from '../../components/people/fingerprint';
+import Note from '../../components/layout/note';
 import PasswordField, { PASSWORD_ERRORS } from '../../components/controls/password_field';
 import useAction from '../../components/hooks/use_action';
 
-export default function DeleteIdentity({ identity, onClose, onDeleted }) {
-    const { identities } = useApp();
+/** Takes the app's password and calls `onDelete(password)`. `above(action)` draws what precedes it. */
+export function DeleteWithPassword({ title, message, above, onDelete, onClose }) {
     const { t } = useWords();
     const action = useAction();
-    const [typedName, setTypedName] = useState('');
     const [password, setPassword] = useState('');
-
-    const submit = () =>
-        action.run(() => identities.remove(identity, { password, typedName }).then(onDeleted));
+    const submit = () => action.run(() => onDelete(password));
 
     return (
         <Dialog
-            title={t('common.deleteNamed', { name: identity.name })}
-            message={t('identities.deleteWarning')}
+            title={title}
+            message={message}
             // Once the password is being checked, closing the dialog would not stop the deletion.
             onClose={() => action.busy || onClose()}
             confirm={{
@@ -29,13 +28,7 @@ export default function DeleteIdentity({ identity, onClose, onDeleted }) {
                 onPress: submit,
             }}
         >
-            <Field
-                onCard
-                label={t('identities.typeName')}
-                value={typedName}
-                onChangeText={setTypedName}
-                error={action.errorIn(['name_differs'])}
-            />
+            {above(action)}
             <PasswordField
                 onCard
                 action={action}
@@ -45,5 +38,41 @@ export default function DeleteIdentity({ identity, onClose, onDeleted }) {
             />
             <ErrorText error={action.errorOutside(['name_differs', ...PASSWORD_ERRORS])} />
         </Dialog>
+    );
+}
+
+export default function DeleteIdentity({ identity, onClose, onDeleted }) {
+    const { identities } = useApp();
+    const { t } = useWords();
+    const [typedName, setTypedName] = useState('');
+
+    const above = (action) => (
+        <>
+            <Fingerprint value={identity.fingerprint} />
+            {!identity.backedUp && (
+                <Note icon="alert-outline" tone="error">
+                    {t('backup.none')}
+                </Note>
+            )}
+            <Field
+                onCard
+                label={t('identities.typeName')}
+                value={typedName}
+                onChangeText={setTypedName}
+                error={action.errorIn(['name_differs'])}
+            />
+        </>
+    );
+
+    return (
+        <DeleteWithPassword
+            title={t('common.deleteNamed', { name: identity.name })}
+            message={t('identities.deleteWarning')}
+            above={above}
+            onDelete={(password) =>
+                identities.remove(identity, { password, typedName }).then(onDeleted)
+            }
+            onClose={onClose}
+        />
     );
 }

@@ -1,38 +1,37 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
+import { useStore } from 'zustand';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import Button from '../../components/controls/button';
+import Dialog from '../../components/layout/dialog';
 import EmptyState from '../../components/layout/empty_state';
 import ErrorText from '../../components/layout/error_text';
+import FolderNote from '../../components/layout/folder_note';
 import Label from '../../components/layout/label';
 import Page from '../../components/layout/page';
 import PasswordForm from '../../components/controls/password_form';
 import useAction from '../../components/hooks/use_action';
+import { backupNameOf } from '../../services/people/backups.js';
 
-export default function ExportBackup({ navigation, route }) {
-    const { identities, exports } = useApp();
+function MadeBackup({ navigation, identity, status, onLeave }) {
+    const { backups } = useApp();
     const { t } = useWords();
     const action = useAction();
-    const [file, setFile] = useState(null);
-    const [saved, setSaved] = useState(false);
-    const identity = useVault('identities').find(({ id }) => id === route.params.id);
+    const [heldMove, setHeldMove] = useState(null);
     const title = t('backup.export');
+    const isKept = status === 'kept';
 
-    if (!file) {
-        return (
-            <PasswordForm
-                title={title}
-                currentLabel={t('backup.appPassword')}
-                newLabel={t('backup.password')}
-                onSubmit={async (current, entry) =>
-                    setFile(await identities.backupFile(identity, current, entry))
-                }
-            >
-                <Label>{t('backup.intro', { name: identity.name })}</Label>
-            </PasswordForm>
-        );
+    usePreventRemove(true, ({ data: { action: move } }) => {
+        if (isKept) onLeave(move);
+        else setHeldMove(move);
+    });
+
+    function discard() {
+        setHeldMove(null);
+        onLeave(heldMove);
     }
 
-    const save = () => action.run(async () => (await exports.saveFile(file)) && setSaved(true));
+    const answer = (wasSent) => () => action.run(() => backups.answer(wasSent));
 
     return (
         <Page
@@ -40,18 +39,74 @@ export default function ExportBackup({ navigation, route }) {
             footer={<Button kind="quiet" label={t('common.done')} onPress={navigation.goBack} />}
         >
             <EmptyState
-                icon={saved ? 'check-circle-outline' : 'file-key-outline'}
-                message={t(saved ? 'backup.saved' : 'backup.ready', { name: file.name })}
+                icon={isKept ? 'check-circle-outline' : 'file-key-outline'}
+                message={t(isKept ? 'backup.saved' : 'backup.ready', {
+                    name: backupNameOf(identity),
+                })}
             >
-                <Button icon="tray-arrow-down" label={t('common.saveToFiles')} onPress={save} />
+                <Button
+                    icon="tray-arrow-down"
+                    label={t('common.saveToFiles')}
+                    onPress={() => action.run(backups.save)}
+                />
                 <Button
                     kind="quiet"
                     icon="share-variant"
                     label={t('common.share')}
-                    onPress={() => action.run(() => exports.shareFile(file, title))}
+                    onPress={() => action.run(() => backups.share(title))}
                 />
                 <ErrorText error={action.error} />
+                <FolderNote />
             </EmptyState>
+            {status === 'unsure' && (
+                <Dialog
+                    title={t('backup.sentTitle')}
+                    message={t('backup.sent')}
+                    closeLabel={t('backup.sentNo')}
+                    onClose={answer(false)}
+                    confirm={{ label: t('backup.sentYes'), onPress: answer(true) }}
+                />
+            )}
+            {heldMove && (
+                <Dialog
+                    title={t('backup.unsavedTitle')}
+                    message={t('backup.unsaved')}
+                    onClose={() => setHeldMove(null)}
+                    confirm={{ kind: 'danger', label: t('common.discard'), onPress: discard }}
+                />
+            )}
         </Page>
+    );
+}
+
+export default function ExportBackup({ navigation, route }) {
+    const { backups } = useApp();
+    const { t } = useWords();
+    // After a lock, the screen is opened for the backup that is waiting.
+    const [id] = useState(route.params?.id ?? backups.store.getState().id);
+    const identity = useVault('identities').find((one) => one.id === id);
+    const made = useStore(backups.store, (state) => state.id === id && state.status);
+    // Keeps the screen as it was while it slides away.
+    const [leftAs, setLeftAs] = useState(null);
+    if (!identity) return null;
+
+    function leave(move) {
+        setLeftAs(made);
+        backups.close();
+        navigation.dispatch(move);
+    }
+
+    const status = leftAs ?? made;
+    return status ? (
+        <MadeBackup navigation={navigation} identity={identity} status={status} onLeave={leave} />
+    ) : (
+        <PasswordForm
+            title={t('backup.export')}
+            currentLabel={t('backup.appPassword')}
+            newLabel={t('backup.password')}
+            onSubmit={(current, entry) => backups.make(identity, current, entry)}
+        >
+            <Label>{t('backup.intro', { name: identity.name })}</Label>
+        </PasswordForm>
     );
 }

@@ -4,6 +4,7 @@ import { useVault, useWords } from '../../components/hooks/app_context';
 import EmptyState from '../../components/layout/empty_state';
 import Note from '../../components/layout/note';
 import PersonRow from '../../components/people/person_row';
+import DamagedIdentities from './damaged_identities';
 
 export default function IdentitiesTab({ navigation }) {
     const { t } = useWords();
@@ -13,7 +14,9 @@ export default function IdentitiesTab({ navigation }) {
         <>
             <FlatList
                 data={identities}
+                keyboardShouldPersistTaps="handled"
                 contentContainerStyle={LIST_UNDER_BUTTON}
+                ListHeaderComponent={DamagedIdentities}
                 ListEmptyComponent={
                     <EmptyState icon="key-variant" message={t('identities.empty')} />
                 }
@@ -22,6 +25,7 @@ export default function IdentitiesTab({ navigation }) {
                 renderItem={({ item }) => (
                     <PersonRow
                         person={item}
+                        detail={item.backedUp ? null : t('backup.none')}
                         starred={item.isDefault}
                         onPress={({ id }) => navigation.navigate('IdentityDetail', { id })}
                     />

@@ -1,10 +1,6 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
-import Button from '../../components/controls/button';
-import ButtonRow from '../../components/controls/button_row';
-import CopyButton from '../../components/controls/copy_button';
 import ErrorText from '../../components/layout/error_text';
-import Fingerprint from '../../components/people/fingerprint';
 import Note from '../../components/layout/note';
 import Page from '../../components/layout/page';
 import RenameRow from '../../components/controls/rename_row';
@@ -12,50 +8,8 @@ import Row from '../../components/controls/row';
 import Section from '../../components/layout/section';
 import useAction from '../../components/hooks/use_action';
 import useClose from '../../components/hooks/use_close';
-import useLoaded from '../../components/hooks/use_loaded';
-import CardCode from './card_code';
+import OwnCard from '../contacts/own_card';
 import DeleteIdentity from './delete_identity';
-
-function ContactCard({ identity }) {
-    const { identities, exports } = useApp();
-    const { t } = useWords();
-    const action = useAction();
-    const card = useLoaded(
-        useCallback(async () => identities.cardOf(identity), [identities, identity]),
-    );
-    const title = t('identities.card');
-
-    if (!card) return <ErrorText error={card === null ? { code: 'vault_corrupt' } : null} />;
-    return (
-        <>
-            <CardCode card={card} />
-            <Section title={t('common.fingerprint')}>
-                <Fingerprint value={identity.fingerprint} />
-            </Section>
-            <Section title={title}>
-                <Note>{t('identities.cardIsSafe')}</Note>
-                <ButtonRow>
-                    <Button
-                        grow
-                        label={t('identities.shareText')}
-                        onPress={() => action.run(() => exports.shareText(card, title))}
-                    />
-                    <Button
-                        grow
-                        label={t('identities.shareFile')}
-                        onPress={() =>
-                            action.run(() =>
-                                exports.shareFile(identities.cardFile(identity), title),
-                            )
-                        }
-                    />
-                    <CopyButton grow text={card} action={action} />
-                </ButtonRow>
-                <ErrorText error={action.error} />
-            </Section>
-        </>
-    );
-}
 
 export default function IdentityDetail({ navigation, route }) {
     const { identities } = useApp();
@@ -69,7 +23,7 @@ export default function IdentityDetail({ navigation, route }) {
 
     return (
         <Page title={identity.name}>
-            <ContactCard identity={identity} />
+            <OwnCard identity={identity} />
             <Section>
                 <RenameRow name={identity.name} onRename={(name) => identities.rename(id, name)} />
                 {identity.isDefault ? (
@@ -85,6 +39,7 @@ export default function IdentityDetail({ navigation, route }) {
                 <ErrorText error={action.error} />
                 <Row
                     label={t('backup.export')}
+                    value={identity.backedUp ? undefined : t('backup.none')}
                     onPress={() => navigation.navigate('ExportBackup', { id })}
                 />
                 <Row tone="error" label={t('common.delete')} onPress={() => setDeleting(true)} />

@@ -1,35 +1,44 @@
 import { useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import Button from '../../components/controls/button';
+import Dialog from '../../components/layout/dialog';
 import ErrorText from '../../components/layout/error_text';
 import Field from '../../components/controls/field';
+import FileName from '../../components/layout/file_name';
+import Icon from '../../components/layout/icon';
 import Label from '../../components/layout/label';
-import Note from '../../components/layout/note';
 import Page from '../../components/layout/page';
 import useAction from '../../components/hooks/use_action';
 import useClose from '../../components/hooks/use_close';
-import { visibleName } from '../../services/names.js';
+import { MAX_CONTACTS } from '../../core/index.js';
 
 const PASSWORD_ERRORS = ['wrong_password'];
 
-export default function RestoreIdentity({ arrival, children }) {
-    const { identities, picking } = useApp();
+export default function RestoreIdentity({ children }) {
+    const { restoring } = useApp();
     const { t } = useWords();
     const action = useAction();
+    const picking = useAction();
     const close = useClose();
-    const [file, setFile] = useState(arrival);
+    const { fileName, offer } = useStore(restoring.store);
     const [password, setPassword] = useState('');
+    const hasFile = fileName !== null;
 
-    const choose = () =>
-        action.run(async () => setFile((await picking.smallFile('backup')) ?? file), 'choose');
-    const submit = () =>
-        file && action.run(() => identities.restore(file.bytes, password).then(close));
+    function choose() {
+        action.clear();
+        picking.run(restoring.choose);
+    }
+
+    const closeAfter = (step) => action.run(async () => (await step()) && close());
+    const submit = () => hasFile && closeAfter(() => restoring.open(password));
 
     const footer = (
         <Button
             label={t('identities.restoreSubmit')}
-            disabled={!file}
-            busy={action.busy === true}
+            disabled={!hasFile}
+            busy={action.busy}
             onPress={submit}
         />
     );
@@ -42,15 +51,18 @@ export default function RestoreIdentity({ arrival, children }) {
                 kind="quiet"
                 icon="folder-outline"
                 label={t('common.chooseFile')}
+                disabled={action.busy}
                 onPress={choose}
             />
-            {file && (
-                <Note icon="file-key-outline" tone="ink">
-                    {visibleName(file.name)}
-                </Note>
+            <ErrorText error={picking.error} />
+            {hasFile && (
+                <View className="flex-row items-center gap-2">
+                    <Icon name="file-key-outline" size={18} />
+                    <FileName name={fileName} kind="small" className="flex-1" />
+                </View>
             )}
             <Field
-                secret
+                secret="current"
                 label={t('backup.password')}
                 value={password}
                 onChangeText={setPassword}
@@ -58,6 +70,23 @@ export default function RestoreIdentity({ arrival, children }) {
                 error={action.errorIn(PASSWORD_ERRORS)}
             />
             <ErrorText error={action.errorOutside(PASSWORD_ERRORS)} />
+            {offer && (
+                <Dialog
+                    title={t('backup.restoreNamed', { name: offer.name })}
+                    message={t('backup.adds', { total: offer.adds })}
+                    onClose={restoring.decline}
+                    confirm={{
+                        label: t('identities.restore'),
+                        onPress: () => closeAfter(restoring.accept),
+                    }}
+                >
+                    {offer.leavesOut > 0 && (
+                        <Label tone="error">
+                            {t('backup.leavesOut', { total: offer.leavesOut, limit: MAX_CONTACTS })}
+                        </Label>
+                    )}
+                </Dialog>
+            )}
         </Page>
     );
 }

@@ -1,19 +1,27 @@
 import { useEffect, useRef, useState } from 'react';
+import { useStore } from 'zustand';
 import { useApp, useIsActive, useVault, useWords } from '../../components/hooks/app_context';
 import Button from '../../components/controls/button';
 import ErrorText from '../../components/layout/error_text';
 import Gate from '../../components/layout/gate';
+import Note from '../../components/layout/note';
 import PasswordField, { PASSWORD_ERRORS } from '../../components/controls/password_field';
 import useAction from '../../components/hooks/use_action';
+import EraseDialog from './erase_dialog';
 
 export default function Lock() {
-    const { passwords, biometrics, session, lifecycle } = useApp();
+    const { passwords, biometrics, session, lifecycle, outcomes } = useApp();
     const { t } = useWords();
     const { biometricEnabled } = useVault('config');
     const isActive = useIsActive(lifecycle);
     const typed = useAction();
     const scanned = useAction();
     const [password, setPassword] = useState('');
+    const [erasing, setErasing] = useState(false);
+    // The user has to know this one before unlocking.
+    const passwordChanged = useStore(outcomes.store, ({ waiting }) =>
+        waiting.some(({ task, error }) => task === 'password' && !error),
+    );
 
     // One prompt a lock, once the app is in front. The prompt itself makes the app inactive and
     // active again, which must not start another.
@@ -24,10 +32,18 @@ export default function Lock() {
         scanned.run(biometrics.unlock);
     });
 
-    const submit = () => typed.run(() => passwords.unlock(password));
+    const submit = () =>
+        typed.run(() =>
+            passwords.unlock(password).catch((error) => {
+                // The user has left, and the right password must not wait here for someone else.
+                if (error.code === 'cancelled') setPassword('');
+                throw error;
+            }),
+        );
 
     return (
         <Gate title={t('lock.title')}>
+            {passwordChanged && <Note tone="ink">{t('settings.passwordChanged')}</Note>}
             <PasswordField
                 action={typed}
                 value={password}
@@ -45,6 +61,8 @@ export default function Lock() {
                     onPress={() => scanned.run(biometrics.unlock)}
                 />
             )}
+            <Button kind="link" label={t('erase.forgot')} onPress={() => setErasing(true)} />
+            {erasing && <EraseDialog onClose={() => setErasing(false)} />}
         </Gate>
     );
 }

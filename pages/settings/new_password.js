@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useApp, useVault, useWords } from '../../components/hooks/app_context';
+import { useApp, useWords } from '../../components/hooks/app_context';
 import Button from '../../components/controls/button';
 import EmptyState from '../../components/layout/empty_state';
 import Note from '../../components/layout/note';
@@ -9,9 +9,7 @@ import PasswordForm from '../../components/controls/password_form';
 export default function NewPassword({ navigation }) {
     const { passwords } = useApp();
     const { t } = useWords();
-    const [changed, setChanged] = useState(false);
-    const { biometricEnabled } = useVault('config');
-    const [hadBiometrics] = useState(biometricEnabled);
+    const [changed, setChanged] = useState(null);
     const title = t('settings.changePassword');
 
     if (changed) {
@@ -21,9 +19,7 @@ export default function NewPassword({ navigation }) {
                 footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
             >
                 <EmptyState icon="check-circle-outline" message={t('settings.passwordChanged')}>
-                    {hadBiometrics && !biometricEnabled && (
-                        <Note>{t('settings.biometricsOff')}</Note>
-                    )}
+                    {changed.biometricsOff && <Note>{t('settings.biometricsOff')}</Note>}
                 </EmptyState>
             </Page>
         );
@@ -33,9 +29,7 @@ export default function NewPassword({ navigation }) {
             title={title}
             currentLabel={t('password.current')}
             newLabel={t('password.new')}
-            onSubmit={(current, entry) =>
-                passwords.change(current, entry).then(() => setChanged(true))
-            }
+            onSubmit={(current, entry) => passwords.change(current, entry).then(setChanged)}
         />
     );
 }

@@ -8,7 +8,7 @@ import ToggleRow from '../../components/controls/toggle_row';
 import useAction from '../../components/hooks/use_action';
 import useLoaded from '../../components/hooks/use_loaded';
 import { LANGUAGES } from '../../locales';
-import { AUTO_LOCK_CHOICES } from '../../services/vault/document.js';
+import { AUTO_LOCK_CHOICES } from '../../services/vault/settings.js';
 
 export default function Settings({ navigation }) {
     const { vault, biometrics } = useApp();

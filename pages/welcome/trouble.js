@@ -5,12 +5,16 @@ import Dialog from '../../components/layout/dialog';
 import ErrorText from '../../components/layout/error_text';
 import Gate from '../../components/layout/gate';
 import useAction from '../../components/hooks/use_action';
+import EraseDialog from '../lock/erase_dialog';
 
-/** Shown when the app cannot start. Starting over is offered only when there is nothing to lose. */
+/** Shown when the app cannot start. Starting over is offered only when no retry or update can help. */
 export default function Trouble({ error, onRetry, onStartOver }) {
     const { t } = useWords();
     const action = useAction();
     const [asking, setAsking] = useState(false);
+
+    const isMissing = error.code === 'vault_missing';
+    const isCorrupt = error.code === 'vault_corrupt';
 
     function startOver() {
         setAsking(false);
@@ -26,14 +30,15 @@ export default function Trouble({ error, onRetry, onStartOver }) {
                 busy={action.busy}
                 onPress={() => action.run(onRetry)}
             />
-            {error.code === 'vault_missing' && (
+            {(isMissing || isCorrupt) && (
                 <Button
                     kind="quiet"
                     label={t('trouble.startOver')}
                     onPress={() => setAsking(true)}
                 />
             )}
-            {asking && (
+            {asking && isCorrupt && <EraseDialog onClose={() => setAsking(false)} />}
+            {asking && isMissing && (
                 <Dialog
                     title={t('trouble.startOver')}
                     message={t('trouble.startOverWarning')}

@@ -23,7 +23,7 @@ export default function Welcome() {
     const submit = () =>
         action.run(async () => {
             await passwords.setUp(entry);
-            if (optedIn) await biometrics.enable();
+            if (optedIn) await biometrics.optIn();
         });
 
     return (

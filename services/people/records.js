@@ -1,5 +1,4 @@
 import { v4 as uuid } from 'uuid';
-import { CodedError, fingerprintOf, fromBase64Url, toBase64Url } from '../../core/index.js';
 import { visibleName } from '../names.js';
 
 /** Groups of 4 digits: 8 to compare, 8 more to show quietly. */
@@ -12,28 +11,31 @@ export const shortFingerprint = (fingerprint) =>
 export const receivedName = ({ name, fingerprint }) =>
     visibleName(name) || shortFingerprint(fingerprint);
 
-/** The fields that an identity and a contact share in the vault. */
-export const personRecord = (name, keys) => ({
-    id: uuid(),
-    name,
-    fingerprint: keys.fingerprint,
-    kemPublic: toBase64Url(keys.kemPublic),
-    x25519Public: toBase64Url(keys.x25519Public),
+export const publicKeysOf = ({ fingerprint, kemPublic, x25519Public }) => ({
+    fingerprint,
+    kemPublic,
+    x25519Public,
 });
 
-/** A record's public keys. Refuses ones that decayed in storage: nobody could open the result. */
-export function publicKeysOf(record) {
-    const keys = {
-        fingerprint: record.fingerprint,
-        kemPublic: fromBase64Url(record.kemPublic),
-        x25519Public: fromBase64Url(record.x25519Public),
-    };
-    if (fingerprintOf(keys) !== record.fingerprint) throw new CodedError('vault_corrupt');
-    return keys;
-}
+/** The fields that an identity and a contact share in the vault. */
+export const personRecord = (name, keys) => ({ id: uuid(), name, ...publicKeysOf(keys) });
 
 export const withFingerprint = (records, fingerprint) =>
     records.find((record) => record.fingerprint === fingerprint);
 
 export const withChanges = (records, id, changes) =>
     records.map((record) => (record.id === id ? { ...record, ...changes } : record));
+
+/** The identities with one default: `wanted`, or the one that is so now, or the oldest. */
+export function withOneDefault(identities, wanted) {
+    const chosen = wanted ?? identities.find(({ isDefault }) => isDefault) ?? identities[0];
+    return identities.map((one) =>
+        one.isDefault === (one === chosen) ? one : { ...one, isDefault: one === chosen },
+    );
+}
+
+export const damagedOf = (kind, damaged) => damaged.filter((one) => one.kind === kind);
+
+/** How many more records of `kind` fit under `limit`. A damaged one keeps its room. */
+export const roomFor = (kind, contents, limit) =>
+    Math.max(0, limit - contents[kind].length - damagedOf(kind, contents.damaged).length);

@@ -1,5 +1,4 @@
 import { CodedError } from '../../core/index.js';
-import { withConfig } from './document.js';
 
 const FAILURES_BEFORE_DELAY = 5;
 const FIRST_DELAY_MS = 30_000;
@@ -18,41 +17,44 @@ function penaltyFor(failedAttempts) {
     };
 }
 
-const msLeft = ({ config }) =>
-    config.lockedUntil ? Math.max(0, Date.parse(config.lockedUntil) - Date.now()) : 0;
+const msLeft = ({ lockedUntil }) =>
+    lockedUntil ? Math.max(0, Date.parse(lockedUntil) - Date.now()) : 0;
 
-/** The count of wrong passwords and the delay that they earn, both kept in the vault. */
+/**
+ * The count of wrong passwords and the delay that they earn. Both are kept in the vault, or only
+ * in memory while it cannot be written.
+ */
 export function createAttempts({ vault }) {
     // A clock that was set back must not stretch the delay.
     const capDelay = () =>
-        vault.update((document) => {
-            const { failedAttempts } = document.config;
-            return msLeft(document) > delayEarnedBy(failedAttempts)
-                ? withConfig(document, penaltyFor(failedAttempts))
-                : document;
-        });
+        vault.amend(
+            (config) =>
+                msLeft(config) > delayEarnedBy(config.failedAttempts) &&
+                penaltyFor(config.failedAttempts),
+        );
 
     return {
         async secondsToWait() {
             await capDelay();
-            return Math.ceil(msLeft(vault.document()) / 1000);
+            return Math.ceil(msLeft(vault.document().config) / 1000);
         },
 
         /** Counts an attempt as failed before it is checked, so killing the app gains nothing. */
         async count() {
             await capDelay();
-            await vault.update((document) => {
-                if (msLeft(document) > 0) throw new CodedError('too_many_attempts');
-                return withConfig(document, penaltyFor(document.config.failedAttempts + 1));
+            await vault.amend((config) => {
+                if (msLeft(config) > 0) throw new CodedError('too_many_attempts');
+                return penaltyFor(config.failedAttempts + 1);
             });
         },
 
-        /** A failed write leaves the count too high, which is no reason to keep the owner out. */
-        forgive: () =>
-            vault
-                .update((document) =>
-                    document.config.failedAttempts ? withConfig(document, penaltyFor(0)) : document,
-                )
-                .catch(() => {}),
+        /** Undoes `count` for an attempt that was never checked. Any delay before it had run out. */
+        takeBack: () =>
+            vault.amend(({ failedAttempts }) => ({
+                failedAttempts: Math.max(0, failedAttempts - 1),
+                lockedUntil: null,
+            })),
+
+        forgive: () => vault.amend(({ failedAttempts }) => failedAttempts && penaltyFor(0)),
     };
 }

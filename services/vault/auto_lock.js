@@ -18,9 +18,10 @@ export function createAutoLock({ lifecycle, vault, session }) {
 
     const stillHolding = () => excuses.filter(({ holds }) => holds());
 
+    // While the app is locked, this voids an unlock that its user has walked away from.
     function lockIfDue() {
         clearTimeout(timer);
-        if (!absence || !session.store.getState().unlocked) return;
+        if (!absence) return;
         const chosen = vault.document().config.autoLockSeconds * 1000;
         const left = Math.max(chosen, absence.graceMs) - absence.elapsed();
         if (left <= 0) session.lock();
@@ -33,10 +34,13 @@ export function createAutoLock({ lifecycle, vault, session }) {
             const graceMs = Math.max(0, ...stillHolding().map((excuse) => excuse.graceMs));
             absence ??= { elapsed: stopwatch(), graceMs };
         }
-        lockIfDue();
-        if (state === 'active') {
-            absence = null;
-            clearTimeout(timer);
+        try {
+            lockIfDue();
+        } finally {
+            if (state === 'active') {
+                absence = null;
+                clearTimeout(timer);
+            }
         }
     });
 

@@ -1,61 +1,83 @@
-import { CodedError, fromBase64Url, toBase64Url } from '../../core/index.js';
-import { opensVault } from './vault_key.js';
-
-const STORED_KEY = /^[\w-]{42}[AEIMQUYcgkosw048]$/;
+import { CodedError, KEY_BYTES, toBase64Url } from '../../core/index.js';
+import { bytesIn } from './stored.js';
 
 /** Face or fingerprint unlock: a copy of the vault key in the system's keystore. */
-export function createBiometrics({ keystore, vault, session, attempts, autoLock, promptWords }) {
-    const isEnabled = () => vault.document().config.biometricEnabled;
+export function createBiometrics(app) {
+    const { keystore, vault, session, attempts, autoLock, outcomes, translate } = app;
 
-    // An entry that cannot be deleted now is ignored while the toggle is off, and goes at launch.
+    const isEnabled = () => vault.document().config.biometricEnabled;
+    const promptWords = () => ({
+        prompt: translate(vault.document().config.language, 'lock.biometricPrompt'),
+    });
+
+    // An entry that cannot be deleted now is refused while the toggle is off, and goes at launch.
     const forgetKey = () => keystore.delete().catch(() => {});
+
+    vault.onErase(forgetKey);
 
     async function storeKey() {
         const value = toBase64Url(session.key());
         await autoLock.excuse(() => keystore.set(value, promptWords()));
     }
 
+    async function enable() {
+        await storeKey();
+        try {
+            await vault.setBiometrics(true);
+        } catch (error) {
+            await forgetKey();
+            throw error;
+        }
+    }
+
     async function disable() {
-        await vault.configure({ biometricEnabled: false });
+        await vault.setBiometrics(false);
         await forgetKey();
+    }
+
+    async function openWith(key, wasLocked) {
+        if (key?.length !== KEY_BYTES) throw new CodedError('wrong_app_password');
+        await vault.open(key, ({ biometricEnabled }) => {
+            if (!biometricEnabled) throw new CodedError('wrong_app_password');
+            if (wasLocked()) throw new CodedError('cancelled');
+        });
     }
 
     return {
         isAvailable: () => keystore.isAvailable(),
+        enable: () => outcomes.watch('biometrics', enable),
         disable,
 
-        async enable() {
-            await storeKey();
-            try {
-                await vault.configure({ biometricEnabled: true });
-            } catch (error) {
-                await forgetKey();
-                throw error;
-            }
-        },
+        /** As `enable`, for Welcome, which is gone by the time the keystore answers. */
+        optIn: () => enable().catch((error) => outcomes.report('biometrics', error)),
 
         /** A cancelled prompt throws and changes nothing. Only invalidation turns the toggle off. */
         async unlock() {
-            const value = await autoLock.excuse(() => keystore.get(promptWords()));
-            const key = STORED_KEY.test(value) ? fromBase64Url(value) : null;
-            if (!key || !opensVault(key, vault.document())) {
+            const wasLocked = session.watchForLock();
+            const key = bytesIn(await autoLock.excuse(() => keystore.get(promptWords())));
+            try {
+                await openWith(key, wasLocked);
+            } catch (error) {
+                if (error.code !== 'wrong_app_password') throw error;
                 await disable();
                 throw new CodedError('biometric_invalidated');
+            } finally {
+                key?.fill(0);
             }
-            session.open(key);
             await attempts.forgive();
         },
 
         /** Takes the old key out before `change`, and puts the one then in force back after it. */
         async aroundKeyChange(change) {
-            if (!isEnabled()) return change();
-            await keystore.delete();
+            const wasEnabled = isEnabled();
+            if (wasEnabled) await keystore.delete();
             try {
                 await change();
             } finally {
                 // With no entry, the next unlock turns the toggle off if this cannot.
-                await storeKey().catch(() => disable().catch(() => {}));
+                if (wasEnabled) await storeKey().catch(() => disable().catch(() => {}));
             }
+            return { biometricsOff: wasEnabled && !isEnabled() };
         },
 
         /** Keychain entries outlive a reinstall, and a kill can interrupt `enable` or `disable`. */

@@ -1,17 +1,16 @@
 import { createAttempts } from './attempts.js';
 import { createAutoLock } from './auto_lock.js';
 import { createBiometrics } from './biometrics.js';
+import { createOutcomes } from './outcomes.js';
 import { createPasswords } from './passwords.js';
 import { createSession } from './session.js';
 import { createVault } from './vault.js';
 
 export function addVaultServices(app) {
+    app.session = createSession(app);
     app.vault = createVault(app);
-    app.session = createSession();
-    app.promptWords = () => ({
-        prompt: app.translate(app.vault.document().config.language, 'lock.biometricPrompt'),
-    });
     app.autoLock = createAutoLock(app);
+    app.outcomes = createOutcomes(app);
     app.attempts = createAttempts(app);
     app.biometrics = createBiometrics(app);
     app.passwords = createPasswords(app);
@@ -24,9 +23,10 @@ export async function startVault({ vault, biometrics }) {
 
 /** What screens may reach of each service. The vault key and key sets are not among it. */
 export const VAULT_FACE = {
-    vault: ['store', 'document', 'load', 'startOver', 'configure', 'prefer'],
+    vault: ['store', 'document', 'load', 'erase', 'configure', 'prefer'],
     session: ['store', 'lock'],
+    outcomes: ['store', 'dismiss'],
     attempts: ['secondsToWait'],
-    biometrics: ['isAvailable', 'enable', 'disable', 'unlock'],
+    biometrics: ['isAvailable', 'enable', 'optIn', 'disable', 'unlock'],
     passwords: ['setUp', 'unlock', 'change'],
 };

@@ -1,82 +1,75 @@
-import { CodedError, fromBase64Url, wipeKeys } from '../../core/index.js';
-import { newDocument, withConfig } from './document.js';
-import { newVaultKey, opensVault, sealKeys, unsealKeys } from './vault_key.js';
+import { CodedError, SALT_BYTES, randomBytes } from '../../core/index.js';
 
 const MIN_PASSWORD_LENGTH = 10;
 
+const areSame = (one, other) => one.normalize('NFC') === other.normalize('NFC');
+
 /** The rule for any new password, the app's or a backup's. */
 export function checkNewPassword({ password, confirmation }) {
-    const normal = password.normalize('NFC');
-    if ([...normal].length < MIN_PASSWORD_LENGTH) throw new CodedError('password_too_short');
-    if (normal !== confirmation.normalize('NFC')) throw new CodedError('passwords_differ');
-}
-
-function resealed(identity, oldKey, newKey) {
-    const keys = unsealKeys(oldKey, identity);
-    try {
-        return { ...identity, sealedSecret: sealKeys(newKey, keys) };
-    } finally {
-        wipeKeys(keys);
-    }
+    const { length } = [...password.normalize('NFC')];
+    if (length < MIN_PASSWORD_LENGTH) throw new CodedError('password_too_short');
+    if (!areSame(password, confirmation)) throw new CodedError('passwords_differ');
 }
 
 /** Everything that asks for the app's password. */
-export function createPasswords({ core, vault, session, attempts, biometrics }) {
-    /** Runs `task` with the vault key if `password` is right. */
-    async function withPassword(password, task) {
-        if (!password) throw new CodedError('password_required');
-        await attempts.count();
-        const salt = fromBase64Url(vault.document().config.passwordSalt);
-        const key = await core.deriveKey(password, salt);
+export function createPasswords({ core, vault, session, attempts, biometrics, outcomes }) {
+    async function withKey(password, salt, task) {
+        const key = await core.deriveKey(password, salt).catch((cause) => {
+            throw new CodedError('engine_failed', { cause });
+        });
         try {
-            if (!opensVault(key, vault.document())) throw new CodedError('wrong_app_password');
-            await attempts.forgive();
-            return await task(key);
+            return await task(key, salt);
         } finally {
             key.fill(0);
         }
     }
 
-    async function withNewKey(password, task) {
-        const fresh = await newVaultKey(core, password);
+    const withNewKey = ({ password }, task) => withKey(password, randomBytes(SALT_BYTES), task);
+
+    /** Runs `task` with the vault key if `password` is right. */
+    async function withPassword(password, task) {
+        if (!password) throw new CodedError('password_required');
+        await attempts.count();
+        let judged = false;
         try {
-            await task(fresh);
+            return await withKey(password, vault.salt(), async (key) => {
+                const isRight = await vault.accepts(key);
+                judged = true;
+                if (!isRight) throw new CodedError('wrong_app_password');
+                await attempts.forgive();
+                return task(key);
+            });
         } finally {
-            fresh.key.fill(0);
+            if (!judged) await attempts.takeBack();
         }
     }
 
-    const openWith = (key) => session.open(Uint8Array.from(key));
-
     return {
-        unlock: (password) => withPassword(password, openWith),
         confirm: (password) => withPassword(password, () => {}),
 
-        async setUp(entry) {
-            checkNewPassword(entry);
-            await withNewKey(entry.password, ({ key, fields }) =>
-                vault.create(newDocument(fields), () => openWith(key)),
+        unlock(password) {
+            const wasLocked = session.watchForLock();
+            return withPassword(password, (key) =>
+                vault.open(key, () => {
+                    if (wasLocked()) throw new CodedError('cancelled');
+                }),
             );
         },
 
+        async setUp(entry) {
+            checkNewPassword(entry);
+            await withNewKey(entry, vault.create);
+        },
+
+        /** Resolves to `{ biometricsOff }`: whether the change had to turn them off. */
         async change(current, entry) {
             checkNewPassword(entry);
-            const replace = (oldKey, { key, fields }) =>
-                vault.update(
-                    (document) => {
-                        if (!opensVault(oldKey, document)) {
-                            throw new CodedError('wrong_app_password');
-                        }
-                        const identities = document.identities.map((identity) =>
-                            resealed(identity, oldKey, key),
-                        );
-                        return { ...withConfig(document, fields), identities };
-                    },
-                    () => session.store.getState().unlocked && openWith(key),
-                );
-            await withPassword(current, (oldKey) =>
-                withNewKey(entry.password, (fresh) =>
-                    biometrics.aroundKeyChange(() => replace(oldKey, fresh)),
+            if (areSame(current, entry.password)) throw new CodedError('password_unchanged');
+            return outcomes.watch('password', () =>
+                withPassword(current, (oldKey) =>
+                    withNewKey(entry, (newKey, salt) =>
+                        biometrics.aroundKeyChange(() => vault.changeKey(oldKey, newKey, salt)),
+                    ),
                 ),
             );
         },

@@ -1,61 +1,117 @@
 import { createStore } from 'zustand/vanilla';
 import { CodedError, wipeKeys } from '../../core/index.js';
-import { unsealKeys } from './vault_key.js';
+import { publicKeysOf } from '../people/records.js';
+import { secretKeysIn } from './contents.js';
+import { withBox } from './sealed_records.js';
+
+/** Runs every step, whatever the others throw, and then throws the first failure. */
+function runAll(steps) {
+    const failures = [];
+    for (const step of steps) {
+        try {
+            step();
+        } catch (error) {
+            failures.push(error);
+        }
+    }
+    if (failures.length) throw failures[0];
+}
 
 /**
- * Holds the vault key while the app is unlocked, and every key set lent out from it.
+ * Holds what a lock takes away: the vault key, the opened contents, and every key lent out.
  * `lockedByHand` tells the lock screen to wait for a tap before it asks for biometrics.
  */
-export function createSession() {
+export function createSession({ core }) {
     const store = createStore(() => ({ unlocked: false, lockedByHand: false }));
-    const lent = new Set();
+    const lockListeners = [];
+    const wipes = new Set();
     let vaultKey = null;
+    let opened = null;
+    let locks = 0;
 
     function key() {
         if (!vaultKey) throw new CodedError('cancelled');
         return vaultKey;
     }
 
+    function hold({ contents, sealings }, newKey) {
+        opened = { contents, sealings };
+        if (!newKey) return;
+        vaultKey?.fill(0);
+        vaultKey = Uint8Array.from(newKey);
+    }
+
+    function watchForLock() {
+        const before = locks;
+        return () => locks !== before;
+    }
+
+    async function wipingOnLock(wipe, task) {
+        wipes.add(wipe);
+        try {
+            return await task();
+        } finally {
+            wipes.delete(wipe);
+            wipe();
+        }
+    }
+
+    /** Runs `task(box, { contents, sealings })`. A lock wipes the box, which cancels the task. */
+    const withContents = async (task) =>
+        withBox(core, key(), (box) => wipingOnLock(box.wipe, () => task(box, opened)));
+
     return {
         store,
+        withContents,
+        contents: () => opened?.contents,
 
         /** The vault key, to be used before the next `await`: a lock zeroes it. */
         key,
 
-        /** Takes ownership of `newKey`. */
-        open(newKey) {
-            vaultKey?.fill(0);
-            vaultKey = newKey;
+        /** Returns a function that tells whether there has been a lock since this call. */
+        watchForLock,
+
+        /** Unlocks, with a copy of `newKey`. */
+        open(nowOpened, newKey) {
+            hold(nowOpened, newKey);
             store.setState({ unlocked: true });
         },
 
+        /** Keeps up with a write, and with a new key if there is one, unless a lock came first. */
+        follow: (nowOpened, newKey) => vaultKey && hold(nowOpened, newKey),
+
+        /** Also voids any unlock that is under way. */
         lock({ byHand = false } = {}) {
+            locks += 1;
             if (!vaultKey) return;
             vaultKey.fill(0);
             vaultKey = null;
-            store.setState({ unlocked: false, lockedByHand: byHand });
-            lent.forEach(wipeKeys);
+            opened = null;
+            wipes.forEach((wipe) => wipe());
+            const announce = () => store.setState({ unlocked: false, lockedByHand: byHand });
+            runAll([announce, ...lockListeners]);
         },
 
-        onLock: (listener) =>
-            store.subscribe((now, before) => before.unlocked && !now.unlocked && listener()),
+        onLock: (listener) => lockListeners.push(listener),
 
         /** Runs `task` with the identities' key sets, and wipes them when it ends or on lock. */
-        async withKeys(identities, task) {
+        withKeys(identities, task) {
+            const wasLocked = watchForLock();
             const keySets = [];
-            try {
+            const unseal = async (box, { sealings }) => {
                 for (const identity of identities) {
-                    const keys = unsealKeys(key(), identity);
-                    keySets.push(keys);
-                    lent.add(keys);
+                    const secretKeys = await secretKeysIn(box, sealings, identity);
+                    keySets.push({ ...publicKeysOf(identity), ...secretKeys });
                 }
-                return await task(keySets);
-            } finally {
-                for (const keys of keySets) {
-                    wipeKeys(keys);
-                    lent.delete(keys);
-                }
-            }
+            };
+            return wipingOnLock(
+                () => keySets.forEach(wipeKeys),
+                async () => {
+                    await withContents(unseal);
+                    if (wasLocked()) throw new CodedError('cancelled');
+                    return task(keySets);
+                },
+            );
         },
     };
 }

@@ -1,90 +1,179 @@
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
-import { CodedError } from '../../core/index.js';
+import { CodedError, fromBase64Url } from '../../core/index.js';
 import { createTurns } from '../in_turn.js';
-import { parseDocument, withConfig } from './document.js';
+import { NO_CONTENTS, sealContents, secretKeysIn } from './contents.js';
+import { isKeyOf, openWith, resealed } from './opening.js';
 import { Preferences, prunedPreferences } from './preferences.js';
+import { withBox } from './sealed_records.js';
+import { STRICT_SETTINGS, SettingChanges, withSettings } from './settings.js';
+import { storedFor, withConfig, withSalt } from './stored.js';
+import { createStoredCopy } from './stored_copy.js';
+
+/** Failures after which nothing stored can be opened, by this release or a later one. */
+const BEYOND_RETRY = ['vault_corrupt', 'vault_missing'];
+
+/** What readers see: nothing sealed, and with no `contents` only what the lock screen needs. */
+function documentOf(stored, contents) {
+    const { language = null, biometricEnabled = false } = stored?.config ?? {};
+    const { failedAttempts = 0, lockedUntil = null } = stored?.config ?? {};
+    const { identities, contacts, preferences, damaged } = contents ?? NO_CONTENTS;
+    const settings = contents?.settings ?? { ...STRICT_SETTINGS, language, biometricEnabled };
+    return {
+        config: { ...settings, failedAttempts, lockedUntil },
+        identities,
+        contacts,
+        preferences,
+        damaged: damaged.map(({ id, kind, label }) => ({ id, kind, label })),
+    };
+}
 
 /**
- * The one stored document. `status` is 'loading', 'empty' (a first launch), 'ready' or 'failed'.
- * The store only ever shows what has been written.
+ * The one stored document, changed by one write at a time. `status` is 'loading', 'empty' (a first
+ * launch), 'ready' or 'failed'. A change to the contents is shown only once it is written.
  */
-export function createVault({ storage, vaultFlag }) {
-    const store = createStore(() => ({ status: 'loading', document: null, error: null }));
+export function createVault(app) {
+    const { core, session } = app;
+    const storedCopy = createStoredCopy(app);
+    const store = createStore(() => ({ status: 'loading', document: documentOf(), error: null }));
     const inTurn = createTurns();
     const eraseListeners = [];
+    let stored = null;
 
-    // Storage can lose everything and answer like a new install; the flag tells the two apart.
-    // If it cannot be set now, the next launch tries again.
-    const raiseFlag = () => vaultFlag.set().catch(() => {});
+    const show = (state) =>
+        store.setState({ ...state, document: documentOf(stored, session.contents()) });
+
+    // The first listener, so that all others find the document in step with the session.
+    session.store.subscribe(() => show());
+
+    /** Work that began before an erase has nothing left to work on. */
+    function current() {
+        if (!stored) throw new CodedError('cancelled');
+        return stored;
+    }
 
     async function read() {
         try {
-            const text = await storage.read();
-            if (text === null && (await vaultFlag.exists())) throw new CodedError('vault_missing');
-            const document = text === null ? null : parseDocument(text);
-            if (document) await raiseFlag();
-            store.setState({ status: document ? 'ready' : 'empty', document, error: null });
+            stored = await storedCopy.read();
+            show({ status: stored ? 'ready' : 'empty', error: null });
         } catch (error) {
-            store.setState({ status: 'failed', document: null, error });
+            show({ status: 'failed', error });
         }
     }
 
-    async function write(document) {
-        const text = JSON.stringify(document);
-        try {
-            await storage.write(text);
-        } catch (error) {
-            // A write can land and still report failure. After a password change, that matters.
-            if ((await storage.read().catch(() => null)) !== text) throw error;
-        }
+    async function write(next) {
+        await storedCopy.write(next);
+        stored = next;
     }
 
-    /**
-     * Replaces the document with `change(document)` in one write. `onWritten` runs before any
-     * later change starts.
-     */
-    const update = (change, onWritten) =>
-        inTurn(async () => {
-            const current = store.getState().document;
-            const changed = change(current);
-            if (changed === current) return;
-            const document = { ...changed, preferences: prunedPreferences(changed) };
-            await write(document);
-            onWritten?.();
-            store.setState({ document });
+    /** For what must not keep the owner out: if it cannot be written, the next write carries it. */
+    async function writeIfPossible(next) {
+        await storedCopy.write(next).catch(() => {});
+        stored = next;
+    }
+
+    async function changeContents(change, newKeys) {
+        const sealed = await session.withContents((box, { contents, sealings }) => {
+            const changed = change(contents);
+            if (changed === contents) return null;
+            const secretKeysOf = (identity) =>
+                identity.fingerprint === newKeys?.fingerprint
+                    ? newKeys
+                    : secretKeysIn(box, sealings, identity);
+            const pruned = { ...changed, preferences: prunedPreferences(changed) };
+            return sealContents(box, pruned, { kept: sealings, secretKeysOf });
         });
+        if (!sealed) return;
+        await write(storedFor(sealed, stored));
+        session.follow(sealed);
+        show();
+    }
+
+    async function changeConfig(change) {
+        const changes = change(current().config);
+        if (!changes) return;
+        await writeIfPossible(withConfig(stored, changes));
+        show();
+    }
+
+    const update = (change, newKeys) => inTurn(() => changeContents(change, newKeys));
 
     return {
         store,
-        update,
-        onErase: (listener) => eraseListeners.push(listener),
         document: () => store.getState().document,
-        load: () => inTurn(read),
-        configure: (changes) => update((document) => withConfig(document, changes)),
+        load: () => inTurn(() => (stored ? undefined : read())),
+        salt: () => fromBase64Url(current().config.passwordSalt),
+        accepts: (key) => inTurn(() => isKeyOf(core, key, current())),
+
+        /** Replaces the contents with `change(contents)`. `newKeys` is an added identity's key set. */
+        update,
+
+        /** Applies the changes, if any, that `change(config)` gives. Needs no key, and no storage. */
+        amend: (change) => inTurn(() => changeConfig(change)),
+
+        configure: (changes) =>
+            update((contents) => withSettings(contents, v.parse(SettingChanges, changes))),
+
         prefer: (changes) =>
-            update((document) => ({
-                ...document,
-                preferences: v.parse(Preferences, { ...document.preferences, ...changes }),
+            update((contents) => ({
+                ...contents,
+                preferences: v.parse(Preferences, { ...contents.preferences, ...changes }),
             })),
 
-        create: (document, onWritten) =>
+        /** Turning it off needs no key. */
+        setBiometrics: (biometricEnabled) =>
+            inTurn(() =>
+                biometricEnabled || session.contents()
+                    ? changeContents((contents) => withSettings(contents, { biometricEnabled }))
+                    : changeConfig(() => ({ biometricEnabled })),
+            ),
+
+        create: (key, salt) =>
             inTurn(async () => {
                 if (store.getState().status !== 'empty') throw new CodedError('already_set_up');
-                await write(document);
-                await raiseFlag();
-                onWritten();
-                store.setState({ status: 'ready', document });
+                const sealed = await withBox(core, key, (box) => sealContents(box, NO_CONTENTS));
+                await write(storedFor(sealed, withSalt(null, salt)));
+                show({ status: 'ready' });
+                session.open(sealed, key);
             }),
 
-        /** Gives up on a document that has vanished. If it is back, it is loaded instead. */
-        startOver: () =>
+        /**
+         * Checks `key` and unlocks in one turn, unless `admit(settings)`, which is asked last,
+         * throws. Version 1 is migrated on the way.
+         */
+        open: (key, admit) =>
             inTurn(async () => {
-                if ((await storage.read()) === null) {
-                    await vaultFlag.remove();
-                    await Promise.allSettled(eraseListeners.map(async (listener) => listener()));
-                }
-                await read();
+                const opened = await openWith(core, key, current());
+                if (opened.parts) await writeIfPossible(storedFor(opened, stored));
+                if (opened.indexLost) app.outcomes.report('repair');
+                admit(opened.contents.settings);
+                session.open(opened, key);
             }),
+
+        /** Reseals everything in one write, whether or not the app is locked by then. */
+        changeKey: (oldKey, newKey, salt) =>
+            inTurn(async () => {
+                const sealed = await resealed(core, oldKey, newKey, current());
+                await write(storedFor(sealed, withSalt(stored, salt)));
+                session.follow(sealed, newKey);
+                show();
+            }),
+
+        /** Gives up a vault that is locked or beyond retry. One that has come back is loaded. */
+        erase: () =>
+            inTurn(async () => {
+                if (!stored) {
+                    await read();
+                    if (!BEYOND_RETRY.includes(store.getState().error?.code)) return;
+                }
+                session.lock();
+                await storedCopy.erase();
+                stored = null;
+                await Promise.allSettled(eraseListeners.map(async (listener) => listener()));
+                show({ status: 'empty', error: null });
+            }),
+
+        /** For services that keep something across a lock, which whoever erases must not find. */
+        onErase: (listener) => eraseListeners.push(listener),
     };
 }

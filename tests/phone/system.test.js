@@ -15,19 +15,32 @@ import { coded, isIos, makeItem, onAndroid, readAll, settle } from './helpers';
 const WORDS = { prompt: 'Desbloquear' };
 
 describe('storage', () => {
-    test('keeps the document, and the old one after a failed write', async () => {
+    test('keeps and removes the document, and the old one outlasts a failed write', async () => {
         expect(await storage.read()).toBeNull();
         await storage.write('first');
         phone.fail('storageWrite');
         await expect(storage.write('second')).rejects.toMatchObject(coded('storage_failed'));
         phone.setCapacity(0);
         await expect(storage.write('second')).rejects.toMatchObject(coded('disk_full'));
+        phone.relaunch();
         expect(await storage.read()).toBe('first');
+        await storage.remove();
+        expect(await storage.read()).toBeNull();
     });
 
-    test('a failed read is not an empty one', async () => {
+    test('a short document is stored long enough for iOS to replace it in one step', async () => {
+        await storage.write('{}');
+        expect(phone.storage.get('vault').length).toBeGreaterThan(1024);
+    });
+
+    test('a failed read is not an empty one, and on iOS nor is the next', async () => {
+        await storage.write('kept');
         phone.fail('storageRead');
         await expect(storage.read()).rejects.toMatchObject(coded('storage_failed'));
+        const retry = await storage.read().catch(({ code }) => code);
+        expect(retry).toBe(isIos ? 'storage_needs_restart' : 'kept');
+        phone.relaunch();
+        expect(await storage.read()).toBe('kept');
     });
 
     onAndroid(() => {

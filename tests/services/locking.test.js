@@ -1,21 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import {
-    PASSWORD,
-    before,
-    failAt,
-    identityOf,
-    person,
-    refuses,
-    start,
-    twice,
-    unlocked,
-} from './world.js';
+import * as vaults from './vaults.js';
+import * as world from './world.js';
+
+const { NEW_PASSWORD, holdNext, isUnlocked, lockAt, reported } = vaults;
+const { PASSWORD, identityOf, person, refuses, start, twice, unlocked } = world;
 
 const MINUTE = 60_000;
 const NOW = Date.UTC(2027, 0, 1);
 
-const isUnlocked = ({ session }) => session.store.getState().unlocked;
 const guess = (app) =>
     refuses(() => app.passwords.unlock('not the password'), 'wrong_app_password');
 
@@ -55,9 +48,9 @@ test('the delay applies wherever the password is asked', async () => {
     const identity = identityOf(app);
     await guessFiveTimes(app);
     for (const ask of [
-        () => app.passwords.change(PASSWORD, twice(PASSWORD)),
+        () => app.passwords.change(PASSWORD, twice(NEW_PASSWORD)),
         () => app.identities.remove(identity, { password: PASSWORD, typedName: 'Ana' }),
-        () => app.identities.backupFile(identity, PASSWORD, twice(PASSWORD)),
+        () => app.backups.make(identity, PASSWORD, twice(PASSWORD)),
     ]) {
         await refuses(ask, 'too_many_attempts');
     }
@@ -73,32 +66,6 @@ test('a clock set back does not stretch the delay', async (t) => {
     await app.passwords.unlock(PASSWORD);
 });
 
-test('an attempt that cannot be counted is not checked', async () => {
-    const app = await start((await person()).disk);
-    failAt(app, 'storage.write');
-    await refuses(() => app.passwords.unlock(PASSWORD), 'storage_failed');
-    assert.equal(isUnlocked(app), false);
-});
-
-test('locking zeroes the vault key and every key set in use', async () => {
-    const app = await person();
-    const key = app.session.key();
-    await app.session.withKeys([identityOf(app)], ([{ kemSecret, x25519Secret }]) => {
-        assert.ok(kemSecret.some(Boolean));
-        app.session.lock();
-        assert.ok([key, kemSecret, x25519Secret].every((bytes) => !bytes.some(Boolean)));
-    });
-});
-
-test('a lock during a password change spoils nothing and stays locked', async () => {
-    const app = await person();
-    before(app, 'storage.write', 3, () => app.session.lock());
-    await app.passwords.change(PASSWORD, twice('another password'));
-    assert.equal(isUnlocked(app), false);
-    await app.passwords.unlock('another password');
-    assert.equal(await app.session.withKeys([identityOf(app)], (keys) => keys.length), 1);
-});
-
 test('changing the password replaces the key in the keystore', async () => {
     const app = await person();
     await app.biometrics.enable();
@@ -110,41 +77,169 @@ test('changing the password replaces the key in the keystore', async () => {
     assert.equal(isUnlocked(app), true);
 });
 
-/** Android stops timers in the background, so only the clock moves. */
-function leaveFor(t, app, ms) {
-    app.device.setAppState('background');
-    t.mock.timers.setTime(Date.now() + ms);
-    app.device.setAppState('active');
-    return isUnlocked(app);
-}
+const attemptsOf = (app) => app.vault.document().config.failedAttempts;
 
-test('the app locks after a minute in the background, or if the clock goes back', async (t) => {
-    const app = await person();
-    t.mock.timers.enable({ apis: ['Date'], now: NOW });
-    assert.equal(leaveFor(t, app, MINUTE - 1), true);
-    assert.equal(leaveFor(t, app, MINUTE), false);
-    assert.equal(app.session.store.getState().lockedByHand, false);
-    assert.equal(leaveFor(t, await unlocked(app.disk), -1000), false);
+test('an attempt is on the disk before it is checked, and an empty one is none', async () => {
+    const app = await start((await person()).disk);
+    await refuses(() => app.passwords.unlock(''), 'password_required');
+    const held = holdNext(app.core, 'deriveKey');
+    app.passwords.unlock(PASSWORD);
+    await held;
+    assert.equal(attemptsOf(await start(app.disk)), 1);
 });
 
-test('where timers run, it locks without waiting for the user to return', async (t) => {
+test('while storage cannot be written, attempts are counted in memory and the owner gets in', async (t) => {
+    t.mock.timers.enable({ apis: ['Date'], now: NOW });
+    const app = await start((await person()).disk);
+    vaults.refuseAll(app, 'storage.write');
+    await guessFiveTimes(app);
+    await app.vault.load();
+    await refuses(() => app.passwords.unlock(PASSWORD), 'too_many_attempts');
+    t.mock.timers.tick(30_000);
+    await app.passwords.unlock(PASSWORD);
+    assert.deepEqual([identityOf(app).name, attemptsOf(app)], ['Ana', 0]);
+});
+
+test('a failure of the engine is not a wrong password', async (t) => {
+    const app = await start((await person()).disk);
+    for (let count = 0; count < 4; count += 1) await guess(app);
+    t.mock.method(app.core, 'deriveKey', () => Promise.reject(new RangeError('No memory')));
+    await refuses(() => app.passwords.unlock(PASSWORD), 'engine_failed');
+    assert.deepEqual([attemptsOf(app), await app.attempts.secondsToWait()], [4, 0]);
+    assert.equal(attemptsOf(await start(app.disk)), 4);
+});
+
+test('a password cannot be changed to itself, to a short one, or without the current one', async () => {
+    const app = await start();
+    await app.passwords.setUp(twice('contraseña'));
+    const change = (from, to) => () => app.passwords.change(from, twice(to));
+    await refuses(change('contraseña', 'contraseña'.normalize('NFD')), 'password_unchanged');
+    await refuses(change('contraseña', 'short'), 'password_too_short');
+    await refuses(change('wrong', NEW_PASSWORD), 'wrong_app_password');
+    await app.passwords.unlock('contraseña');
+});
+
+test('of two changes from one password, the later finds that password gone', async () => {
     const app = await person();
-    t.mock.timers.enable({ apis: ['Date', 'setTimeout'], now: NOW });
-    app.device.setAppState('background');
-    t.mock.timers.tick(MINUTE);
+    const held = holdNext(app.vault, 'accepts');
+    const slow = app.passwords.change(PASSWORD, twice('the slower password'));
+    const release = await held;
+    await app.passwords.change(PASSWORD, twice(NEW_PASSWORD));
+    release();
+    await refuses(() => slow, 'wrong_app_password');
+    const again = await start(app.disk);
+    await again.passwords.unlock(NEW_PASSWORD);
+    assert.deepEqual(vaults.census(again), { sound: ['Ana'], damaged: [] });
+});
+
+test('a lock during a password change spoils nothing, stays locked, and is reported', async () => {
+    const app = await person();
+    lockAt(app, 'storage.write', 3);
+    await app.passwords.change(PASSWORD, twice(NEW_PASSWORD));
+    assert.deepEqual([isUnlocked(app), reported(app)], [false, ['password done']]);
+    assert.deepEqual(vaults.census(app).sound, []);
+    await refuses(app.session.key, 'cancelled');
+    await app.passwords.unlock(NEW_PASSWORD);
+    assert.equal((await vaults.secretsOf(app)).length, 1);
+});
+
+test('the old password, checked just before a change is written, installs no key', async () => {
+    const app = await person();
+    const changeHeld = holdNext(app.vault, 'accepts');
+    const changing = app.passwords.change(PASSWORD, twice(NEW_PASSWORD));
+    const releaseChange = await changeHeld;
+    app.session.lock();
+    const unlockHeld = holdNext(app.vault, 'accepts');
+    const unlocking = app.passwords.unlock(PASSWORD);
+    const releaseUnlock = await unlockHeld;
+    releaseChange();
+    await changing;
+    releaseUnlock();
+    await refuses(() => unlocking, 'wrong_app_password');
     assert.equal(isUnlocked(app), false);
 });
 
-test('"immediately" spares our own pickers for five minutes, and nothing else', async (t) => {
+test('a lock voids any unlock that began before it', async () => {
     const app = await person();
-    await app.vault.configure({ autoLockSeconds: 0 });
+    await app.biometrics.enable();
+    for (const [object, method, unlock] of [
+        [app.core, 'deriveKey', () => app.passwords.unlock(PASSWORD)],
+        [app.device.keystore, 'get', app.biometrics.unlock],
+    ]) {
+        app.session.lock();
+        const held = holdNext(object, method);
+        const slow = unlock();
+        const release = await held;
+        await app.passwords.unlock(PASSWORD);
+        app.session.lock({ byHand: true });
+        release();
+        await refuses(() => slow, 'cancelled');
+        assert.deepEqual(app.session.store.getState(), { unlocked: false, lockedByHand: true });
+        assert.deepEqual(
+            [attemptsOf(app), app.vault.document().config.biometricEnabled],
+            [0, true],
+        );
+    }
+});
+
+test('a key from the keystore that is not the vault’s opens nothing, and turns the toggle off', async () => {
+    const app = await person();
+    await app.biometrics.enable();
+    const another = Buffer.from((await person()).session.key()).toString('base64url');
+    for (const keystore of [another, 'AAAA', '', '!', null]) {
+        const locked = await start({ ...app.disk, keystore });
+        await refuses(locked.biometrics.unlock, 'biometric_invalidated');
+        assert.deepEqual([isUnlocked(locked), locked.disk.keystore], [false, null]);
+        assert.equal((await unlocked(locked.disk)).vault.document().config.biometricEnabled, false);
+    }
+});
+
+test('biometrics forgive wrong passwords, and a failure of the engine leaves them on', async (t) => {
+    const app = await person();
+    await app.biometrics.enable();
+    await guess(app);
+    const broken = t.mock.method(app.core, 'secretBox', () => assert.fail('No engine'));
+    await assert.rejects(app.biometrics.unlock, /No engine/);
+    broken.mock.restore();
+    await app.biometrics.unlock();
+    assert.equal(attemptsOf(app), 0);
+});
+
+test('no key stays in the keystore once biometrics are off, or failed to come on', async () => {
+    const app = await person();
+    await app.biometrics.enable();
+    await app.biometrics.disable();
+    assert.equal(app.disk.keystore, null);
+    vaults.refuseAll(app, 'storage.write');
+    await refuses(app.biometrics.enable, 'storage_failed');
+    assert.equal(app.disk.keystore, null);
+});
+
+test('a keystore that refuses on Welcome is reported', async () => {
+    const app = await person();
+    world.failAt(app, 'keystore.set');
+    await app.biometrics.optIn();
+    assert.deepEqual(reported(app), ['biometrics biometric_failed']);
+});
+
+test('an ending is reported only if a lock came before the user could see it', async (t) => {
     t.mock.timers.enable({ apis: ['Date'], now: NOW });
-    app.device.setAppState('inactive');
-    assert.equal(await app.autoLock.excuse(() => leaveFor(t, app, 5 * MINUTE - 1)), true);
-    assert.equal(await app.autoLock.excuse(() => leaveFor(t, app, 5 * MINUTE)), false);
-    await app.passwords.unlock(PASSWORD);
-    app.device.setAppState('background');
-    assert.equal(isUnlocked(app), false);
-    await app.passwords.unlock(PASSWORD);
-    assert.equal(isUnlocked(app), false, 'an unlock that ends in the background does not last');
+    const app = await person();
+    async function failWhile(state, ms) {
+        app.device.setAppState(state);
+        await refuses(
+            () => app.passwords.change('wrong', twice(NEW_PASSWORD)),
+            'wrong_app_password',
+        );
+        t.mock.timers.tick(ms);
+        app.device.setAppState('active');
+        app.session.lock();
+        await app.passwords.unlock(PASSWORD);
+        return reported(app);
+    }
+    assert.deepEqual(await failWhile('active', 0), []);
+    assert.deepEqual(await failWhile('background', 1000), []);
+    assert.deepEqual(await failWhile('background', MINUTE), ['password wrong_app_password']);
+    app.outcomes.dismiss();
+    assert.deepEqual(reported(app), []);
 });

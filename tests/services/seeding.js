@@ -35,6 +35,11 @@ function identitiesNamed(names, key) {
     });
 }
 
+export function vaultKeyFor(salt, realScrypt) {
+    const cost = { ...SCRYPT_PARAMS, ...(realScrypt ? { maxmem: 2 ** 28 } : { N: 1024 }) };
+    return scryptSync(PASSWORD, salt, 32, cost);
+}
+
 const namesFor = (wanted, word) =>
     Array.isArray(wanted) ? wanted : Array.from({ length: wanted }, (_, at) => `${word} ${at}`);
 
@@ -44,8 +49,7 @@ const namesFor = (wanted, word) =>
  */
 export function seededDocument({ identities = ['Ana'], contacts = [], config, realScrypt } = {}) {
     const salt = randomBytes(16);
-    const cost = { ...SCRYPT_PARAMS, ...(realScrypt ? { maxmem: 2 ** 28 } : { N: 1024 }) };
-    const key = scryptSync(PASSWORD, salt, 32, cost);
+    const key = vaultKeyFor(salt, realScrypt);
     return JSON.stringify({
         version: 1,
         config: {

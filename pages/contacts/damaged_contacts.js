@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import Row from '../../components/controls/row';
+import { useApp, useVault, useWords } from '../../components/hooks/app_context';
+import useAction from '../../components/hooks/use_action';
+import Dialog from '../../components/layout/dialog';
+import ErrorText from '../../components/layout/error_text';
+import Label from '../../components/layout/label';
+import Section from '../../components/layout/section';
+import { damagedOf } from '../../services/people/records.js';
+
+export default function DamagedContacts() {
+    const { contacts } = useApp();
+    const { t } = useWords();
+    const action = useAction();
+    const damaged = damagedOf('contacts', useVault('damaged'));
+    const [asking, setAsking] = useState(false);
+    if (!damaged.length) return null;
+
+    const title = t('damage.contacts', { total: damaged.length });
+    const names = damaged.map(({ label }) => label).filter(Boolean);
+    return (
+        <Section>
+            <Row tone="error" label={title} onPress={() => setAsking(true)} />
+            {asking && (
+                <Dialog
+                    title={title}
+                    message={t('damage.contactsAdvice')}
+                    onClose={() => setAsking(false)}
+                    confirm={{
+                        kind: 'danger',
+                        label: t('common.delete'),
+                        busy: action.busy,
+                        onPress: () => action.run(contacts.removeDamaged),
+                    }}
+                >
+                    <ErrorText error={action.error} />
+                    <Label kind="strong">{names.join('\n')}</Label>
+                </Dialog>
+            )}
+        </Section>
+    );
+}

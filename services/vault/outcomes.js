@@ -1,0 +1,41 @@
+import { createStore } from 'zustand/vanilla';
+
+/**
+ * How tasks ended that the user could not see end, oldest first: `{ task, result, error }`.
+ * A lock takes away the screen that would have said so.
+ */
+export function createOutcomes({ session, vault, lifecycle }) {
+    const store = createStore(() => ({ waiting: [] }));
+    let unseen = [];
+
+    const add = (outcomes) =>
+        store.setState(({ waiting }) => ({ waiting: [...waiting, ...outcomes] }));
+
+    // Auto-lock hears of a return first, so a lock that is due comes before this.
+    lifecycle.subscribe((state) => state === 'active' && (unseen = []));
+    session.onLock(() => add(unseen.splice(0)));
+    vault.onErase(() => store.setState({ waiting: [] }));
+
+    return {
+        store,
+        report: (task, error) => add([{ task, error }]),
+        dismiss: () => store.setState(({ waiting }) => ({ waiting: waiting.slice(1) })),
+
+        /** Runs `work`, and keeps its failure, or its result if it has one, when a lock hides it. */
+        async watch(task, work) {
+            const wasLocked = session.watchForLock();
+            function keep(ending) {
+                if (wasLocked()) add([{ task, ...ending }]);
+                else if (lifecycle.current() !== 'active') unseen.push({ task, ...ending });
+            }
+            try {
+                const result = await work();
+                if (result) keep({ result });
+                return result;
+            } catch (error) {
+                keep({ error });
+                throw error;
+            }
+        },
+    };
+}
