@@ -13,6 +13,11 @@ const DEVICE_ONLY = [
     'react-native-quick-crypto',
 ];
 
+const WEAK_RANDOM = {
+    selector: 'Identifier[name=/^getRandomBytes/]',
+    message: 'It is not random in development builds. Use getRandomValues.',
+};
+
 /** Imports go down only: pages, components, services and device, core. */
 const layer = (files, group) => ({
     files,
@@ -34,9 +39,10 @@ module.exports = [
             'no-restricted-properties': ['error', { object: 'Math', property: 'random' }],
             'no-restricted-syntax': [
                 'error',
+                WEAK_RANDOM,
                 {
-                    selector: 'Identifier[name=/^getRandomBytes/]',
-                    message: 'It is not random in development builds. Use getRandomValues.',
+                    selector: 'ImportSpecifier[imported.name=/^(Touchable.+|Pressable|Button)$/]',
+                    message: 'Use components/controls/touchable, which ignores a double tap.',
                 },
             ],
         },
@@ -56,6 +62,10 @@ module.exports = [
                 { object: 'Camera', message: 'Ask through device/scanner.' },
             ],
         },
+    },
+    {
+        files: ['components/controls/touchable.js'],
+        rules: { 'no-restricted-syntax': ['error', WEAK_RANDOM] },
     },
     layer(['App.js'], DEVICE_ONLY),
     {

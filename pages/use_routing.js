@@ -15,15 +15,19 @@ const TEXT_SCREENS = ['WriteText', 'TextRecipients'];
 const isUndisturbed = ({ name }) => name === 'AddIdentity' || name === 'ExportBackup';
 
 /** Where the user lands after unlocking: the step that set-up has reached, or their unfinished work. */
-export function firstRoutes({ job, messages, vault }) {
+export function firstRoutes({ vault, messages, job, library, backups, restoring }) {
+    const isUnfinished = {
+        WriteText: messages.store.getState().writing,
+        TextResult: messages.store.getState().result,
+        Job: job.store.getState().phase,
+        PhotoGrid: library.isUnfinished?.(),
+        ExportBackup: backups.store.getState().id,
+        AddIdentity: restoring.store.getState().underWay,
+    };
     const steps = vault.document().identities.length
-        ? [
-              messages.store.getState().writing && 'WriteText',
-              messages.store.getState().result && 'TextResult',
-              job.store.getState().phase && 'Job',
-          ]
+        ? Object.keys(isUnfinished).filter((name) => isUnfinished[name])
         : ['AddIdentity'];
-    return ['Home', ...steps].filter(Boolean).map((name) => ({ name }));
+    return ['Home', ...steps].map((name) => ({ name }));
 }
 
 function nextArrival(inbox, routes) {

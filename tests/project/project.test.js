@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import colors from '../../theme/colors.js';
+import personColors from '../../theme/person_colors.js';
 import { APP_FOLDERS, codeIn, read } from './sources.js';
 
 /** Packages that our code never names, and the package that needs each. */
@@ -50,15 +51,17 @@ function luminance(hex) {
 for (const [scheme, table] of Object.entries(colors)) {
     test(`${scheme} text keeps a contrast of 4.5`, () => {
         const pairs = [
-            ...['ink', 'hint', 'accent', 'error'].flatMap((text) =>
-                ['page', 'card', 'quiet'].map((ground) => [text, ground]),
+            ...['ink', 'hint', 'accent', 'error', 'success'].flatMap((text) =>
+                ['page', 'card', 'field', 'quiet'].map((ground) => [text, ground]),
             ),
+            ...personColors.map((ground) => ['onFill', ground]),
+            ['onQuiet', 'quiet'],
             ['onFill', 'action'],
             ['onFill', 'danger'],
             ['onGlow', 'glow'],
         ];
         const faint = pairs.filter((pair) => {
-            const [a, b] = pair.map((token) => luminance(table[token]));
+            const [a, b] = pair.map((token) => luminance(table[token] ?? token));
             return Math.max(a / b, b / a) < 4.5;
         });
         assert.deepEqual(faint, []);
