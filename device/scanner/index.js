@@ -11,7 +11,10 @@ export default {
 
     isAllowed: async () => Boolean((await quietly(Camera.getCameraPermissionsAsync))?.granted),
 
-    /** The text of each QR code in an item. Its picture is decoded whole: measure it first. */
+    /**
+     * The text of each QR code in an item. Its picture is decoded whole: measure it first. Android
+     * refuses without Google Play services, which the camera does not need.
+     */
     codesIn: (item) =>
-        failingAs('no_code', async () => (await decodePicture(item)).filter(Boolean)),
+        failingAs('scan_failed', async () => (await decodePicture(item)).filter(Boolean)),
 };

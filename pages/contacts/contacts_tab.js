@@ -8,6 +8,7 @@ import PersonRow from '../../components/people/person_row';
 import SendMyCard from '../../components/people/send_my_card';
 import usePeopleSearch from '../../components/people/use_people_search';
 import { withFingerprint } from '../../services/people/records.js';
+import DamagedContacts from './damaged_contacts';
 
 const ICON = 'card-account-details-outline';
 
@@ -26,6 +27,7 @@ function ContactList({ contacts, onOpen }) {
 
     const header = (
         <View className="gap-2 pb-2">
+            <DamagedContacts />
             <SearchBar value={query} onChangeText={setQuery} />
             {query === '' && <SendMyCard />}
         </View>
@@ -58,6 +60,7 @@ export default function ContactsTab({ navigation }) {
                 <ContactList contacts={contacts} onOpen={open} />
             ) : (
                 <Scroller contentContainerStyle={LIST_UNDER_BUTTON}>
+                    <DamagedContacts />
                     <EmptyState icon={ICON} message={t('contacts.empty')}>
                         <SendMyCard />
                     </EmptyState>

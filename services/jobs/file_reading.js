@@ -10,7 +10,8 @@ import {
 
 const HEAD_BYTES = 1024;
 
-// Text holds NUL only as the other half of UTF-16's letters, and never three in a row.
+// Text never has three NULs in a row, and has control codes only as halves of UTF-16's letters.
+const CONTROL_CODE = /[\x01-\x08]/;
 const WIDE_LETTERS = /(?:\w\0){4}/;
 const ZEROS = '\0\0\0';
 
@@ -34,7 +35,8 @@ const startOf = (source, length) => readRange(source, 0, Math.min(length, source
 
 const decode = (bytes) => new TextDecoder().decode(bytes);
 
-const isText = (text) => !text.includes('\0') || (!text.includes(ZEROS) && WIDE_LETTERS.test(text));
+const isText = (text) =>
+    !text.includes(ZEROS) && (!CONTROL_CODE.test(text) || WIDE_LETTERS.test(text));
 
 /**
  * What a file is, by its content alone: `{ type: 'container' }`, `{ type: 'backup', bytes }` or

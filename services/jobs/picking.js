@@ -30,7 +30,16 @@ export function createPicking({ picker, files, scanner, inbox, tempFiles, autoLo
         return codes.join('\n');
     }
 
+    /** Asks for a backup, and gives its `{ name, bytes }`. */
+    const backup = () =>
+        withPicked(({ name }, found) => {
+            if (found.type !== 'backup') throw misfit(found, 'backup');
+            return { name, bytes: found.bytes };
+        });
+
     return {
+        backup,
+        smallFile: backup,
         files: async (direction) => inbox.deliver(direction, await pick(true)),
 
         /** Asks for a file with cards in it, as text or as a picture, and gives its text. */
@@ -39,13 +48,6 @@ export function createPicking({ picker, files, scanner, inbox, tempFiles, autoLo
                 if (found.text) return found.text;
                 if (['media', 'binary'].includes(found.form)) return scan(item, found);
                 throw misfit(found, 'card');
-            }),
-
-        /** Asks for a backup, and gives its `{ name, bytes }`. */
-        smallFile: () =>
-            withPicked(({ name }, found) => {
-                if (found.type !== 'backup') throw misfit(found, 'backup');
-                return { name, bytes: found.bytes };
             }),
     };
 }

@@ -1,6 +1,5 @@
 import { CodedError } from '../../core/index.js';
 import { blocksIn, changedOnTheWay, wantedBlocks } from '../jobs/threads.js';
-import { admit } from './contacts.js';
 import { receivedName, withFingerprint } from './records.js';
 
 /** Other people's cards, before they become contacts. */
@@ -56,12 +55,6 @@ export function createCards({ core, vault }) {
                 .filter(({ card }) => !card || !isKnown(card))
                 .map(({ block }) => block)
                 .join('\n');
-        },
-
-        /** The first card in `text`, as `{ card, existing }`. */
-        inspect(text) {
-            const card = decode(text);
-            return { card, existing: admit(card, vault.document()) };
         },
     };
 }

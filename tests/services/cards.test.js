@@ -63,7 +63,7 @@ test('the wrong file names itself', async () => {
     await refuses(() => offeredIn(app, 'DFBAK1...'), 'is_backup');
     await refuses(() => offeredIn(app, ''), 'empty_file');
     await refuses(() => offeredIn(app, 'Dear Ana'), 'invalid_card');
-    await refuses(() => offeredIn(app, `PK\0${bo.card}`, 'a.zip'), 'invalid_card');
+    await refuses(() => offeredIn(app, `PK\x03\x04${bo.card}`, 'a.zip'), 'invalid_card');
     assert.equal(app.disk.cache.size, 0);
 });
 

@@ -136,11 +136,10 @@ test('a message shared as a file is a container', async () => {
     assert.deepEqual([metas[0].kind, `${Buffer.from(sink.bytes())}`], ['text', 'hello']);
 });
 
-test('whoever starts over finds no draft', async () => {
+test('whoever erases the vault finds no draft', async () => {
     const app = await person();
     app.messages.setDraft(MARKER);
     app.session.lock();
-    app.disk.document = null;
-    await app.vault.startOver();
+    await app.vault.erase();
     assert.equal(stateOf(app).draft, '');
 });

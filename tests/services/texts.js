@@ -33,6 +33,7 @@ export const CARRIERS = {
     'en dashes': (text) => text.replaceAll('--', '\u2013'),
     'quoted-printable': (text) => wrapped(text, '=\r\n'),
     'quote bars': (text) => `| ${wrapped(text, '\n| ')}`,
+    'a stray NUL': (text) => `Hello\0\n${text}\0`,
     'a byte order mark': (text) => `\ufeff${greeted(text)}`,
     'UTF-16LE': (text) => Buffer.from(`\ufeff${greeted(text)}`, 'utf16le'),
     'UTF-16BE': (text) => Buffer.from(`\ufeff${greeted(text)}`, 'utf16le').swap16(),

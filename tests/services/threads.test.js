@@ -94,7 +94,7 @@ test('the error for a wrong file fits what it is', async () => {
         ['download.dfx', '', 'empty_file'],
         ['IMG_1.jpg', Buffer.from('ffd8ffe000104a464946000101', 'hex'), 'is_media'],
         ['film.mov', Buffer.alloc(MAX_ARMOR_LENGTH + 1), 'is_media'],
-        ['cards.zip', `PK\0${chie.card}`, 'plain_file'],
+        ['cards.zip', `PK\x03\x04${chie.card}`, 'plain_file'],
         ['cards.tar', `${tar}${Buffer.from(chie.card, 'utf16le')}`, 'plain_file'],
         ['note.txt', 'Dear Bo', 'not_encrypted'],
         ['note.txt', Buffer.from('\ufeffDear Bo', 'utf16le'), 'not_encrypted'],

@@ -10,14 +10,14 @@ const MESSAGE = `${user.fixture('message.txt')}`;
 
 const share = (text) => user.happens(() => phone.share({ text }));
 
-test('a picture of a card is imported, and one that cannot be loaded says so', async () => {
+test('a picture of a card is imported, and a phone that cannot scan it says so', async () => {
     const screenshot = { name: 'Screenshot.png', bytes: withCodes(PICTURE, CHIE) };
     await user.startAsAna();
     await user.tab('Contacts');
     await user.tap('Import card');
     phone.fail('scanPicture');
     await user.pick('Choose file', screenshot);
-    await user.sees('No QR code could be read in this picture.');
+    await user.sees('This device could not search the picture for a QR code.');
     await user.pick('Choose file', screenshot);
     await user.tap('Add contact');
     await user.tap('Send my card');
