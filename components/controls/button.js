@@ -12,9 +12,11 @@ const KINDS = {
     link: { box: '', tone: 'accent' },
 };
 
+const longestWord = (text) => Math.max(...text.split(' ').map((word) => word.length));
+
 /**
- * A `compact` button has its icon over small words and shares its row equally with the others, so
- * that three or four fit a narrow footer. `description` is read out in place of a terse `label`.
+ * A `compact` button has its icon over small words and a share of its row that suits the longest
+ * of them, so that four fit a narrow footer. `description` is read out in place of a terse `label`.
  */
 export default function Button(props) {
     const {
@@ -30,7 +32,7 @@ export default function Button(props) {
     } = props;
     const { box, tone } = KINDS[kind];
     const full = `flex-row gap-2 py-2 ${kind === 'link' ? 'px-2' : 'px-4'} ${grow ? 'grow' : ''}`;
-    const layout = compact ? 'min-w-[56px] grow basis-0 gap-0.5 p-1' : full;
+    const layout = compact ? 'min-w-[48px] basis-0 gap-0.5 px-0.5 py-1' : full;
     return (
         <Touchable
             accessibilityRole="button"
@@ -39,7 +41,11 @@ export default function Button(props) {
             disabled={Boolean(disabled || busy)}
             onPress={onPress}
             className={`min-h-[48px] max-w-full items-center justify-center ${layout} ${box}`}
-            style={[kind === 'glow' && GLOW, { opacity: disabled ? 0.45 : 1 }]}
+            style={[
+                kind === 'glow' && GLOW,
+                compact && { flexGrow: Math.max(8, longestWord(label)) },
+                { opacity: disabled ? 0.45 : 1 },
+            ]}
         >
             {busy ? <Spinner tone={tone} /> : icon && <Icon name={icon} size={20} tone={tone} />}
             <Label

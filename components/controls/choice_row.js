@@ -8,7 +8,7 @@ import Row from './row';
 import Touchable from './touchable';
 
 /** A row that opens a dialog to pick one of `options`, each `{ value, label }`. */
-export default function ChoiceRow({ label, options, value, onChange }) {
+export default function ChoiceRow({ label, options, value, compact, onChange }) {
     const { t } = useWords();
     const [open, setOpen] = useState(false);
 
@@ -20,6 +20,7 @@ export default function ChoiceRow({ label, options, value, onChange }) {
     return (
         <>
             <Row
+                compact={compact}
                 label={label}
                 value={options.find((option) => option.value === value)?.label}
                 onPress={() => setOpen(true)}

@@ -3,19 +3,22 @@ import Icon from '../layout/icon';
 import Label from '../layout/label';
 import Touchable from './touchable';
 
-/** A line in a section that leads somewhere, with its current `value` below. */
-export default function Row({ label, value, tone, onPress }) {
+/** A line in a section that leads somewhere, with its current `value` below. A `compact` one never wraps. */
+export default function Row({ label, value, tone, compact, onPress }) {
+    const lines = compact ? 1 : undefined;
     return (
         <Touchable
             accessibilityRole="button"
             aria-label={value ? `${label}, ${value}` : label}
             onPress={onPress}
-            className="min-h-[44px] flex-row items-center gap-2"
+            className="min-h-[44px] flex-row items-center gap-1"
         >
             <View className="flex-1">
-                <Label tone={tone}>{label}</Label>
+                <Label kind={compact ? 'small' : 'body'} tone={tone} numberOfLines={lines}>
+                    {label}
+                </Label>
                 {value && (
-                    <Label kind="small" tone="accent">
+                    <Label kind="small" tone="accent" numberOfLines={lines}>
                         {value}
                     </Label>
                 )}

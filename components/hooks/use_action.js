@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 /**
  * Runs what a tap starts, one thing at a time, so a double tap acts once. `run(task, name)` makes
@@ -8,7 +8,7 @@ export default function useAction() {
     const running = useRef(false);
     const [state, setState] = useState({ busy: false, error: null });
 
-    async function run(task, name = true) {
+    const run = useCallback(async (task, name = true) => {
         if (running.current) return;
         running.current = true;
         setState({ busy: name, error: null });
@@ -20,7 +20,7 @@ export default function useAction() {
         }
         running.current = false;
         setState({ busy: false, error });
-    }
+    }, []);
 
     return {
         ...state,

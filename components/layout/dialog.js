@@ -8,10 +8,22 @@ import Cover from './cover';
 import Label from './label';
 import Scroller from './scroller';
 
-/** A question over the screen, shown while mounted. `confirm` holds the second button's props. */
-export default function Dialog({ title, message, closeLabel, onClose, confirm, children }) {
+/**
+ * A question over the screen, shown while mounted. `confirm` holds the second button's props. Its
+ * content scrolls unless it is a `list` that scrolls itself.
+ */
+export default function Dialog({ title, message, closeLabel, onClose, confirm, list, children }) {
     const { t } = useWords();
     const { top, bottom } = useSafeAreaInsets();
+    const content = (
+        <>
+            <Label kind="title" role="heading">
+                {title}
+            </Label>
+            {message && <Label>{message}</Label>}
+            {children}
+        </>
+    );
     return (
         <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
             <Palette>
@@ -20,14 +32,12 @@ export default function Dialog({ title, message, closeLabel, onClose, confirm, c
                         className="flex-1 items-center justify-center bg-black/60 px-4"
                         style={{ paddingTop: top + 16, paddingBottom: bottom + 16 }}
                     >
-                        <View className="max-h-full w-full max-w-[400px] gap-4 rounded-xl bg-card p-5">
-                            <Scroller contentContainerStyle={{ gap: 12 }}>
-                                <Label kind="title" role="heading">
-                                    {title}
-                                </Label>
-                                {message && <Label>{message}</Label>}
-                                {children}
-                            </Scroller>
+                        <View className="max-h-full w-full max-w-[400px] gap-4 rounded-xl border border-line bg-card p-5">
+                            {list ? (
+                                content
+                            ) : (
+                                <Scroller contentContainerStyle={{ gap: 12 }}>{content}</Scroller>
+                            )}
                             <ButtonRow>
                                 <Button
                                     grow

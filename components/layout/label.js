@@ -2,12 +2,12 @@ import { Text } from 'react-native';
 import { MONOSPACE } from '../../theme/layout';
 
 const KINDS = {
-    title: 'text-[20px] font-bold',
+    title: 'text-[18px] font-bold min-[360px]:text-[20px]',
     heading: 'text-[16px] font-bold',
     strong: 'text-[15px] font-semibold',
     body: 'text-[15px]',
     small: 'text-[13px]',
-    caption: 'text-[12px] font-semibold',
+    caption: 'text-[11px] font-semibold min-[360px]:text-[12px]',
 };
 
 const TONES = {

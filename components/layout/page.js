@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, PADDED_COLUMN, WIDE_COLUMN } from '../../theme/layout';
 import { useWords } from '../hooks/app_context';
+import useShortWindow from '../hooks/use_short_window';
 import IconButton from '../controls/icon_button';
 import Label from './label';
 import Scroller from './scroller';
@@ -16,13 +17,17 @@ export default function Page({ title, root, actions, footer, list, readOnly, wid
     const { t } = useWords();
     const navigation = useNavigation();
     const { top, bottom, left, right } = useSafeAreaInsets();
+    const isShort = useShortWindow();
     const column = wide ? WIDE_COLUMN : COLUMN;
     const safe = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
 
     return (
         <View role="main" className="flex-1 bg-page" style={safe}>
             <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-                <View className="min-h-[72px] flex-row items-center px-2" style={column}>
+                <View
+                    className={`flex-row items-center px-2 ${isShort ? 'min-h-[52px]' : 'min-h-[72px]'}`}
+                    style={column}
+                >
                     {!root && (
                         <IconButton
                             icon="chevron-left"
@@ -36,7 +41,7 @@ export default function Page({ title, root, actions, footer, list, readOnly, wid
                         role="heading"
                         numberOfLines={2}
                         maxFontSizeMultiplier={1.4}
-                        className="flex-1 px-2"
+                        className="flex-1 px-2 py-1"
                     >
                         {title}
                     </Label>
@@ -58,7 +63,7 @@ export default function Page({ title, root, actions, footer, list, readOnly, wid
                             contentContainerStyle={{
                                 ...COLUMN,
                                 paddingHorizontal: 16,
-                                paddingVertical: 10,
+                                paddingVertical: 8,
                                 gap: 8,
                             }}
                         >

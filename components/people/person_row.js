@@ -11,7 +11,7 @@ import Avatar from './avatar';
 export default memo(function PersonRow({ person, detail, starred, checked, onPress }) {
     const { t } = useWords();
     const isCheckbox = checked !== undefined;
-    const box = checked ? 'checkbox-marked-circle' : 'checkbox-blank-circle-outline';
+    const box = checked ? 'checkbox-marked' : 'checkbox-blank-outline';
     const facts = [shortFingerprint(person.fingerprint), detail].filter(Boolean);
     const marks = [person.verified && t('contacts.verified'), starred && t('identities.default')];
 

@@ -1,9 +1,10 @@
-import { Text, View, useWindowDimensions } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { useWords } from '../../components/hooks/app_context';
 import Icon from '../../components/layout/icon';
+import Label from '../../components/layout/label';
 import Touchable from '../../components/controls/touchable';
 
-const ROOMY_WIDTH = 430;
+const ROOMY_WIDTH = 600;
 
 export default function TabBar({ tabs, active, onChange }) {
     const { t } = useWords();
@@ -12,7 +13,7 @@ export default function TabBar({ tabs, active, onChange }) {
     return (
         <View
             role="tablist"
-            className={`flex-row flex-wrap justify-center pb-1 ${roomy ? 'gap-4 px-4' : 'gap-0 px-2'}`}
+            className={`flex-row flex-wrap justify-center px-4 pb-1 ${roomy ? 'gap-4' : 'gap-0'}`}
         >
             {tabs.map(({ name, icon }) => (
                 <Touchable
@@ -26,12 +27,13 @@ export default function TabBar({ tabs, active, onChange }) {
                     } ${name === active ? 'bg-action' : 'bg-page'}`}
                 >
                     <Icon name={icon} tone={name === active ? 'onFill' : 'ink'} />
-                    <Text
+                    <Label
+                        kind="caption"
+                        tone={name === active ? 'onFill' : 'ink'}
                         maxFontSizeMultiplier={1.4}
-                        className={`text-[12px] font-semibold ${name === active ? 'text-onFill' : 'text-ink'}`}
                     >
                         {t(`tabs.${name}`)}
-                    </Text>
+                    </Label>
                 </Touchable>
             ))}
         </View>
