@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { readVault, writeVault } from './stored_vault.js';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -47,20 +48,22 @@ export class User {
     }
 
     find = (role, name) => this.page.getByRole(role, { name, exact: true }).last();
-    tap = (name) => this.find('button', leading(name)).click();
-    tab = (name) => this.find('tab', name).click();
-    tick = (name) => this.find('checkbox', leading(name)).click();
+    press = (control) => control.click();
+    tap = (name) => this.press(this.find('button', leading(name)));
+    tab = (name) => this.press(this.find('tab', name));
+    tick = (name) => this.press(this.find('checkbox', leading(name)));
     type = (label, text) => this.find('textbox', label).fill(text);
     text = (text) => this.page.getByText(text, { exact: true }).filter({ visible: true });
     sees = (text) => this.text(text).first().waitFor();
     reaches = (title) => this.find('heading', title).waitFor();
     clipboard = () => this.page.evaluate(() => navigator.clipboard.readText());
     fingerprint = () => this.page.getByTestId('fingerprint').last().innerText();
-    vault = async () => JSON.parse(await this.page.evaluate(() => localStorage.vault));
+    vault = async () => JSON.parse(await readVault(this.page));
+    storeVault = (text) => writeVault(this.page, text);
 
     async choose(row, option) {
         await this.tap(row);
-        await this.find('radio', option).click();
+        await this.press(this.find('radio', option));
     }
 
     async pick(button, files) {
@@ -134,6 +137,13 @@ export class User {
         await this.tap('Continue');
     }
 
+    /** From Recipients, and back there. */
+    async importCard(card) {
+        await this.pasteCard(card);
+        await this.tap('Add contact');
+        await this.tap('Done');
+    }
+
     async addContact(card) {
         await this.tab('Contacts');
         await this.pasteCard(card);
@@ -173,9 +183,8 @@ export class User {
 
     /** Whether `text` is anywhere in the app's storage. */
     async stores(text) {
-        const inVault = (await this.page.evaluate(() => JSON.stringify(localStorage))).includes(
-            text,
-        );
+        const local = await this.page.evaluate(() => JSON.stringify(localStorage));
+        const inVault = `${local} ${await readVault(this.page)}`.includes(text);
         return inVault || (await this.#stored(text)).length > 0;
     }
 

@@ -2,7 +2,7 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import App from '../../../App';
+import { createApp } from '../../../App';
 import phone from '../fakes';
 
 export const PASSWORD = 'correct horse battery';
@@ -55,9 +55,24 @@ export async function type(label, text) {
     fireEvent.changeText(await until(() => screen.getByLabelText(label)), text);
 }
 
-export async function launch() {
+let App;
+
+async function mount() {
     render(<App />);
     await happens(() => {});
+}
+
+/** Starts a new process. */
+export function launch() {
+    App = createApp();
+    return mount();
+}
+
+/** Android mounts the app anew in the same process. */
+export async function recreateActivity() {
+    screen.unmount();
+    await happens(phone.recreateActivity);
+    await mount();
 }
 
 export async function relaunch() {
