@@ -15,6 +15,18 @@ export function resolveAudience({ chosen, senderId }, { identities, contacts }) 
     };
 }
 
+/** Everyone who can be chosen, once each: `first` the recent ones and one's own identities. */
+export function candidatesOf({ identities, contacts, recentRecipients }) {
+    // A contact's keys may have been restored as an identity since.
+    const others = contacts.filter(({ fingerprint }) => !withFingerprint(identities, fingerprint));
+    const everyone = [...identities, ...others];
+    const recent = recentRecipients.map((one) => withFingerprint(everyone, one)).filter(Boolean);
+    const first = new Set([...recent, ...identities]);
+    return { first: [...first], rest: others.filter((contact) => !first.has(contact)) };
+}
+
+const fingerprintsOf = (records) => records.map(({ fingerprint }) => fingerprint);
+
 /** The ways to change the audience that a job or a message keeps: `read` gives it, `write` sets it. */
 export function audienceActions({ vault, read, write }) {
     const resolve = () => resolveAudience(read(), vault.document());
@@ -25,11 +37,21 @@ export function audienceActions({ vault, read, write }) {
     }
 
     const without = (fingerprint) =>
-        resolve()
-            .recipients.map((recipient) => recipient.fingerprint)
-            .filter((other) => other !== fingerprint);
+        fingerprintsOf(resolve().recipients).filter((other) => other !== fingerprint);
 
     const include = (fingerprint) => choose([...without(fingerprint), fingerprint]);
+
+    function remember({ sender, recipients }) {
+        const chosen = fingerprintsOf(recipients);
+        const { recentRecipients } = vault.document().preferences;
+        // Only a shortcut depends on this, so a failed write must not stop the encryption.
+        vault
+            .prefer({
+                lastAudience: { chosen, senderId: sender.id },
+                recentRecipients: [...new Set([...chosen, ...recentRecipients])],
+            })
+            .catch(() => {});
+    }
 
     return {
         include,
@@ -38,12 +60,14 @@ export function audienceActions({ vault, read, write }) {
                 ? choose(without(fingerprint))
                 : include(fingerprint),
         setSender: (senderId) => write({ ...read(), senderId }),
+        repeatLast: () => write(vault.document().preferences.lastAudience ?? NOBODY),
 
-        /** The records to encrypt with, or the reason that nothing can be encrypted. */
+        /** The records to encrypt with, remembered for next time, or why there are none. */
         confirm() {
             const audience = resolve();
             if (!audience.sender) throw new CodedError('no_identity');
             if (!audience.recipients.length) throw new CodedError('no_recipients');
+            remember(audience);
             return audience;
         },
     };

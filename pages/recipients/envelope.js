@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { View, useWindowDimensions } from 'react-native';
+import Button from '../../components/controls/button';
+import ChoiceRow from '../../components/controls/choice_row';
+import { useVault, useWords } from '../../components/hooks/app_context';
+import useShortWindow from '../../components/hooks/use_short_window';
+import Label from '../../components/layout/label';
+import { shortFingerprint } from '../../services/people/records.js';
+import useAudience from './use_audience';
+
+function SenderRow({ sender, onChange }) {
+    const { t } = useWords();
+    const options = useVault('identities').map(({ id, name, fingerprint }) => ({
+        value: id,
+        label: `${name} · ${shortFingerprint(fingerprint)}`,
+    }));
+    return (
+        <ChoiceRow
+            compact
+            label={t('recipients.sender')}
+            options={options}
+            value={sender.id}
+            onChange={onChange}
+        />
+    );
+}
+
+/** What is sent, how and from whom, on one card. Only the sender is there for a message. */
+export default function Envelope({ owner, selection, sendAs }) {
+    const { t } = useWords();
+    const navigation = useNavigation();
+    const { sender } = useAudience(owner);
+    const { fontScale } = useWindowDimensions();
+    const sideBySide = useShortWindow() && fontScale < 1.3;
+    const cell = sideBySide ? 'min-w-[35%] shrink grow' : '';
+
+    return (
+        <View className="rounded-xl bg-card">
+            {selection && <View className="border-b border-line">{selection}</View>}
+            <View className={`pl-3 pr-2 ${sideBySide ? 'flex-row gap-2' : 'py-1'}`}>
+                {sendAs && <View className={cell}>{sendAs}</View>}
+                {sender && (
+                    <View className={cell}>
+                        <SenderRow sender={sender} onChange={owner.audience.setSender} />
+                    </View>
+                )}
+            </View>
+            {!sender && (
+                <View className="gap-2 p-3">
+                    <Label>{t('errors.no_identity')}</Label>
+                    <Button
+                        label={t('identities.add')}
+                        onPress={() => navigation.navigate('AddIdentity')}
+                    />
+                </View>
+            )}
+        </View>
+    );
+}

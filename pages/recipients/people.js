@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { FlatList, View } from 'react-native';
+import Button from '../../components/controls/button';
+import ButtonRow from '../../components/controls/button_row';
+import SearchBar from '../../components/controls/search_bar';
+import { useVault, useWords } from '../../components/hooks/app_context';
+import useShortWindow from '../../components/hooks/use_short_window';
+import Label from '../../components/layout/label';
+import Section from '../../components/layout/section';
+import PersonRow from '../../components/people/person_row';
+import SendMyCard from '../../components/people/send_my_card';
+import usePeopleSearch from '../../components/people/use_people_search';
+import { candidatesOf } from '../../services/people/audience.js';
+import { PADDED_COLUMN } from '../../theme/layout';
+import useAudience from './use_audience';
+
+/** The two halves of an exchange of cards. */
+function Exchange({ sender, tickFor, kind }) {
+    const { t } = useWords();
+    const navigation = useNavigation();
+    return (
+        <ButtonRow>
+            {sender && <SendMyCard grow kind={kind} identity={sender} />}
+            <Button
+                grow
+                kind={kind}
+                icon="account-plus-outline"
+                label={t('contacts.import')}
+                onPress={() => navigation.navigate('ImportCard', { tickFor })}
+            />
+        </ButtonRow>
+    );
+}
+
+/** Everyone who can be ticked. `children` stand above them, and make way for a search's matches. */
+export default function People({ owner, tickFor, onToggle, children }) {
+    const { t } = useWords();
+    const identities = useVault('identities');
+    const contacts = useVault('contacts');
+    const { recentRecipients } = useVault('preferences');
+    const { sender, recipients } = useAudience(owner);
+    const { first, rest } = useMemo(
+        () => candidatesOf({ identities, contacts, recentRecipients }),
+        [identities, contacts, recentRecipients],
+    );
+    const { query, setQuery, found } = usePeopleSearch(rest, first);
+    const hasOthers = first.length + rest.length > identities.length;
+    const gap = useShortWindow() ? 4 : 8;
+
+    const header = (
+        <View style={{ gap: 1.5 * gap }}>
+            {!query && children}
+            {hasOthers ? (
+                <SearchBar value={query} onChangeText={setQuery} />
+            ) : (
+                <Section>
+                    <Label>{t('recipients.noContacts')}</Label>
+                    <Exchange kind="quiet" sender={sender} tickFor={tickFor} />
+                </Section>
+            )}
+        </View>
+    );
+
+    return (
+        <FlatList
+            data={found}
+            extraData={recipients}
+            windowSize={5}
+            keyboardShouldPersistTaps="handled"
+            style={{ flex: 1 }}
+            contentContainerStyle={{ ...PADDED_COLUMN, paddingTop: 0, gap }}
+            ListHeaderComponent={header}
+            ListEmptyComponent={
+                query ? (
+                    <Label tone="hint" className="py-2">
+                        {t('common.noMatch')}
+                    </Label>
+                ) : null
+            }
+            ListFooterComponent={
+                hasOthers ? <Exchange kind="link" sender={sender} tickFor={tickFor} /> : null
+            }
+            renderItem={({ item }) => (
+                <PersonRow
+                    person={item}
+                    detail={identities.includes(item) && t('recipients.you')}
+                    checked={recipients.includes(item)}
+                    onPress={onToggle}
+                />
+            )}
+        />
+    );
+}

@@ -1,0 +1,55 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useWords } from '../../components/hooks/app_context';
+import FileName from '../../components/layout/file_name';
+import Icon from '../../components/layout/icon';
+import Label from '../../components/layout/label';
+import Note from '../../components/layout/note';
+import { kindOf, typeOf } from '../../core/file_types.js';
+
+const isMedia = ({ name, item }) => kindOf(typeOf(name, item.mime)) !== 'file';
+
+/** Inputs that will be skipped for one reason: the first by name, and a count of the rest. */
+function Skipped({ inputs: [first, ...others] }) {
+    const words = useWords();
+    return (
+        <View className="flex-row gap-2">
+            <Icon name="alert-circle-outline" size={18} tone="error" />
+            <View className="flex-1">
+                <View className="flex-row gap-1">
+                    <FileName kind="small" tone="error" name={first.name} className="shrink" />
+                    {others.length > 0 && (
+                        <Label
+                            kind="small"
+                            tone="error"
+                            className="shrink-0"
+                        >{`+${others.length}`}</Label>
+                    )}
+                </View>
+                <Label kind="small" tone="error">
+                    {words.error(first.error).message}
+                </Label>
+            </View>
+        </View>
+    );
+}
+
+/** What will not go, and what goes along unseen. */
+export default memo(function SelectionNotes({ usable, skipped }) {
+    const { t } = useWords();
+    const codes = [...new Set(skipped.map(({ error }) => error.code))];
+    const hasMedia = usable.some(isMedia);
+    if (!codes.length && !hasMedia) return null;
+
+    return (
+        <View className="gap-1 px-3 pb-1.5">
+            {codes.map((code) => (
+                <Skipped key={code} inputs={skipped.filter(({ error }) => error.code === code)} />
+            ))}
+            {hasMedia && <Note icon="map-marker-outline">{t('selection.location')}</Note>}
+            {usable.some(({ item }) => item.motion) && (
+                <Note icon="motion-play-outline">{t('selection.motion')}</Note>
+            )}
+        </View>
+    );
+});

@@ -1,0 +1,88 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { NOBODY, candidatesOf } from '../../services/people/audience.js';
+import { identityOf, importCard, person, refuses, strangerCard, unlocked } from './world.js';
+
+const namesOf = (records) => records.map(({ name }) => name);
+const named = (app, name) => {
+    const { identities, contacts } = app.vault.document();
+    return [...identities, ...contacts].find((record) => record.name === name);
+};
+
+async function knowing(...names) {
+    const app = await person();
+    for (const name of names) await importCard(app, strangerCard(name));
+    return app;
+}
+
+/** Confirms these people for a message, and waits for any write that this started. */
+async function confirmFor(app, names, sender = 'Ana') {
+    const { audience, store } = app.messages;
+    store.getState().audience.chosen.forEach(audience.toggle);
+    names.forEach((name) => audience.toggle(named(app, name).fingerprint));
+    audience.setSender(named(app, sender).id);
+    const confirmed = audience.confirm();
+    await app.vault.update((document) => document);
+    return confirmed;
+}
+
+function listed(app) {
+    const document = app.vault.document();
+    const { first, rest } = candidatesOf({ ...document, ...document.preferences });
+    return [namesOf(first), namesOf(rest)];
+}
+
+test('at most 50 recipients, and at least one', async () => {
+    const app = await knowing(...Array.from({ length: 51 }, (_, index) => `Person ${index}`));
+    const { audience } = app.job;
+    const [extra, ...fifty] = app.vault.document().contacts.map(({ fingerprint }) => fingerprint);
+    await refuses(audience.confirm, 'no_recipients');
+    fifty.forEach(audience.toggle);
+    await refuses(() => audience.toggle(extra), 'too_many_recipients');
+    assert.equal(audience.confirm().recipients.length, 50);
+});
+
+test('last time’s people and sender come back on request, also after a restart', async () => {
+    const before = await knowing('Bo', 'Chie', 'Dan');
+    await before.identities.create('Work');
+    await confirmFor(before, ['Dan', 'Bo'], 'Work');
+
+    const { job } = await unlocked(before.disk);
+    assert.deepEqual(job.store.getState().audience, NOBODY);
+    job.audience.repeatLast();
+    const { sender, recipients } = job.audience.confirm();
+    assert.deepEqual([sender.name, namesOf(recipients)], ['Work', ['Dan', 'Bo']]);
+});
+
+test('the sender is remembered as who it was, not as whoever is the default', async () => {
+    const app = await person();
+    app.job.audience.toggle(identityOf(app).fingerprint);
+    app.job.audience.confirm();
+    await app.identities.create('Work');
+    await app.identities.makeDefault(named(app, 'Work').id);
+    app.messages.audience.repeatLast();
+    assert.equal(app.messages.audience.confirm().sender.name, 'Ana');
+});
+
+test('recent recipients come first, newest first, and a deleted one is forgotten', async () => {
+    const app = await knowing('Bo', 'Chie', 'Dan', 'Eve');
+    assert.deepEqual(listed(app), [['Ana'], ['Bo', 'Chie', 'Dan', 'Eve']]);
+    await confirmFor(app, ['Chie', 'Bo']);
+    await confirmFor(app, ['Eve', 'Bo']);
+    assert.deepEqual(listed(app), [['Eve', 'Bo', 'Chie', 'Ana'], ['Dan']]);
+
+    await app.contacts.remove(named(app, 'Eve').id);
+    assert.deepEqual(listed(app), [['Bo', 'Chie', 'Ana'], ['Dan']]);
+    app.job.audience.repeatLast();
+    assert.deepEqual(app.job.store.getState().audience.chosen, [named(app, 'Bo').fingerprint]);
+});
+
+test('a choice that cannot be remembered is still confirmed', async () => {
+    const app = await knowing('Bo');
+    app.device.intercept = (name, perform, failure) => {
+        if (name === 'storage.write') throw failure;
+        return perform();
+    };
+    assert.deepEqual(namesOf((await confirmFor(app, ['Bo'])).recipients), ['Bo']);
+    assert.equal(app.vault.document().preferences.lastAudience, null);
+});
