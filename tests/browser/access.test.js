@@ -43,10 +43,23 @@ async function faultsOnScreen() {
     );
     for (const control of controls) {
         const { width, height, right } = control.getBoundingClientRect();
-        const scrollsSideways = control.closest('[data-testid=selection]');
+        const scrollsSideways = control.closest('[data-testid=chosen]');
         if (width && Math.min(width, height) < 44) faults.push(`small: ${control.ariaLabel}`);
         if (right > innerWidth + 1 && !scrollsSideways)
             faults.push(`cut off: ${control.ariaLabel}`);
+    }
+    const isInView = (element) =>
+        element.checkVisibility() && !element.closest('[aria-hidden=true]');
+    for (const heading of [...document.querySelectorAll('[role=heading]')].filter(isInView)) {
+        const isTooWide =
+            heading.scrollWidth > heading.clientWidth + 1 ||
+            heading.getBoundingClientRect().right > innerWidth;
+        if (isTooWide) faults.push(`runs off: ${heading.textContent}`);
+    }
+    for (const alert of [...document.querySelectorAll('[role=alert]')].filter(isInView)) {
+        const { left, top, bottom } = alert.getBoundingClientRect();
+        const shows = (y) => alert.contains(document.elementFromPoint(left + 2, y));
+        if (!shows(top + 2) || !shows(bottom - 2)) faults.push(`out of view: ${alert.textContent}`);
     }
     if (document.body.innerText.includes('[missing')) faults.push('missing words');
     return faults;
