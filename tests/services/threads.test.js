@@ -69,7 +69,12 @@ for (const [name, carry] of Object.entries(CARRIERS)) {
 
 for (const [name, lose] of Object.entries(LOSSES)) {
     test(`after ${name}, a message is said to have been changed on the way`, async () => {
-        assert.deepEqual(gist(await open(lose(await chie.write(bo, 'hi')))), ['message_changed']);
+        // Where the harm falls decides how the core fails, and differs from message to message.
+        for (let round = 0; round < 12; round += 1) {
+            assert.deepEqual(gist(await open(lose(await chie.write(bo, 'hi')))), [
+                'message_changed',
+            ]);
+        }
     });
 }
 
