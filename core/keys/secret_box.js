@@ -22,6 +22,7 @@ export function createSecretBox({ engine, pacer }, key, label) {
         assertInUse();
         cipher ??= engine.aesGcm(subkey);
         const result = await work(await cipher);
+        if (isWiped && result) clean(result);
         assertInUse();
         return result;
     }

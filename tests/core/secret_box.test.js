@@ -57,3 +57,21 @@ test('a wipe zeroes the subkey, and the engine is never given it again', async (
     await assertCode(() => box.seal(RECORD, ''), 'cancelled');
     assert.deepEqual(keys, [new Uint8Array(32)]);
 });
+
+test('a record that opens during a wipe is zeroed', async () => {
+    const [engine] = ENGINES;
+    let opened;
+    const aesGcm = (key) => ({
+        ...engine.aesGcm(key),
+        open(nonce, sealed, output, context) {
+            opened = output;
+            return Promise.resolve(engine.aesGcm(key).open(nonce, sealed, output, context)).finally(
+                box.wipe,
+            );
+        },
+    });
+    const box = createCore({ ...engine, aesGcm }).secretBox(KEY, 'records');
+    const sealed = await box.seal(RECORD, '');
+    await assertCode(() => box.open(sealed, ''), 'cancelled');
+    assert.deepEqual(opened, new Uint8Array(RECORD.length));
+});
