@@ -1,105 +1,85 @@
-/** A library asset's stored bytes, in and out, with no transcoding. */
+/** A library asset as items, and its stored bytes with no transcoding. */
 import { File } from 'expo-file-system';
 import { copyAsync } from 'expo-file-system/legacy';
 import { Asset } from 'expo-media-library';
-import { Platform } from 'react-native';
 
+import { typeOf } from '../../core/file_types.js';
 import { CodedError } from '../../core/index.js';
-import { fileIn, lacksRoomFor, slotOf, unusableItem, writeFailure } from '../files/areas';
-import { requireReadable } from '../files/copies';
 import { coded, failingAs, quietly } from '../failure';
-import { extensionOf, stemOf, typeOf } from '../../core/file_types.js';
-import { isMedia, nameFor } from '../files/file_types';
-import { allowsReading, readingLevel, requireSaving } from './access';
-
-/** Android finds no extension, and so no type, in a URI that holds one of these. */
-const CONFUSING_CHARACTERS = /[!'*~]/g;
-
-/** At four bytes each, this many and an extension fit any file system. */
-const RENAMED_STEM_CHARACTERS = 60;
+import { unusableItem, writeFailure } from '../files/areas';
+import { requireReadable } from '../files/copies';
+import { allowsReading, readingLevel } from './access';
+import { extractMotion, isLive, motionOf, MOTION_SECONDS, sweepMotion } from './live_photos';
 
 const LARGEST_VIDEO_BYTES = 2 ** 32;
 
+// iOS tells a video's size only once it is copied. Until then the progress bar goes by its length.
+const TYPICAL_BYTES_A_SECOND = 2_000_000;
+
 export const isAppleAsset = (uri) => uri.startsWith('ph://');
 
-/** Every other call on an iOS asset would download it. */
-async function requireOnDevice(id) {
-    if (await new Asset(id).getIsInCloud()) throw new CodedError('in_cloud');
+const unmeasured = (seconds) => ({
+    size: null,
+    guessedSize: Math.round(seconds * TYPICAL_BYTES_A_SECOND),
+});
+
+/** Every call for an iOS asset's bytes would download it. */
+async function requireOnDevice(asset) {
+    if (await asset.getIsInCloud()) throw new CodedError('in_cloud');
 }
 
-/** A video has no size before it is copied: its URI is the untrimmed one, perhaps from iCloud. */
-async function appleSource(id, type) {
-    await requireOnDevice(id);
-    const measure = async () => new File(await new Asset(id).getUri()).size;
-    const size = type === 'photo' ? await quietly(measure) : null;
-    return { uri: id, size: size ?? null, needsCopy: true };
+/** A video's URI is of no use for its size: it is the untrimmed one, perhaps from iCloud. */
+async function appleItems({ id, type, seconds }, described) {
+    const asset = new Asset(id);
+    await requireOnDevice(asset);
+    const item = { ...described, uri: id, needsCopy: true };
+    if (type === 'video') return [{ ...item, ...unmeasured(seconds) }];
+
+    const size = await quietly(async () => new File(await asset.getUri()).size);
+    const still = { ...item, size: size ?? null };
+    if (!(await isLive(asset))) return [still];
+    return [still, { ...motionOf(still), ...unmeasured(MOTION_SECONDS) }];
 }
 
 /** The path is the user's original. Where it is closed to the app, the provider still serves it. */
-async function androidSource(id) {
+async function androidItems({ id }, described) {
     const original = new File(await new Asset(id).getUri());
-    if (original.exists) return { uri: original.uri, size: original.size, needsCopy: false };
+    if (original.exists) {
+        const { uri, size, lastModified: modified } = original;
+        return [{ ...described, uri, size, modified, needsCopy: false }];
+    }
     const provided = new File(id);
     requireReadable(provided);
-    return { uri: id, size: provided.size, needsCopy: true };
+    return [{ ...described, uri: id, size: provided.size, needsCopy: true }];
 }
 
-export async function assetItem({ id, name, type, thumbnail }) {
-    const described = { name, mime: typeOf(name), thumbnail };
+/** One item, or two for a Live Photo. An asset that cannot be had is an item with a `problem`. */
+export async function assetItems(asset) {
+    const { id, name, thumbnail } = asset;
+    const described = { key: id, name, mime: typeOf(name), thumbnail, owned: false };
     try {
-        const source = await (isAppleAsset(id) ? appleSource(id, type) : androidSource(id));
-        return { ...described, ...source, owned: false };
+        return await (isAppleAsset(id) ? appleItems : androidItems)(asset, described);
     } catch (error) {
-        return { ...unusableItem(described, coded(error, 'source_unreadable').code), thumbnail };
+        const { code } = coded(error, 'source_unreadable');
+        return [{ ...unusableItem(described, code), ...described }];
     }
 }
 
 /** Copies an iOS asset as the user sees it: the edited version, if there is one. */
-export async function copyAppleAsset({ uri, size }, target) {
+export async function copyAppleAsset({ uri, size, guessedSize, motion }, target) {
     await failingAs('source_unreadable', async () => {
         // Without permission the copy would never settle.
         if (!allowsReading(await readingLevel())) throw new CodedError('source_unreadable');
-        await requireOnDevice(uri);
+        await requireOnDevice(new Asset(uri));
     });
     try {
-        await copyAsync({ from: uri, to: target.uri });
+        await (motion ? extractMotion(uri, target) : copyAsync({ from: uri, to: target.uri }));
     } catch (error) {
         // The asset is on the device and the library drops the cause: blame the disk if it can be.
-        throw writeFailure(error, 'source_unreadable', size ?? LARGEST_VIDEO_BYTES);
+        const bytes = motion ? guessedSize : (size ?? LARGEST_VIDEO_BYTES);
+        const failure = writeFailure(error, 'source_unreadable', bytes);
+        if (motion) await quietly(sweepMotion);
+        throw failure;
     }
     if (!target.size) throw new CodedError('source_unreadable');
-}
-
-/** Both libraries take the type from the extension, and Android only from a lower-case one. */
-function libraryName({ name, mime }) {
-    const typed = isMedia(typeOf(name));
-    const stem = (typed ? stemOf(name) : name).replace(CONFUSING_CHARACTERS, '_');
-    if (typed) return `${stem}.${extensionOf(name)}`;
-    return nameFor([...stem].slice(0, RENAMED_STEM_CHARACTERS).join(''), mime);
-}
-
-/** Lends an owned file another name for the length of `work`, which spares a second copy. */
-async function underName(item, name, work) {
-    const file = new File(item.uri);
-    if (file.name === name) return work(file.uri);
-    const renamed = fileIn(slotOf(item), name);
-    await file.move(renamed);
-    try {
-        return await work(renamed.uri);
-    } finally {
-        // A lock may have deleted it meanwhile.
-        if (renamed.exists) await renamed.move(new File(item.uri));
-    }
-}
-
-export async function saveToLibrary(item) {
-    if (!slotOf(item) || !new File(item.uri).exists) throw new CodedError('save_failed');
-    await requireSaving();
-    // Android keeps the hidden half of a save that ran out of room.
-    if (Platform.OS === 'android' && lacksRoomFor(item.size)) throw new CodedError('disk_full');
-    try {
-        await underName(item, libraryName(item), (uri) => Asset.create(uri));
-    } catch (error) {
-        throw writeFailure(error, 'save_failed', item.size);
-    }
 }

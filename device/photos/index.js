@@ -13,9 +13,12 @@ import { Platform } from 'react-native';
 import { CodedError } from '../../core/index.js';
 import { failingAs, quietly } from '../failure';
 import { allowsReading, askToRead, MEDIA_KINDS, readingLevel } from './access';
-import { assetItem, isAppleAsset, saveToLibrary } from './asset_bytes';
+import { assetItems, isAppleAsset } from './asset_bytes';
+import { isLive } from './live_photos';
+import { saveToLibrary } from './saving';
 
 const MS_PER_SECOND = 1000;
+const ASSET_ID = /^(ph:\/\/|content:\/\/media\/external\/)/;
 
 const MEDIA_TYPES = {
     all: [MediaType.IMAGE, MediaType.VIDEO],
@@ -49,7 +52,8 @@ async function requireReading() {
     return level;
 }
 
-function gridAsset({ id: listed, filename, mediaType, duration }) {
+function gridAsset(row) {
+    const { id: listed, filename, mediaType, duration } = row;
     // On Android 10 the library puts every asset on the primary volume, an SD card's too.
     const id = listed.replace('/external_primary/', '/external/');
     const type = mediaType === MediaType.VIDEO ? 'video' : 'photo';
@@ -57,10 +61,11 @@ function gridAsset({ id: listed, filename, mediaType, duration }) {
         id,
         name: filename ?? type,
         type,
+        // The time that orders the pages, so that a day's assets are never apart.
+        time: row[NEWEST_FIRST[0]] ?? null,
         seconds: (duration ?? 0) / MS_PER_SECOND,
         // React Native's Image draws both kinds of id, a video's as a still.
         thumbnail: id,
-        mayBeInCloud: isAppleAsset(id),
     };
 }
 
@@ -114,10 +119,23 @@ export default {
             return rows.map(gridAsset);
         }),
 
-    /** Slow, so it is asked only for the assets in view. */
-    isInCloud: async ({ id }) => Boolean(await quietly(() => new Asset(id).getIsInCloud())),
+    /** What a page leaves out, if anything. Slow, so it is asked only for the assets in view. */
+    async details({ id, type }) {
+        if (!isAppleAsset(id)) return undefined;
+        return quietly(async () => {
+            const asset = new Asset(id);
+            const live = type === 'photo' && (await isLive(asset));
+            return { live, inCloud: await asset.getIsInCloud() };
+        });
+    },
 
-    toItem: assetItem,
+    toItems: assetItems,
+
+    /** The id of the asset that an item is, or is the motion of; null for any other item. */
+    assetIdOf({ key, uri, motion }) {
+        const id = motion ? uri : key;
+        return ASSET_ID.test(id) ? id : null;
+    },
 
     save: (item) => failingAs('save_failed', () => saveToLibrary(item)),
 };

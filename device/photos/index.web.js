@@ -9,7 +9,9 @@ const UNTYPED = ['.heic', '.heif', '.dng', '.mov'];
 const PATIENCE_MS = 2000;
 
 const library = new Map();
+const lengths = new WeakMap();
 const listeners = new Set();
+let newestFirst = [];
 
 /** A video's length, or null if the browser cannot play it. */
 async function secondsOf(file) {
@@ -26,11 +28,10 @@ async function secondsOf(file) {
     return seconds;
 }
 
-async function assetOf(entry) {
-    const { id, type, file } = entry;
-    entry.seconds ??= type === 'video' ? secondsOf(file) : null;
-    const { name, thumbnail } = itemOf(file);
-    return { id, name, type, thumbnail, seconds: await entry.seconds };
+function assetOf(file) {
+    const item = itemOf(file);
+    const type = kindOf(typeOf(item.name, item.mime)) === 'video' ? 'video' : 'photo';
+    return { ...item, id: item.key, type, time: file.lastModified };
 }
 
 /** The library is the media that the user has given this page, as under limited access. */
@@ -43,10 +44,10 @@ export default {
     async selectMore() {
         const accepted = ['image/*', 'video/*', ...UNTYPED];
         for (const file of await chooseFiles({ type: accepted, multiple: true })) {
-            const id = [file.name, file.size, file.lastModified].join('/');
-            const isVideo = kindOf(typeOf(file.name, file.type)) === 'video';
-            library.set(id, { id, file, type: isVideo ? 'video' : 'photo' });
+            const asset = assetOf(file);
+            library.set(asset.id, asset);
         }
+        newestFirst = [...library.values()].sort((a, b) => b.time - a.time);
         listeners.forEach((listener) => listener());
     },
 
@@ -55,13 +56,18 @@ export default {
         return () => listeners.delete(listener);
     },
 
-    page({ type, offset, limit }) {
-        const entries = [...library.values()]
-            .filter((entry) => type === 'all' || entry.type === type)
-            .sort((a, b) => b.file.lastModified - a.file.lastModified);
-        return Promise.all(entries.slice(offset, offset + limit).map(assetOf));
+    page: async ({ type, offset, limit }) =>
+        newestFirst
+            .filter((asset) => type === 'all' || asset.type === type)
+            .slice(offset, offset + limit),
+
+    async details({ type, file }) {
+        if (type !== 'video') return undefined;
+        if (!lengths.has(file)) lengths.set(file, secondsOf(file));
+        return { seconds: await lengths.get(file) };
     },
 
-    toItem: async ({ id }) => ({ ...itemOf(library.get(id).file), uri: id }),
+    toItems: async ({ file }) => [itemOf(file)],
+    assetIdOf: ({ key }) => (library.has(key) ? key : null),
     save: (item) => failingAs('save_failed', async () => download(await detached(item))),
 };

@@ -1,63 +1,109 @@
-import { useMemo } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { FlatList, View, useWindowDimensions } from 'react-native';
-import { useWords } from '../../components/hooks/app_context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Button from '../../components/controls/button';
+import { useWords } from '../../components/hooks/app_context';
 import EmptyState from '../../components/layout/empty_state';
 import ErrorText from '../../components/layout/error_text';
 import Spinner from '../../components/layout/spinner';
 import AssetTile from './asset_tile';
-import { useAssets } from './use_library';
+import DayHeading, { headingHeight } from './day_heading';
+import { rowsOf } from './grid_rows';
+import { useListing, useToday } from './use_library';
 
 const TILE_WIDTH = 120;
 const MIN_COLUMNS = 3;
+const MAX_COLUMNS = 6;
+
+// Drawing more tiles than this in one go holds up a frame.
+const TILES_AT_ONCE = 12;
+
+const TileRow = memo(function TileRow({ assets, from, columns, ...tile }) {
+    return (
+        <View className="flex-row">
+            {assets.slice(from, from + columns).map((asset) => (
+                <AssetTile key={asset.id} asset={asset} {...tile} />
+            ))}
+        </View>
+    );
+});
+
+function useRows(days) {
+    const { width, fontScale } = useWindowDimensions();
+    const { left, right } = useSafeAreaInsets();
+    const room = width - left - right;
+    return useMemo(() => {
+        const columns = Math.min(Math.max(Math.floor(room / TILE_WIDTH), MIN_COLUMNS), MAX_COLUMNS);
+        const sizes = { columns, tileSize: room / columns, headingSize: headingHeight(fontScale) };
+        const { rows, headings } = rowsOf(days, sizes);
+        // The list counts its header as a row.
+        return { rows, columns, sticky: headings.map((index) => index + 1) };
+    }, [days, room, fontScale]);
+}
 
 /** The grid itself, under its `children`. Only the rows near the viewport are mounted. */
-export default function AssetList({ filter, revision, limited, chosen, onToggle, children }) {
+export default function AssetList({ filter, limited, onEnlarge, children }) {
     const { t } = useWords();
-    const { width } = useWindowDimensions();
-    const { assets, isLast, error, loadMore } = useAssets(filter, revision);
-    const columns = Math.max(MIN_COLUMNS, Math.floor(width / TILE_WIDTH));
-    const numbers = useMemo(
-        () => new Map(chosen.map(({ id }, index) => [id, index + 1])),
-        [chosen],
+    const { listing, days, isLast, error } = useListing(filter);
+    const { rows, columns, sticky } = useRows(days);
+    const [top, setTop] = useState(0);
+    const today = useToday();
+
+    const renderRow = useCallback(
+        ({ item: { day, from, length } }) =>
+            from === undefined ? (
+                <DayHeading day={day} today={today} height={length} listing={listing} />
+            ) : (
+                <TileRow
+                    assets={day.assets}
+                    from={from}
+                    columns={columns}
+                    size={length}
+                    onEnlarge={onEnlarge}
+                />
+            ),
+        [today, columns, listing, onEnlarge],
     );
 
     const footer = (
         <View className="gap-2 p-4">
             {!error && !isLast && <Spinner size="large" />}
-            {isLast && !assets.length && (
+            {isLast && !days.length && (
                 <EmptyState
                     icon="image-multiple-outline"
                     message={t(limited ? 'photos.emptyLimited' : 'photos.empty')}
                 />
             )}
             <ErrorText error={error} />
-            {error && <Button kind="quiet" label={t('common.retry')} onPress={loadMore} />}
+            {error && <Button kind="quiet" label={t('common.retry')} onPress={listing.more} />}
         </View>
     );
 
     return (
         <FlatList
-            key={columns}
+            strictMode
             testID="asset-list"
-            data={assets}
-            extraData={numbers}
-            numColumns={columns}
-            initialNumToRender={7}
-            maxToRenderPerBatch={4}
-            windowSize={5}
-            onEndReached={assets && !isLast && !error ? loadMore : undefined}
+            data={rows}
+            renderItem={renderRow}
+            getItemLayout={(_, index) => ({
+                index,
+                length: rows[index].length,
+                offset: top + rows[index].offset,
+            })}
+            stickyHeaderIndices={sticky}
+            removeClippedSubviews={false}
+            initialNumToRender={6}
+            maxToRenderPerBatch={Math.ceil(TILES_AT_ONCE / columns)}
+            updateCellsBatchingPeriod={16}
+            windowSize={3}
+            onEndReached={days.length && !isLast && !error ? listing.more : undefined}
             onEndReachedThreshold={3}
-            ListHeaderComponent={children}
+            ListHeaderComponent={
+                <View onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.height)}>
+                    {children}
+                </View>
+            }
             ListFooterComponent={footer}
-            renderItem={({ item }) => (
-                <AssetTile
-                    asset={item}
-                    size={width / columns}
-                    number={numbers.get(item.id)}
-                    onToggle={onToggle}
-                />
-            )}
         />
     );
 }

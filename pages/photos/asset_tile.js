@@ -1,10 +1,15 @@
-import { memo, useEffect, useState } from 'react';
-import { TouchableOpacity, View } from 'react-native';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import Touchable from '../../components/controls/touchable';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import Icon from '../../components/layout/icon';
 import Label from '../../components/layout/label';
 import Thumbnail from '../../components/pictures/thumbnail';
+import { hasPicture } from '../../services/jobs/previews.js';
 import { visibleName } from '../../services/names.js';
+import TickMark from './tick_mark';
+import { useDetailed } from './use_library';
 
 const BADGE = 'absolute bottom-1.5 flex-row items-center gap-1 rounded-md bg-black/70 px-1';
 
@@ -15,54 +20,58 @@ const clock = (seconds) =>
         .slice(11, 19)
         .replace(/^(00:)?0/, '');
 
-function useInCloud(asset) {
+/** One photo or video, with its place in the selection if it is ticked. */
+export default memo(function AssetTile({ asset, size, onEnlarge }) {
     const { library } = useApp();
-    const [inCloud, setInCloud] = useState(false);
-    useEffect(() => {
-        if (asset.mayBeInCloud) library.isInCloud(asset).then(setInCloud);
-    }, [library, asset]);
-    return inCloud;
-}
-
-/** One photo or video. `number` is its place in the selection, if it is in it. */
-export default memo(function AssetTile({ asset, size, number, onToggle }) {
     const { t } = useWords();
-    const inCloud = useInCloud(asset);
+    const number = useStore(library.ticks, ({ numbers }) => numbers.get(asset.id));
+    const { seconds, live, inCloud } = useDetailed(asset);
     const name = visibleName(asset.name);
-    const length = asset.seconds ? clock(asset.seconds) : null;
-    const facts = [name, length, inCloud && t('photos.inCloud')];
+    const length = seconds ? clock(seconds) : null;
+    const facts = [name, length, live && t('photos.live'), inCloud && t('photos.inCloud')];
+    const enlarge = () => onEnlarge(asset);
 
     return (
-        <TouchableOpacity
+        <Touchable
             accessibilityRole="checkbox"
             aria-label={facts.filter(Boolean).join(', ')}
             aria-checked={Boolean(number)}
+            accessibilityActions={[{ name: 'longpress', label: t('photos.showLarge') }]}
+            onAccessibilityAction={enlarge}
             activeOpacity={0.7}
-            onPress={() => onToggle(asset)}
+            onPress={() => library.toggle(asset)}
+            onLongPress={enlarge}
             style={{ width: size, height: size, padding: 1 }}
         >
-            <Thumbnail uri={asset.thumbnail} kind={asset.type} size={size - 2} />
-            {!asset.thumbnail && (
+            <Thumbnail item={asset} size={size - 2} />
+            {!hasPicture(asset) && (
                 <Label kind="small" numberOfLines={1} className="absolute left-2 right-10 top-2">
                     {name}
                 </Label>
             )}
             {number && <View className="absolute inset-px border-4 border-action bg-black/20" />}
-            <View
-                className={`absolute right-2 top-2 h-7 min-w-[28px] items-center justify-center rounded-full border-2 border-onFill px-1 ${
-                    number ? 'bg-action' : 'bg-black/30'
-                }`}
-            >
-                <Label kind="small" tone="onFill" allowFontScaling={false} className="font-bold">
-                    {number}
-                </Label>
+            <View className="absolute right-2 top-2">
+                <TickMark onPicture filled={Boolean(number)}>
+                    {number && (
+                        <Label
+                            kind="small"
+                            tone="onFill"
+                            allowFontScaling={false}
+                            className="font-bold"
+                        >
+                            {number}
+                        </Label>
+                    )}
+                </TickMark>
             </View>
-            {asset.type === 'video' && (
-                <View className={`${BADGE} right-1.5`}>
-                    <Icon name="play" size={14} tone="onFill" />
-                    <Label kind="small" tone="onFill" maxFontSizeMultiplier={1.3}>
-                        {length}
-                    </Label>
+            {(asset.type === 'video' || live) && (
+                <View className={`${BADGE} right-1.5 min-h-[20px]`}>
+                    <Icon name={live ? 'motion-play-outline' : 'play'} size={16} tone="onFill" />
+                    {length && (
+                        <Label kind="small" tone="onFill" maxFontSizeMultiplier={1.3}>
+                            {length}
+                        </Label>
+                    )}
                 </View>
             )}
             {inCloud && (
@@ -70,6 +79,6 @@ export default memo(function AssetTile({ asset, size, number, onToggle }) {
                     <Icon name="cloud-outline" size={18} tone="onFill" />
                 </View>
             )}
-        </TouchableOpacity>
+        </Touchable>
     );
 });

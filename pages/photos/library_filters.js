@@ -3,11 +3,10 @@ import { useApp, useWords } from '../../components/hooks/app_context';
 import Button from '../../components/controls/button';
 import ChoiceRow from '../../components/controls/choice_row';
 import Label from '../../components/layout/label';
-import Note from '../../components/layout/note';
 import Segments from '../../components/controls/segments';
 import useLoaded from '../../components/hooks/use_loaded';
 import { visibleName } from '../../services/names.js';
-import { COLUMN } from '../../theme/layout';
+import { WIDE_COLUMN } from '../../theme/layout';
 
 const TYPES = ['all', 'photo', 'video'];
 
@@ -18,7 +17,7 @@ export default function LibraryFilters({ filter, onChange, onSelectMore }) {
     const albums = useLoaded(library.albums) ?? [];
 
     return (
-        <View className="gap-2 px-4 pb-3" style={COLUMN}>
+        <View className="gap-2 px-4 pb-1" style={WIDE_COLUMN}>
             <Segments
                 options={TYPES.map((value) => ({ value, label: t(`photos.types.${value}`) }))}
                 value={filter.type}
@@ -46,7 +45,6 @@ export default function LibraryFilters({ filter, onChange, onSelectMore }) {
                     <Button kind="link" label={t('photos.selectMore')} onPress={onSelectMore} />
                 </View>
             )}
-            <Note icon="map-marker-outline">{t('photos.location')}</Note>
         </View>
     );
 }

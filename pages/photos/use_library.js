@@ -1,19 +1,22 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
 import { useApp, useIsActive } from '../../components/hooks/app_context';
+import { dayOf } from '../../services/jobs/library_days.js';
+
+// A tile that only flies past is not worth the library's time.
+const LINGER_MS = 120;
 
 export const isGranted = (access) => access === 'full' || access === 'limited';
 
 /**
  * Access to the photo library, asked for on first use and checked again on return from the
- * system's settings. `revision` changes whenever the library may have.
+ * system's settings.
  */
 export function useLibraryAccess() {
     const { library, lifecycle } = useApp();
     const isActive = useIsActive(lifecycle);
     const asked = useRef(false);
     const [access, setAccess] = useState(null);
-    const [revision, setRevision] = useState(0);
-    const refresh = useCallback(() => setRevision((count) => count + 1), []);
 
     useEffect(() => {
         if (!isActive) return;
@@ -26,34 +29,28 @@ export function useLibraryAccess() {
         check().then(setAccess, () => setAccess('denied'));
     }, [library, isActive]);
 
-    useEffect(
-        () => (isGranted(access) ? library.onChange(refresh) : undefined),
-        [library, access, refresh],
-    );
-
-    return { access, revision, refresh };
+    return access;
 }
 
-/** The assets that match `filter`, a page at a time. A new `revision` reloads what is in view. */
-export function useAssets(filter, revision) {
+/** The listing for `filter`, and its state. */
+export function useListing(filter) {
     const { library } = useApp();
-    const [loaded, setLoaded] = useState({ filter: null });
-    const pager = useRef(null);
-
-    useEffect(() => {
-        const before = pager.current;
-        const mine = library.pager(filter);
-        pager.current = mine;
-        mine.loadUpTo(before?.filter === filter ? before.count() : 0).then(
-            (page) => pager.current === mine && setLoaded({ filter, ...page }),
-        );
-    }, [library, filter, revision]);
-
-    const loadMore = useCallback(async () => {
-        const mine = pager.current;
-        const page = await mine.loadUpTo(mine.count() + 1);
-        if (pager.current === mine) setLoaded({ filter: mine.filter, ...page });
-    }, []);
-
-    return loaded.filter === filter ? { ...loaded, loadMore } : { assets: null, loadMore };
+    const listing = useMemo(() => library.list(filter), [library, filter]);
+    useEffect(() => listing.follow(), [listing]);
+    return { listing, ...useStore(listing.store) };
 }
+
+/** The asset, and once they are known its details: `live`, `inCloud` or `seconds`. */
+export function useDetailed(asset) {
+    const { library } = useApp();
+    const [details, setDetails] = useState();
+    useEffect(() => {
+        const timer = setTimeout(() => library.details(asset).then(setDetails), LINGER_MS);
+        return () => clearTimeout(timer);
+    }, [library, asset]);
+    return { ...asset, ...details };
+}
+
+/** Today's midnight, looked up again on return to the app. */
+export const useToday = () =>
+    useSyncExternalStore(useApp().lifecycle.subscribe, () => dayOf(Date.now()));

@@ -1,63 +1,114 @@
+import { createStore } from 'zustand/vanilla';
+import { CodedError } from '../../core/index.js';
 import { createTurns } from '../in_turn.js';
+import { createListing } from './library_days.js';
+import { createTicks } from './library_ticks.js';
 
-const PAGE_SIZE = 120;
+const EVERYTHING = { albumId: null, type: 'all' };
 
-// iOS tells a video's size only once it is copied. Until then the progress bar goes by its length.
-const TYPICAL_BYTES_A_SECOND = 2_000_000;
+const ASSETS_AT_ONCE = 16;
+const SLICE_MS = 20;
 
-/** Browsing the photo library and choosing from it. */
-export function createLibrary({ photos, inbox, autoLock }) {
-    /** Reads the assets that match `filter`, `{ albumId, type }`, as far as they are needed. */
-    function pager(filter) {
-        // By id: a photo taken while paging shifts every offset by one.
-        const assets = new Map();
-        const inTurn = createTurns();
-        let offset = 0;
-        let isLast = false;
+/**
+ * Browsing the photo library and choosing from it. The ticks live here, so they outlive a lock.
+ * `preparing` is `{ count, total }` while ticked assets become the job's items.
+ */
+export function createLibrary({ photos, job, inbox, autoLock, vault }) {
+    const store = createStore(() => ({ preparing: null }));
+    const ticks = createTicks({ photos, job });
+    const inTurn = createTurns();
+    let visit = new AbortController();
+    let lastFilter = null;
 
-        async function load(count) {
-            let error = null;
-            try {
-                while (!isLast && assets.size < Math.max(count, 1)) {
-                    const page = await photos.page({ ...filter, offset, limit: PAGE_SIZE });
-                    page.forEach((asset) => assets.set(asset.id, asset));
-                    offset += page.length;
-                    isLast = page.length < PAGE_SIZE;
-                }
-            } catch (thrown) {
-                error = thrown;
-            }
-            return { assets: [...assets.values()], isLast, error };
-        }
+    const isUnfinished = () => lastFilter !== null && ticks.store.getState().isChanged;
 
-        return { filter, count: () => assets.size, loadUpTo: (count) => inTurn(() => load(count)) };
+    function reset() {
+        visit.abort();
+        visit = new AbortController();
+        ticks.reset();
+        store.setState({ preparing: null });
     }
 
-    // An asset that cannot be had still reaches Recipients, which shows why.
-    const itemFor = (asset) =>
-        photos.toItem(asset).catch((error) => ({
-            name: asset.name,
-            size: null,
-            problem: error?.code ?? 'source_unreadable',
-        }));
+    /** Runs `task` after the day that is being ticked, with a check that the user is still here. */
+    function duringVisit(task) {
+        const { signal } = visit;
+        return inTurn(() =>
+            task(() => {
+                if (signal.aborted) throw new CodedError('cancelled');
+            }),
+        );
+    }
+
+    function toggle(assets) {
+        if (!store.getState().preparing) ticks.toggle(assets);
+    }
+
+    async function itemsFor(assets, assertWanted) {
+        const items = [];
+        let sliceStart = Date.now();
+        store.setState({ preparing: { count: 0, total: assets.length } });
+        for (let count = 0; count < assets.length; count += ASSETS_AT_ONCE) {
+            if (Math.abs(Date.now() - sliceStart) >= SLICE_MS) {
+                store.setState({ preparing: { count, total: assets.length } });
+                await new Promise((resolve) => setTimeout(resolve));
+                sliceStart = Date.now();
+            }
+            const batch = assets.slice(count, count + ASSETS_AT_ONCE);
+            const found = (await Promise.all(batch.map(photos.toItems))).flat();
+            items.push(...found.map((item) => ({ ...item, fromLibrary: true })));
+            assertWanted();
+        }
+        return items;
+    }
+
+    vault.onErase(reset);
 
     return {
-        pager,
+        store,
+        ticks: ticks.store,
         access: photos.access,
         albums: photos.albums,
-        isInCloud: photos.isInCloud,
-        onChange: photos.onChange,
+        details: photos.details,
         openSettings: photos.openSettings,
         requestAccess: () => autoLock.excuse(photos.requestAccess),
         selectMore: () => autoLock.excuse(photos.selectMore),
 
-        async choose(assets) {
-            const items = [];
-            for (const asset of assets) {
-                const guessedSize = Math.round((asset.seconds ?? 0) * TYPICAL_BYTES_A_SECOND);
-                items.push({ ...(await itemFor(asset)), guessedSize });
-            }
-            await inbox.deliver('encrypt', items);
+        list(filter) {
+            lastFilter = filter;
+            return createListing(photos, filter);
         },
+
+        /** Ticks that a lock interrupted come back under the filter that they were left in. */
+        isUnfinished,
+        firstFilter: () => (isUnfinished() ? lastFilter : EVERYTHING),
+
+        /** Keeps the ticks for the next visit, when other work takes the grid off the screen. */
+        setAside() {
+            lastFilter = null;
+        },
+
+        toggle: (asset) => toggle([asset]),
+
+        toggleDay: (listing, start) =>
+            duringVisit(async (assertWanted) => {
+                const assets = await listing.assetsOn(start);
+                assertWanted();
+                toggle(assets);
+            }),
+
+        /** Forgets the changes to the ticks, and stops what was under way. */
+        discard: reset,
+
+        /** Makes the job hold what is ticked. */
+        confirm: () =>
+            duringVisit(async (assertWanted) => {
+                assertWanted();
+                const items = await itemsFor(ticks.newAssets(), assertWanted);
+                const unticked = ticks.droppedInputIds();
+                reset();
+                // In this order, because a job that is emptied closes and forgets its recipients.
+                await inbox.deliver('encrypt', items);
+                if (unticked.length) await job.remove(unticked);
+            }),
     };
 }

@@ -9,8 +9,10 @@ import {
     MIB,
     onAndroid,
     onIos,
+    pickDocuments,
     readAll,
     settle,
+    textOf,
 } from './helpers';
 
 const JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0);
@@ -20,9 +22,11 @@ const page = (filter) =>
 
 const names = async (filter) => (await page(filter)).map(({ name }) => name);
 
+const newestItems = async () => photos.toItems((await page())[0]);
+
 async function libraryItem(description) {
     phone.addAsset(description);
-    return photos.toItem((await page())[0]);
+    return (await newestItems())[0];
 }
 
 onAndroid(() =>
@@ -89,9 +93,9 @@ describe('with full access', () => {
         expect(await names({ limit: 2 })).toEqual(['3.png', '2.mp4']);
         expect(await names({ limit: 2, offset: 2 })).toEqual(['1.jpg']);
         expect(await names({ albumId: trip.id, type: 'photo' })).toEqual(['1.jpg']);
-        const { id } = video;
+        const { id, time } = video;
         expect(await page({ type: 'video' })).toEqual([
-            { id, name: '2.mp4', type: 'video', seconds: 61.5, thumbnail: id, mayBeInCloud: isIos },
+            { id, name: '2.mp4', type: 'video', seconds: 61.5, thumbnail: id, time },
         ]);
     });
 
@@ -108,11 +112,24 @@ describe('with full access', () => {
         expect(phone.appFiles()).toEqual([]);
     });
 
+    test('an item leads back to its asset, and a picked file to none', async () => {
+        const { id } = phone.addAsset({ name: 'a.jpg', bytes: 'stored' });
+        const [item] = await newestItems();
+        const [picked] = await pickDocuments({ name: 'a.jpg', bytes: 'stored' });
+        expect([item.key, photos.assetIdOf(item), photos.assetIdOf(picked)]).toEqual([
+            id,
+            id,
+            null,
+        ]);
+    });
+
     test('an asset that has gone is an item with a problem', async () => {
         const asset = phone.addAsset({ name: 'a.jpg' });
         const [listed] = await page();
         asset.id = 'gone';
-        expect(await photos.toItem(listed)).toMatchObject({ problem: 'source_unreadable' });
+        expect(await photos.toItems(listed)).toMatchObject([
+            { key: listed.id, problem: 'source_unreadable' },
+        ]);
     });
 
     onAndroid(() => {
@@ -126,8 +143,8 @@ describe('with full access', () => {
     onIos(() => {
         test('a cloud-only asset is marked and never downloaded', async () => {
             const item = await libraryItem({ name: 'a.jpg', inCloud: true });
-            expect([await photos.isInCloud((await page())[0]), item.problem]).toEqual([
-                true,
+            expect([await photos.details((await page())[0]), item.problem]).toEqual([
+                { inCloud: true, live: false },
                 'in_cloud',
             ]);
             expect(phone.requests).toEqual([]);
@@ -135,7 +152,7 @@ describe('with full access', () => {
 
         test('nor is one that left the device after it was chosen', async () => {
             const asset = phone.addAsset({ name: 'a.jpg', bytes: 'x' });
-            const item = await photos.toItem((await page())[0]);
+            const [item] = await newestItems();
             asset.inCloud = true;
             await expect(files.open(item)).rejects.toMatchObject(coded('in_cloud'));
             expect(phone.requests).toEqual([]);
@@ -171,13 +188,86 @@ describe('with full access', () => {
     });
 });
 
+onIos(() =>
+    describe('a Live Photo', () => {
+        const MOTION = '\0\0\0\x14ftypqt  motion and sound';
+        const LEFT_BEHIND = 'tmp/0F8FAD5B-D9CB-469F-A165-70867728950E.MOV';
+        const paths = () => phone.appFiles().map(({ path }) => path);
+        const extractions = () => phone.calls.filter((call) => call === 'extractMotion').length;
+        let asset, still, motion;
+
+        beforeEach(async () => {
+            phone.setPermission('photos', 'full');
+            asset = phone.addAsset({ name: 'IMG_1.HEIC', bytes: 'still', live: MOTION });
+            [still, motion] = await newestItems();
+        });
+
+        test('is its still and its video, which is extracted only when it is opened', async () => {
+            expect(await photos.details((await page())[0])).toEqual({ live: true, inCloud: false });
+            expect([still.name, still.motion]).toEqual(['IMG_1.HEIC', undefined]);
+            expect(motion).toMatchObject({
+                name: 'IMG_1.MOV',
+                mime: 'video/quicktime',
+                motion: true,
+            });
+            expect(motion.key).not.toBe(still.key);
+            expect([still, motion].map(photos.assetIdOf)).toEqual([asset.id, asset.id]);
+            expect([await readAll(still), extractions()]).toEqual(['still', 0]);
+
+            const source = await files.open(motion);
+            expect([source.name, textOf(await source.read(0, 99))]).toEqual(['IMG_1.MOV', MOTION]);
+            expect(paths()).toEqual([expect.stringContaining('/staging/')]);
+            await source.close();
+            expect(paths()).toEqual([]);
+        });
+
+        test('is never fetched from iCloud', async () => {
+            asset.inCloud = true;
+            await expect(files.open(motion)).rejects.toMatchObject(coded('in_cloud'));
+            expect(await newestItems()).toMatchObject([{ problem: 'in_cloud' }]);
+            expect([phone.requests, extractions()]).toEqual([[], 0]);
+        });
+
+        test.each([
+            ['has lost its video', () => (asset.live = null), 'source_unreadable'],
+            ['cannot be moved', () => phone.fail('move'), 'source_unreadable'],
+            ['does not fit', () => phone.setCapacity(10), 'disk_full'],
+        ])('that %s fails, and leaves nothing', async (_, spoil, code) => {
+            spoil();
+            await expect(files.open(motion)).rejects.toMatchObject(coded(code));
+            expect(paths()).toEqual([]);
+        });
+
+        test('leaves nothing when a lock comes during the extraction', async () => {
+            const finish = phone.hold('extractMotion');
+            const work = new AbortController();
+            const opening = files.open(motion, work.signal);
+            await settle();
+            work.abort();
+            await expect(opening).rejects.toMatchObject(coded('cancelled'));
+            await files.clear('staging');
+            finish();
+            await settle();
+            expect([extractions(), paths()]).toEqual([1, []]);
+        });
+
+        test('that an ended app left in tmp goes with the staging copies', async () => {
+            [LEFT_BEHIND, 'tmp/other.MOV'].forEach((path) => phone.placeAppFile(path, MOTION));
+            await files.clear('staging');
+            expect(paths()).toEqual(['tmp/other.MOV']);
+        });
+    }),
+);
+
 describe('saving', () => {
     test.each([
         ['a.jpg', 'image/jpeg', 'a.jpg'],
         ['IMG 1.HEIC', 'image/heic', 'IMG 1.heic'],
         ["it's 😀!.png", 'image/png', 'it_s 😀_.png'],
         ['clip', 'video/quicktime', 'clip.mov'],
-        ['é'.repeat(127), 'image/png', `${'é'.repeat(60)}.png`],
+        ['é'.repeat(127), 'image/png', `${'é'.repeat(111)}.png`],
+        [`${'a'.repeat(251)}.JPG`, 'image/jpeg', `${'a'.repeat(222)}.jpg`],
+        [`${'😀'.repeat(62)}abc.mp4`, 'video/mp4', `${'😀'.repeat(55)}.mp4`],
     ])('%s arrives byte for byte, with no copy left', async (name, mime, savedAs) => {
         const item = await makeItem(name, 'bytes', mime);
         const before = phone.appFiles();
@@ -185,6 +275,13 @@ describe('saving', () => {
         expect(contents(phone.savedPhotos())).toEqual([[savedAs, 'bytes']]);
         expect(phone.appFiles()).toEqual(before);
         expect(phone.prompts).toEqual(isIos ? [{ kind: 'photosAdd' }] : []);
+    });
+
+    test('a name of 255 bytes can be saved twice', async () => {
+        const item = await makeItem(`${'a'.repeat(251)}.jpg`, 'bytes', 'image/jpeg');
+        await photos.save(item);
+        await photos.save(item);
+        expect(contents(phone.savedPhotos()).map(([, text]) => text)).toEqual(['bytes', 'bytes']);
     });
 
     test('a refusal is coded', async () => {

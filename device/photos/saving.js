@@ -1,0 +1,36 @@
+import { File } from 'expo-file-system';
+import { Asset } from 'expo-media-library';
+import { Platform } from 'react-native';
+
+import { extensionOf, stemOf, typeOf } from '../../core/file_types.js';
+import { CodedError, shortenName } from '../../core/index.js';
+import { lacksRoomFor, slotOf, underOwnNames, writeFailure } from '../files/areas';
+import { isMedia, nameFor } from '../files/file_types';
+import { requireSaving } from './access';
+
+/** Android finds no extension, and so no type, in a URI that holds one of these. */
+const CONFUSING_CHARACTERS = /[!'*~]/g;
+
+/** Of 255, Android needs 20 for its prefix while it writes, and 9 to tell equal names apart. */
+const MAX_NAME_BYTES = 226;
+
+/** Both libraries take the type from the extension, and Android only from a lower-case one. */
+function libraryName({ name, mime }) {
+    const plain = name.replace(CONFUSING_CHARACTERS, '_');
+    const typed = isMedia(typeOf(plain))
+        ? `${stemOf(plain)}.${extensionOf(plain)}`
+        : nameFor(plain, mime);
+    return shortenName(typed, MAX_NAME_BYTES);
+}
+
+export async function saveToLibrary(item) {
+    if (!slotOf(item) || !new File(item.uri).exists) throw new CodedError('save_failed');
+    await requireSaving();
+    // Android keeps the hidden half of a save that ran out of room.
+    if (Platform.OS === 'android' && lacksRoomFor(item.size)) throw new CodedError('disk_full');
+    try {
+        await underOwnNames([{ ...item, name: libraryName(item) }], ([uri]) => Asset.create(uri));
+    } catch (error) {
+        throw writeFailure(error, 'save_failed', item.size);
+    }
+}
