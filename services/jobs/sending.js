@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { inSlices } from '../slices.js';
 import { nextToSend, unconfirmedIn, withStatus } from './job_facts.js';
 
 const REDRAW_MS = 100;
@@ -51,7 +52,7 @@ export function createSending(app) {
 
     async function shareAll({ outputs, title, isPlaintext, onGone }) {
         const items = [];
-        for (const output of outputs) items.push(await underShareName(output));
+        await inSlices(outputs, async (output) => items.push(await underShareName(output)));
         const outcome = await exports.sharing(items, { title, isPlaintext });
         if (outcome === 'shared') onGone(outputs);
         if (outcome === 'unknown')

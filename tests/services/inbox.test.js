@@ -38,7 +38,7 @@ test('arrivals are routed by content, never by name', async () => {
         'card.pdf': `Hello,\n${card}`,
         'backup.txt': 'DFBAK1',
         'message.dfcard': message,
-        'archive.dfcard': `PK\0${card}`,
+        'archive.dfcard': `PK\x03\x04${card}`,
         'manual.txt': 'Paste the DFCARD1: text.',
     };
     const items = Object.entries(files).map(([name, bytes]) =>
