@@ -20,7 +20,7 @@ export function firstRoutes({ vault, messages, job, library, backups, restoring 
         WriteText: messages.store.getState().writing,
         TextResult: messages.store.getState().result,
         Job: job.store.getState().phase,
-        PhotoGrid: library.isUnfinished?.(),
+        PhotoGrid: library.isUnfinished(),
         ExportBackup: backups.store.getState().id,
         AddIdentity: restoring.store.getState().underWay,
     };
