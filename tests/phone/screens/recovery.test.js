@@ -1,0 +1,204 @@
+/** Backups, damage and erasing, and what a lock or a failing store does to them. */
+import { screen } from '@testing-library/react-native';
+import { backup, errors, outcome, settings } from '../../../locales/en.json';
+import phone from '../fakes';
+import { isIos, onAndroid } from '../helpers';
+import * as user from './driver';
+
+const OWN_PASSWORD = 'backup password';
+const NEW_PASSWORD = 'a different password';
+
+const leave = () => user.happens(() => phone.setAppState('background'));
+const comeBack = () => user.happens(() => phone.setAppState('active'));
+const isGone = (text) => user.until(() => expect(screen.queryByText(text)).toBeNull());
+
+async function makeBackup() {
+    await user.tab('Identities');
+    await user.tap('Ana');
+    await user.tap('Export backup');
+    await user.sees(/and all your contacts/);
+    await user.type('App password', user.PASSWORD);
+    await user.type('Backup password', OWN_PASSWORD);
+    await user.type('Confirm password', OWN_PASSWORD);
+    await user.tap('Export backup');
+    await user.sees(/^Ana b4d8 64c8.dfbak is ready/);
+}
+
+async function lockAndUnlock() {
+    await leave();
+    await comeBack();
+    await user.unlock();
+}
+
+test('an unsaved backup outlives a lock, and is not dropped without a question', async () => {
+    await user.startAsAna({ autoLockSeconds: 0 });
+    await makeBackup();
+    await lockAndUnlock();
+    await user.tap('Back');
+    await user.sees(backup.unsavedTitle);
+    await user.tap('Cancel');
+    await user.tap('Done');
+    await user.tap('Discard');
+    await user.tab('Identities');
+    await user.find('button', /^Ana, .*Not backed up/);
+});
+
+test('a dismissed sheet is no backup, and where the system cannot tell, the user is asked', async () => {
+    await user.startAsAna();
+    await makeBackup();
+    phone.answer('share', 'cancel');
+    await user.tap('Share');
+    if (!isIos) await user.tap(backup.sentNo);
+    await user.sees(/is ready/);
+    await user.tap('Share');
+    if (!isIos) await user.tap(backup.sentYes);
+    await user.sees(/is saved/);
+    await user.tap('Done');
+    await user.find('button', 'Export backup');
+    expect(screen.queryByText(backup.none, { includeHiddenElements: true })).toBeNull();
+});
+
+test('a forgotten password: erase, set a new one, and restore with the contacts', async () => {
+    await user.startAsAna({ autoLockSeconds: 0 });
+    await makeBackup();
+    await user.tap('Save to Files');
+    await user.sees(/is saved/);
+    await user.leaveAndReturn();
+
+    await user.tap('Forgot password\\?');
+    await user.type('Type “erase” to confirm', 'eras');
+    await user.tap('Erase');
+    await user.sees(errors.word_differs);
+    await user.type('Type “erase” to confirm', 'Erase ');
+    await user.tap('Erase');
+    await user.type('Confirm password', NEW_PASSWORD);
+    expect(phone.storage.size).toBe(0);
+    await user.type('Password', NEW_PASSWORD);
+    await user.tap('Set password');
+
+    await user.pick('Choose file', phone.saved()[0]);
+    await user.type('Backup password', OWN_PASSWORD);
+    await user.tap('Restore identity');
+    await user.sees(/^Contacts that it will add: 1\./);
+    await user.tap('Restore');
+    await user.tab('Contacts');
+    await user.find('button', /^Богдан, .*Verified$/);
+});
+
+test('Restore drops a file for a wrong one, and keeps it while the user fetches its password', async () => {
+    const good = { name: 'good.dfbak', bytes: user.fixture('backup.dfbak') };
+    await user.startAsAna({ autoLockSeconds: 0 });
+    await user.tab('Identities');
+    await user.tap('Add identity');
+    await user.tab('Restore');
+    await user.pick('Choose file', good);
+    await user.sees(good.name);
+    await user.pick('Choose file', { name: 'photo.jpg', bytes: 'no backup' });
+    await user.sees(errors.invalid_backup);
+    expect(screen.queryByText(good.name)).toBeNull();
+
+    await user.pick('Choose file', good);
+    await user.sees(good.name);
+    await lockAndUnlock();
+    await user.type('Backup password', OWN_PASSWORD);
+    expect(screen.getByLabelText('Backup password').props.autoComplete).toBe('current-password');
+    await user.tap('Restore identity');
+    await leave();
+    await comeBack();
+    await user.unlock();
+    await user.sees(outcome.interrupted);
+    await user.tap('Continue');
+    await user.sees(good.name);
+
+    await user.tap('Back');
+    await user.tap('Lock');
+    await user.unlock();
+    await user.find('tab', 'Encrypt');
+});
+
+test('a password change that ends behind a lock is told on Lock and after it', async () => {
+    await user.startAsAna({ autoLockSeconds: 0 });
+    await user.tap('Settings');
+    await user.tap('Change password');
+    await user.type('Current password', user.PASSWORD);
+    await user.type('New password', NEW_PASSWORD);
+    await user.type('Confirm password', NEW_PASSWORD);
+    await user.tap('Change password');
+    await user.leaveAndReturn();
+    await user.sees(settings.passwordChanged);
+    await user.unlock(NEW_PASSWORD);
+    await user.tap('Continue');
+    await isGone(settings.passwordChanged);
+});
+
+test('an unlock that the user walks away from leaves no password in the field', async () => {
+    user.storeVault();
+    await user.launch();
+    await user.unlock();
+    await user.leaveAndReturn();
+    await user.until(() => expect(screen.getByLabelText('Password').props.value).toBe(''));
+});
+
+test('a keystore that refuses on Welcome is reported', async () => {
+    await user.launch();
+    await user.type('Password', user.PASSWORD);
+    await user.type('Confirm password', user.PASSWORD);
+    await user.flip('Unlock with Face/Touch');
+    phone.fail('keystoreSet');
+    await user.tap('Set password');
+    await user.sees(settings.biometricsOff);
+});
+
+test('damaged records are shown by name, and can be deleted', async () => {
+    const { identities, contacts } = JSON.parse(user.fixture('vault.json'));
+    await user.startAsAna(undefined, {
+        identities: [...identities, { ...identities[0], name: 'Work', sealedSecret: '' }],
+        contacts: [{ ...contacts[0], addedAt: 'yesterday' }],
+    });
+    await user.tab('Contacts');
+    await user.tap('Damaged contacts: 1');
+    await user.sees('Богдан');
+    await user.tap('Delete');
+    await isGone('Damaged contacts: 1');
+
+    await user.tab('Identities');
+    await user.tap('Damaged identity, Work');
+    await user.tap('Delete');
+    await user.sees(errors.password_required);
+    await user.type('Password', user.PASSWORD);
+    await user.tap('Delete');
+    await isGone('Damaged identity');
+    expect(user.storedVault()).toMatchObject({ identities: [expect.any(String)], contacts: [] });
+});
+
+test('an identity that could not be written is not reported as made', async () => {
+    await user.startAsAna();
+    await user.tab('Identities');
+    await user.tap('Add identity');
+    await user.type('Name', 'Work');
+    phone.setCapacity(0);
+    await user.tap('Create identity');
+    await user.sees(errors.disk_full);
+});
+
+test('a failed read offers no way to erase, however often it is tried', async () => {
+    await user.startAsAna();
+    phone.fail('storageRead');
+    await user.relaunch();
+    await user.sees(errors.storage_failed);
+    expect(screen.queryByText('Start over')).toBeNull();
+    await user.tap('Retry');
+    await user.sees(isIos ? errors.storage_needs_restart : 'Locked');
+    expect(screen.queryByText('Start over')).toBeNull();
+});
+
+onAndroid(() => {
+    test('a new activity finds the same services, and the work in them', async () => {
+        await user.startAsAna();
+        await makeBackup();
+        phone.calls.length = 0;
+        await user.recreateActivity();
+        await user.sees(/is ready/);
+        expect(phone.calls).not.toContain('storageRead');
+    });
+});
