@@ -39,7 +39,6 @@ export function createPicking({ picker, files, scanner, inbox, tempFiles, autoLo
 
     return {
         backup,
-        smallFile: backup,
         files: async (direction) => inbox.deliver(direction, await pick(true)),
 
         /** Asks for a file with cards in it, as text or as a picture, and gives its text. */

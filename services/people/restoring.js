@@ -101,7 +101,7 @@ export function createRestoring(app) {
         /** A cancelled pick keeps the last file. A wrong one does not. */
         async choose() {
             try {
-                const file = await app.picking.smallFile('backup');
+                const file = await app.picking.backup();
                 if (file) begin(file);
             } catch (error) {
                 begin();
