@@ -97,7 +97,4 @@ export function createApp() {
     };
 }
 
-export default function Root() {
-    const [App] = useState(createApp);
-    return <App />;
-}
+export default createApp();
