@@ -1,20 +1,28 @@
 import { BINARY_TYPE } from '../../core/file_types.js';
+import { blocksOf } from './own_files';
+import { streamDownload, streamer } from './streamed_download';
 
+// Chromium writes Blobs into the profile once together they pass 2 GB, or 1% of a phone's memory.
+const MAX_BLOB_BYTES = 8 * 1024 * 1024;
 // Chromium silently drops downloads past ten in a second.
 const BURST = 10;
 const BURST_MS = 1100;
-// Long enough to answer the browser's question about where to save.
-const KEEP_MS = 60_000;
+// A page is never told when the download of a Blob has begun.
+const KEEP_MS = 10_000;
 
 const startedAt = [];
+const addresses = new Set();
 
-/**
- * A copy of an item that belongs to the browser. A page is never told when a download ends, and
- * deleting a private file would cut short a download that is reading it.
- */
-export async function detached({ file, name }, type = BINARY_TYPE) {
-    return new File([await new Response(file.stream()).blob()], name, { type });
+function release(address) {
+    URL.revokeObjectURL(address);
+    addresses.delete(address);
 }
+
+export const releaseDownloads = () => addresses.forEach(release);
+
+/** An owned item as a File. It is made of bytes: from a stream, Chromium puts it on disk at 5 MB. */
+export const detached = async (item, type = BINARY_TYPE) =>
+    new File(await Array.fromAsync(blocksOf(item)), item.name, { type });
 
 export async function download(file) {
     const wait = startedAt.length < BURST ? 0 : startedAt.shift() + BURST_MS - performance.now();
@@ -22,6 +30,15 @@ export async function download(file) {
     startedAt.push(performance.now());
 
     const href = URL.createObjectURL(file);
+    addresses.add(href);
     Object.assign(document.createElement('a'), { href, download: file.name }).click();
-    setTimeout(() => URL.revokeObjectURL(href), KEEP_MS);
+    setTimeout(release, KEEP_MS, href);
+}
+
+/** Resolves once the browser has all of an owned item's bytes. */
+export async function downloadItem(item, signal) {
+    const worker = item.size > MAX_BLOB_BYTES && (await streamer());
+    signal?.throwIfAborted();
+    if (worker) await streamDownload(worker, item, signal);
+    else await download(await detached(item));
 }

@@ -1,4 +1,4 @@
-import { detached, download } from '../browser/download';
+import { detached, download, downloadItem } from '../browser/download';
 import { failingAs } from '../failure';
 
 // The most that Chromium's share sheet takes.
@@ -7,10 +7,13 @@ const SHEET_BYTES = 50_000_000;
 
 const saveToFiles = (items, onSaved, signal) =>
     failingAs('save_failed', async () => {
-        for (const item of items) {
-            if (signal?.aborted) return;
-            await download(await detached(item));
-            onSaved(item);
+        try {
+            for (const item of items) {
+                await downloadItem(item, signal);
+                onSaved(item);
+            }
+        } catch (error) {
+            if (!signal?.aborted) throw error;
         }
     });
 
