@@ -1,32 +1,47 @@
 import { useState } from 'react';
 import { Image } from 'react-native';
-import usePicture from './use_picture';
+import usePicture, { previewError } from './use_picture';
+
+// Android loads nothing for a view that a list has clipped, and drops a load when it clips one,
+// with no event either way. Such a picture must not keep the others waiting.
+const START_PATIENCE_MS = 250;
+const LOAD_PATIENCE_MS = 5000;
 
 /**
  * An item's picture in a box of `width` by `height`: cropped to fill it or, if `large`, whole.
  * It is decoded `detail` times as large as it is shown, which phones take from the layout.
+ * `onOutcome` hears `{ shape }`, its upright width and height, or `{ error }`.
  */
-export default function Picture({ width, height, detail = 1, ...props }) {
-    const [loading, setLoading] = useState(null);
+export default function Picture({ width, height, detail = 1, item, large, onOutcome }) {
+    const [turn, setTurn] = useState(null);
+    const onError = (error) => onOutcome({ error: previewError(error) });
 
-    usePicture(
-        props,
-        ({ uri }, signal) =>
-            new Promise((resolve, reject) => {
-                signal.addEventListener('abort', reject);
-                setLoading({ uri, resolve, reject });
-            }),
-    );
+    function draw({ uri }, signal) {
+        let timer;
+        return new Promise((end) => {
+            function endIn(delay) {
+                clearTimeout(timer);
+                timer = setTimeout(end, delay);
+            }
+            endIn(START_PATIENCE_MS);
+            signal.addEventListener('abort', end);
+            setTurn({ uri, end, endIn });
+        }).finally(() => clearTimeout(timer));
+    }
 
-    if (!loading) return null;
+    usePicture({ item, large, onError }, draw);
+
+    if (!turn) return null;
     return (
         <Image
             testID="picture"
-            source={{ uri: loading.uri }}
-            resizeMode={props.large ? 'contain' : 'cover'}
+            source={{ uri: turn.uri }}
+            resizeMode={large ? 'contain' : 'cover'}
             resizeMethod="resize"
-            onLoad={({ nativeEvent }) => loading.resolve(nativeEvent.source)}
-            onError={loading.reject}
+            onLoadStart={() => turn.endIn(LOAD_PATIENCE_MS)}
+            onLoadEnd={turn.end}
+            onLoad={({ nativeEvent }) => onOutcome({ shape: nativeEvent.source })}
+            onError={onError}
             style={{
                 position: 'absolute',
                 width: width * detail,

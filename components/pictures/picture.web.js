@@ -17,10 +17,10 @@ function decode(request) {
 }
 
 /** As on phones, but a list's pictures wait until they are in view. */
-export default function Picture({ width, height, detail = 1, ...props }) {
+export default function Picture({ width, height, detail = 1, item, large, onOutcome }) {
     const canvas = useRef(null);
     const [inView, setInView] = useState(false);
-    const [drawn, setDrawn] = useState(false);
+    const [isOver, setOver] = useState(false);
 
     useEffect(() => {
         const context = canvas.current.getContext('bitmaprenderer');
@@ -35,23 +35,24 @@ export default function Picture({ width, height, detail = 1, ...props }) {
         };
     }, []);
 
+    function end(outcome) {
+        setOver(true);
+        onOutcome(outcome);
+    }
+
     async function draw({ read, ...stated }, signal) {
         const density = detail * devicePixelRatio;
-        const box = { width: width * density, height: height * density, whole: props.large };
+        const box = { width: width * density, height: height * density, whole: large };
         const bitmap = await decode({ bytes: await read(), stated, box });
         const shape = { width: bitmap.width, height: bitmap.height };
         if (signal.aborted) return bitmap.close();
         Object.assign(canvas.current, shape);
         canvas.current.getContext('bitmaprenderer').transferFromImageBitmap(bitmap);
-        return shape;
+        end({ shape });
     }
 
-    function onOutcome(outcome) {
-        setDrawn(true);
-        props.onOutcome(outcome);
-    }
-
-    usePicture({ ...props, onOutcome }, draw, !drawn && (props.large || inView));
+    const onError = (error) => end({ error });
+    usePicture({ item, large, onError }, draw, !isOver && (large || inView));
 
     const style = { position: 'absolute', width, height, objectFit: 'contain' };
     return <canvas ref={canvas} data-testid="picture" style={style} />;

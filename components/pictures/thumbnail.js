@@ -4,12 +4,12 @@ import { kindOf, typeOf } from '../../core/file_types.js';
 import { hasPicture } from '../../services/jobs/previews.js';
 import Icon from '../layout/icon';
 import Picture from './picture';
-import SmallImage from './small_image';
 import { pictureKey } from './use_picture';
 
 const ICONS = { photo: 'image-outline', video: 'video-outline', file: 'file-outline' };
 
-function Square({ item, size, uri, kind = item.type ?? kindOf(typeOf(item.name, item.mime)) }) {
+function Square({ item, size }) {
+    const kind = item.type ?? kindOf(typeOf(item.name, item.mime));
     const [{ shape }, setOutcome] = useState({});
     return (
         <View
@@ -18,15 +18,14 @@ function Square({ item, size, uri, kind = item.type ?? kindOf(typeOf(item.name, 
             style={{ width: size, height: size }}
         >
             {!shape && <Icon name={ICONS[kind]} size={Math.min(32, size / 2)} tone="hint" />}
-            {item && hasPicture(item) && (
+            {hasPicture(item) && (
                 <Picture item={item} width={size} height={size} onOutcome={setOutcome} />
             )}
-            {uri && <SmallImage uri={uri} size={size} />}
         </View>
     );
 }
 
 /** An item's picture as a square, or an icon of its kind if it has none that can be shown. */
-export default function Thumbnail(props) {
-    return <Square key={props.item && pictureKey(props.item)} {...props} />;
+export default function Thumbnail({ item, size }) {
+    return <Square key={pictureKey(item)} item={item} size={size} />;
 }

@@ -7,26 +7,21 @@ export const previewError = (error) =>
     error?.code?.startsWith?.('preview_') ? error : new CodedError('preview_failed');
 
 /**
- * Takes `item` through the gate for pictures, once it is `wanted`. `draw(picture, signal)` resolves
- * to the upright `{ width, height }`, and `onOutcome` hears `{ shape }` or `{ error }`.
+ * Takes `item` through the gate for pictures, once it is `wanted`. `draw(picture, signal)` holds
+ * its turn until it settles. A refusal or a failure goes to `onError`.
  */
-export default function usePicture({ item, large, onOutcome }, draw, wanted = true) {
+export default function usePicture({ item, large, onError }, draw, wanted = true) {
     const { previews } = useApp();
 
     const start = useEffectEvent((signal) =>
         previews.drawPicture(item, { large, signal }, (picture) => draw(picture, signal)),
     );
-    const report = useEffectEvent((outcome) => onOutcome(outcome));
+    const report = useEffectEvent((error) => onError(previewError(error)));
 
     useEffect(() => {
         if (!wanted) return undefined;
         const stop = new AbortController();
-        start(stop.signal)
-            .then(
-                (shape) => ({ shape }),
-                (error) => ({ error: previewError(error) }),
-            )
-            .then((outcome) => stop.signal.aborted || report(outcome));
+        start(stop.signal).catch((error) => stop.signal.aborted || report(error));
         return () => stop.abort();
     }, [wanted]);
 }

@@ -9,7 +9,7 @@ import IconButton from '../controls/icon_button';
 import { useWords } from '../hooks/app_context';
 import Cover from '../layout/cover';
 import ErrorText from '../layout/error_text';
-import Label from '../layout/label';
+import FileName from '../layout/file_name';
 import Spinner from '../layout/spinner';
 import Picture from './picture';
 import { pictureKey } from './use_picture';
@@ -72,17 +72,19 @@ function Stage({ item, onClose }) {
                 style={{ paddingTop: top + 8, paddingLeft: left + 8, paddingRight: right + 8 }}
             >
                 <IconButton icon="close" label={t('viewer.close')} onPress={onClose} />
-                <Label kind="strong" numberOfLines={2} className="flex-1">
-                    {name}
-                </Label>
+                <View className="min-w-0 flex-1">
+                    <FileName kind="strong" name={item.name} />
+                </View>
                 {shape && (
                     <>
                         <IconButton
+                            repeatable
                             icon="magnify-minus-outline"
                             label={t('viewer.zoomOut')}
                             onPress={() => zoomBy(1 / ZOOM_STEP)}
                         />
                         <IconButton
+                            repeatable
                             icon="magnify-plus-outline"
                             label={t('viewer.zoomIn')}
                             onPress={() => zoomBy(ZOOM_STEP)}

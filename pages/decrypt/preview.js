@@ -60,7 +60,7 @@ function TextPreview({ item, whole }) {
 }
 
 /** One picture, or the start of a text (the `whole` of a message), or why neither can be shown. */
-export default function Preview({ entry, item = entry.output, whole = entry?.result.isMessage }) {
+export default function Preview({ item, whole }) {
     if (previewKindOf(item) === 'image')
         return <PicturePreview key={pictureKey(item)} item={item} />;
     return <TextPreview item={item} whole={whole} />;

@@ -2,9 +2,10 @@ import { typeOf } from '../../core/file_types.js';
 import { CodedError, MAX_TEXT_BYTES, readRange } from '../../core/index.js';
 import { createTurns } from '../in_turn.js';
 import { withSource } from './file_reading.js';
-import { measurePicture, refuseManyBytes } from './picture_size.js';
+import { measurePicture } from './picture_size.js';
 
 const TEXT_EXCERPT_BYTES = 4096;
+const MAX_PICTURE_BYTES = 100_000_000;
 const DECODES_AT_ONCE = 3;
 const PIXELS_AT_ONCE = 40e6;
 // No SVG: it is a program as much as a picture.
@@ -23,9 +24,15 @@ const isInLibrary = ({ thumbnail }) => LIBRARY_ADDRESS.test(thumbnail);
 
 export const hasPicture = (item) => isInLibrary(item) || previewKindOf(item) === 'image';
 
+const startOf = (source, length) => readRange(source, 0, Math.min(length, source.size));
+
+function refuseManyBytes({ size }) {
+    if (size > MAX_PICTURE_BYTES) throw new CodedError('preview_too_large');
+}
+
 async function textOf(source, limit) {
     const isCut = source.size > limit;
-    const bytes = await readRange(source, 0, Math.min(limit, source.size));
+    const bytes = await startOf(source, limit);
     try {
         // As a stream, it holds back a character that the cut divides.
         const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: isCut });
@@ -44,21 +51,36 @@ export function createPreviews({ files }) {
         decoding.size < DECODES_AT_ONCE &&
         [...decoding].reduce((sum, other) => sum + other.pixels, pixels) <= PIXELS_AT_ONCE;
 
+    /** A look is not worth a copy, which may be a download: the system draws from the original. */
+    async function peek(item, length) {
+        const head = item.size && (await files.peek(item, length));
+        if (!head) throw new CodedError('preview_failed');
+        return head;
+    }
+
+    function measure(item) {
+        refuseManyBytes(item);
+        if (item.needsCopy) return measurePicture((length) => peek(item, length));
+        return withSource(files, item, (source) => {
+            refuseManyBytes(source);
+            return measurePicture((length) => startOf(source, length));
+        });
+    }
+
     /** Starts `draw` once there is room, and resolves then, to the `{ drawn }` promise. */
     async function admit(item, signal, draw) {
         const stopIfUnwanted = () => {
             if (signal.aborted) throw new CodedError('cancelled');
         };
         stopIfUnwanted();
-        refuseManyBytes(item);
-        const measured = await withSource(files, item, measurePicture, signal);
+        const measured = await measure(item);
         const pixels = measured.width * measured.height;
         while (decoding.size && !hasRoomFor(pixels)) {
             await Promise.race([...decoding].map(({ ended }) => ended));
         }
         stopIfUnwanted();
 
-        const read = () => withSource(files, item, (all) => readRange(all, 0, all.size), signal);
+        const read = () => withSource(files, item, (source) => startOf(source, source.size));
         const drawn = draw({ ...measured, uri: item.uri, read });
         const ended = Promise.allSettled([drawn]).then(() => decoding.delete(decode));
         const decode = { pixels, ended };
