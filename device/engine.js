@@ -1,6 +1,33 @@
-import { nodeStyleEngine } from '../core/index.js';
+import { TurboModuleRegistry } from 'react-native';
+
+import { nodeStyleEngine, trustedEngine } from '../core/index.js';
+import { directCalls } from './engine_direct';
+
+// Both are asked for with `getEnforcing` as quick-crypto loads.
+const NATIVE_MODULES = ['NitroModules', 'QuickBase64'];
+
+function requireLibraries() {
+    try {
+        if (!NATIVE_MODULES.every((name) => TurboModuleRegistry.get(name))) return null;
+        return {
+            quickCrypto: require('react-native-quick-crypto').default,
+            nitro: require('react-native-nitro-modules').NitroModules,
+        };
+    } catch {
+        return null;
+    }
+}
+
+// This must run while a module loads. At any other time Metro reports a `require` that throws as
+// fatal, before any `catch`, and a native half that is there can still fail to start.
+const libraries = requireLibraries();
 
 export default {
-    /** Importing the library starts its native half, which may throw; the caller then uses noble. */
-    load: () => nodeStyleEngine(require('react-native-quick-crypto').default),
+    /** Rejects without quick-crypto; the caller then uses noble. */
+    async load() {
+        if (!libraries) throw new Error('quick-crypto is not available');
+        const { quickCrypto, nitro } = libraries;
+        const direct = () => nodeStyleEngine({ ...quickCrypto, ...directCalls(nitro) });
+        return (await trustedEngine(direct)) ?? nodeStyleEngine(quickCrypto);
+    },
 };

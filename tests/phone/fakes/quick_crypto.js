@@ -49,12 +49,15 @@ export const NitroModules = {
 
 export const quickCrypto = { ...nodeCrypto };
 
+let linkedModules;
+
 /** Makes the libraries loadable, and the `linked` native modules known to React Native. */
 export function installQuickCrypto(linked = ['NitroModules', 'QuickBase64']) {
+    linkedModules = linked;
     jest.doMock('react-native-quick-crypto', () => ({ __esModule: true, default: quickCrypto }));
     jest.doMock('react-native-nitro-modules', () => ({ NitroModules }));
     jest.doMock(REGISTRY, () => {
         const actual = jest.requireActual(REGISTRY);
-        return { ...actual, get: (name) => (linked.includes(name) ? {} : actual.get(name)) };
+        return { ...actual, get: (name) => (linkedModules.includes(name) ? {} : actual.get(name)) };
     });
 }
