@@ -1,64 +1,60 @@
+// Runs code on Hermes: on the host that HERMES_HOST names (see docs/performance.md), which is the
+// phone's engine with quick-crypto, or else on the older, bare VM that npm has.
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 
-import { transformSync } from '@babel/core';
-import { buildSync } from 'esbuild';
+import { bundle } from './bundle.js';
 
 const require = createRequire(import.meta.url);
 
 const MACHINE = `${process.platform}-${process.arch}`;
-const VM = {
-    'linux-x64': 'linux64-bin/hermes',
-    'darwin-x64': 'osx-bin/hermes',
-    'win32-x64': 'win64-bin/hermes.exe',
-}[MACHINE];
+const [FOLDER, SUFFIX] =
+    {
+        'linux-x64': ['linux64-bin', ''],
+        'darwin-x64': ['osx-bin', ''],
+        'win32-x64': ['win64-bin', '.exe'],
+    }[MACHINE] ?? [];
+const program = (path) => require.resolve(path + SUFFIX);
+
+export const HERMES_HOST = process.env.HERMES_HOST;
 
 /** Why Hermes cannot run on this machine, or false. */
-export const hermesMissing = !VM && `hermes-engine-cli has no VM for ${MACHINE}`;
+export const hermesMissing = !FOLDER && `npm has no Hermes for ${MACHINE}`;
 
-function compile(entry, input) {
-    const { outputFiles } = buildSync({
-        entryPoints: [fileURLToPath(entry)],
-        bundle: true,
-        write: false,
-        define: { INPUT: JSON.stringify(input) },
-        tsconfigRaw: {},
-    });
-    const preset = require.resolve('@react-native/babel-preset');
-    const options = {
-        unstable_transformProfile: 'default',
-        enableBabelRuntime: false,
-        disableImportExportTransform: true,
-        dev: false,
+async function forHost(entry, folder) {
+    const [script, bytecode, input] = ['js', 'hbc', 'json'].map((type) =>
+        join(folder, `program.${type}`),
+    );
+    writeFileSync(script, await bundle(entry, 'hermes-stable'));
+    const compiler = program(`hermes-compiler/hermesc/${FOLDER}/hermesc`);
+    execFileSync(compiler, ['-O', '-w', '-emit-binary', '-out', bytecode, script]);
+    return (json) => {
+        writeFileSync(input, json);
+        return execFileSync(HERMES_HOST, [bytecode, input], { encoding: 'utf8' });
     };
-    return transformSync(outputFiles[0].text, {
-        presets: [[preset, options]],
-        filename: 'bundle.js',
-        babelrc: false,
-        configFile: false,
-        compact: false,
-    }).code;
+}
+
+async function forBareVm(entry, folder) {
+    const script = join(folder, 'program.js');
+    const code = await bundle(entry, 'hermes-v0');
+    return (json) => {
+        writeFileSync(script, `var host = { input: ${JSON.stringify(json)} };\n${code}`);
+        const vm = program(`hermes-engine-cli/${FOLDER}/hermes`);
+        return execFileSync(vm, ['-O', '-w', '-Xmicrotask-queue', script], { encoding: 'utf8' });
+    };
 }
 
 /**
- * Bundles the module at the URL `entry` as a phone's code is, runs it on Hermes with `input` as
- * the global INPUT, and returns what it gave to `report`.
+ * Compiles the module at the URL `entry` into `folder`. Resolves to a function that runs it in a
+ * new process, hands its argument to the module's `main`, and returns that one's result.
  */
-export function runOnHermes(entry, input = {}) {
-    const folder = mkdtempSync(join(tmpdir(), 'hermes-'));
-    try {
-        const bundle = join(folder, 'bundle.js');
-        writeFileSync(bundle, compile(entry, input));
-        const vm = require.resolve(`hermes-engine-cli/${VM}`);
-        const output = execFileSync(vm, ['-O', '-w', '-Xmicrotask-queue', bundle]);
-        const { result, failure } = JSON.parse(output);
+export async function hermesProgram(entry, folder) {
+    const run = await (HERMES_HOST ? forHost : forBareVm)(entry, folder);
+    return (input) => {
+        const { result, failure } = JSON.parse(run(JSON.stringify(input)));
         if (failure) throw new Error(`On Hermes: ${failure}`);
         return result;
-    } finally {
-        rmSync(folder, { recursive: true });
-    }
+    };
 }

@@ -1,26 +1,29 @@
-/* global INPUT */
-import { report } from './globals.js';
+import { main } from './globals.js';
 
-import { createCore, fromBase64Url } from '../../core/index.js';
+import { createCore, fromBase64Url, trustedEngine } from '../../core/index.js';
+import engine from '../../device/engine.js';
 import { keySetFrom, vectorCases } from '../core/vector_cases.js';
 
-report(async () => {
-    const { vectors, files, text, quotedCard } = INPUT;
-    const core = createCore();
+main(async ({ native, sets, identities, text, quotedCard }) => {
+    const core = createCore(native ? await trustedEngine(engine.load) : undefined);
 
     const outcomes = {};
-    for (const { file, run } of vectorCases(vectors, (name) => fromBase64Url(files[name]))) {
-        outcomes[file] = await run(core);
+    for (const { folder, vectors, files } of sets) {
+        outcomes[folder] = [];
+        for (const { run } of vectorCases(vectors, (name) => fromBase64Url(files[name]))) {
+            outcomes[folder].push(await run(core));
+        }
     }
 
-    const [ana, bo] = [vectors.identities.ana, vectors.identities.bo].map(keySetFrom);
+    const [ana, bo] = [identities.ana, identities.bo].map(keySetFrom);
     const recipients = [core.generateKeys(), bo];
     const message = await core.encryptText({ text, sender: ana, recipients });
     return {
+        engineName: core.engineName,
         outcomes,
         message,
         reopened: (await core.decryptText({ text: message, identities: [bo] })).text,
-        card: core.encodeCard({ name: vectors.identities.bo.name, ...bo }),
+        card: core.encodeCard({ name: identities.bo.name, ...bo }),
         quotedCardName: core.decodeCard(quotedCard).name,
     };
 });
