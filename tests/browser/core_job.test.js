@@ -33,10 +33,9 @@ test('an identity and a contact can be added without losing the selection', asyn
     await ana.tap('Encrypt');
     await ana.sees('Choose at least one recipient.');
     await ana.page.getByText('you need their contact card').waitFor();
-    for (const name of ['José Núñez', 'Chie']) {
-        await ana.pasteCard(cardFor(name));
-        await ana.tap('Add contact');
-    }
+    await ana.importCard(cardFor('José Núñez'));
+    await ana.importCard(cardFor('Chie'));
+    for (const name of ['José Núñez', 'Chie']) await ana.tick(name);
     await ana.sees('1 item · 21 B');
 });
 
@@ -46,10 +45,10 @@ test('the choice survives searching, and one tap includes yourself', async () =>
     await ana.tick('José Núñez');
     await ana.type('Search', 'chi');
     await ana.tick('Chie');
-    await ana.sees('2 of 50');
+    await ana.sees('Chosen: 2');
     await ana.sees('You will not be able to open the result.');
     await ana.tap('Include me');
-    await ana.sees('3 of 50');
+    await ana.sees('Chosen: 3');
     assert.equal(await ana.text('You will not be able to open the result.').count(), 0);
     await ana.tap('Encrypt');
     await ana.sees('For José Núñez, Chie, Ana');
@@ -99,7 +98,9 @@ test('an item over 4 GiB is marked, an item can be removed, and the rest go on',
     await ana.selectFiles([onDisk(folder, 'huge.iso', 2 ** 32 + 1), large, small]);
     await ana.page.getByText(/huge\.iso\s+Larger than the limit of 4 GiB/).waitFor();
     await ana.sees('2 items · 4.3 GB');
+    await ana.tap('Selection');
     await ana.tap('Remove large.mov');
+    await ana.tap('Done');
     await ana.encryptFor('Chie');
     await oneOfTwoDone();
     await discard();

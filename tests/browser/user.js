@@ -162,11 +162,11 @@ export class User {
         await this.pick('Files', files);
     }
 
-    /** The whole job, from Home back to Home. Resolves to the saved containers. */
+    /** The whole job, from Home back to Home. Resolves to a list of the one saved container. */
     async send(files, ...names) {
         await this.selectFiles(files);
         await this.encryptFor(...names);
-        const saved = await this.save('Save to Files', files.length);
+        const saved = await this.save('Save to Files');
         await this.tap('Done');
         return saved;
     }

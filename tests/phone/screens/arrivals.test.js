@@ -85,7 +85,7 @@ test('an arrival waits for output that has not been sent', async () => {
     await user.sees(/Something else has arrived/);
     await user.tap('Share');
     await finishShare();
-    await user.find('button', 'Remove b');
+    await user.find('button', /^Selection, 1 item.*, b$/);
 });
 
 test('files that arrive never lend their recipients to a message', async () => {
@@ -95,12 +95,17 @@ test('files that arrive never lend their recipients to a message', async () => {
     await user.tap('Continue');
     await user.tick('Ana');
     await share(document('b', 'b'));
-    await user.find('button', 'Remove b');
+    await user.find('button', /^Selection, 1 item.*, b$/);
     await user.encryptFor('Богдан');
     await user.tap('Share');
     await finishShare();
     await user.tap('Continue');
-    await user.sees('0 of 50');
+    await user.sees('Chosen: 1');
+    expect(
+        [await user.find('checkbox', /^Ana/), await user.find('checkbox', /^Богдан/)].map(
+            ({ props }) => props.accessibilityState.checked,
+        ),
+    ).toEqual([true, false]);
 });
 
 test('a card is scanned; with the camera denied the other ways remain', async () => {
