@@ -1,4 +1,4 @@
-/** The browser's file adapters on an empty page, as `files`, `share` and `itemOf`. */
+/** The browser's file adapters on an empty page, as globals. */
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import { ROOT } from '../../scripts/commands.js';
@@ -10,10 +10,10 @@ const { outputFiles } = await build({
         resolveDir: ROOT,
         contents: `
             import { readRange } from './core/index.js';
-            import { itemOf } from './device/browser/items';
+            import { itemOf, recognise } from './device/browser/items';
             import files from './device/files';
             import share from './device/share';
-            Object.assign(globalThis, { files, share, itemOf, readRange });`,
+            Object.assign(globalThis, { files, share, itemOf, recognise, readRange });`,
     },
     bundle: true,
     write: false,

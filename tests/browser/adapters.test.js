@@ -1,4 +1,4 @@
-/* global files, share, itemOf, sample, write, holds, outcomeOf */
+/* global files, share, itemOf, recognise, sample, write, holds, outcomeOf */
 import assert from 'node:assert/strict';
 import { readFile, rm, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -181,7 +181,11 @@ async function pick(path) {
         ),
     );
     await page.setInputFiles('input', path);
-    return page.evaluateHandle(() => itemOf(document.querySelector('input').files[0]));
+    return page.evaluateHandle(async () => {
+        const [file] = document.querySelector('input').files;
+        await recognise([file]);
+        return itemOf(file);
+    });
 }
 
 for (const size of [0, 10, MIB]) {
@@ -205,6 +209,19 @@ for (const size of [0, 10, MIB]) {
         assert.equal(await opening(edited), 'source_unreadable');
     });
 }
+
+test('files of one name, size and date share a key only if chosen apart with the same bytes', async () => {
+    const keys = await page.evaluate(async (size) => {
+        const ending = (last) => new File([sample(size), last], 'a.jpg', { lastModified: 1 });
+        const choices = [['x', 'x', 'y'], ['z'], ['y', 'x']].map((ends) => ends.map(ending));
+        for (const choice of choices) await recognise(choice);
+        return choices.flat().map((file) => itemOf(file).key);
+    }, 3 * MIB);
+    assert.deepEqual(
+        keys.map((key) => keys.indexOf(key)),
+        [0, 1, 2, 3, 2, 0],
+    );
+});
 
 test('a file edited while it is being read is told as edited', async () => {
     const path = join(browsers.folder, 'growing.bin');
