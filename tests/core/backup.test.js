@@ -77,6 +77,7 @@ test('what could not be restored is not exported', async () => {
     for (const change of [
         { name: '' },
         { kemPublic: ana.kemPublic },
+        { kemPublic: undefined },
         { contacts: [{ ...ANA, name: '' }] },
         { contacts: [{ ...ANA, x25519Public: new Uint8Array(32) }] },
         { contacts: Array(MAX_CONTACTS + 1).fill(ANA) },
@@ -86,11 +87,16 @@ test('what could not be restored is not exported', async () => {
     }
 });
 
-test('a file of the wrong size or cost is refused before any key is derived', async () => {
+test('a file of the wrong size, magic or cost is refused before any key is derived', async () => {
     const noScrypt = createCore({ ...quickEngine, scrypt: () => assert.fail('derived a key') });
     const backup = readVector('bo.dfbak');
     const tooLong = Buffer.concat([backup], MAX_BACKUP_BYTES + 1);
-    for (const bytes of [backup.subarray(0, 61), tooLong, readVector('too_costly.dfbak')]) {
+    for (const bytes of [
+        backup.subarray(0, 61),
+        tooLong,
+        backup.with(5, 0x32),
+        readVector('too_costly.dfbak'),
+    ]) {
         await assertCode(() => noScrypt.importBackup(bytes, PASSWORD), 'invalid_backup');
     }
 });
@@ -117,4 +123,8 @@ test('the fields of an opened backup are checked, and unknown ones are ignored',
         ].map((change) => ({ contacts: [STORED_ANA, { ...STORED_ANA, ...change }] })),
     ];
     for (const change of wrong) await assertCode(() => open(change), 'invalid_backup');
+    await assertCode(
+        () => core.importBackup(referenceBackup(encodeCbor([])), PASSWORD),
+        'invalid_backup',
+    );
 });

@@ -32,6 +32,20 @@ const spoilingLong = (method) =>
         },
     }));
 
+/** Opens what it sealed, so only a known answer can tell. */
+const underAnotherNonce = (appliesTo) =>
+    withCipher((cipher) => {
+        const changed =
+            (method) =>
+            (nonce, input, ...rest) =>
+                cipher[method](
+                    appliesTo(input.length) ? nonce.toReversed() : nonce,
+                    input,
+                    ...rest,
+                );
+        return { seal: changed('seal'), open: changed('open') };
+    });
+
 const BROKEN = {
     'fails to load': () => assert.fail('no native module'),
     'rejects while loading': () => Promise.reject(new Error('no native module')),
@@ -61,6 +75,7 @@ const BROKEN = {
         ...nobleEngine,
         sha256: (bytes) => nobleEngine.sha256(bytes.subarray(0, 4096)),
     }),
+    'seals long parts under another nonce': underAnotherNonce((length) => length >= 4096),
     'hashes only whole blocks': () => ({
         ...nobleEngine,
         sha256: (bytes) =>
@@ -78,11 +93,7 @@ const BROKEN = {
         seal: (nonce, input, output) => cipher.seal(nonce, input, output),
         open: (nonce, input, output) => cipher.open(nonce, input, output),
     })),
-    'seals nothing as zeros': withCipher((cipher) => ({
-        seal: (nonce, input, ...rest) => input.length > 0 && cipher.seal(nonce, input, ...rest),
-        open: (nonce, input, ...rest) =>
-            input.every((byte) => byte === 0) || cipher.open(nonce, input, ...rest),
-    })),
+    'seals nothing under another nonce': underAnotherNonce((length) => length <= 16),
     'opens short parts as zeros': withCipher((cipher) => ({
         open: (nonce, input, output, data) =>
             cipher.open(nonce, input, input.length < 4096 ? output.slice() : output, data),
@@ -102,12 +113,14 @@ test('sound engines are trusted, and the core names the one in use', async () =>
     for (const engine of ENGINES)
         names.push(createCore(await trustedEngine(() => engine)).engineName);
     assert.deepEqual(names, ['noble', 'node', 'webcrypto']);
+    assert.ok(await trustedEngine(withCipher(() => ({}))));
     assert.equal((await trustedEngine(deciphering(() => ({})))).name, 'node');
 });
 
 for (const [fault, load] of Object.entries(BROKEN)) {
     test(`noble runs in place of an engine that ${fault}`, async () => {
-        assert.equal(createCore(await trustedEngine(load)).engineName, 'noble');
+        const engine = await trustedEngine(load);
+        assert.deepEqual([engine, createCore(engine).engineName], [undefined, 'noble']);
     });
 }
 

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
+import { Tag } from 'cbor-x/index-no-eval';
+
 import { encodeCbor } from '../../core/cbor.js';
+import { decodeMeta } from '../../core/container/meta.js';
 import { createCore, MAX_ITEMS } from '../../core/index.js';
 import {
     frameOf,
@@ -90,6 +93,9 @@ for (const [number, write] of Object.entries(REFERENCE_WRITERS)) {
             await refusedAtOnce(withExtra(room + 1));
         });
 
+        test("a header's MAC is checked before anything under it is opened", () =>
+            refusedAtOnce(write(...ITEM, { ...keys, headerKey: Buffer.alloc(32) })));
+
         test('a header lists 1 to 50 recipients', async () => {
             const times = (count) => withEntries(Array(count).fill(keys.entries[0]));
             await assertCode(() => decryptBytes(core, times(50)), 'accepted');
@@ -118,6 +124,20 @@ for (const [number, write] of Object.entries(REFERENCE_WRITERS)) {
         });
     });
 }
+
+test('a meta by itself has a size of 0 to 4 GiB', async () => {
+    for (const size of [-1, -1n, 2n ** 32n + 1n])
+        await assertCode(() => decodeMeta(metaBytes(size)), 'damaged');
+});
+
+test('packed CBOR, in which a few bytes stand for many, is refused', async () => {
+    // Tag 51 sets up a table of prefixes, and each tag 225 copies the second.
+    const copies = Array(500).fill(new Tag('y', 225));
+    const extra = new Tag([[], ['', 'x'.repeat(999)], [], copies], 51);
+    const packed = metaBytes(0, { extra });
+    assert.ok(packed.length < 4000);
+    await refusedAtOnce(referenceV2([[packed]]));
+});
 
 test('version 0 is damaged, even with every tag right, and version 3 is newer', async () => {
     const ofVersion = (version) => referenceV2([ITEM], { keys: referenceKeys(version, [bo]) });

@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import nodeCrypto from 'node:crypto';
 import { test } from 'node:test';
+import { setImmediate as nextTask } from 'node:timers/promises';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 
 import { createCore, openSecret } from '../../core/index.js';
 import { assertCode, ENGINES, outcomeOf, sampleBytes, withDraws } from './support.js';
@@ -74,4 +77,18 @@ test('a record that opens during a wipe is zeroed', async () => {
     const sealed = await box.seal(RECORD, '');
     await assertCode(() => box.open(sealed, ''), 'cancelled');
     assert.deepEqual(opened, new Uint8Array(RECORD.length));
+});
+
+test("a wiped box lets go of the engine's cipher, which may hold a copy of the key", async () => {
+    const [engine] = ENGINES;
+    let cipher;
+    const aesGcm = (key) => (cipher = new WeakRef(engine.aesGcm(key))).deref();
+    const box = createCore({ ...engine, aesGcm }).secretBox(KEY, 'records');
+    await box.seal(RECORD, '');
+    box.wipe();
+    await nextTask();
+    setFlagsFromString('--expose-gc');
+    runInNewContext('gc')();
+    assert.equal(cipher.deref(), undefined);
+    await assertCode(() => box.seal(RECORD, ''), 'cancelled');
 });

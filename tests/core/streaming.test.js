@@ -149,6 +149,14 @@ for (const engine of ENGINES) {
                     (run) => assertCode(run, 'cancelled'),
                 ));
 
+            test('an abort in the middle of an item ends it with that block', async () => {
+                const job = watchedJob(direction);
+                const reports = [];
+                job.onProgress = (done) => reports.push(done) === 2 && job.abort();
+                await assertCode(() => job.runOn(core), 'cancelled');
+                assert.equal(reports.length, 2);
+            });
+
             test('work that is already aborted touches no file', async () => {
                 const job = watchedJob(direction);
                 job.abort();
