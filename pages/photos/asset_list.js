@@ -18,6 +18,11 @@ const MAX_COLUMNS = 6;
 // Drawing more tiles than this in one go holds up a frame.
 const TILES_AT_ONCE = 12;
 
+const SCREENS_AHEAD = 3;
+
+const isNearEnd = ({ contentOffset, contentSize, layoutMeasurement }) =>
+    contentSize.height - contentOffset.y < (SCREENS_AHEAD + 1) * layoutMeasurement.height;
+
 const TileRow = memo(function TileRow({ assets, from, columns, ...tile }) {
     return (
         <View className="flex-row">
@@ -49,6 +54,8 @@ export default function AssetList({ filter, limited, onEnlarge, children }) {
     const [top, setTop] = useState(0);
     const today = useToday();
 
+    const readOn = isLast || error ? undefined : listing.more;
+
     const renderRow = useCallback(
         ({ item: { day, from, length } }) =>
             from === undefined ? (
@@ -75,7 +82,7 @@ export default function AssetList({ filter, limited, onEnlarge, children }) {
                 />
             )}
             <ErrorText error={error} />
-            {error && <Button kind="quiet" label={t('common.retry')} onPress={listing.more} />}
+            {error && <Button kind="quiet" label={t('common.retry')} onPress={listing.retry} />}
         </View>
     );
 
@@ -96,8 +103,10 @@ export default function AssetList({ filter, limited, onEnlarge, children }) {
             maxToRenderPerBatch={Math.ceil(TILES_AT_ONCE / columns)}
             updateCellsBatchingPeriod={16}
             windowSize={3}
-            onEndReached={days.length && !isLast && !error ? listing.more : undefined}
-            onEndReachedThreshold={3}
+            onEndReached={readOn}
+            onEndReachedThreshold={SCREENS_AHEAD}
+            // After a jump, a browser's list misses its end if the last rows are slow to draw.
+            onScroll={({ nativeEvent }) => isNearEnd(nativeEvent) && readOn?.()}
             ListHeaderComponent={
                 <View onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.height)}>
                     {children}

@@ -105,10 +105,11 @@ export function createLibrary({ photos, job, inbox, autoLock, vault }) {
                 assertWanted();
                 const items = await itemsFor(ticks.newAssets(), assertWanted);
                 const unticked = ticks.droppedInputIds();
+                // Not awaited: a job that is past its recipients encrypts them at once.
+                inbox.deliver('encrypt', items);
+                // Second, because a job that is emptied closes and forgets its recipients.
+                if (unticked.length) job.remove(unticked);
                 reset();
-                // In this order, because a job that is emptied closes and forgets its recipients.
-                await inbox.deliver('encrypt', items);
-                if (unticked.length) await job.remove(unticked);
             }),
     };
 }

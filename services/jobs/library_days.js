@@ -90,10 +90,14 @@ export function createListing(photos, filter) {
             return photos.onChange(reload);
         },
 
-        more() {
+        /** Reads on, unless that is under way. */
+        async more() {
+            if (shownCount() < wanted) return;
             wanted = shownCount() + SCREENFUL;
-            return inTurn(read);
+            await inTurn(read);
         },
+
+        retry: () => inTurn(read),
 
         /** Every asset of a day that is shown. */
         async assetsOn(start) {

@@ -142,3 +142,18 @@ test("a long day's heading stays in reach, and ticks what has never been drawn",
     await ana.tap('Continue with 700 items');
     await selectionIs(700);
 });
+
+test('a jump to the end of the list reads on', async (t) => {
+    const days = Array.from({ length: 10 }, (_, index) => `2027-02-${20 - index}T12:00-08:00`);
+    const entries = days.flatMap((time, day) => series(50, time, (one) => `${day}-${one}.jpg`));
+    await openGrid(taken(entries, 'not a picture'));
+    await ana.find('checkbox', '0-0.jpg').waitFor();
+    // The scrolling is over before the last rows are drawn.
+    const browser = await ana.page.context().newCDPSession(ana.page);
+    await browser.send('Emulation.setCPUThrottlingRate', { rate: 6 });
+    t.after(() => browser.detach());
+    await eventually(async () => {
+        await ana.page.getByTestId('asset-list').evaluate((list) => (list.scrollTop = 1e6));
+        assert.ok((await boxes()).includes('9-49.jpg'));
+    });
+});

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import phone from '../fakes';
-import { contents, isIos, onIos } from '../helpers';
+import { placeFile, toBytes } from '../fakes/disk';
+import { contents, isIos, onAndroid, onIos } from '../helpers';
 import * as user from './driver';
 
 const { MARKER } = user;
@@ -141,6 +142,26 @@ test('a file that arrives takes the screen, and the ticks wait in Add photos', a
     await user.tap('Continue with 1 item');
     await user.sees(/^2 items · 3 B/);
 });
+
+onAndroid(() =>
+    test('a photo that was edited meanwhile is picked again, and the grid makes way at once', async () => {
+        const edited = phone.addAsset({ name: 'a.jpg', bytes: 'a' });
+        phone.addAsset({ name: 'b.jpg', bytes: 'b' });
+        await openGrid();
+        await user.tick('Jun 1, 2020');
+        await user.tap('Continue with 2 items');
+        await user.find('button', 'Add photos');
+        placeFile(edited.path, toBytes('edited'));
+        await user.encryptFor('Ana');
+        await user.tap('Pick again');
+        await user.tick('a.jpg');
+        const finish = phone.hold('freeSpace');
+        await user.tap('Continue with 1 item');
+        await user.find('button', 'Cancel');
+        await user.happens(finish);
+        await user.sees(/^2 items/);
+    }),
+);
 
 test('a long press, or its action for a screen reader, shows the picture large', async () => {
     const { id } = phone.addAsset({ name: 'a.jpg', bytes: 'a' });
