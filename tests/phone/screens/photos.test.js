@@ -4,6 +4,7 @@ import phone from '../fakes';
 import { placeFile, toBytes } from '../fakes/disk';
 import { contents, isIos, onAndroid, onIos } from '../helpers';
 import * as user from './driver';
+import { finishShare } from './results';
 
 const { MARKER } = user;
 const DAY_MS = 86_400_000;
@@ -26,7 +27,7 @@ async function decryptPicture() {
     await user.pick('Files', { name: 'a.png', bytes: MARKER });
     await user.encryptFor('Ana');
     await user.tap('Share');
-    await user.tap('Done');
+    await finishShare();
     await user.decrypt(phone.shared[0].files[0]);
 }
 
@@ -38,7 +39,7 @@ test('acceptance check 3: photo round trip, from the library to Save to Photos',
     await user.tap('Continue with 1 item');
     await user.encryptFor('Богдан', 'Ana');
     await user.tap('Share');
-    await user.tap('Done');
+    await finishShare();
     expect(phone.appHolds(MARKER)).toBe(false);
 
     const [container] = phone.shared[0].files;
@@ -191,7 +192,7 @@ onIos(() =>
         expect(callsOf('extractMotion')).toBe(0);
         await user.encryptFor('Ana');
         await user.tap('Share');
-        await user.tap('Done');
+        await finishShare();
         expect(phone.appHolds(MARKER)).toBe(false);
 
         await user.decrypt(...phone.shared[0].files);
