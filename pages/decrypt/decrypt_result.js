@@ -77,6 +77,7 @@ function Summary({ state }) {
     const { t, error } = useWords();
     const ready = withStatus(outputs, 'ready');
     const unopened = inputs.flatMap((input) => input.unopened ?? []);
+    const count = unopened.filter(({ code }) => code !== 'card_changed').length;
     const reasons = [...new Set(unopened.map((one) => error(one).message))];
 
     return (
@@ -94,7 +95,9 @@ function Summary({ state }) {
             )}
             {unopened.length > 0 && (
                 <Note icon="alert-outline" tone="error">
-                    {[t('decrypt.unopened', { count: unopened.length }), ...reasons].join(' ')}
+                    {[count && t('decrypt.unopened', { count }), ...reasons]
+                        .filter(Boolean)
+                        .join(' ')}
                 </Note>
             )}
             {outputs.length > 1 && ready.length > 0 && <TickAll ready={ready} />}

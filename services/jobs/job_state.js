@@ -3,7 +3,7 @@
  * 'running', 'stopped'. Many inputs can make one output, and one input many.
  *
  * An input, `{ id, name, size, item, status, error }`, is
- * - 'waiting', or 'done' with the errors of any messages in it that stayed `unopened`;
+ * - 'waiting', or 'done' with the errors of any messages or cards in it that stayed `unopened`;
  * - 'failed' for a reason that may pass, 'stale' if it must be picked again, or 'refused' for good.
  *
  * An output, `{ id, inputIds, name, size, file, status, marks }`, is

@@ -7,7 +7,7 @@ import { identify, misfit, withSource } from './file_reading.js';
 import { totalSize, withStatus } from './job_facts.js';
 import { messageFile } from './messages.js';
 import { measureRoom } from './room.js';
-import { openMessages } from './threads.js';
+import { blocksIn, openMessages } from './threads.js';
 
 const NOWHERE = { append() {} };
 const HEAD_BYTES = 64;
@@ -94,7 +94,10 @@ async function openInput(app, { input, repeats, keys }, run) {
             const { senderFingerprint, senderKnown } = outcomes[index];
             return { group: idAt(index), sender: { senderFingerprint, senderKnown } };
         }
-        return { originAt, unopened: failures.map(({ error }) => error) };
+        return {
+            originAt,
+            unopened: [...failures.map(({ error }) => error), ...blocksIn(text, 'card').lost],
+        };
     }
 
     async function read(source) {

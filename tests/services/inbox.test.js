@@ -113,7 +113,12 @@ test('each message in a file is listed, those that do not open are counted, and 
         await armor(other, 'not ours'),
         await armor(app, 'Tuesday'),
     ];
-    const thread = [...blocks, blocks[0], strangerCard('Chie')].join('\n\n');
+    const thread = [
+        ...blocks,
+        blocks[0],
+        strangerCard('Chie'),
+        strangerCard('Cut').slice(0, 900),
+    ].join('\n\n');
     await app.job.take('decrypt', [addFile(app.disk, 'mail.txt', thread)]);
     const { inputs, outputs } = jobOf(app);
     assert.deepEqual(await Promise.all(outputs.map(({ file }) => app.previews.text(file))), [
@@ -121,7 +126,11 @@ test('each message in a file is listed, those that do not open are counted, and 
         'Tuesday',
     ]);
     assert.notEqual(outputs[0].group, outputs[1].group);
-    assert.deepEqual([inputs[0].unopened.length, waitingIn(app)], [1, [['card']]]);
+    assert.deepEqual(
+        inputs[0].unopened.map(({ code }) => code),
+        ['message_not_for_you', 'card_changed'],
+    );
+    assert.deepEqual(waitingIn(app), [['card']]);
 });
 
 test('an arrival is decrypted at unlock, with no screen to start it', async () => {

@@ -182,7 +182,7 @@ export function memoryDevice(disk, { realScrypt = false, lingerMs = 0 } = {}) {
             set: call('keystore.set', (value) => (disk.keystore = value)),
             delete: call('keystore.delete', () => (disk.keystore = null)),
         },
-        photos: { save: call('photos.save', save) },
+        photos: { assetIdOf: () => null, save: call('photos.save', save) },
         share: {
             lingerMs,
             opensSheetToSave: true,

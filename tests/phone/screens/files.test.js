@@ -163,11 +163,11 @@ test('Android says beforehand to choose or make a folder', async () => {
 test('after a lock, Decrypted says what removed the files, and brings them back', async () => {
     await user.startAsAna({ autoLockSeconds: 0 });
     await user.decrypt(fromBo());
-    await user.sees(FROM_BO);
+    await user.sees(new RegExp(FROM_BO));
     await user.leaveAndReturn();
     await user.unlock();
     await user.sees('The lock removed the decrypted files from the app.');
     expect([screen.queryByText('Not decrypted'), phone.appHolds(FROM_BO)]).toEqual([null, false]);
     await user.tap('Decrypt again');
-    await user.sees(FROM_BO);
+    await user.sees(new RegExp(FROM_BO));
 });
