@@ -9,6 +9,8 @@ const browsers = await browsersForTests();
 const { folder } = browsers;
 const ana = await browsers.newUser();
 const small = onDisk(folder, 'small.txt');
+// Large enough for a file of its own in private storage, where it can be counted.
+writeFileSync(small, MARKER.padEnd(200_000));
 // Long enough to act while it is being encrypted, on any machine.
 const large = onDisk(folder, 'large.mov', 2 ** 32);
 
@@ -36,7 +38,7 @@ test('an identity and a contact can be added without losing the selection', asyn
     await ana.importCard(cardFor('José Núñez'));
     await ana.importCard(cardFor('Chie'));
     for (const name of ['José Núñez', 'Chie']) await ana.tick(name);
-    await ana.sees('1 item · 21 B');
+    await ana.sees('1 item · 200 kB');
 });
 
 test('the choice survives searching, and one tap includes yourself', async () => {
@@ -148,7 +150,7 @@ test('output can be shared twice, and then stays until the next launch', async (
 test('a file that cannot be read fails alone, and Retry finishes it', async () => {
     const moved = onDisk(folder, 'moved.txt');
     await ana.selectFiles([moved, small]);
-    await ana.sees('2 items · 42 B');
+    await ana.sees('2 items · 200 kB');
     renameSync(moved, `${moved}.away`);
     await ana.encryptFor('Ana');
     await ana.sees('The file cannot be read. It may have been moved or deleted.');
@@ -167,14 +169,14 @@ test('decrypted files go on lock and on launch', async () => {
     await ana.choose('Auto-lock', 'Immediately');
     await ana.tap('Back');
     await ana.decrypt(containers);
-    await ana.sees(MARKER);
+    await ana.page.getByText(MARKER).waitFor();
     await filesKept(1);
     await ana.setVisible(false);
     await filesKept(0);
     await ana.setVisible(true);
     await ana.unlock();
     await ana.tap('Decrypt again');
-    await ana.sees(MARKER);
+    await ana.page.getByText(MARKER).waitFor();
     await ana.restart();
     await filesKept(0);
 });
