@@ -8,7 +8,6 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { AREAS } from '../../core/areas.js';
 import { CodedError } from '../../core/index.js';
 import { coded } from '../failure';
-import { isImage } from './file_types';
 
 /** File systems start refusing writes a little before they report no space at all. */
 const RESERVE_BYTES = 4 * 1024 * 1024;
@@ -70,8 +69,7 @@ export function deleteIfPresent(entry) {
 }
 
 export function ownedItem(file, name, mime) {
-    const item = { name, mime, size: file.size, uri: file.uri, owned: true, needsCopy: false };
-    return isImage(mime) ? { ...item, thumbnail: file.uri } : item;
+    return { name, mime, size: file.size, uri: file.uri, owned: true, needsCopy: false };
 }
 
 export function unusableItem({ name, mime = null, size = null }, problem) {

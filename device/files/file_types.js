@@ -16,8 +16,6 @@ const SIGNATURES = [
     { offset: 4, text: 'ftypqt  ', mime: 'video/quicktime' },
 ];
 
-export const isImage = (mime) => kindOf(mime) === 'photo';
-
 export const isMedia = (mime) => kindOf(mime) !== 'file';
 
 /** `stem` with the extension of `mime`, or alone if the type says nothing. */

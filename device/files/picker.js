@@ -3,15 +3,13 @@ import { Platform } from 'react-native';
 
 import { failingAs } from '../failure';
 import { typeOf } from '../../core/file_types.js';
-import { isImage } from './file_types';
 import { adoptCopy, duringHandover, pathInAppleHome } from '../arrivals/handover';
 
 /** iOS hands over a copy inside the app's container; Android, the original's content:// URI. */
 function pickedItem({ uri, name, mimeType, size, lastModified: modified }) {
     const described = { name, mime: mimeType ?? typeOf(name), size: size ?? null };
     if (Platform.OS === 'ios' && pathInAppleHome(uri) !== null) return adoptCopy(uri, described);
-    const item = { ...described, uri, modified, owned: false, needsCopy: !uri.startsWith('file:') };
-    return isImage(item.mime) ? { ...item, thumbnail: uri } : item;
+    return { ...described, uri, modified, owned: false, needsCopy: !uri.startsWith('file:') };
 }
 
 async function pickDocuments(multiple) {

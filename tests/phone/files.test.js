@@ -37,7 +37,7 @@ describe('writing', () => {
     test('a name of 255 bytes survives finishing and renaming', async () => {
         const item = await makeItem(longestName('a'), 'content', 'image/png');
         const renamed = await files.rename(item, longestName('b'));
-        expect(renamed).toMatchObject({ name: longestName('b'), thumbnail: renamed.uri });
+        expect(renamed).toMatchObject({ name: longestName('b'), mime: 'image/png', size: 7 });
         expect(paths().map((path) => path.split('/').pop())).toEqual([longestName('b')]);
         expect(await readAll(await files.rename(renamed, renamed.name))).toBe('content');
         await expect(files.rename(renamed, '../b')).rejects.toMatchObject(coded('write_failed'));
@@ -113,7 +113,7 @@ describe('reading', () => {
             const asset = phone.addAsset({ name: 'a.jpg', bytes: 'before' });
             phone.setPermission('photos', 'full');
             const [listed] = await photos.page({ type: 'all', offset: 0, limit: 1 });
-            const item = await photos.toItem(listed);
+            const [item] = await photos.toItems(listed);
             expect(await readAll(item)).toBe('before');
             phone.edit(asset, bytes);
             await expect(files.open(item)).rejects.toMatchObject(coded('source_changed'));
@@ -156,7 +156,6 @@ describe('picking', () => {
         );
         await expect(files.open(bad)).rejects.toMatchObject(coded('source_unreadable'));
         expect(await readAll(good)).toBe('y');
-        expect(good.thumbnail).toBe(good.uri);
     });
 
     test('the same file has one key, and a lookalike has its own', async () => {
