@@ -133,7 +133,7 @@ test('a meta by itself has a size of 0 to 4 GiB', async () => {
 test('packed CBOR, in which a few bytes stand for many, is refused', async () => {
     // Tag 51 sets up a table of prefixes, and each tag 225 copies the second.
     const copies = Array(500).fill(new Tag('y', 225));
-    const extra = new Tag([[], ['', 'x'.repeat(999)], [], copies], 51);
+    const extra = new Tag([[0], ['', 'x'.repeat(999)], [], copies], 51);
     const packed = metaBytes(0, { extra });
     assert.ok(packed.length < 4000);
     await refusedAtOnce(referenceV2([[packed]]));
