@@ -12,11 +12,13 @@ const KINDS = {
     link: { box: '', tone: 'accent' },
 };
 
-const longestWord = (text) => Math.max(...text.split(' ').map((word) => word.length));
+/** About how many letters wide `text` must be to fit two lines with no word broken. */
+const breadthOf = (text) =>
+    Math.max(6, text.length / 2, ...text.split(' ').map((word) => word.length));
 
 /**
- * A `compact` button has its icon over small words and a share of its row that suits the longest
- * of them, so that four fit a narrow footer. `description` is read out in place of a terse `label`.
+ * A `compact` button has its icon over small words and a share of its row that suits them, so that
+ * four fit a narrow footer. `description` is read out in place of a terse `label`.
  */
 export default function Button(props) {
     const {
@@ -43,7 +45,7 @@ export default function Button(props) {
             className={`min-h-[48px] max-w-full items-center justify-center ${layout} ${box}`}
             style={[
                 kind === 'glow' && GLOW,
-                compact && { flexGrow: Math.max(8, longestWord(label)) },
+                compact && { flexGrow: breadthOf(label) },
                 { opacity: disabled ? 0.45 : 1 },
             ]}
         >

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useId, useRef } from 'react';
 import { TouchableOpacity } from 'react-native';
 
 const SOON_MS = 500;
@@ -13,9 +13,11 @@ let lastPress = null;
 const timeOf = ({ nativeEvent }) => nativeEvent.timestamp ?? nativeEvent.timeStamp;
 
 /** Where and when a finger or mouse let go. The keyboard and screen readers press nowhere. */
-function touchOf(event) {
+function touchOf(event, group) {
     const { pageX, pageY, detail } = event?.nativeEvent ?? {};
-    return pageX === undefined || detail === 0 ? null : { pageX, pageY, time: timeOf(event) };
+    return pageX === undefined || detail === 0
+        ? null
+        : { pageX, pageY, group, time: timeOf(event) };
 }
 
 function echoes(first, second, downAt) {
@@ -31,11 +33,11 @@ function echoes(first, second, downAt) {
  */
 export default function Touchable({ onPress, repeatable, ...props }) {
     const downAt = useRef(0);
-    const role = props.accessibilityRole;
+    const id = useId();
+    const group = repeatable ? id : STAYING_ROLES.find((role) => role === props.accessibilityRole);
 
     function press(event) {
-        const touch = touchOf(event);
-        if (touch) touch.group = repeatable ? downAt : STAYING_ROLES.includes(role) && role;
+        const touch = touchOf(event, group);
         if (touch && lastPress && echoes(lastPress, touch, downAt.current)) return;
         lastPress = touch;
         onPress();

@@ -61,7 +61,7 @@ export default function Page({ title, root, actions, footer, list, readOnly, wid
                     <View className="max-h-[50%] border-t border-line">
                         <Scroller
                             contentContainerStyle={{
-                                ...COLUMN,
+                                ...column,
                                 paddingHorizontal: 16,
                                 paddingVertical: 8,
                                 gap: 8,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import Button from '../../components/controls/button';
 import Touchable from '../../components/controls/touchable';
@@ -47,7 +47,7 @@ function SameAsLast({ onPress }) {
     );
 }
 
-function Chip({ person, onRemove }) {
+const Chip = memo(function Chip({ person, onRemove }) {
     const { t } = useWords();
     return (
         <Touchable
@@ -65,7 +65,7 @@ function Chip({ person, onRemove }) {
             </View>
         </Touchable>
     );
-}
+});
 
 /** The ticked names, kept scrolled to the newest: one line on a small phone, else up to two and a half. */
 function Chips({ people, onRemove }) {

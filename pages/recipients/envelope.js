@@ -32,7 +32,7 @@ export default function Envelope({ owner, selection, sendAs }) {
     const { sender } = useAudience(owner);
     const { fontScale } = useWindowDimensions();
     const sideBySide = useShortWindow() && fontScale < 1.3;
-    const cell = sideBySide ? 'min-w-[35%] shrink grow' : '';
+    const cell = sideBySide ? 'min-w-[42%] shrink grow' : '';
 
     return (
         <View className="rounded-xl bg-card">
