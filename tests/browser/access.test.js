@@ -1,6 +1,6 @@
 /**
- * Labels, contrast, target sizes and overflow on every screen. THOROUGH=1 covers every language;
- * SCREENSHOTS=<folder> keeps a picture of each screen.
+ * Labels, contrast, target sizes, overflow and errors in view, on every screen. THOROUGH=1 covers
+ * every language; SCREENSHOTS=<folder> keeps a picture of each screen.
  */
 import assert from 'node:assert/strict';
 import { mkdtempSync } from 'node:fs';
@@ -21,6 +21,8 @@ const TOURS = [
     ...(process.env.THOROUGH
         ? [
               { tag: 'en', viewport: { width: 820, height: 1180 } },
+              { tag: 'de', viewport: { width: 390, height: 844 } },
+              { tag: 'uk', light: true, viewport: { width: 820, height: 1180 } },
               ...MORE_LANGUAGES.map((tag, index) => ({
                   tag,
                   light: index % 2 === 0,
@@ -48,18 +50,21 @@ async function faultsOnScreen() {
         if (right > innerWidth + 1 && !scrollsSideways)
             faults.push(`cut off: ${control.ariaLabel}`);
     }
-    const isInView = (element) =>
-        element.checkVisibility() && !element.closest('[aria-hidden=true]');
-    for (const heading of [...document.querySelectorAll('[role=heading]')].filter(isInView)) {
+    const top = document.querySelector('[aria-modal=true]') ?? document;
+    const shown = (role) =>
+        [...top.querySelectorAll(`[role=${role}]`)].filter(
+            (one) => one.checkVisibility() && !one.closest('[aria-hidden=true]'),
+        );
+    for (const heading of shown('heading')) {
         const isTooWide =
             heading.scrollWidth > heading.clientWidth + 1 ||
             heading.getBoundingClientRect().right > innerWidth;
         if (isTooWide) faults.push(`runs off: ${heading.textContent}`);
     }
-    for (const alert of [...document.querySelectorAll('[role=alert]')].filter(isInView)) {
-        const { left, top, bottom } = alert.getBoundingClientRect();
-        const shows = (y) => alert.contains(document.elementFromPoint(left + 2, y));
-        if (!shows(top + 2) || !shows(bottom - 2)) faults.push(`out of view: ${alert.textContent}`);
+    for (const alert of shown('alert')) {
+        const { left, y, bottom } = alert.getBoundingClientRect();
+        const shows = (at) => alert.contains(document.elementFromPoint(left + 2, at));
+        if (!shows(y + 2) || !shows(bottom - 2)) faults.push(`out of view: ${alert.textContent}`);
     }
     if (document.body.innerText.includes('[missing')) faults.push('missing words');
     return faults;

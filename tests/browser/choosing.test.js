@@ -1,6 +1,7 @@
 /** The Recipients screen. The tests run in order, for one person with five contacts. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { importCard, person, strangerCard } from '../services/world.js';
 import { browsersForTests } from './browser.js';
 import { cardFor, onDisk, picture } from './samples.js';
 import { eventually, file } from './user.js';
@@ -125,8 +126,84 @@ test('a search’s matches are above the keyboard', async () => {
 test('a tablet has the selection beside the people', async () => {
     await resize(820, 1180);
     const item = await ana.find('button', 'Remove one.jpg').boundingBox();
-    const person = await ana.find('checkbox', /^Dan/).boundingBox();
-    assert.ok(item.x + item.width <= person.x);
+    const row = await ana.find('checkbox', /^Dan/).boundingBox();
+    assert.ok(item.x + item.width <= row.x);
     await leave();
     await resize(390, 844);
+});
+
+test('seven taps send a day’s 62 photos and videos to the same three people', async () => {
+    const day = [
+        ...Array.from({ length: 60 }, (_, index) => picture(`IMG_${index}.jpg`)),
+        ...['a.mp4', 'b.mp4'].map((name) => file(name, 'frames', 'video/mp4')),
+    ];
+    // A browser's library holds what it has been given, where a phone's is full already.
+    await ana.tap('Photos/Videos');
+    await ana.pick('Select more', day);
+    await page.getByText('Today').waitFor();
+    await ana.tap('Back');
+    await ana.reaches('Offline File Encryption');
+
+    await page.evaluate(() => {
+        window.taps = 0;
+        addEventListener('pointerup', () => (window.taps += 1), true);
+    });
+    await ana.tap('Photos/Videos');
+    await ana.tick('Today');
+    await ana.tap('Continue with 62 items');
+    await ana.tap('Same as last time, Dan, Eve, Finn');
+    await ana.tap('Encrypt');
+    await ana.sees('For Dan, Eve, Finn');
+    const sent = await ana.save('Share');
+    await ana.tap('Done');
+    await ana.reaches('Offline File Encryption');
+
+    assert.equal(await page.evaluate(() => window.taps), 7);
+    assert.equal(sent.length, 1);
+    assert.ok(sent[0].buffer.length > day.reduce((sum, { buffer }) => sum + buffer.length, 0));
+});
+
+test('a file’s real extension is whole and in view, however long or spaced out its name', async () => {
+    await resize(320, 568);
+    const long = `${'a very long name '.repeat(12)}_FINAL_2.txt`;
+    await ana.selectFiles([note(long), note(`photo.jpg${' '.repeat(70)}.apk`)]);
+    await ana.tap('Selection');
+    const dialog = page.getByRole('dialog');
+    assert.equal(await dialog.getByText('photo.jpg .apk').textContent(), 'photo.jpg .apk');
+
+    for (const ending of [/FINAL_2\.txt$/, /\.apk$/]) {
+        const { lines, isInView } = await dialog.getByText(ending).evaluate((end) => {
+            const range = new Range();
+            range.selectNodeContents(end);
+            const { right, top } = range.getBoundingClientRect();
+            const isInView = document.elementFromPoint(right - 1, top + 4) === end;
+            return { lines: range.getClientRects().length, isInView };
+        });
+        assert.deepEqual({ lines, isInView }, { lines: 1, isInView: true });
+    }
+    await ana.tap('Done');
+    await leave();
+});
+
+test('the limit is shown near it, and refuses one more', async () => {
+    const app = await person('Zoe', { realScrypt: true });
+    for (let count = 0; count < 51; count++)
+        await importCard(app, strangerCard(`No. ${count + 10}`));
+    const chosen = app.vault
+        .document()
+        .contacts.slice(2)
+        .map(({ fingerprint }) => fingerprint);
+    await app.vault.prefer({ lastAudience: { chosen, senderId: null } });
+    await ana.storeVault(app.disk.document);
+    await ana.restart();
+
+    await ana.selectFiles([note('a.txt')]);
+    await ana.tap('Same as last time');
+    await ana.sees('49 of 50');
+    await ana.tick('No. 10');
+    await ana.tick('No. 11');
+    await ana.sees('You can choose at most 50 recipients.');
+    await ana.sees('50 of 50');
+    await ana.tap('Remove No. 10');
+    await gone('You can choose at most 50 recipients.');
 });

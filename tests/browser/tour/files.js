@@ -17,6 +17,9 @@ export async function selecting({ user, w, common, look, folder }) {
     await user.tick(LONG_FILE);
     await user.tick('IMG_2.jpg');
     await look('grid');
+    await user.tap(common.back);
+    await look('leave_grid');
+    await user.tap(common.cancel);
     await continueWithTicked(user);
     await user.sees(w.recipients.noContacts);
     await look('recipients_no_contacts');

@@ -46,8 +46,9 @@ export async function identities({ user, w, common, back, look }) {
     await look('delete_identity');
     await user.tap(common.cancel);
     await user.tap(w.backup.export);
-    await user.reaches(w.backup.export);
+    await user.type(w.backup.password, PASSWORD);
     await user.tap(w.backup.export);
+    await user.sees(w.errors.passwords_differ);
     await look('export_backup');
     await back();
     await back();
