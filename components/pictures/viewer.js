@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { Modal, PixelRatio, View, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -8,7 +9,7 @@ import Palette from '../../theme/palette';
 import IconButton from '../controls/icon_button';
 import { useWords } from '../hooks/app_context';
 import Cover from '../layout/cover';
-import ErrorText from '../layout/error_text';
+import EmptyState from '../layout/empty_state';
 import FileName from '../layout/file_name';
 import Spinner from '../layout/spinner';
 import Picture from './picture';
@@ -20,7 +21,7 @@ const WHEEL_TO_DOUBLE = 300;
 const MAX_DECODED_SIDE = 4096;
 
 function Stage({ item, onClose }) {
-    const { t } = useWords();
+    const { t, error: wordsFor } = useWords();
     const { top, left, right } = useSafeAreaInsets();
     const { width, height } = useWindowDimensions();
     const [{ shape, error }, setOutcome] = useState({});
@@ -63,8 +64,15 @@ function Stage({ item, onClose }) {
                 </View>
             </ResumableZoom>
             {!shape && (
-                <View className="absolute inset-0 items-center justify-center p-6">
-                    {error ? <ErrorText error={error} /> : <Spinner size="large" />}
+                <View
+                    aria-live="polite"
+                    className="absolute inset-0 items-center justify-center p-6"
+                >
+                    {error ? (
+                        <EmptyState icon="eye-off-outline" message={wordsFor(error).message} />
+                    ) : (
+                        <Spinner size="large" />
+                    )}
                 </View>
             )}
             <View
@@ -106,6 +114,7 @@ export default function Viewer({ item, onClose }) {
             aria-label={visibleName(item.name)}
             onRequestClose={onClose}
         >
+            <StatusBar style="light" />
             {/* A modal is a window of its own, outside the app's gestures and above its cover. */}
             <GestureHandlerRootView style={{ flex: 1 }}>
                 <Palette scheme="dark">
