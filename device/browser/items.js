@@ -1,38 +1,55 @@
-const PIECE_BYTES = 2 * 1024 * 1024;
+const PIECES = 16;
+const PIECE_BYTES = 32 * 1024;
+const COMPARED_AT_ONCE = 16;
 
 const keys = new WeakMap();
 /** By name, size and date: the different files that were chosen with them. */
 const chosenBefore = new Map();
 
-const pieceOf = async (file, offset) =>
-    new Uint8Array(await file.slice(offset, offset + PIECE_BYTES).arrayBuffer());
+const factsOf = (file) => [file.name, file.size, file.lastModified].join('/');
 
-async function haveSameBytes(one, other) {
-    for (let offset = 0; offset < one.size; offset += PIECE_BYTES) {
-        const pieces = await Promise.all([one, other].map((file) => pieceOf(file, offset)));
-        if (indexedDB.cmp(...pieces) !== 0) return false;
+/** All of a small file. Of a larger one, pieces spread from its first byte to its last. */
+function sampleOf(file) {
+    if (file.size <= PIECES * PIECE_BYTES) return file.arrayBuffer();
+    const pieces = Array.from({ length: PIECES }, (_, index) => {
+        const start = Math.floor(((file.size - PIECE_BYTES) * index) / (PIECES - 1));
+        return file.slice(start, start + PIECE_BYTES);
+    });
+    return new Blob(pieces).arrayBuffer();
+}
+
+const readAlike = (...files) =>
+    Promise.all(files.map(sampleOf)).then(
+        (samples) => indexedDB.cmp(...samples) === 0,
+        () => false,
+    );
+
+/** One choice holds no file twice, so each earlier file is matched once at most. */
+async function recogniseAlike([facts, files]) {
+    const known = chosenBefore.get(facts) ?? [];
+    chosenBefore.set(facts, known);
+    const unmatched = new Set(known);
+    for (const file of files) {
+        for (const earlier of unmatched) {
+            if (!(await readAlike(file, earlier))) continue;
+            keys.set(file, keys.get(earlier));
+            unmatched.delete(earlier);
+            break;
+        }
+        if (!keys.has(file)) keys.set(file, `${facts}/${known.push(file)}`);
     }
-    return true;
 }
 
 /**
  * Gives the files of one choice their keys. A browser does not say where a file is, and two from
- * one archive can agree in name, size and date: only equal bytes make one the same as an earlier.
+ * one archive can agree in name, size and date, so those are told apart by their bytes.
  */
 export async function recognise(files) {
-    const taken = new Set();
-    for (const file of files) {
-        const facts = [file.name, file.size, file.lastModified].join('/');
-        const earlier = chosenBefore.get(facts) ?? [];
-        chosenBefore.set(facts, earlier);
-        let same = null;
-        for (const other of earlier) {
-            if (same || taken.has(other)) continue;
-            if (await haveSameBytes(file, other).catch(() => false)) same = other;
-        }
-        keys.set(file, same ? keys.get(same) : `${facts}/${earlier.push(file)}`);
-        taken.add(same ?? file);
+    const groups = Map.groupBy(files, factsOf).entries();
+    async function work() {
+        for (const group of groups) await recogniseAlike(group);
     }
+    await Promise.all(Array.from({ length: COMPARED_AT_ONCE }, work));
 }
 
 /** A file that the user chose. It is read in place, and never ours to delete. */

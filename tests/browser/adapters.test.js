@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { afterEach, test } from 'node:test';
 import { withAdapters } from './adapters.js';
 import { browsersForTests } from './browser.js';
+import { onDisk } from './samples.js';
 import { eventually } from './user.js';
 
 const MIB = 2 ** 20;
@@ -221,6 +222,22 @@ test('files of one name, size and date share a key only if chosen apart with the
         keys.map((key) => keys.indexOf(key)),
         [0, 1, 2, 3, 2, 0],
     );
+});
+
+test('a 4 GiB file that is picked again is known from half a megabyte of it', async () => {
+    const path = onDisk(browsers.folder, 'film.mov', 2 ** 32);
+    const first = await pick(path);
+    const reads = await page.evaluateHandle(() => {
+        const sizes = [];
+        const { arrayBuffer } = Blob.prototype;
+        Blob.prototype.arrayBuffer = function counted() {
+            sizes.push(this.size);
+            return arrayBuffer.call(this);
+        };
+        return sizes;
+    });
+    const same = await page.evaluate(([a, b]) => a.key === b.key, [first, await pick(path)]);
+    assert.deepEqual([same, await reads.jsonValue()], [true, [MIB / 2, MIB / 2]]);
 });
 
 test('a file edited while it is being read is told as edited', async () => {
