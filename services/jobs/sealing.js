@@ -115,7 +115,6 @@ async function sealAll({ core, files, tempFiles }, { inputs, sendAs, sender, rec
             });
             return { name: randomContainerName(), mime: BINARY_TYPE };
         });
-        tooMany -= file.size;
         const taken = container.taken.map(({ input }) => input);
         const [{ id }] = taken;
         const name = run.numbered(containerName(container.firstName, taken.length), id);

@@ -13,7 +13,9 @@ import {
     outcomes,
     person,
     phaseOf,
+    start,
     strangerCard,
+    twice,
 } from './world.js';
 
 const waitingIn = ({ inbox }) =>
@@ -156,4 +158,28 @@ test('shared text joins the draft with no screen to add it', async () => {
         [app.messages.store.getState().draft, waitingIn(app)],
         ['a note', [['draft']]],
     );
+});
+
+test('erasing the vault drops the job and what was waiting, but for a backup', async () => {
+    const app = await person();
+    const handedOver = (name, bytes) => addFile(app.disk, name, bytes, { owned: true });
+    await chooseForSelf(app, [handedOver('chosen', 'a')]);
+    app.session.lock();
+    await app.device.send({
+        items: [handedOver('waiting', 'b'), handedOver('backup', 'DFBAK1')],
+        texts: ['note'],
+    });
+    await app.vault.erase();
+    assert.deepEqual([phaseOf(app), waitingIn(app), app.disk.cache.size], [null, [['backup']], 0]);
+});
+
+test('a container waits until there is an identity that could open it', async () => {
+    const app = await start();
+    await app.passwords.setUp(twice(PASSWORD));
+    await app.device.send({ items: [addFile(app.disk, 'a', 'DFX1')], texts: [] });
+    await settle();
+    assert.deepEqual([phaseOf(app), waitingIn(app)], [null, [['decrypt', 'a']]]);
+    await app.identities.create('Ana');
+    await settle();
+    assert.deepEqual([jobOf(app).direction, waitingIn(app)], ['decrypt', []]);
 });

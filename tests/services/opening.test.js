@@ -48,10 +48,14 @@ test('names of 255 bytes come back whole, and a clash is numbered within the lim
     assert.ok(Buffer.byteLength(third) <= 255);
 });
 
-test('a container that fails at its end leaves no item, and no name reaches the device', async () => {
+test('a container that fails in its last item leaves no item, and no name reaches the device', async () => {
     const app = await person();
-    const bytes = bytesOf(app.disk.originals.get((await sealed(app, lettered('abc'))).uri));
-    bytes[bytes.length - 1] ^= 1;
+    const bytes = bytesOf(
+        app.disk.originals.get(
+            (await sealed(app, { ...lettered('ab'), c: 'c'.repeat(100_000) })).uri,
+        ),
+    );
+    bytes[bytes.length >> 1] ^= 1;
     const calls = [];
     app.device.intercept = async (name, perform) => {
         const result = await perform();
@@ -61,8 +65,8 @@ test('a container that fails at its end leaves no item, and no name reaches the 
     await app.job.take('decrypt', [addFile(app.disk, 'x.dfx', bytes)]);
     assert.deepEqual([outcomes(app), outputNames(app), app.disk.cache.size], [['damaged'], [], 0]);
     assert.deepEqual(
-        calls.filter((one) => /^(a|b|c|files\.rename)$/.test(one)),
-        [],
+        calls.filter((one) => /^(item|a|b|c|files\.rename)$/.test(one)),
+        ['item', 'item'],
     );
 });
 

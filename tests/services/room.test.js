@@ -127,3 +127,14 @@ test('a large file that is not encrypted is told so, however little space there 
     await app.job.take('decrypt', items);
     assert.deepEqual([outcomes(app), jobOf(app).question], [['plain_file', 'plain_file'], null]);
 });
+
+test('output that was saved and also shared is not freed without a question', async () => {
+    const app = await choosing(ofSize('ab', 3 * MB));
+    app.disk.capacity = 4 * MB;
+    await app.job.start();
+    await app.job.doWhatFits();
+    await app.sending.send('files');
+    await app.sending.send('share');
+    await app.job.retry();
+    assert.deepEqual([jobOf(app).question, app.disk.cache.size], [{ about: 'arrival' }, 1]);
+});

@@ -204,3 +204,17 @@ test('a copy that was handed over stays until its container has gone', async () 
     await app.job.close();
     assert.equal(copies(), 0);
 });
+
+test('a video that proves to be over 4 GiB once opened is refused alone', async () => {
+    const app = await choosing(lettered('abc'), { size: null });
+    const { open } = app.files;
+    app.files.open = async (item) => ({
+        ...(await open(item)),
+        ...(item.name === 'b' && { size: MAX_FILE_BYTES + 1 }),
+    });
+    await app.job.start();
+    assert.deepEqual(
+        [outcomes(app), await contentsOf(app)],
+        [['done', 'too_large', 'done'], [lettered('ac')]],
+    );
+});

@@ -159,3 +159,13 @@ test('a save excuses an absence only while a sheet of the system is up', async (
         app.device.setAppState('active');
     }
 });
+
+test('a lock ends a save of decrypted files quietly', async () => {
+    const app = await opened({ 'a.jpg': 'a', 'b.jpg': 'b', 'c.jpg': 'c' });
+    before(app, 'photos.save', 2, () => app.session.lock());
+    await app.sending.send('photos');
+    assert.deepEqual(
+        [marksOf(app)[0], marksOf(app)[2], jobOf(app).sending],
+        [['photos'], [], null],
+    );
+});
