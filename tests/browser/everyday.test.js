@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { browsersForTests } from './browser.js';
 import { catalog, fixture } from './samples.js';
+import { whileWritesWait } from './stored_vault.js';
 import { PASSWORD, User, eventually, file } from './user.js';
 
 const { errors } = catalog('en');
@@ -76,9 +77,11 @@ test('a restore that ends after the user has gone back closes no other screen', 
     await ana.tab('Restore');
     await ana.pick('Choose file', [fixture('backup.dfbak')]);
     await ana.type('Backup password', 'backup password');
-    await ana.tap('Restore identity');
-    await ana.tap('Back');
-    await ana.tap('Settings');
+    await whileWritesWait(ana.page, async () => {
+        await ana.tap('Restore identity');
+        await ana.tap('Back');
+        await ana.tap('Settings');
+    });
     await eventually(async () => assert.equal(await storedIdentities(), 2));
     await ana.reaches('Settings');
     await ana.tap('Back');
@@ -94,8 +97,10 @@ test('settings and a changed password survive a restart', async () => {
     await ana.type('Current password', PASSWORD);
     await ana.type('New password', NEW_PASSWORD);
     await ana.type('Confirm password', NEW_PASSWORD);
-    await doubleTap('Change password');
-    await ana.tap('Back');
+    await whileWritesWait(ana.page, async () => {
+        await doubleTap('Change password');
+        await ana.tap('Back');
+    });
     await ana.sees(catalog('en').settings.passwordChanged);
     await ana.restart();
     await ana.sees(errors.wrong_app_password);
@@ -119,6 +124,7 @@ test('a second tab waits for the first to close', async () => {
 
 test('five wrong passwords start a delay that a restart does not end', async () => {
     await ana.page.clock.setFixedTime(Date.now());
+    await ana.page.reload();
     for (let count = 1; count <= 5; count += 1) {
         await ana.unlock('wrong');
         await eventually(async () =>

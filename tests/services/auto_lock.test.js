@@ -74,7 +74,7 @@ test('an unlock that the user walks away from is void, even if it ends after the
     const held = holdNext(app.core, 'deriveKey');
     const unlocking = app.passwords.unlock(PASSWORD);
     const release = await held;
-    leaveFor(t, app, 10 * MINUTE);
+    leaveFor(t, app, 1000);
     release();
     await refuses(() => unlocking, 'cancelled');
     assert.equal(isUnlocked(app), false);

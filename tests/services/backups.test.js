@@ -138,6 +138,15 @@ test('a cancelled pick keeps the chosen file, and a wrong one drops it', async (
     assert.equal(stepOf(app).fileName, null);
 });
 
+test('a restore that the user has left makes no offer later', async () => {
+    const app = await person('Work');
+    app.restoring.begin(await savedBackup(await seeded({ contacts: ['Bo'] })));
+    const opening = app.restoring.open(BACKUP_PASSWORD);
+    app.restoring.end();
+    await opening;
+    assert.deepEqual([stepOf(app).offer, await app.restoring.accept()], [null, false]);
+});
+
 test('a lock at any step of a restore is reported, and the file is kept if it is still needed', async () => {
     const backup = await savedBackup(await seeded({ contacts: ['Bo'] }));
     const waiting = { underWay: true, fileName: backup.name, offer: null };

@@ -19,6 +19,7 @@ async function guessFiveTimes(app) {
 test('a new password has ten characters and is typed twice', async () => {
     const { passwords } = await start();
     await refuses(() => passwords.setUp(twice('😀'.repeat(9))), 'password_too_short');
+    await refuses(() => passwords.setUp(twice('n\u0303'.repeat(9))), 'password_too_short');
     await refuses(
         () => passwords.setUp({ password: PASSWORD, confirmation: 'x' }),
         'passwords_differ',
@@ -61,9 +62,22 @@ test('a clock set back does not stretch the delay', async (t) => {
     const app = await person();
     await guessFiveTimes(app);
     t.mock.timers.setTime(NOW - 365 * 24 * 60 * MINUTE);
+    const unwatched = await start({ ...app.disk });
     assert.equal(await app.attempts.secondsToWait(), 30);
+    await refuses(() => unwatched.passwords.unlock(PASSWORD), 'too_many_attempts');
     t.mock.timers.tick(30_000);
     await app.passwords.unlock(PASSWORD);
+    await unwatched.passwords.unlock(PASSWORD);
+});
+
+test('an absurd count in storage neither buys guesses nor keeps the owner out', async () => {
+    const { disk } = await person();
+    const counted = (count) =>
+        start(vaults.edited(disk, ({ config }) => (config.failedAttempts = count)));
+    const negative = await counted(-1000);
+    await guessFiveTimes(negative);
+    await refuses(() => negative.passwords.unlock(PASSWORD), 'too_many_attempts');
+    await (await counted(1000)).passwords.unlock(PASSWORD);
 });
 
 test('changing the password replaces the key in the keystore', async () => {
@@ -213,6 +227,14 @@ test('no key stays in the keystore once biometrics are off, or failed to come on
     vaults.refuseAll(app, 'storage.write');
     await refuses(app.biometrics.enable, 'storage_failed');
     assert.equal(app.disk.keystore, null);
+});
+
+test('a password change that cannot store the new key turns biometrics off, and says so', async () => {
+    const app = await person();
+    await app.biometrics.enable();
+    vaults.refuseAll(app, 'keystore.set');
+    const ending = await app.passwords.change(PASSWORD, twice(NEW_PASSWORD));
+    assert.deepEqual([ending, app.disk.keystore], [{ biometricsOff: true }, null]);
 });
 
 test('a keystore that refuses on Welcome is reported', async () => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { fingerprintOf } from '../../core/index.js';
 import { readSealed, withBox } from '../../services/vault/sealed_records.js';
 import * as vaults from './vaults.js';
 import { PASSWORD, refuses, start, twice, unlocked } from './world.js';
@@ -49,11 +50,13 @@ test('biometrics migrate in one write, and both ways in work afterwards', async 
 });
 
 test('a wrong key from the keystore migrates nothing', async () => {
-    const disk = { ...vaults.oldDiskWithBiometrics(PEOPLE), keystore: 'A'.repeat(43) };
-    const app = await start(disk);
-    await refuses(app.biometrics.unlock, 'biometric_invalidated');
-    assert.deepEqual([isUnlocked(app), versionOn(disk)], [false, 1]);
-    assert.deepEqual(census(await unlocked(disk)), { sound: EVERYONE, damaged: [] });
+    for (const keystore of ['A'.repeat(43), 'AAAA']) {
+        const disk = { ...vaults.oldDiskWithBiometrics(PEOPLE), keystore };
+        const app = await start(disk);
+        await refuses(app.biometrics.unlock, 'biometric_invalidated');
+        assert.deepEqual([isUnlocked(app), versionOn(disk)], [false, 1]);
+        assert.deepEqual(census(await unlocked(disk)), { sound: EVERYONE, damaged: [] });
+    }
 });
 
 test('on storage that cannot be written it opens all the same, and the next write migrates', async () => {
@@ -85,6 +88,17 @@ const DAMAGE = {
         'Bo',
         ({ contacts: [one, other] }) => (one.x25519Public = other.x25519Public),
     ],
+    'keys that nothing can be encrypted for': [
+        'Bo',
+        ({ contacts: [one] }) => {
+            const keys = {
+                kemPublic: Buffer.from(one.kemPublic, 'base64url'),
+                x25519Public: Buffer.alloc(32),
+            };
+            Object.assign(one, { x25519Public: 'A'.repeat(43), fingerprint: fingerprintOf(keys) });
+        },
+    ],
+    'a mark that is no flag': ['Bo', ({ contacts: [one] }) => (one.verified = 'no')],
     'a bad date': ['Bo', ({ contacts: [one] }) => (one.addedAt = 'yesterday')],
     'a key that is no text': ['Chie', ({ contacts: [, one] }) => (one.kemPublic = 7)],
 };

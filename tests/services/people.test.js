@@ -14,6 +14,7 @@ test('a name has 1 to 64 characters', async () => {
     const app = await person();
     for (const name of ['', '  ', '\u202e', 'x'.repeat(65)]) {
         await refuses(() => app.identities.create(name), 'invalid_name');
+        await refuses(() => app.identities.rename(identityOf(app).id, name), 'invalid_name');
     }
     await app.identities.create(` ${'😀'.repeat(64)} `);
     assert.equal(app.vault.document().identities[1].name, '😀'.repeat(64));
@@ -48,4 +49,15 @@ test('a known card updates the name only, and your own is refused', async () => 
     await bo.identities.rename(identityOf(bo).id, 'Bohdan');
     await importCard(ana, cardOf(bo));
     assert.deepEqual(ana.vault.document().contacts, [{ ...before, name: 'Bohdan' }]);
+});
+
+test("a name stays out of its card file's path", async () => {
+    const app = await person('../Ana: <home>');
+    assert.match(app.identities.cardFile(identityOf(app)).name, /^\.*_Ana_ _home_\.dfcard$/);
+});
+
+test('a new contact is not verified, whatever comes with the card', async () => {
+    const [ana, bo] = [await person('Ana'), await person('Bo')];
+    await ana.contacts.accept({ ...ana.core.decodeCard(cardOf(bo)), verified: true });
+    assert.equal(ana.vault.document().contacts[0].verified, false);
 });

@@ -147,21 +147,32 @@ const USES = {
     'an offer given up for another file': (app) => offer(app).then(() => app.restoring.begin()),
 };
 
+async function assertNothingLeftBy(task) {
+    const disk = vaults.edited(oldDisk(), ({ identities }) => identities.push(identities[0]));
+    const [own] = await vaults.secretsOf(await world.unlocked({ ...disk }));
+    const app = await start(disk);
+    const { arrays, secrets, boxes } = await traceOf(app, () => task(app));
+    const memory = Buffer.concat(arrays);
+    const left = [own.slice(0, 128), own.slice(128), ...secrets].filter((hex) =>
+        memory.includes(hex, 0, 'hex'),
+    );
+    assert.deepEqual(left, []);
+    for (const box of boxes) await refuses(() => box.seal(new Uint8Array(1), ''), 'cancelled');
+}
+
 for (const [title, use] of Object.entries(USES)) {
-    test(`no key is left in memory after ${title} and a lock`, async () => {
-        const disk = vaults.edited(oldDisk(), ({ identities }) => identities.push(identities[0]));
-        const [own] = await vaults.secretsOf(await world.unlocked({ ...disk }));
-        const app = await start(disk);
-        const { arrays, secrets, boxes } = await traceOf(app, async () => {
+    test(`no key is left in memory after ${title} and a lock`, () =>
+        assertNothingLeftBy(async (app) => {
             await app.passwords.unlock(PASSWORD);
             await use(app);
             app.session.lock();
-        });
-        const memory = Buffer.concat(arrays);
-        const left = [own.slice(0, 128), own.slice(128), ...secrets].filter((hex) =>
-            memory.includes(hex, 0, 'hex'),
-        );
-        assert.deepEqual(left, []);
-        for (const box of boxes) await refuses(() => box.seal(new Uint8Array(1), ''), 'cancelled');
-    });
+        }));
 }
+
+test('no key is left in memory by a migration that fails part-way', () =>
+    assertNothingLeftBy(async (app) => {
+        let pauses = 0;
+        app.core.pause = async () => assert.ok(pauses++ === 0, 'No memory');
+        await assert.rejects(app.passwords.unlock(PASSWORD), /No memory/);
+        assert.equal(JSON.parse(app.disk.document).version, 1);
+    }));

@@ -152,6 +152,26 @@ test('with no index, the keys still work, nobody is verified, and the user is to
     );
 });
 
+test('an index that is emptied or padded out is lost, and replaced at once', async () => {
+    const app = await household();
+    for (const change of [() => [], (index) => [...Array(100).fill(''), ...index]]) {
+        const opened = await after(app, (stored) => (stored.index = change(stored.index)));
+        const again = await unlocked(opened.disk);
+        assert.deepEqual([reported(opened), reported(again)], [['repair done'], []]);
+    }
+});
+
+test('an identity that takes over as the default keeps its own keys when another is added', async () => {
+    const sound = await household();
+    const app = await after(sound, ({ identities }) => (identities[0] = flipped(identities[0])));
+    await app.identities.create('Club');
+    assert.equal((await vaults.secretsOf(app))[0], (await vaults.secretsOf(sound))[1]);
+    await refuses(
+        () => app.session.withKeys([named(sound, 'Anastasia')], () => {}),
+        'vault_corrupt',
+    );
+});
+
 test('nothing in version 2 makes a version 1 document that unlocks', async () => {
     const app = await household();
     await app.biometrics.enable();

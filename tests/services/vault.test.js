@@ -1,7 +1,7 @@
 /** The vault as one document: reading it, writing it and erasing it. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MAX_CONTACTS } from '../../core/index.js';
+import { CodedError, MAX_CONTACTS } from '../../core/index.js';
 import { faceOf, launch } from '../../services/index.js';
 import { MAX_IDENTITIES } from '../../services/people/identities.js';
 import { memoryDevice, newDisk } from './memory_device.js';
@@ -21,6 +21,7 @@ test('a bad read is an error, changes nothing, and is never a first launch', asy
         ['null', 'vault_corrupt'],
         [changed((stored) => delete stored.contacts), 'vault_corrupt'],
         [changed(({ config }) => (config.passwordSalt = 'AAAA')), 'vault_corrupt'],
+        [vaults.oldDisk({ config: { vaultCheck: 7 } }).document, 'vault_corrupt'],
         [changed((stored) => (stored.version = 3)), 'vault_newer'],
         [null, 'vault_missing'],
     ];
@@ -92,6 +93,17 @@ test('a write that lands, reports failure and cannot be undone counts as done', 
     };
     await app.identities.create('Work');
     assert.deepEqual(census(await unlocked(app.disk)).sound, ['Ana', 'Work']);
+});
+
+test('a write that did not land is a failure, even where it is read back from memory', async () => {
+    const app = await person();
+    const { storage } = app.device;
+    storage.write = async (text) => {
+        storage.read = async () => text;
+        throw new CodedError('disk_full');
+    };
+    await refuses(() => app.identities.create('Work'), 'disk_full');
+    assert.deepEqual(census(app).sound, ['Ana']);
 });
 
 test('a full vault refuses more, and still fits what Android can read back', async () => {
@@ -193,6 +205,13 @@ test('a forgotten password: erasing leaves nothing, and leads to Restore', async
     await app.passwords.setUp(twice(NEW_PASSWORD));
     await vaults.restore(app, backup);
     assert.deepEqual(census(app).sound, ['Ana', 'Bo']);
+});
+
+test('a vault that could not be erased would still be missed', async () => {
+    const app = await person();
+    vaults.refuseAll(app, 'storage.remove');
+    await refuses(app.vault.erase, 'storage_failed');
+    assert.equal(stateOf(await start({ ...app.disk, document: null })), 'vault_missing');
 });
 
 test('erasing locks, and work that began before it brings nothing back', async () => {
