@@ -23,7 +23,7 @@ export default function Field({ label, hint, error, secret, multiline, onCard, .
     const [revealed, setRevealed] = useState(false);
     const fill = onCard ? 'bg-page' : 'bg-field';
     const password = secret === 'new' ? 'new-password' : 'current-password';
-    const border = error ? 'border-error' : 'border-line';
+    const border = error ? 'border-error' : 'border-line web:focus-within:border-accent';
 
     return (
         <View className="gap-2">
@@ -40,7 +40,7 @@ export default function Field({ label, hint, error, secret, multiline, onCard, .
                     maxLength={secret || multiline ? undefined : LONGEST_LINE}
                     textAlignVertical={multiline ? 'top' : 'center'}
                     placeholderTextColor={colors.hint}
-                    className={`min-w-0 flex-1 rounded-[14px] px-4 py-3 text-[16px] text-ink ${
+                    className={`min-w-0 flex-1 rounded-[14px] px-4 py-3 text-[16px] text-ink web:outline-none ${
                         multiline ? 'h-40' : 'min-h-[48px]'
                     }`}
                     {...props}

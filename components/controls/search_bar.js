@@ -9,7 +9,7 @@ export default function SearchBar({ value, onChangeText }) {
     const { t } = useWords();
     const colors = useColors();
     return (
-        <View className="flex-row items-center rounded-lg border border-line bg-field pl-3">
+        <View className="flex-row items-center rounded-lg border border-line bg-field pl-3 web:focus-within:border-accent">
             <Icon name="magnify" tone="hint" />
             <TextInput
                 aria-label={t('common.search')}
@@ -21,7 +21,7 @@ export default function SearchBar({ value, onChangeText }) {
                 maxLength={LONGEST_LINE}
                 value={value}
                 onChangeText={onChangeText}
-                className="min-h-[46px] min-w-0 flex-1 px-2 text-[16px] text-ink"
+                className="min-h-[46px] min-w-0 flex-1 px-2 text-[16px] text-ink web:outline-none"
             />
             {value !== '' && (
                 <IconButton

@@ -7,7 +7,7 @@ export default function Note({ icon = 'information-outline', tone = 'hint', chil
     return (
         <View className="flex-row gap-2">
             <Icon name={icon} size={18} tone={tone} />
-            <Label kind="small" tone={tone} className="flex-1">
+            <Label kind="small" tone={tone} className="flex-1 pt-px">
                 {children}
             </Label>
         </View>

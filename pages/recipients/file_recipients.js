@@ -1,16 +1,19 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { useApp } from '../../components/hooks/app_context';
+import { useApp, useWords } from '../../components/hooks/app_context';
 import useColumns from '../../components/hooks/use_columns';
+import Dialog from '../../components/layout/dialog';
 import { withStatus } from '../../services/jobs/job_facts.js';
 import Recipients from './recipients';
-import Selection from './selection';
+import Selection, { summaryOf } from './selection';
 import SelectionList from './selection_list';
 import SendAs from './send_as';
 
 export default function FileRecipients() {
     const { job } = useApp();
     const inputs = useStore(job.store, (state) => state.inputs);
+    const words = useWords();
+    const [isListOpen, setListOpen] = useState(false);
     const wide = useColumns(330, 16).columns > 1;
     const { usable, skipped, listed } = useMemo(() => {
         const good = withStatus(inputs, 'waiting');
@@ -20,13 +23,32 @@ export default function FileRecipients() {
     }, [inputs]);
 
     return (
-        <Recipients
-            owner={job}
-            onEncrypt={job.start}
-            isEmpty={!usable.length}
-            selection={<Selection usable={usable} skipped={skipped} listed={!wide && listed} />}
-            sendAs={usable.length > 1 && <SendAs />}
-            beside={wide && ((envelope) => <SelectionList inputs={listed} header={envelope} />)}
-        />
+        <>
+            <Recipients
+                owner={job}
+                onEncrypt={job.start}
+                isEmpty={!usable.length}
+                selection={
+                    <Selection
+                        usable={usable}
+                        skipped={skipped}
+                        onOpen={!wide && (() => setListOpen(true))}
+                    />
+                }
+                sendAs={usable.length > 1 && <SendAs />}
+                beside={wide && ((envelope) => <SelectionList inputs={listed} header={envelope} />)}
+            />
+            {/* Not beside its line: a browser's list does not scroll inside another, dialog or not. */}
+            {isListOpen && (
+                <Dialog
+                    list
+                    title={summaryOf(usable, words)}
+                    closeLabel={words.t('common.done')}
+                    onClose={() => setListOpen(false)}
+                >
+                    <SelectionList inputs={listed} />
+                </Dialog>
+            )}
+        </>
     );
 }

@@ -1,23 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { View } from 'react-native';
 import IconButton from '../../components/controls/icon_button';
 import Touchable from '../../components/controls/touchable';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
-import Dialog from '../../components/layout/dialog';
 import ErrorText from '../../components/layout/error_text';
 import FileName from '../../components/layout/file_name';
 import Icon from '../../components/layout/icon';
 import Label from '../../components/layout/label';
 import Thumbnail from '../../components/pictures/thumbnail';
 import { totalSize } from '../../services/jobs/job_facts.js';
-import SelectionList from './selection_list';
 import SelectionNotes from './selection_notes';
 
 const LINE = 'min-h-[48px] flex-1 flex-row items-center gap-2 py-1 pl-3';
 
-function summaryOf(inputs, { t, size }) {
+export function summaryOf(inputs, { t, size }) {
     const count = t('common.items', { count: inputs.length });
     const known = inputs.filter((input) => input.size !== null);
     if (!known.length) return count;
@@ -25,44 +22,30 @@ function summaryOf(inputs, { t, size }) {
     return `${count} · ${known.length < inputs.length ? t('selection.atLeast', { size: total }) : total}`;
 }
 
-/** The line that opens the list of `inputs`. */
-function Opener({ summary, usable, inputs }) {
+function Opener({ summary, usable, first, onPress }) {
     const { t } = useWords();
-    const [open, setOpen] = useState(false);
     const only = usable.length === 1 && usable[0].name;
     return (
-        <>
-            <Touchable
-                accessibilityRole="button"
-                aria-label={[t('selection.title'), summary, only].filter(Boolean).join(', ')}
-                onPress={() => setOpen(true)}
-                className={LINE}
-            >
-                <View className="overflow-hidden rounded-md">
-                    <Thumbnail item={(usable[0] ?? inputs[0]).item} size={36} />
-                </View>
-                <View className="shrink">
-                    <Label kind="strong">{summary}</Label>
-                    {only && <FileName kind="small" tone="hint" name={only} />}
-                </View>
-                <Icon name="chevron-down" size={18} tone="hint" />
-            </Touchable>
-            {open && (
-                <Dialog
-                    list
-                    title={summary}
-                    closeLabel={t('common.done')}
-                    onClose={() => setOpen(false)}
-                >
-                    <SelectionList inputs={inputs} />
-                </Dialog>
-            )}
-        </>
+        <Touchable
+            accessibilityRole="button"
+            aria-label={[t('selection.title'), summary, only].filter(Boolean).join(', ')}
+            onPress={onPress}
+            className={LINE}
+        >
+            <View className="overflow-hidden rounded-md">
+                <Thumbnail item={first.item} size={36} />
+            </View>
+            <View className="shrink">
+                <Label kind="strong">{summary}</Label>
+                {only && <FileName kind="small" tone="hint" name={only} />}
+            </View>
+            <Icon name="chevron-down" size={18} tone="hint" />
+        </Touchable>
     );
 }
 
-/** What is about to be encrypted, in one line. A tap opens `listed`, if that is not in view already. */
-export default function Selection({ usable, skipped, listed }) {
+/** What is about to be encrypted, in one line. It has `onOpen` unless the items are in view. */
+export default function Selection({ usable, skipped, onOpen }) {
     const { picking } = useApp();
     const words = useWords();
     const navigation = useNavigation();
@@ -72,8 +55,13 @@ export default function Selection({ usable, skipped, listed }) {
     return (
         <>
             <View className="flex-row items-center">
-                {listed ? (
-                    <Opener summary={summary} usable={usable} inputs={listed} />
+                {onOpen ? (
+                    <Opener
+                        summary={summary}
+                        usable={usable}
+                        first={usable[0] ?? skipped[0]}
+                        onPress={onOpen}
+                    />
                 ) : (
                     <View className={LINE}>
                         <Label kind="heading">{summary}</Label>

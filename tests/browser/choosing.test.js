@@ -185,6 +185,22 @@ test('a file’s real extension is whole and in view, however long or spaced out
     await leave();
 });
 
+test('a long selection scrolls in its dialog, above the button that closes it', async () => {
+    await ana.selectFiles(Array.from({ length: 40 }, (_, index) => note(`${index}.txt`)));
+    await ana.tap('Selection');
+    const { y, height } = await ana.find('button', 'Done').boundingBox();
+    assert.ok(y + height < page.viewportSize().height);
+    await page.mouse.move(160, 284);
+    await eventually(async () => {
+        await page.mouse.wheel(0, 400);
+        assert.equal(await ana.find('button', 'Remove 39.txt').count(), 1);
+    });
+    await ana.tap('Remove 39.txt');
+    await ana.tap('Done');
+    await ana.sees('39 items · 195 B');
+    await leave();
+});
+
 test('the limit is shown near it, and refuses one more', async () => {
     const app = await person('Zoe', { realScrypt: true });
     for (let count = 0; count < 51; count++)
