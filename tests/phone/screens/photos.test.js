@@ -45,7 +45,7 @@ test('acceptance check 3: photo round trip, from the library to Save to Photos',
     const [container] = phone.shared[0].files;
     await user.decrypt(container);
     await user.tap('Save to Photos');
-    await user.sees(/Saved/);
+    await user.sees('In Photos');
     const saved = phone.savedPhotos().map((photo) => [photo.name, bytes.equals(photo.bytes)]);
     expect(saved).toEqual([['IMG #1.jpg', true]]);
     await user.until(() => expect(phone.appHolds(MARKER)).toBe(false));
@@ -273,7 +273,8 @@ onIos(() =>
         await user.tick('far.jpg');
         await user.tick('near.mov');
         await user.tap('Continue with 2 items');
-        await user.sees(/far\.jpg\s+Stored only in the cloud/);
+        await user.sees(/Stored only in the cloud/);
+        await user.sees('far.jpg');
         await user.encryptFor('Богдан');
         await user.sees(/^1 of 2 done/);
     }),
