@@ -1,12 +1,25 @@
 const PIECES = 16;
 const PIECE_BYTES = 32 * 1024;
 const COMPARED_AT_ONCE = 16;
+const STRETCH_MS = 30;
 
 const keys = new WeakMap();
 /** By name, size and date: the different files that were chosen with them. */
 const chosenBefore = new Map();
 
-const factsOf = (file) => [file.name, file.size, file.lastModified].join('/');
+/** The first look at a file's size waits for the disk, so frames are let through in between. */
+async function groupedByFacts(files) {
+    const groups = new Map();
+    let since = performance.now();
+    for (const file of files) {
+        const facts = [file.name, file.size, file.lastModified].join('/');
+        groups.set(facts, [...(groups.get(facts) ?? []), file]);
+        if (performance.now() - since < STRETCH_MS) continue;
+        await new Promise((resolve) => setTimeout(resolve));
+        since = performance.now();
+    }
+    return groups;
+}
 
 /** All of a small file. Of a larger one, pieces spread from its first byte to its last. */
 function sampleOf(file) {
@@ -45,7 +58,7 @@ async function recogniseAlike([facts, files]) {
  * one archive can agree in name, size and date, so those are told apart by their bytes.
  */
 export async function recognise(files) {
-    const groups = Map.groupBy(files, factsOf).entries();
+    const groups = (await groupedByFacts(files)).entries();
     async function work() {
         for (const group of groups) await recogniseAlike(group);
     }

@@ -1,8 +1,9 @@
 import { CodedError } from '../../core/index.js';
 
-const HEAD_BYTES = 256 * 1024;
-// Reading much more in one piece holds up a frame.
-const MAX_READ_BYTES = 8 * 1024 * 1024;
+// Each read is a round trip to the browser, and a very large one holds up a frame.
+const LEAST_READ_BYTES = 512 * 1024;
+const WHOLE_FILE_BYTES = 4 * 1024 * 1024;
+const MOST_READ_BYTES = 8 * 1024 * 1024;
 
 /** A browser refuses to read a file that is no longer as it was when picked. */
 async function bytesOf(blob) {
@@ -16,10 +17,19 @@ async function bytesOf(blob) {
 
 /** Resolves to `read(offset, length)`. The start is read at once, which checks the file. */
 export async function readerOfPicked(file) {
-    const head = await bytesOf(file.size > HEAD_BYTES ? file.slice(0, HEAD_BYTES) : file);
+    async function readAhead(start, length) {
+        const end = start + Math.min(Math.max(length, LEAST_READ_BYTES), MOST_READ_BYTES);
+        const isAll = start === 0 && end >= file.size;
+        return { start, bytes: await bytesOf(isAll ? file : file.slice(start, end)) };
+    }
+
+    let last = await readAhead(0, file.size <= WHOLE_FILE_BYTES ? file.size : 0);
     return async (offset, length) => {
-        const end = Math.min(offset + Math.min(length, MAX_READ_BYTES), file.size);
-        if (end <= head.length || end <= offset) return head.subarray(offset, end);
-        return bytesOf(file.slice(offset, end));
+        const end = Math.min(offset + length, file.size);
+        if (end <= offset) return new Uint8Array();
+        if (offset < last.start || end > last.start + last.bytes.length) {
+            last = await readAhead(offset, length);
+        }
+        return last.bytes.subarray(offset - last.start, end - last.start);
     };
 }

@@ -189,7 +189,7 @@ async function pick(path) {
     });
 }
 
-for (const size of [0, 10, MIB]) {
+for (const size of [0, 10, 5 * MIB]) {
     test(`a picked file of ${size} bytes is told as edited, or as gone`, async () => {
         const path = join(browsers.folder, 'picked.bin');
         await writeFile(path, expected(size));
@@ -240,14 +240,30 @@ test('a 4 GiB file that is picked again is known from half a megabyte of it', as
     assert.deepEqual([same, await reads.jsonValue()], [true, [MIB / 2, MIB / 2]]);
 });
 
+test('many small reads of a picked file cost few of the browser', async () => {
+    const outcome = await page.evaluate(async (size) => {
+        const bytes = sample(size);
+        const file = new File([bytes], 'a.dfx');
+        let slices = 0;
+        file.slice = (...range) => ++slices && Blob.prototype.slice.apply(file, range);
+        const { read } = await files.open(itemOf(file));
+        let same = true;
+        for (let at = 0; at < size; at += 7000) {
+            same &&= indexedDB.cmp(await read(at, 7000), bytes.slice(at, at + 7000)) === 0;
+        }
+        return { same, slices };
+    }, 5_000_000);
+    assert.deepEqual(outcome, { same: true, slices: 10 });
+});
+
 test('a file edited while it is being read is told as edited', async () => {
     const path = join(browsers.folder, 'growing.bin');
-    await writeFile(path, expected(MIB));
+    await writeFile(path, expected(5 * MIB));
     await utimes(path, 1000, 1000);
     const source = await (await pick(path)).evaluateHandle((item) => files.open(item));
-    await writeFile(path, expected(MIB, 1));
+    await writeFile(path, expected(5 * MIB, 1));
     assert.equal(
-        await source.evaluate(({ read }) => outcomeOf(read(500_000, 9))),
+        await source.evaluate(({ read }) => outcomeOf(read(900_000, 9))),
         'source_changed',
     );
 });
