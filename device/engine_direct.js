@@ -1,32 +1,30 @@
 // For each chunk, quick-crypto's `createCipheriv` and `createHash` build a stream and a native
-// factory, and copy the chunk into new memory, which on Hermes costs more than the cipher does.
-// These stand-ins call the native objects behind them. Those are not public, so package.json pins
-// the version, and engine.js goes back to the public calls if these fail the engine check.
+// object, and copy the chunk into new memory, which on Hermes costs more than the cipher does. Its
+// key objects make copies of a secret that nobody can wipe. These stand-ins call the native objects
+// behind them. Those are not public, so package.json pins the version, and engine.js goes back to
+// the public calls if these fail the engine check.
+import { X25519_BYTES } from '../core/index.js';
 
-// A tag, a nonce, a key, and a chunk without and with its tag.
-const COMMON_LENGTHS = [16, 12, 32, 65536, 65552];
+// Enough for a key, a nonce, a tag and chunks to stay while odd lengths come and go.
+const IDLE_BUFFERS = 12;
 
 /**
  * Native code takes whole buffers only. The function from here calls `work` with one that holds
- * `bytes`, and wipes it after. Nitro keeps a record of every JavaScript buffer that it is ever
- * given, and none of its own, so the common lengths each reuse one of its own.
+ * `bytes`, wipes it after, and keeps it for the next of that length. The buffers are Nitro's own,
+ * since it keeps a record for good of each JavaScript one that it is given.
  */
 function createLender(nitro) {
     const idle = new Map();
-    for (const length of COMMON_LENGTHS) {
-        idle.set(length, new Uint8Array(nitro.createNativeArrayBuffer(length)));
-    }
     return (bytes, work) => {
         const { length } = bytes;
-        const reused = idle.get(length);
-        const copy = reused ?? new Uint8Array(length);
-        if (reused) idle.set(length, undefined);
+        const copy = idle.get(length) ?? new Uint8Array(nitro.createNativeArrayBuffer(length));
+        idle.delete(length);
         copy.set(bytes);
         try {
             return work(copy.buffer);
         } finally {
-            copy.fill(0);
-            if (reused) idle.set(length, reused);
+            idle.set(length, copy.fill(0));
+            if (idle.size > IDLE_BUFFERS) idle.delete(idle.keys().next().value);
         }
     };
 }
@@ -35,10 +33,15 @@ function assertTaken(taken) {
     if (!taken) throw new Error('The cipher refused a setting');
 }
 
-/** As much of Node's `createCipheriv`, `createDecipheriv` and `createHash` as the core calls. */
+// An X25519 key is the end of its DER.
+const rawKey = ({ key }) => key.subarray(-X25519_BYTES);
+
+/** As much of Node's ciphers, hashes and X25519 as the core calls. */
 export function directCalls(nitro) {
     const factory = nitro.createHybridObject('CipherFactory');
     const hash = nitro.createHybridObject('Hash');
+    const curve = nitro.createHybridObject('EdKeyPair');
+    curve.setCurve('x25519');
     const lend = createLender(nitro);
 
     const cipherCreator = (isCipher) => (cipherType, key, nonce, options) => {
@@ -70,5 +73,11 @@ export function directCalls(nitro) {
         createHash: (algorithm) => ({
             update: (bytes) => ({ digest: () => digest(algorithm, bytes) }),
         }),
+        createPrivateKey: rawKey,
+        createPublicKey: rawKey,
+        diffieHellman: ({ privateKey, publicKey }) =>
+            lend(privateKey, (secret) =>
+                lend(publicKey, (point) => new Uint8Array(curve.diffieHellman(secret, point))),
+            ),
     };
 }

@@ -1,5 +1,7 @@
 import nodeCrypto from 'node:crypto';
 
+import { x25519 } from '@noble/curves/ed25519.js';
+
 import { trustedEngine } from '../../core/index.js';
 import webEngine from '../../device/engine.web';
 import { installQuickCrypto, NitroModules, quickCrypto } from './fakes/quick_crypto';
@@ -64,9 +66,8 @@ describe('the native objects behind quick-crypto', () => {
     }
 
     test('do the work in place of the public calls, at every length', async () => {
-        const publicCalls = ['createCipheriv', 'createDecipheriv', 'createHash'].map((name) =>
-            jest.spyOn(quickCrypto, name),
-        );
+        const names = ['createCipheriv', 'createDecipheriv', 'createHash', 'createPrivateKey'];
+        const publicCalls = names.map((name) => jest.spyOn(quickCrypto, name));
         const engine = await start();
         for (const length of [0, 1, 12, 16, 32, CHUNK_BYTES - 1, CHUNK_BYTES, CHUNK_BYTES]) {
             await expectAgreementWithOpenSsl(engine, length);
@@ -74,14 +75,41 @@ describe('the native objects behind quick-crypto', () => {
         publicCalls.forEach((call) => expect(call).not.toHaveBeenCalled());
     });
 
-    test('keep no key and no plaintext in the buffers that they reuse', async () => {
+    test('reuse their buffers from chunk to chunk, and keep only a few', async () => {
         const created = jest.spyOn(NitroModules, 'createNativeArrayBuffer');
-        await expectAgreementWithOpenSsl(await start(), CHUNK_BYTES);
+        const engine = await start();
+        await expectAgreementWithOpenSsl(engine, CHUNK_BYTES);
+        created.mockClear();
+        await expectAgreementWithOpenSsl(engine, CHUNK_BYTES);
+        expect(created).not.toHaveBeenCalled();
+
+        for (let length = 100; length < 200; length += 1) engine.sha256(someBytes(length));
+        created.mockClear();
+        engine.sha256(someBytes(100));
+        expect(created.mock.calls).toEqual([[100]]);
+    });
+
+    test('keep no key and no plaintext in those buffers', async () => {
+        const created = jest.spyOn(NitroModules, 'createNativeArrayBuffer');
+        const engine = await start();
+        await expectAgreementWithOpenSsl(engine, CHUNK_BYTES);
+        const secret = someBytes(32);
+        expect(() => engine.x25519(secret, new Uint8Array(32))).toThrow();
         const buffers = created.mock.results.map(({ value }) => new Uint8Array(value));
         expect(buffers.map((bytes) => bytes.length)).toEqual(
             expect.arrayContaining([32, CHUNK_BYTES]),
         );
         expect(buffers.filter((bytes) => bytes.some(Boolean))).toEqual([]);
+    });
+
+    test('do X25519', async () => {
+        const created = jest.spyOn(NitroModules, 'createHybridObject');
+        const engine = await start();
+        const curve = created.mock.results.find(({ value }) => value.setCurve).value;
+        const native = jest.spyOn(curve, 'diffieHellman');
+        const [secret, point] = [someBytes(32), x25519.getPublicKey(someBytes(32))];
+        expect(engine.x25519(secret, point)).toEqual(x25519.getSharedSecret(secret, point));
+        expect(native).toHaveBeenCalledTimes(1);
     });
 
     const { createHybridObject } = NitroModules;

@@ -2,6 +2,8 @@
 import nodeCrypto from 'node:crypto';
 import { isArrayBuffer } from 'node:util/types';
 
+import { x25519 } from '@noble/curves/ed25519.js';
+
 const REGISTRY = 'react-native/Libraries/TurboModule/TurboModuleRegistry';
 
 /** Native code takes whole buffers and no views, and has read them by the time that it returns. */
@@ -27,6 +29,11 @@ function createCipher({ isCipher, cipherType, cipherKey, iv }) {
 
 const HYBRID_OBJECTS = {
     CipherFactory: () => ({ createCipher }),
+    EdKeyPair: () => ({
+        setCurve() {},
+        diffieHellman: (secret, point) =>
+            given(x25519.getSharedSecret(taken(secret), taken(point))),
+    }),
     Hash() {
         let hash;
         return {
