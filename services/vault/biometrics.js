@@ -1,4 +1,4 @@
-import { CodedError, KEY_BYTES, toBase64Url } from '../../core/index.js';
+import { CodedError, toBase64Url } from '../../core/index.js';
 import { bytesIn } from './stored.js';
 
 /** Face or fingerprint unlock: a copy of the vault key in the system's keystore. */
@@ -36,7 +36,7 @@ export function createBiometrics(app) {
     }
 
     async function openWith(key, wasLocked) {
-        if (key?.length !== KEY_BYTES) throw new CodedError('wrong_app_password');
+        if (!key) throw new CodedError('wrong_app_password');
         await vault.open(key, ({ biometricEnabled }) => {
             if (!biometricEnabled) throw new CodedError('wrong_app_password');
             if (wasLocked()) throw new CodedError('cancelled');
