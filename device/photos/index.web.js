@@ -1,6 +1,6 @@
 import { kindOf, typeOf } from '../../core/file_types.js';
 import { chooseFiles } from '../browser/choose_files';
-import { detached, download } from '../browser/download';
+import { downloadItem } from '../browser/download';
 import { itemOf } from '../browser/items';
 import { failingAs } from '../failure';
 
@@ -69,5 +69,5 @@ export default {
 
     toItems: async ({ file }) => [itemOf(file)],
     assetIdOf: ({ key }) => (library.has(key) ? key : null),
-    save: (item) => failingAs('save_failed', async () => download(await detached(item))),
+    save: (item) => failingAs('save_failed', () => downloadItem(item)),
 };
