@@ -40,9 +40,6 @@ export {
     MESSAGE_PREFIX,
 } from './text/blocks.js';
 
-/** How much of a file's start `identifyBytes` needs. */
-export const MAGIC_BYTES = Math.max(CONTAINER_MAGIC.length, BACKUP_MAGIC.length);
-
 /** 'container', 'backup' or null. */
 export function identifyBytes(firstBytes) {
     if (startsWith(firstBytes, CONTAINER_MAGIC)) return 'container';

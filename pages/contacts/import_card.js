@@ -8,6 +8,7 @@ import ErrorText from '../../components/layout/error_text';
 import Label from '../../components/layout/label';
 import Page from '../../components/layout/page';
 import Spinner from '../../components/layout/spinner';
+import { CARD_PREFIX } from '../../core/index.js';
 import AlsoHeld from '../messages/also_held';
 import useReading from '../messages/use_reading';
 import CardOffers from './card_offers';
@@ -65,7 +66,7 @@ function CardSources({ reading }) {
             </ButtonRow>
             <PasteField
                 label={t('import.cardText')}
-                placeholder="DFCARD1:…"
+                placeholder={`${CARD_PREFIX}…`}
                 value={reading.typed}
                 onChangeText={reading.setTyped}
                 onPaste={reading.open}

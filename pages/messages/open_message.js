@@ -4,6 +4,7 @@ import { useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
 import Page from '../../components/layout/page';
 import Spinner from '../../components/layout/spinner';
+import { MESSAGE_PREFIX } from '../../core/index.js';
 import AlsoHeld from './also_held';
 import OpenedMessages from './opened_messages';
 import useReading from './use_reading';
@@ -21,7 +22,7 @@ export default function OpenMessage() {
             ) : (
                 <PasteField
                     label={t('text.encrypted')}
-                    placeholder="DFMSG1:…"
+                    placeholder={`${MESSAGE_PREFIX}…`}
                     value={reading.typed}
                     onChangeText={reading.setTyped}
                     onPaste={reading.open}
