@@ -21,12 +21,7 @@ export { webCryptoEngine } from './engines/web_crypto.js';
 export { CodedError } from './errors.js';
 export { KEM_SECRET_BYTES, wipeKeys } from './keys/key_set.js';
 export { SALT_BYTES, SCRYPT_PARAMS } from './keys/password.js';
-export {
-    canEncryptFor,
-    fingerprintOf,
-    KEM_PUBLIC_BYTES,
-    X25519_BYTES,
-} from './keys/public_keys.js';
+export { canEncryptFor, fingerprintOf, X25519_BYTES } from './keys/public_keys.js';
 export * from './limits.js';
 export { isValidName, shortenName } from './names.js';
 export { KEY_BYTES, openSecret, sealSecret } from './primitives.js';
@@ -40,7 +35,7 @@ export {
     MESSAGE_PREFIX,
 } from './text/blocks.js';
 
-/** 'container', 'backup' or null. */
+/** 'container', 'backup' or null, by the magic at a file's start. */
 export function identifyBytes(firstBytes) {
     if (startsWith(firstBytes, CONTAINER_MAGIC)) return 'container';
     return startsWith(firstBytes, BACKUP_MAGIC) ? 'backup' : null;

@@ -3,10 +3,10 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, concatBytes, copyOf, isBytes } from '../bytes.js';
 import { isValidName } from '../names.js';
 
-export const KEM_PUBLIC_BYTES = 1184;
 export const X25519_BYTES = 32;
 export const FINGERPRINT_BYTES = 32;
 
+const KEM_PUBLIC_BYTES = 1184;
 const KEM_MODULUS = 3329;
 const KEM_COEFFICIENTS_BYTES = 1152;
 

@@ -8,7 +8,6 @@ import {
     fromBase64Url,
     identifyBytes,
     isValidName,
-    MAGIC_BYTES,
     openSecret,
     sealSecret,
     shortenName,
@@ -95,7 +94,7 @@ test('shortenName fits any name, splits no code point, and changes none that fit
 test('identifyBytes goes by the magic', () => {
     const files = ['small.dfx', 'version_9.dfx', 'bo.dfbak', 'plain_file.dfx', 'zero_bytes.dfx'];
     assert.deepEqual(
-        files.map((file) => identifyBytes(readVector(file).subarray(0, MAGIC_BYTES))),
+        files.map((file) => identifyBytes(readVector(file).subarray(0, 8))),
         ['container', 'container', 'backup', null, null],
     );
 });
