@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { InteractionManager, KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, PADDED_COLUMN, WIDE_COLUMN } from '../../theme/layout';
 import { useWords } from '../hooks/app_context';
@@ -7,6 +7,10 @@ import useShortWindow from '../hooks/use_short_window';
 import IconButton from '../controls/icon_button';
 import Label from './label';
 import Scroller from './scroller';
+
+// In a browser, lists wait for an idle callback to draw more rows, and Chromium can withhold it for
+// good. With a deadline they use a timer.
+if (Platform.OS === 'web') InteractionManager.setDeadline(50);
 
 /**
  * A screen: header, content, and a footer that stays above the keyboard. Content scrolls unless it

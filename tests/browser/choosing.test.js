@@ -186,6 +186,9 @@ test('a file’s real extension is whole and in view, however long or spaced out
 });
 
 test('a long selection scrolls in its dialog, above the button that closes it', async () => {
+    // Chromium can withhold idle callbacks for good, and the list must not depend on them.
+    await page.addInitScript(() => (window.requestIdleCallback = () => 1));
+    await ana.restart();
     await ana.selectFiles(Array.from({ length: 40 }, (_, index) => note(`${index}.txt`)));
     await ana.tap('Selection');
     const { y, height } = await ana.find('button', 'Done').boundingBox();
