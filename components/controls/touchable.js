@@ -43,6 +43,13 @@ export default function Touchable({ onPress, repeatable, ...props }) {
         onPress();
     }
 
+    // react-native-web lets Space press only buttons.
+    function pressBySpace(event) {
+        if (event.key !== ' ' || props.accessibilityRole === 'button') return;
+        event.preventDefault();
+        if (!event.repeat) onPress();
+    }
+
     return (
         <TouchableOpacity
             activeOpacity={0.55}
@@ -50,6 +57,7 @@ export default function Touchable({ onPress, repeatable, ...props }) {
             onPressIn={(event) => {
                 downAt.current = timeOf(event);
             }}
+            onKeyDownCapture={pressBySpace}
             onPress={press}
         />
     );

@@ -9,7 +9,7 @@ import { test } from 'node:test';
 import axe from 'axe-core';
 import { browsersForTests } from './browser.js';
 import { tour } from './tour.js';
-import { PASSWORD } from './user.js';
+import { PASSWORD, eventually } from './user.js';
 
 const browsers = await browsersForTests();
 const NARROW = { width: 320, height: 568 };
@@ -74,6 +74,7 @@ for (const { tag, light, viewport } of TOURS) {
     const title = `${tag}_${light ? 'light' : 'dark'}_${viewport.width}`;
     test(`every screen is accessible: ${title}`, async () => {
         const user = await browsers.newUser({ locale: tag, viewport });
+        await user.page.addInitScript(axe.source);
         await user.page.evaluate(axe.source);
         const faults = [];
         let count = 0;
@@ -141,4 +142,25 @@ test('the keyboard reaches controls in reading order, and works them', async () 
     assert.equal((await tabThrough(4)).at(-1), 'Dark theme');
     await keyboard.press('Enter');
     await user.page.getByRole('switch', { checked: false }).waitFor();
+    await keyboard.press('Space');
+    await user.page.getByRole('switch', { checked: true }).waitFor();
+});
+
+test('an error comes into view in the little room that a keyboard leaves', async () => {
+    const user = await browsers.newUser({ viewport: { ...NARROW, height: 320 } });
+    await user.page.evaluate(axe.source);
+    await user.setUp('Ana');
+    await user.tap('Settings');
+    await user.tap('Change password');
+    await user.type('New password', 'another long password');
+    await user.type('Current password', PASSWORD);
+    await user.tap('Change password');
+    await user.sees('The passwords do not match.');
+    await eventually(async () => {
+        const faults = await user.page.evaluate(faultsOnScreen);
+        assert.deepEqual(
+            faults.filter((fault) => fault.startsWith('out of view')),
+            [],
+        );
+    }, 20);
 });

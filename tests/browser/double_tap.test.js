@@ -48,6 +48,7 @@ async function tapEverythingTwice(user) {
     const { page } = user;
     const click = await clicker(page);
     const pairs = [];
+    await page.addInitScript(watchClicks);
     await page.evaluate(watchClicks);
 
     user.press = async (control) => {

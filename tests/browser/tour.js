@@ -1,6 +1,7 @@
 import { catalog } from './samples.js';
 import { decrypting, encrypting, selecting } from './tour/files.js';
 import { contacts, messages } from './tour/people.js';
+import { recovery } from './tour/recovery.js';
 import { firstLaunch, identities, lock, settings } from './tour/vault.js';
 
 // Each part goes on from where the one before it ended.
@@ -14,6 +15,7 @@ const PARTS = [
     messages,
     contacts,
     lock,
+    recovery,
 ];
 
 /** Visits every screen in the language `tag`, and calls `look(name)` at each. */
