@@ -6,7 +6,7 @@ function scaleFor({ width, height }, box) {
     return box.whole ? Math.min(...ratios) : Math.max(...ratios);
 }
 
-/** A JPEG is decoded in eighths of its size, and with no Blob, which a browser may write to disk. */
+/** A JPEG is decoded in eighths of its size. There is no Blob, which could be paged to disk. */
 async function decode(data, { type, width, height }, box) {
     if (!self.ImageDecoder) return createImageBitmap(new Blob([data]));
     // The header does not say which way up it will be.

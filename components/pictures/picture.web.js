@@ -4,7 +4,7 @@ import usePicture from './use_picture';
 // Started with the page, so that it is there without a network.
 const decoder = new Worker('picture_decoder.js');
 
-/** A browser decodes an <img> at full size while the frame waits, which freezes a grid of photos. */
+/** A browser decodes an <img> at full size while the frame waits, which freezes a grid. */
 function decode(request) {
     const { port1, port2 } = new MessageChannel();
     decoder.postMessage(request, [port2, request.bytes.buffer]);

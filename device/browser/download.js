@@ -20,8 +20,8 @@ function release(address) {
 
 export const releaseDownloads = () => addresses.forEach(release);
 
-/** An owned item as a File. It is made of bytes: from a stream, Chromium puts it on disk at 5 MB. */
-export const detached = async (item, type = BINARY_TYPE) =>
+/** An owned item as a File, made of bytes: Chromium puts one from a stream on disk at 5 MB. */
+export const fileOf = async (item, type = BINARY_TYPE) =>
     new File(await Array.fromAsync(blocksOf(item)), item.name, { type });
 
 export async function download(file) {
@@ -40,5 +40,5 @@ export async function downloadItem(item, signal) {
     const worker = item.size > MAX_BLOB_BYTES && (await streamer());
     signal?.throwIfAborted();
     if (worker) await streamDownload(worker, item, signal);
-    else await download(await detached(item));
+    else await download(await fileOf(item));
 }

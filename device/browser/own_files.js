@@ -99,7 +99,7 @@ export async function createOwn(area) {
     };
 }
 
-/** Returns `read(offset, length)`, which stops at a block's end, and fails once the file is removed. */
+/** Returns `read(offset, length)`, which stops at a block's end and fails after a removal. */
 export function readerOfOwn(key) {
     let last = null;
 

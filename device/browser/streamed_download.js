@@ -1,4 +1,4 @@
-/** Downloads of any size with no Blob: a service worker answers a request with the page's blocks. */
+/** Downloads with no Blob: a service worker answers a request with the page's blocks. */
 import { CodedError } from '../../core/index.js';
 import { quietly } from '../failure';
 import { blocksOf } from './own_files';
@@ -6,7 +6,7 @@ import { blocksOf } from './own_files';
 // A browser stops a service worker that has heard nothing for 30 s.
 const KEEP_ALIVE_MS = 10_000;
 
-// With the page, so that it is there without a network. Its scope leaves the app's own requests out.
+// With the page, so that it is there offline. Its scope leaves out the app's own requests.
 const registering = quietly(() => navigator.serviceWorker.register('downloads/streamer.js'));
 
 /** The worker, unless the browser allows none. */

@@ -1,4 +1,4 @@
-import { detached, download, downloadItem } from '../browser/download';
+import { fileOf, download, downloadItem } from '../browser/download';
 import { failingAs } from '../failure';
 
 // The most that Chromium's share sheet takes.
@@ -36,7 +36,7 @@ export default {
         failingAs('share_failed', async () => {
             const bytes = items.reduce((sum, { size }) => sum + size, 0);
             if (navigator.canShare && items.length <= SHEET_FILES && bytes <= SHEET_BYTES) {
-                const files = await Promise.all(items.map((item) => detached(item, item.mime)));
+                const files = await Promise.all(items.map((item) => fileOf(item, item.mime)));
                 const shared = await throughSheet({ files });
                 if (shared !== null) return shared;
             }
