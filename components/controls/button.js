@@ -14,7 +14,7 @@ const KINDS = {
 
 /** About how many letters wide `text` must be to fit two lines with no word broken. */
 const breadthOf = (text) =>
-    Math.max(6, text.length / 2, ...text.split(' ').map((word) => word.length));
+    Math.max(6, text.length / 2.2, ...text.split(' ').map((word) => word.length));
 
 /**
  * A `compact` button has its icon over small words and a share of its row that suits them, so that
@@ -34,7 +34,7 @@ export default function Button(props) {
     } = props;
     const { box, tone } = KINDS[kind];
     const full = `flex-row gap-2 py-2 ${kind === 'link' ? 'px-2' : 'px-4'} ${grow ? 'grow' : ''}`;
-    const layout = compact ? 'min-w-[48px] basis-0 gap-0.5 px-0.5 py-1' : full;
+    const layout = compact ? 'min-w-[48px] basis-0 gap-0.5 py-1' : full;
     return (
         <Touchable
             accessibilityRole="button"
