@@ -66,6 +66,8 @@ async function faultsOnScreen() {
         const shows = (at) => alert.contains(document.elementFromPoint(left + 2, at));
         if (!shows(y + 2) || !shows(bottom - 2)) faults.push(`out of view: ${alert.textContent}`);
     }
+    const blue = shown('button').filter((button) => button.matches('.bg-action, .bg-glow'));
+    if (blue.length > 1) faults.push(`blue buttons: ${blue.map((one) => one.ariaLabel)}`);
     if (document.body.innerText.includes('[missing')) faults.push('missing words');
     return faults;
 }

@@ -71,3 +71,10 @@ for (const [scheme, table] of Object.entries(colors)) {
         assert.deepEqual(faint, []);
     });
 }
+
+test('in the light theme a card, a field and a quiet button each have a ground of their own', () => {
+    const { page, card, field, quiet } = colors.light;
+    assert.equal(new Set([page, card, field, quiet]).size, 4);
+    const [red, , blue] = Buffer.from(quiet.slice(1), 'hex');
+    assert.ok(blue - red > 16, 'a grey button looks disabled');
+});

@@ -1,0 +1,81 @@
+/** Where things stand on the smallest phone and on a tablet. The tests run in order. */
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createCore } from '../../core/index.js';
+import grounds from '../../theme/person_colors.js';
+import { browsersForTests } from './browser.js';
+import { picture } from './samples.js';
+import { eventually } from './user.js';
+
+const browsers = await browsersForTests();
+const ana = await browsers.newUser({ viewport: { width: 320, height: 568 } });
+const { page } = ana;
+await ana.setUp('Ana');
+
+const boxesOf = (parts) =>
+    parts.evaluateAll((all) => all.map((one) => one.getBoundingClientRect().toJSON()));
+
+test('Home’s tabs keep the margin, and a card’s title is not broken', async () => {
+    await ana.tab('Encrypt');
+    const tabs = await boxesOf(page.getByRole('tab'));
+    assert.deepEqual([tabs[0].left, tabs[3].right, tabs[3].top].map(Math.round), [
+        16,
+        304,
+        Math.round(tabs[0].top),
+    ]);
+    const lines = await ana.text('Photos/Videos').evaluate((title) => {
+        const range = new Range();
+        range.selectNodeContents(title);
+        return range.getClientRects().length;
+    });
+    assert.equal(lines, 1);
+});
+
+test('a card’s QR code has a caption under it', async () => {
+    await ana.tab('Identities');
+    await ana.tap('Ana');
+    const code = await ana.find('img', 'QR code of the contact card').boundingBox();
+    const caption = await ana
+        .text('The other person scans this code with “Import card”.')
+        .boundingBox();
+    const gap = caption.y - (code.y + code.height);
+    assert.ok(gap >= 0 && gap < 32, `${gap}`);
+    await ana.tap('Back');
+});
+
+test('a person’s initial stands on the colour of their fingerprint', async () => {
+    const core = createCore();
+    for (const [name, initial, index] of [
+        ['“émile”', 'É', 2],
+        ['богдан', 'Б', 5],
+    ]) {
+        let keys;
+        do keys = core.generateKeys();
+        while (Buffer.from(keys.fingerprint, 'hex')[0] % grounds.length !== index);
+        await ana.addContact(core.encodeCard({ name, ...keys }));
+
+        const avatar = ana.find('button', new RegExp(`^${name}`)).locator('[data-initial]');
+        const drawn = await avatar.evaluate((letter) => [
+            getComputedStyle(letter, '::before').content,
+            getComputedStyle(letter.parentElement).backgroundColor,
+        ]);
+        const rgb = Buffer.from(grounds[index].slice(1), 'hex').join(', ');
+        assert.deepEqual(drawn, [`"${initial}"`, `rgb(${rgb})`]);
+    }
+});
+
+test('Decrypted’s four buttons take under a fifth of the screen', async () => {
+    await ana.decrypt(await ana.send(['1.jpg', '2.jpg', '3.jpg'].map(picture), 'Ana'));
+    for (const name of ['Save to Files', 'Save to Photos', 'Share', 'Discard']) {
+        const { y } = await ana.find('button', name).boundingBox();
+        assert.ok(568 - y < 568 / 5, name);
+    }
+});
+
+test('results stand in one column on a phone, and in two on a tablet', async () => {
+    const columns = async () =>
+        new Set((await boxesOf(page.getByTestId('opened'))).map(({ left }) => left)).size;
+    assert.equal(await columns(), 1);
+    await page.setViewportSize({ width: 820, height: 1180 });
+    await eventually(async () => assert.equal(await columns(), 2));
+});
