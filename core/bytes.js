@@ -14,6 +14,13 @@ export const fromUtf8 = (bytes) => new TextDecoder('utf-8', { ignoreBOM: true })
 /** A plain array of its own. `slice` would not do: on a Buffer it shares the memory. */
 export const copyOf = (bytes) => new Uint8Array(bytes);
 
+/**
+ * `subarray` for long views, with no negative positions. Hermes's own allocates and zeroes a buffer
+ * as long as the view and then drops it, which costs more than to encrypt those bytes.
+ */
+export const viewOf = (bytes, start, end) =>
+    new Uint8Array(bytes.buffer, bytes.byteOffset + start, Math.min(end, bytes.length) - start);
+
 export const isBytes = (value, length) => value instanceof Uint8Array && value.length === length;
 
 export const startsWith = (bytes, prefix) => equalBytes(bytes.subarray(0, prefix.length), prefix);

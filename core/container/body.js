@@ -1,3 +1,4 @@
+import { viewOf } from '../bytes.js';
 import { TAG_BYTES } from '../primitives.js';
 import { borrowExactly } from '../streams.js';
 import { PART } from './file_cipher.js';
@@ -31,8 +32,8 @@ export async function moveBody(direction, { engine, output, checkpoint, onBlock 
             convert(
                 first + at === chunks - 1 ? PART.lastChunk : PART.chunk,
                 first + at,
-                from.subarray(at * chunkIn, (at + 1) * chunkIn),
-                to.subarray(at * chunkOut, (at + 1) * chunkOut),
+                viewOf(from, at * chunkIn, (at + 1) * chunkIn),
+                viewOf(to, at * chunkOut, (at + 1) * chunkOut),
             );
         }
         onBlock(length);

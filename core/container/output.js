@@ -1,4 +1,4 @@
-import { NO_BYTES } from '../bytes.js';
+import { NO_BYTES, viewOf } from '../bytes.js';
 
 const MIN_BUFFER_BYTES = 16 * 1024;
 
@@ -21,7 +21,7 @@ export function createOutput(blockSize, append) {
 
     async function flush() {
         await writing;
-        writing = write(buffer.subarray(0, used), pending);
+        writing = write(viewOf(buffer, 0, used), pending);
         // A failure is for whoever awaits it later, and not an unhandled rejection.
         writing.catch(ignore);
         flushed += used;
@@ -40,7 +40,7 @@ export function createOutput(blockSize, append) {
                 if (buffer.length < wanted) buffer = new Uint8Array(wanted);
             }
             used += length;
-            return buffer.subarray(used - length, used);
+            return viewOf(buffer, used - length, used);
         },
 
         /** If `work` is a promise, the bytes reserved last are appended only once it succeeds. */

@@ -1,5 +1,5 @@
 // Reads all of a container but its bodies, to learn what it holds and where it ends.
-import { concatBytes, fromBigEndian, isZero, NO_BYTES } from '../bytes.js';
+import { concatBytes, fromBigEndian, isZero, NO_BYTES, viewOf } from '../bytes.js';
 import { assertIntact } from '../errors.js';
 import { MAX_FILE_BYTES, MAX_ITEMS } from '../limits.js';
 import { HASH_BYTES } from '../primitives.js';
@@ -7,6 +7,7 @@ import { borrowExactly } from '../streams.js';
 import { PART } from './file_cipher.js';
 import {
     bodyLength,
+    CHUNK_BYTES,
     chunkCount,
     FRAME_TYPE,
     MAX_PADDING_BYTES,
@@ -89,8 +90,11 @@ export async function walk({ cursor, header, cipher, digest, checkpoint }) {
     async function openTrailer(record, length) {
         assertIntact(length >= shortestTrailer && length <= shortestTrailer + MAX_PADDING_BYTES);
         const trailer = await cipher.open(record, PART.trailer, await cursor.take(length));
-        await checkpoint();
-        assertIntact(isZero(trailer.subarray(HASH_BYTES * recipientCount)));
+        // A megabyte of padding is too long to look through in one stretch on Hermes.
+        for (let at = HASH_BYTES * recipientCount; at < trailer.length; at += CHUNK_BYTES) {
+            await checkpoint();
+            assertIntact(isZero(viewOf(trailer, at, at + CHUNK_BYTES)));
+        }
         return { items, size, proofs: trailer.slice(0, HASH_BYTES * recipientCount) };
     }
 

@@ -1,4 +1,4 @@
-import { clean, concatBytes, copyOf, hexToBytes } from '../bytes.js';
+import { clean, concatBytes, copyOf, hexToBytes, viewOf } from '../bytes.js';
 import { KEY_BYTES, TAG_BYTES } from '../primitives.js';
 import { timerTask } from './pacer.js';
 
@@ -33,7 +33,7 @@ function aesGcm(nodeCrypto, key) {
             const decipher = nodeCrypto.createDecipheriv(algorithm, key, nonce, options);
             if (associatedData) decipher.setAAD(associatedData);
             decipher.setAuthTag(sealed.subarray(-TAG_BYTES));
-            const plaintext = decipher.update(sealed.subarray(0, -TAG_BYTES));
+            const plaintext = decipher.update(viewOf(sealed, 0, sealed.length - TAG_BYTES));
             try {
                 decipher.final();
                 output.set(plaintext);
@@ -68,7 +68,7 @@ function x25519(nodeCrypto, secret, point) {
 export function nodeStyleEngine(nodeCrypto) {
     return {
         name: 'node',
-        chunksPerBlock: 8,
+        chunksPerBlock: 16,
         nextTask: timerTask,
         aesGcm: (key) => aesGcm(nodeCrypto, key),
         sha256: (bytes) => nodeCrypto.createHash('sha256').update(bytes).digest(),

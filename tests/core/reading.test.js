@@ -195,7 +195,7 @@ test('every byte of a proof counts', async () => {
 test('a trailer holds whole proofs, then up to 1 MiB of zeros and nothing else', async () => {
     await assertCode(() => decryptBytes(core, referenceV2([ITEM], { zeros: 2 ** 20 })), 'accepted');
     for (const zeros of [2 ** 20 + 1, -1]) await refusedAtOnce(referenceV2([ITEM], { zeros }));
-    for (const zeros of [1, 7, 64, 1001]) {
+    for (const zeros of [1, 7, 64, 1001, 2 ** 16, 2 ** 16 + 1, 2 ** 20]) {
         for (const at of [32, -1]) {
             await refusedAtOnce(
                 referenceV2([ITEM], { zeros, trailer: (bytes) => flipped(bytes, at) }),
