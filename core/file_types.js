@@ -21,3 +21,5 @@ export function kindOf(type) {
     if (type?.startsWith('image/')) return 'photo';
     return type?.startsWith('video/') ? 'video' : 'file';
 }
+
+export const isPhotoOrVideo = (type) => kindOf(type) !== 'file';

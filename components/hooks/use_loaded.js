@@ -6,11 +6,11 @@ export default function useLoaded(load) {
 
     useEffect(() => {
         let wanted = true;
-        const loading = load().catch(() => null);
-        loading.then((value) => wanted && setLoaded({ load, value }));
+        load()
+            .catch(() => null)
+            .then((value) => wanted && setLoaded({ load, value }));
         return () => {
             wanted = false;
-            loading.then((value) => value?.release?.());
         };
     }, [load]);
 

@@ -1,6 +1,6 @@
 import types from 'mime';
 
-import { BINARY_TYPE, kindOf, stemOf } from '../../core/file_types.js';
+import { BINARY_TYPE, stemOf } from '../../core/file_types.js';
 
 export const SIGNATURE_BYTES = 12;
 
@@ -15,8 +15,6 @@ const SIGNATURES = [
     { offset: 4, text: 'ftypheix', mime: 'image/heic' },
     { offset: 4, text: 'ftypqt  ', mime: 'video/quicktime' },
 ];
-
-export const isMedia = (mime) => kindOf(mime) !== 'file';
 
 /** `stem` with the extension of `mime`, or alone if the type says nothing. */
 export function nameFor(stem, mime) {

@@ -93,6 +93,9 @@ export default {
         };
     },
 
+    /** A phone's library is the system's, and the app keeps none of it. */
+    forget() {},
+
     openSettings: () => quietly(openSettings),
 
     albums: () =>

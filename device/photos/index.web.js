@@ -51,6 +51,11 @@ export default {
         listeners.forEach((listener) => listener());
     },
 
+    forget() {
+        library.clear();
+        newestFirst = [];
+    },
+
     onChange(listener) {
         listeners.add(listener);
         return () => listeners.delete(listener);

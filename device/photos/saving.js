@@ -2,10 +2,10 @@ import { File } from 'expo-file-system';
 import { Asset } from 'expo-media-library';
 import { Platform } from 'react-native';
 
-import { extensionOf, stemOf, typeOf } from '../../core/file_types.js';
+import { extensionOf, isPhotoOrVideo, stemOf, typeOf } from '../../core/file_types.js';
 import { CodedError, shortenName } from '../../core/index.js';
 import { lacksRoomFor, slotOf, underOwnNames, writeFailure } from '../files/areas';
-import { isMedia, nameFor } from '../files/file_types';
+import { nameFor } from '../files/file_types';
 import { requireSaving } from './access';
 
 /** Android finds no extension, and so no type, in a URI that holds one of these. */
@@ -17,7 +17,7 @@ const MAX_NAME_BYTES = 226;
 /** Both libraries take the type from the extension, and Android only from a lower-case one. */
 function libraryName({ name, mime }) {
     const plain = name.replace(CONFUSING_CHARACTERS, '_');
-    const typed = isMedia(typeOf(plain))
+    const typed = isPhotoOrVideo(typeOf(plain))
         ? `${stemOf(plain)}.${extensionOf(plain)}`
         : nameFor(plain, mime);
     return shortenName(typed, MAX_NAME_BYTES);

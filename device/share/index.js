@@ -75,6 +75,7 @@ export default {
             await (onAndroid ? saveToFolder : exportToFiles)(items, onSaved, signal);
         }),
 
+    hasSheetFor: () => true,
     opensSheetToSave: true,
 
     /** Android grants a folder, but neither Downloads itself nor the top of the storage. */

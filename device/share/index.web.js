@@ -17,6 +17,11 @@ const saveToFiles = (items, onSaved, signal) =>
         }
     });
 
+const hasSheetFor = (items) =>
+    Boolean(navigator.canShare) &&
+    items.length <= SHEET_FILES &&
+    items.reduce((sum, { size }) => sum + size, 0) <= SHEET_BYTES;
+
 /** 'shared', 'dismissed', or null if the browser has none for this. */
 async function throughSheet(data) {
     if (!navigator.canShare?.(data)) return null;
@@ -30,12 +35,12 @@ async function throughSheet(data) {
 export default {
     lingerMs: 0,
     opensSheetToSave: false,
+    hasSheetFor,
     saveToFiles,
 
     files: (items) =>
         failingAs('share_failed', async () => {
-            const bytes = items.reduce((sum, { size }) => sum + size, 0);
-            if (navigator.canShare && items.length <= SHEET_FILES && bytes <= SHEET_BYTES) {
+            if (hasSheetFor(items)) {
                 const files = await Promise.all(items.map((item) => fileOf(item, item.mime)));
                 const shared = await throughSheet({ files });
                 if (shared !== null) return shared;

@@ -61,7 +61,7 @@ function TickAll({ ready }) {
             className="min-h-[44px] flex-row items-center gap-3 pr-3"
         >
             <Label kind="heading" className="flex-1">
-                {`${count} · ${size(totalSize(ticked))}`}
+                {ticked.length ? `${count} · ${size(totalSize(ticked))}` : count}
             </Label>
             <Icon
                 name={isAll ? 'checkbox-marked' : some}

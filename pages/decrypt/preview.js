@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import useLoaded from '../../components/hooks/use_loaded';
 import LongText from '../../components/layout/long_text';
@@ -9,7 +9,7 @@ import Picture from '../../components/pictures/picture';
 import { pictureKey, previewError } from '../../components/pictures/use_picture';
 import { previewKindOf } from '../../services/jobs/previews.js';
 
-const HEIGHT = 280;
+const MIN_HEIGHT = 280;
 
 function NoPreview({ error }) {
     return <Note icon="eye-off-outline">{useWords().error(error).message}</Note>;
@@ -17,6 +17,7 @@ function NoPreview({ error }) {
 
 function PicturePreview({ item }) {
     const { t } = useWords();
+    const height = Math.max(MIN_HEIGHT, Math.round(useWindowDimensions().height * 0.45));
     const [width, setWidth] = useState(0);
     const [{ shape, error }, setOutcome] = useState({});
 
@@ -26,12 +27,12 @@ function PicturePreview({ item }) {
             testID="picture-frame"
             {...(shape && { accessible: true, role: 'img', 'aria-label': t('decrypt.preview') })}
             className="items-center justify-center overflow-hidden rounded-lg bg-page"
-            style={{ height: HEIGHT }}
+            style={{ height }}
             onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}
         >
             {!shape && <Spinner />}
             {width > 0 && (
-                <Picture large item={item} width={width} height={HEIGHT} onOutcome={setOutcome} />
+                <Picture large item={item} width={width} height={height} onOutcome={setOutcome} />
             )}
         </View>
     );

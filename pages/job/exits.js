@@ -8,6 +8,7 @@ import FolderNote from '../../components/layout/folder_note';
 import Label from '../../components/layout/label';
 import Spinner from '../../components/layout/spinner';
 import {
+    endsOnConfirming,
     nextStep,
     nextToSend,
     suitsPhotos,
@@ -26,19 +27,17 @@ function ShareQuestion({ state }) {
     const { job, sending } = useApp();
     const { t } = useWords();
     if (!unconfirmedIn(state).length) return null;
-    const isLast =
-        state.direction === 'encrypt' &&
-        state.outputs.every(({ marks }) => marks.length > 0) &&
-        state.inputs.every(({ status }) => status === 'done');
+    const isLast = endsOnConfirming(state);
 
     async function confirm() {
-        await sending.confirmShare();
+        await sending.answerShare(true);
         if (isLast) await job.close();
     }
 
     return (
         <View className="flex-row flex-wrap items-center justify-end">
             <Label className="grow basis-32">{t('result.didItGo')}</Label>
+            <Button kind="link" label={t('common.no')} onPress={() => sending.answerShare(false)} />
             <Button
                 kind="link"
                 icon="check"
@@ -70,8 +69,12 @@ export default function Exits({ state, action }) {
     const { sending, library } = useApp();
     const { t } = useWords();
     const navigation = useNavigation();
-    const isLong = useStore(sending.progress, (progress) => progress.isLong);
-    if (isLong && state.sending && state.sending !== 'share') return <LongSave />;
+    // A share that has got part of the way is a browser's downloads.
+    const isLong = useStore(
+        sending.progress,
+        (now) => now.isLong && (state.sending !== 'share' || now.done > 0),
+    );
+    if (isLong && state.sending) return <LongSave />;
 
     const ready = withStatus(state.outputs, 'ready');
     const holdsPlaintext = state.direction === 'decrypt' && ready.length > 0;
@@ -105,7 +108,7 @@ export default function Exits({ state, action }) {
                 />
             )}
             <ShareQuestion state={state} />
-            <View className="flex-row gap-2">
+            <View className="flex-row gap-1 min-[360px]:gap-2">
                 {ready.length > 0 && ways.filter(Boolean).map(exit)}
                 <Button
                     compact={ready.length > 0}

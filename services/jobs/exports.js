@@ -4,22 +4,39 @@ import { BINARY_TYPE } from '../../core/file_types.js';
 const TEXT_SHEET_MS = 1000;
 // Android's chooser closes, and the app is in front for a moment before the chosen one is.
 const TARGET_START_MS = 3000;
+const PROMPT_MS = 3000;
 
 /**
  * The system's ways out of the app, with the auto-lock excused while their sheets are up. A share
  * resolves to 'shared', 'dismissed' or 'unknown'.
  */
-export function createExports({ share, tempFiles, autoLock }) {
-    /** Runs `save(items, onSaved, signal)`. Any sheet is down by the time that a file is saved. */
-    async function saving(save, items, onSaved, signal) {
-        if (!share.opensSheetToSave) return save(items, onSaved, signal);
-        let whole;
-        const begin = (resolve, reject) => {
-            whole = save(items, (item) => resolve(onSaved(item)), signal);
-            whole.then(resolve, reject);
-        };
-        await autoLock.excuse(() => new Promise(begin));
-        return whole;
+export function createExports({ share, photos, tempFiles, autoLock }) {
+    /** For a save that begins with the system's prompt, if any, and then goes on in the app. */
+    function afterPrompt(save) {
+        if (share.opensSheetToSave) autoLock.excuse(() => {}, PROMPT_MS);
+        return save();
+    }
+
+    function saveToFiles(items, onSaved, signal) {
+        const save = () => share.saveToFiles(items, onSaved, signal);
+        const isAllSheet = share.opensSheetToSave && !share.asksForFolder;
+        return isAllSheet ? autoLock.excuse(save) : afterPrompt(save);
+    }
+
+    /** One file that the library refuses does not hold up the others. */
+    async function saveEachToPhotos(items, onSaved, signal) {
+        let failure;
+        for (const item of items) {
+            if (signal.aborted) break;
+            try {
+                await photos.save(item);
+                onSaved(item);
+            } catch (error) {
+                if (error?.code === 'photos_denied') throw error;
+                failure ??= error;
+            }
+        }
+        if (failure) throw failure;
     }
 
     function sharing(items, { title, isPlaintext }) {
@@ -38,7 +55,8 @@ export function createExports({ share, tempFiles, autoLock }) {
         });
 
     return {
-        saving,
+        saveToFiles,
+        saveToPhotos: (...args) => afterPrompt(() => saveEachToPhotos(...args)),
         sharing,
 
         shareText: (text, title) =>
@@ -52,7 +70,7 @@ export function createExports({ share, tempFiles, autoLock }) {
             const item = await writeSmallFile(file);
             let saved = false;
             try {
-                await saving(share.saveToFiles, [item], () => (saved = true));
+                await saveToFiles([item], () => (saved = true));
             } finally {
                 await tempFiles.remove(item);
             }

@@ -1,4 +1,4 @@
-import { kindOf, typeOf } from '../../core/file_types.js';
+import { isPhotoOrVideo, typeOf } from '../../core/file_types.js';
 import {
     CodedError,
     MAX_ARMOR_LENGTH,
@@ -31,7 +31,8 @@ export async function withSource(files, item, task, signal) {
     }
 }
 
-const startOf = (source, length) => readRange(source, 0, Math.min(length, source.size));
+/** A source's first `length` bytes, or all of them if it has fewer. */
+export const startOf = (source, length) => readRange(source, 0, Math.min(length, source.size));
 
 const decode = (bytes) => new TextDecoder().decode(bytes);
 
@@ -58,7 +59,7 @@ export async function identify(source) {
     const isBinary = decode(head).includes(ZEROS);
     const text = decode(isBinary ? head : await startOf(source, MAX_ARMOR_LENGTH));
     if (!isText(text)) {
-        const isMedia = kindOf(typeOf(source.name, source.mime)) !== 'file';
+        const isMedia = isPhotoOrVideo(typeOf(source.name, source.mime));
         return { type: null, form: isMedia ? 'media' : 'binary' };
     }
     const textType = identifyText(text);

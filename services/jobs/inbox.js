@@ -14,6 +14,8 @@ export function createInbox({ files, vault, session, job, messages, tempFiles })
     const store = createStore(() => ({ waiting: [], receiving: false }));
     const inTurn = createTurns();
     let nextId = 1;
+    let erasures = 0;
+    let erasuresAtIntake = 0;
 
     const isUnlocked = () => session.store.getState().unlocked;
     const change = (edit) => store.setState(({ waiting }) => ({ waiting: edit(waiting) }));
@@ -26,7 +28,7 @@ export function createInbox({ files, vault, session, job, messages, tempFiles })
     }
 
     /** Routes by content, never by name or type. */
-    async function sort({ items, texts }) {
+    async function sort({ items, texts }, isUnwanted) {
         const jobs = { decrypt: [], encrypt: [] };
         const others = texts.map((text) => ({
             type: (text.length <= MAX_ARMOR_LENGTH && identifyText(text)) || 'text',
@@ -42,14 +44,16 @@ export function createInbox({ files, vault, session, job, messages, tempFiles })
                 jobs[found.type ? 'decrypt' : 'encrypt'].push(item);
             }
         }
+        if (isUnwanted()) return tempFiles.removeAll(items);
         const filled = Object.entries(jobs).filter(([, list]) => list.length);
         enqueue([...filled.map(([type, list]) => ({ type, items: list })), ...others]);
     }
 
     /** Whether `arrival` can be opened now without taking unfinished work off the screen. */
     function canOpen({ type }) {
-        const { phase } = job.store.getState();
-        if (type === 'text' && messages.store.getState().result) return false;
+        const { phase, question } = job.store.getState();
+        const { result, delivery } = messages.store.getState();
+        if (question || (type === 'text' && (result || delivery === 'unknown'))) return false;
         // The identity that it is for may be about to be restored.
         if (type === 'decrypt' && !vault.document().identities.length) return false;
         return !phase || (phase === 'choosing' && ['encrypt', 'card', 'backup'].includes(type));
@@ -72,9 +76,8 @@ export function createInbox({ files, vault, session, job, messages, tempFiles })
 
     // Whoever erases the vault must not get its owner's files. A backup is what they need next.
     vault.onErase(() => {
-        const { waiting } = store.getState();
+        erasures += 1;
         change((all) => all.filter(({ type }) => type === 'backup'));
-        return tempFiles.removeAll(waiting.flatMap(({ items }) => items ?? []));
     });
 
     // Not from inside the change that made way for it.
@@ -86,8 +89,17 @@ export function createInbox({ files, vault, session, job, messages, tempFiles })
         store,
         dismiss,
         canOpen,
-        receive: (delivery) => inTurn(() => sort(delivery)),
-        setReceiving: (receiving) => store.setState({ receiving }),
+
+        /** What was on its way in when the vault was erased belonged to the owner before. */
+        receive(delivery) {
+            const before = store.getState().receiving ? erasuresAtIntake : erasures;
+            return inTurn(() => sort(delivery, () => erasures !== before));
+        },
+
+        setReceiving(receiving) {
+            if (!store.getState().receiving) erasuresAtIntake = erasures;
+            store.setState({ receiving });
+        },
 
         /** Hands picked items to the job, or keeps them if a lock or other work came during the pick. */
         async deliver(type, items) {

@@ -1,9 +1,7 @@
 import { CodedError, MAX_FILE_BYTES } from '../../core/index.js';
-import { visibleName } from '../names.js';
 import { audienceActions } from '../people/audience.js';
+import { repeatsIn, withPredecessors } from './repicking.js';
 import { idsOf, isHandedOut, withStatus } from './job_facts.js';
-
-const keyOf = ({ key, uri }) => key ?? uri;
 
 /** Why an item cannot be worked on, if that is known before it is opened. */
 function problemWith(item, direction) {
@@ -21,29 +19,28 @@ export function createJob({ jobStore, runner, sending, screen, vault, session, t
     });
     let nextId = 0;
 
-    /** Notes each item once. One that is picked again may have changed, and takes its old place. Gives the spare items. */
+    /** Notes each item once, and gives the items that are then spare. */
     function add(items) {
-        const { inputs, direction } = current();
-        const byKey = new Map(inputs.map((input) => [keyOf(input.item), input]));
-        const vacant = inputs.filter(({ status, item }) => status === 'stale' || item.problem);
-        const vacantByName = new Map(vacant.map((input) => [input.name, input]));
+        const { inputs, outputs, direction } = current();
+        const hasOutputs = new Set(outputs.flatMap(({ inputIds }) => inputIds));
         const spare = [];
+        const replaced = [];
 
-        for (const item of items) {
-            const name = visibleName(item.name);
-            const before = (keyOf(item) && byKey.get(keyOf(item))) || vacantByName.get(name);
+        for (const { item, name, before } of withPredecessors(items, inputs)) {
             const isDone = before?.status === 'done';
             if (before && before.item.uri !== item.uri) spare.push(isDone ? item : before.item);
             if (isDone) continue;
 
-            const input = { id: before?.id ?? nextId++, name, size: item.size, item };
-            byKey.set(keyOf(item), input);
-            vacantByName.delete(name);
-            note('inputAdded', { input });
+            // A container that is picked again may hold other items by now.
+            const keepsPlace = before && !hasOutputs.has(before.id);
+            if (before && !keepsPlace) replaced.push(before.id);
+            const id = keepsPlace ? before.id : nextId++;
+            note('inputAdded', { input: { id, name, size: item.size, item } });
             const problem = problemWith(item, direction);
-            if (problem) note('inputsFailed', { ids: [input.id], error: new CodedError(problem) });
+            if (problem) note('inputsFailed', { ids: [id], error: new CodedError(problem) });
         }
-        return spare;
+        note('inputsRemoved', { ids: replaced });
+        return [...spare, ...repeatsIn(items)];
     }
 
     async function close() {
@@ -120,8 +117,9 @@ export function createJob({ jobStore, runner, sending, screen, vault, session, t
         /** Goes on after `question`: to do what fits, or with shared files deleted if they `arrived`. */
         doWhatFits: () => runner.run({ whatFits: true, arrived: false }),
         async answerArrival(arrived) {
-            if (arrived) await sending.confirmShare();
-            await runner.run({ arrived });
+            const { again } = current().question ?? {};
+            if (arrived) await sending.answerShare(true);
+            await runner.run({ arrived, again });
         },
         dismissQuestion: () => dispatch('questionDismissed'),
 

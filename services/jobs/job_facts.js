@@ -18,11 +18,20 @@ export const hasGone = ({ marks }) => marks.some((mark) => mark !== 'offered');
 /** Whether another app may be reading an output's file. */
 export const isHandedOut = ({ marks }) => marks.includes('share') || marks.includes('offered');
 
-/** The outputs of which nobody has said yet whether their share went through. */
-export const unconfirmedIn = ({ outputs }) =>
-    withStatus(outputs, 'ready').filter(
-        ({ marks }) => marks.includes('offered') && !marks.includes('share'),
+/** The outputs that the user is asked about: did their share go through? */
+export function unconfirmedIn({ outputs, unconfirmed }) {
+    const ids = new Set(unconfirmed);
+    return withStatus(outputs, 'ready').filter(
+        ({ id, marks }) => ids.has(id) && !marks.includes('share'),
     );
+}
+
+/** Whether a yes to that question leaves nothing to do or to lose. */
+export const endsOnConfirming = (job) =>
+    job.direction === 'encrypt' &&
+    job.outputs.filter((output) => !hasGone(output)).length ===
+        unconfirmedIn(job).filter((output) => !hasGone(output)).length &&
+    job.inputs.every(({ status }) => status === 'done');
 
 /**
  * What the main button for `way` sends. Of decrypted files, the ticked ones. Of encrypted files,
@@ -60,8 +69,9 @@ export function lossOnLeaving({ direction, phase, inputs, outputs }) {
 }
 
 /** Whether the user has done all that can be done with a job. */
-export const isDealtWith = ({ phase, sending, inputs, outputs }) =>
-    phase === 'stopped' &&
-    !sending &&
-    outputs.every(hasGone) &&
-    inputs.every(({ status }) => status === 'done' || status === 'refused');
+export const isDealtWith = (job) =>
+    job.phase === 'stopped' &&
+    !job.sending &&
+    !lossOnLeaving(job) &&
+    job.outputs.every(hasGone) &&
+    job.inputs.every(({ status }) => status === 'done' || status === 'refused');

@@ -26,22 +26,28 @@ export const NO_JOB = {
     repeating: false,
     /** Whether the last run met a full disk. */
     ranOutOfSpace: false,
-    /** What must be answered before a run: `{ about: 'space', needed, free }` or `{ about: 'arrival' }`. */
+    /** What must be answered before a run: `{ about: 'space', needed, free }` or `{ about: 'arrival', again }`. */
     question: null,
     /** The way that outputs are leaving now, if they are. */
     sending: null,
+    /** The outputs of the last share, if the user has yet to say whether it went through. */
+    unconfirmed: [],
 };
 
 // Any other code is a verdict on the item itself, and would be given again.
-const PASSING = /^(source_unreadable|write_failed|disk_full|no_space|vault_corrupt|cancelled)$/;
+const PASSING =
+    /^(source_unreadable|in_cloud|write_failed|disk_full|no_space|vault_corrupt|cancelled)$/;
 
 function statusAfter({ code }, item) {
-    if (code === 'source_changed') return 'stale';
-    const mayPass = !item.problem && (typeof code !== 'string' || PASSING.test(code));
-    return mayPass ? 'failed' : 'refused';
+    if (code === 'source_changed' || item.problem) return 'stale';
+    return typeof code !== 'string' || PASSING.test(code) ? 'failed' : 'refused';
 }
 
 const WAITING = { status: 'waiting', error: null };
+
+const withMark =
+    (mark) =>
+    ({ marks }) => ({ marks: [...new Set([...marks, mark])] });
 
 const EVENTS = {
     opened: (_, { direction }) => ({
@@ -56,8 +62,12 @@ const EVENTS = {
         inputs.put({ ...input, ...WAITING });
     },
 
-    inputsRemoved({ inputs }, { ids }) {
+    /** What could only be brought back from them goes too. */
+    inputsRemoved({ inputs, outputs }, { ids }) {
         ids.forEach(inputs.remove);
+        for (const { id, status, inputIds } of outputs.rows()) {
+            if (status !== 'ready' && !inputs.get(inputIds[0])) outputs.remove(id);
+        }
     },
 
     inputsFailed({ inputs }, { ids, error }) {
@@ -107,14 +117,21 @@ const EVENTS = {
         for (const id of ids) outputs.change(id, () => ({ ticked }));
     },
 
-    sendingStarted: (_, { way }) => ({ sending: way }),
+    sendingStarted: (_, { way }) => ({ sending: way, ...(way === 'share' && { unconfirmed: [] }) }),
+
+    shareOffered({ outputs }, { ids }) {
+        ids.forEach((id) => outputs.change(id, withMark('offered')));
+        return { unconfirmed: ids };
+    },
+
+    shareAnswered: () => ({ unconfirmed: [] }),
 
     outputRenamed({ outputs }, { id, file }) {
         outputs.change(id, () => ({ file }));
     },
 
     outputSent({ outputs }, { id, mark }) {
-        outputs.change(id, ({ marks }) => ({ marks: [...new Set([...marks, mark])] }));
+        outputs.change(id, withMark(mark));
     },
 
     outputsFreed({ outputs }, { ids }) {

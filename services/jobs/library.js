@@ -1,13 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 import { CodedError } from '../../core/index.js';
 import { createTurns } from '../in_turn.js';
+import { inSlices } from '../slices.js';
 import { createListing } from './library_days.js';
 import { createTicks } from './library_ticks.js';
 
 const EVERYTHING = { albumId: null, type: 'all' };
 
 const ASSETS_AT_ONCE = 16;
-const SLICE_MS = 20;
 
 /**
  * Browsing the photo library and choosing from it. The ticks live here, so they outlive a lock.
@@ -45,23 +45,26 @@ export function createLibrary({ photos, job, inbox, autoLock, vault }) {
 
     async function itemsFor(assets, assertWanted) {
         const items = [];
-        let sliceStart = Date.now();
-        store.setState({ preparing: { count: 0, total: assets.length } });
-        for (let count = 0; count < assets.length; count += ASSETS_AT_ONCE) {
-            if (Math.abs(Date.now() - sliceStart) >= SLICE_MS) {
-                store.setState({ preparing: { count, total: assets.length } });
-                await new Promise((resolve) => setTimeout(resolve));
-                sliceStart = Date.now();
-            }
-            const batch = assets.slice(count, count + ASSETS_AT_ONCE);
-            const found = (await Promise.all(batch.map(photos.toItems))).flat();
-            items.push(...found.map((item) => ({ ...item, fromLibrary: true })));
+        const total = assets.length;
+        const starts = Array.from(
+            { length: Math.ceil(total / ASSETS_AT_ONCE) },
+            (_, at) => at * ASSETS_AT_ONCE,
+        );
+        const show = (count) => store.setState({ preparing: { count, total } });
+        async function prepare(start) {
+            const found = await Promise.all(
+                assets.slice(start, start + ASSETS_AT_ONCE).map(photos.toItems),
+            );
+            items.push(...found.flat().map((item) => ({ ...item, fromLibrary: true })));
             assertWanted();
         }
+        show(0);
+        await inSlices(starts, prepare, show);
         return items;
     }
 
     vault.onErase(reset);
+    vault.onErase(() => photos.forget());
 
     return {
         store,

@@ -42,7 +42,8 @@ export function createMessages({ core, vault, session }) {
     const audience = audienceActions({
         vault,
         read: () => state().audience,
-        write: (choice) => set({ audience: choice }),
+        // For other people, it has yet to go out.
+        write: (choice) => set({ audience: choice, delivery: null }),
     });
     // The draft as it was last encrypted, until it is edited.
     let sealed = null;
@@ -117,6 +118,9 @@ export function createMessages({ core, vault, session }) {
                 set({ delivery: outcome });
             }
         },
+
+        /** The user's word on a share that the system could not confirm. */
+        answerDelivery: (wentThrough) => set({ delivery: wentThrough ? 'shared' : null }),
 
         backToDraft: () => (state().draft ? set({ result: null }) : discard()),
 

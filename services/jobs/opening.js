@@ -19,8 +19,7 @@ function createProvisional({ files, tempFiles }, isWanted) {
 
     async function finishOpen() {
         if (!open) return;
-        const { sink, index, meta } = open;
-        const name = safeFileName(meta.name);
+        const { sink, index, name, meta } = open;
         const file = await sink.finish('item', typeOf(name, meta.mime));
         written.push({ index, name, file, isMessage: meta.kind === 'text' });
         open = null;
@@ -29,8 +28,9 @@ function createProvisional({ files, tempFiles }, isWanted) {
     return {
         async sinkFor(meta, index) {
             await finishOpen();
-            if (!isWanted(index)) return NOWHERE;
-            open = { sink: await tempFiles.create('plain'), index, meta };
+            const name = safeFileName(meta.name);
+            if (!isWanted({ index, name })) return NOWHERE;
+            open = { sink: await tempFiles.create('plain'), index, name, meta };
             return open.sink;
         },
 
@@ -54,9 +54,10 @@ function createProvisional({ files, tempFiles }, isWanted) {
 async function openInput(app, { input, repeats, keys }, run) {
     const { core, files } = app;
     const { meter, signal } = run;
-    const idAt = (index) => `${input.id}/${index}`;
+    // With the name in it, an item of a container that was swapped unnoticed takes no other's row.
+    const idOf = ({ index, name }) => `${input.id}/${index}/${name}`;
     const wanted = repeats && new Set(repeats.map(({ id }) => id));
-    const provisional = createProvisional(app, (index) => !wanted || wanted.has(idAt(index)));
+    const provisional = createProvisional(app, (entry) => !wanted || wanted.has(idOf(entry)));
 
     async function readContainer(source) {
         let started = 0;
@@ -75,7 +76,7 @@ async function openInput(app, { input, repeats, keys }, run) {
             },
             onProgress: (done) => meter.advance(done, started),
         });
-        const origin = { group: idAt(0), sender: { senderFingerprint, senderKnown } };
+        const origin = { group: `${input.id}`, sender: { senderFingerprint, senderKnown } };
         return { originAt: () => origin };
     }
 
@@ -92,7 +93,7 @@ async function openInput(app, { input, repeats, keys }, run) {
         }
         function originAt(index) {
             const { senderFingerprint, senderKnown } = outcomes[index];
-            return { group: idAt(index), sender: { senderFingerprint, senderKnown } };
+            return { group: `${input.id}/${index}`, sender: { senderFingerprint, senderKnown } };
         }
         return {
             originAt,
@@ -110,12 +111,11 @@ async function openInput(app, { input, repeats, keys }, run) {
     try {
         await refuseUncopied(files, input.item);
         const { originAt, unopened } = await withSource(files, input.item, read, signal);
-        const entries = await provisional.keep(({ name, index }) =>
-            run.numbered(name, idAt(index)),
-        );
-        const outputs = entries.map(({ index, file, isMessage }) => {
+        const entries = await provisional.keep((entry) => run.numbered(entry.name, idOf(entry)));
+        const outputs = entries.map((entry) => {
+            const { index, file, isMessage } = entry;
             const { name, mime, size } = file;
-            return { id: idAt(index), name, mime, size, file, isMessage, ...originAt(index) };
+            return { id: idOf(entry), name, mime, size, file, isMessage, ...originAt(index) };
         });
         return { outputs, unopened };
     } catch (error) {

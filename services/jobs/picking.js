@@ -1,6 +1,6 @@
 import { CodedError } from '../../core/index.js';
 import { identify, misfit, withSource } from './file_reading.js';
-import { measurePicture } from './picture_size.js';
+import { measureSource } from './picture_size.js';
 
 // A scan decodes the whole picture, at four bytes a pixel. This is over a phone's usual photo.
 const MAX_SCAN_PIXELS = 26e6;
@@ -22,7 +22,7 @@ export function createPicking({ picker, files, scanner, inbox, tempFiles, autoLo
 
     /** The text of the QR codes in a picture. */
     async function scan(item, found) {
-        const picture = await withSource(files, item, measurePicture).catch(() => null);
+        const picture = await withSource(files, item, measureSource).catch(() => null);
         if (!picture) throw misfit(found, 'card');
         const fits = picture.width * picture.height <= MAX_SCAN_PIXELS;
         const codes = fits ? await scanner.codesIn(item) : [];

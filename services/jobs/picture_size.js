@@ -1,5 +1,6 @@
 import { imageDimensionsFromData } from 'image-dimensions';
 import { CodedError } from '../../core/index.js';
+import { startOf } from './file_reading.js';
 
 // Past a phone's largest still, 16,384 x 12,288. Its formats can be decoded at a fraction of that.
 const CAMERA_PIXELS = 210e6;
@@ -50,3 +51,5 @@ export async function measurePicture(headOf) {
     if (width * height > limit) throw new CodedError('preview_too_large');
     return { type, width, height };
 }
+
+export const measureSource = (source) => measurePicture((length) => startOf(source, length));

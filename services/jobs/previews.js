@@ -1,8 +1,8 @@
 import { typeOf } from '../../core/file_types.js';
-import { CodedError, MAX_TEXT_BYTES, readRange } from '../../core/index.js';
+import { CodedError, MAX_TEXT_BYTES } from '../../core/index.js';
 import { createTurns } from '../in_turn.js';
-import { withSource } from './file_reading.js';
-import { measurePicture } from './picture_size.js';
+import { startOf, withSource } from './file_reading.js';
+import { measurePicture, measureSource } from './picture_size.js';
 
 const TEXT_EXCERPT_BYTES = 4096;
 const MAX_PICTURE_BYTES = 100_000_000;
@@ -23,8 +23,6 @@ export function previewKindOf({ name, mime, size }) {
 const isInLibrary = ({ thumbnail }) => LIBRARY_ADDRESS.test(thumbnail);
 
 export const hasPicture = (item) => isInLibrary(item) || previewKindOf(item) === 'image';
-
-const startOf = (source, length) => readRange(source, 0, Math.min(length, source.size));
 
 function refuseManyBytes({ size }) {
     if (size > MAX_PICTURE_BYTES) throw new CodedError('preview_too_large');
@@ -63,7 +61,7 @@ export function createPreviews({ files }) {
         if (item.needsCopy) return measurePicture((length) => peek(item, length));
         return withSource(files, item, (source) => {
             refuseManyBytes(source);
-            return measurePicture((length) => startOf(source, length));
+            return measureSource(source);
         });
     }
 

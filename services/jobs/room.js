@@ -1,5 +1,7 @@
 import { CodedError } from '../../core/index.js';
-import { hasGone, idsOf, isHandedOut, withStatus } from './job_facts.js';
+import { hasGone, idsOf, isHandedOut, unconfirmedIn, withStatus } from './job_facts.js';
+
+const isShared = ({ marks }) => marks.includes('share');
 
 /** Measures the free space, and gives the check of a need against it: an error, or null. */
 export async function measureRoom(files) {
@@ -28,14 +30,17 @@ export function createRoom({ files, jobStore, tempFiles }) {
         async make(needed, { phase, arrived, whatFits }) {
             const lack = async () => (await measureRoom(files))(needed);
             const { ranOutOfSpace } = jobStore.current();
-            if (arrived) await Promise.all([free(held(isHandedOut)), tempFiles.removeShared()]);
+            if (arrived) await Promise.all([free(held(isShared)), tempFiles.removeShared()]);
             if (!ranOutOfSpace && !(await lack())) return null;
 
             const saved = held((output) => hasGone(output) && !isHandedOut(output));
             await free(saved);
             const lacking = await lack();
             const isStillShort = lacking || (ranOutOfSpace && !saved.length);
-            const hasShared = held(isHandedOut).length > 0 || tempFiles.holdsShared();
+            const unconfirmed = new Set(unconfirmedIn(jobStore.current()));
+            const hasShared =
+                held((one) => isShared(one) || unconfirmed.has(one)).length > 0 ||
+                tempFiles.holdsShared();
             if (isStillShort && hasShared && arrived === undefined) return { about: 'arrival' };
             if (!lacking || whatFits || phase !== 'choosing') return null;
             return { about: 'space', needed, free: lacking.free };

@@ -51,7 +51,7 @@ export function createRunner(app) {
         const job = current();
         if (controller || !job.phase || job.sending) return;
         const plan = PLANS[job.direction](app, job, again);
-        if (!plan.inputs.length) return;
+        if (!plan.inputs.length) return dispatch('questionDismissed');
         const { signal } = (controller = new AbortController());
         const meter = progress.track(plan.inputs);
         dispatch('runStarted', { repeating: again.length > 0 });
@@ -66,7 +66,8 @@ export function createRunner(app) {
         });
         if (signal.aborted) return;
         controller = null;
-        if (question) dispatch('questionRaised', { question, phase: job.phase });
+        if (question)
+            dispatch('questionRaised', { question: { ...question, again }, phase: job.phase });
         else dispatch('runEnded');
     }
 

@@ -29,6 +29,7 @@ async function sealAll({ core, files, tempFiles }, { inputs, sendAs, sender, rec
     const queue = inputs.map((input) => ({ input, entry: entryFor(input.item) })).reverse();
     // What a full disk has shown that there is no room for, whatever the system reports.
     let tooMany = Infinity;
+    let wasFull = false;
 
     /** Opens inputs one at a time, for as long as they belong in `container`. */
     async function* itemsOf(container) {
@@ -126,13 +127,18 @@ async function sealAll({ core, files, tempFiles }, { inputs, sendAs, sender, rec
         const container = { taken: [], length: 0, doneBytes: 0 };
         try {
             await write(container);
+            wasFull = false;
         } catch (error) {
             if (error.code === 'nothing_to_encrypt') return;
-            const isItemsFault = error === container.readFailure || error.code === 'source_changed';
-            if (isItemsFault) run.failed([container.taken.pop().input], error);
-            else if (error.code === 'disk_full' && container.taken.length)
-                tooMany = container.length;
-            else throw error;
+            if (error === container.readFailure || error.code === 'source_changed') {
+                run.failed([container.taken.pop().input], error);
+            } else if (error.code === 'disk_full' && container.taken.length) {
+                // The write that failed may reach far past the room, so small steps could be many.
+                tooMany = container.length / (wasFull ? 2 : 1);
+                wasFull = true;
+            } else {
+                throw error;
+            }
             // A writer never goes back: the container starts again, under a new key.
             for (const again of container.taken.reverse()) {
                 meter.rewind(again.input);

@@ -1,45 +1,29 @@
 import { createStore } from 'zustand/vanilla';
 import { inSlices } from '../slices.js';
-import { nextToSend, unconfirmedIn, withStatus } from './job_facts.js';
+import { idsOf, nextToSend, unconfirmedIn, withStatus } from './job_facts.js';
 
 const REDRAW_MS = 100;
 const LONG_MS = 500;
 
 /** Sends the job's outputs one of three ways: to 'files', to 'photos', or by 'share'. */
 export function createSending(app) {
-    const { files, share, photos, jobStore, vault, session, tempFiles, exports } = app;
+    const { files, share, jobStore, vault, session, tempFiles, exports } = app;
     const { current, note, dispatch } = jobStore;
     const progress = createStore(() => ({}));
     let controller = null;
 
-    /** One file that the library refuses does not hold up the others. */
-    async function saveToPhotos(items, onSaved, signal) {
-        let failure;
-        for (const item of items) {
-            if (signal.aborted) break;
-            try {
-                await photos.save(item);
-                onSaved(item);
-            } catch (error) {
-                if (error?.code === 'photos_denied') throw error;
-                failure ??= error;
-            }
-        }
-        if (failure) throw failure;
+    /** `save` may stop part-way; what it did not save is kept for another try. */
+    function saveWith(save, items, { outputs, signal, onGone }) {
+        const byItem = new Map(items.map((item, index) => [item, outputs[index]]));
+        return save(items, (item) => onGone([byItem.get(item)]), signal);
     }
 
-    /** `save` may stop part-way; what it did not save is kept for another try. */
-    const savingWith =
-        (save) =>
-        ({ outputs, signal, onGone }) => {
-            const byItem = new Map(outputs.map((one) => [{ ...one.file, name: one.name }, one]));
-            return exports.saving(
-                save,
-                [...byItem.keys()],
-                (item) => onGone([byItem.get(item)]),
-                signal,
-            );
-        };
+    const savingWith = (save) => (task) =>
+        saveWith(
+            save,
+            task.outputs.map(({ file, name }) => ({ ...file, name })),
+            task,
+        );
 
     /** A file's name is all that a carrier learns from it, so by default that is the hidden one. */
     async function underShareName({ id, name, hiddenName = name, file }) {
@@ -50,18 +34,20 @@ export function createSending(app) {
         return renamed;
     }
 
-    async function shareAll({ outputs, title, isPlaintext, onGone }) {
+    async function shareAll(task) {
+        const { outputs, title, isPlaintext, onGone } = task;
         const items = [];
         await inSlices(outputs, async (output) => items.push(await underShareName(output)));
+        // A browser with no sheet for them downloads them, for the user to attach.
+        if (!share.hasSheetFor(items)) return saveWith(exports.saveToFiles, items, task);
         const outcome = await exports.sharing(items, { title, isPlaintext });
         if (outcome === 'shared') onGone(outputs);
-        if (outcome === 'unknown')
-            outputs.forEach(({ id }) => note('outputSent', { id, mark: 'offered' }));
+        if (outcome === 'unknown') note('shareOffered', { ids: idsOf(outputs) });
     }
 
     const WAYS = {
-        files: savingWith((...args) => share.saveToFiles(...args)),
-        photos: savingWith(saveToPhotos),
+        files: savingWith(exports.saveToFiles),
+        photos: savingWith(exports.saveToPhotos),
         share: shareAll,
     };
 
@@ -77,7 +63,7 @@ export function createSending(app) {
                 removals.push(tempFiles.removeAll(copies));
                 return;
             }
-            note('outputsFreed', { ids: outputs.map(({ id }) => id) });
+            note('outputsFreed', { ids: idsOf(outputs) });
             const mayBeRead =
                 way === 'share' || outputs.some(({ marks }) => marks.includes('offered'));
             const remove = mayBeRead ? tempFiles.removeAfterShare : tempFiles.removeAll;
@@ -95,11 +81,11 @@ export function createSending(app) {
         cancel: () => controller?.abort(),
 
         /** The user's word stands for a share that the system could not confirm. */
-        async confirmShare() {
+        async answerShare(wentThrough) {
             const job = current();
             const removals = [];
-            afterGoing('share', job, removals)(unconfirmedIn(job));
-            current();
+            if (wentThrough) afterGoing('share', job, removals)(unconfirmedIn(job));
+            dispatch('shareAnswered');
             await Promise.all(removals);
         },
 

@@ -7,7 +7,7 @@ const PLAINTEXT_AREAS = ['plain', 'staging'];
  * The life of files in the app's own cache. A deletion that fails is not the user's problem to
  * solve: the next lock or launch sweeps again.
  */
-export function createTempFiles({ files, lifecycle, share: { lingerMs }, session }) {
+export function createTempFiles({ files, lifecycle, share: { lingerMs }, session, vault }) {
     const lingering = new Set();
     const shared = [];
     let sweeping = Promise.resolve();
@@ -45,6 +45,11 @@ export function createTempFiles({ files, lifecycle, share: { lingerMs }, session
         lingering.forEach((share) => clearTimeout(share.timer));
         lingering.clear();
         sweep(PLAINTEXT_AREAS);
+    });
+
+    vault.onErase(() => {
+        shared.length = 0;
+        return sweep(AREAS);
     });
 
     return {

@@ -183,3 +183,49 @@ test('a container waits until there is an identity that could open it', async ()
     await settle();
     assert.deepEqual([jobOf(app).direction, waitingIn(app)], ['decrypt', []]);
 });
+
+test('an arrival does not close a job that left a handed-over file unencrypted', async () => {
+    const app = await person();
+    await chooseForSelf(app, [
+        addFile(app.disk, 'huge', '', { owned: true, size: 2 ** 33 }),
+        addFile(app.disk, 'a', 'a'),
+    ]);
+    await app.job.start();
+    await app.sending.send('share');
+    await app.device.send({ items: [], texts: ['note'] });
+    assert.deepEqual(outcomes(app), ['too_large', 'done']);
+});
+
+test('erasing takes shared cards, the photos given to a page, and what was still coming in', async (t) => {
+    const app = await person();
+    const forget = t.mock.method(app.photos, 'forget');
+    await app.exports.shareFile({ name: 'Ana.dfcard', bytes: Buffer.from('card') });
+    app.inbox.setReceiving(true);
+    await app.vault.erase();
+    await app.device.send({ items: [addFile(app.disk, 'late', 'a', { owned: true })], texts: [] });
+    assert.deepEqual([waitingIn(app), app.disk.cache.size, forget.mock.callCount()], [[], 0, 1]);
+});
+
+test('text waits while a message may have gone out, and never joins one that has', async () => {
+    const app = await person();
+    await armor(app, 'for Bo');
+    app.messages.noteDelivery('unknown');
+    app.messages.backToDraft();
+    await app.device.send({ items: [], texts: ['for Chie'] });
+    await settle();
+    assert.equal(app.messages.store.getState().draft, 'for Bo');
+    app.messages.answerDelivery(true);
+    await settle();
+    const { draft, audience } = app.messages.store.getState();
+    assert.deepEqual([draft, audience.chosen], ['for Chie', []]);
+});
+
+test('a message that is being readdressed outlives a lock as a draft', async () => {
+    const app = await person();
+    await armor(app, 'hello');
+    app.messages.noteDelivery('shared');
+    app.messages.backToDraft();
+    app.messages.audience.toggle(identityOf(app).fingerprint);
+    app.session.lock();
+    assert.equal(app.messages.store.getState().draft, 'hello');
+});

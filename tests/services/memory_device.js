@@ -182,9 +182,10 @@ export function memoryDevice(disk, { realScrypt = false, lingerMs = 0 } = {}) {
             set: call('keystore.set', (value) => (disk.keystore = value)),
             delete: call('keystore.delete', () => (disk.keystore = null)),
         },
-        photos: { assetIdOf: () => null, save: call('photos.save', save) },
+        photos: { assetIdOf: () => null, forget() {}, save: call('photos.save', save) },
         share: {
             lingerMs,
+            hasSheetFor: () => true,
             opensSheetToSave: true,
             files: call('share.files', (items) => {
                 if (device.shareOutcome !== 'dismissed') disk.shared.push(items.map(contentOf));

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { createNumbering, safeFileName } from '../../services/jobs/file_names.js';
+import { containerName, createNumbering, safeFileName } from '../../services/jobs/file_names.js';
 import { typeOf } from '../../core/file_types.js';
 
 test('ordinary awkward names are left alone', () => {
@@ -30,8 +30,8 @@ test('a name cannot leave its folder or hide its extension', () => {
     assert.deepEqual(Object.keys(cases).map(safeFileName), Object.values(cases));
 });
 
-test('a long name keeps its extension', () => {
-    assert.match(safeFileName(`${'写'.repeat(300)}.jpeg`), /^写+\.jpeg$/);
+test('a long name loses its middle, and keeps its extension', () => {
+    assert.match(safeFileName(`a${'写'.repeat(300)}z.jpeg`), /^a写+…写+z\.jpeg$/);
 });
 
 test('clashes are numbered, whatever their case', () => {
@@ -73,7 +73,8 @@ test('fuzz: any names come out safe, distinct and short enough', (t) => {
             assert.equal(new Set(names.map((one) => one.toLowerCase())).size, names.length);
             for (const one of names) {
                 assert.doesNotMatch(one, /[/\\:\p{Cc}\p{Cs}\p{Bidi_Control}]|^\.*$|[. ]$/u);
-                assert.ok(Buffer.byteLength(`${one} (99).dfx`) <= 255);
+                assert.ok(Buffer.byteLength(one) <= 255);
+                assert.ok(Buffer.byteLength(containerName(one, 10_000)) <= 255);
             }
         }),
         { seed: 2, numRuns },

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { CodedError } from '../../core/index.js';
 import { lettered, opened } from './jobs.js';
 import { addFile, bytesOf, cached, holds } from './memory_device.js';
 import * as world from './world.js';
@@ -104,4 +105,26 @@ test('Cancel keeps the containers that were finished, and Continue opens the res
     assert.deepEqual([outputNames(app), app.disk.cache.size], [['a', 'b'], 2]);
     await app.job.resume();
     assert.deepEqual(outputNames(app), ['a', 'b', 'c', 'd']);
+});
+
+test('a container that was swapped never lends its items the rows of the old one', async () => {
+    const app = await person();
+    const [item, other] = [await sealed(app, lettered('ab')), await sealed(app, lettered('xyz'))];
+    await app.job.take('decrypt', [item]);
+    await app.sending.send('files', jobOf(app).outputs[0]);
+    app.session.lock();
+    await app.passwords.unlock(PASSWORD);
+    app.disk.originals.set(item.uri, app.disk.originals.get(other.uri));
+    await app.job.decryptAgain();
+    assert.deepEqual(cached(app.disk, 'plain'), []);
+
+    before(app, 'files.open', 1, () => {
+        throw new CodedError('source_changed');
+    });
+    await app.job.decryptAgain();
+    await app.job.take('decrypt', [item]);
+    assert.deepEqual(
+        rowsOf(app),
+        [...'xyz'].map((name) => [name, 'ready', '', true]),
+    );
 });

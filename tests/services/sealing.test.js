@@ -218,3 +218,27 @@ test('a video that proves to be over 4 GiB once opened is refused alone', async 
         [['done', 'too_large', 'done'], [lettered('ac')]],
     );
 });
+
+test('picking again never lets one file push out another of the same name', async () => {
+    const app = await choosing({ a: 'a' });
+    const [first, namesake] = ['first', 'second'].map((content) =>
+        addFile(app.disk, 'scan.pdf', content),
+    );
+    const inCloud = { name: 'IMG.JPG', key: 'asset 1', problem: 'in_cloud', fromLibrary: true };
+    await app.job.take('encrypt', [{ ...first, problem: 'source_changed' }, inCloud]);
+    await app.job.take('encrypt', [
+        namesake,
+        first,
+        addFile(app.disk, 'IMG.JPG', 'other', { fromLibrary: true }),
+    ]);
+    assert.deepEqual(
+        jobOf(app)
+            .inputs.map(({ item, status }) => [item.uri ?? item.key, status])
+            .slice(1, 4),
+        [
+            [first.uri, 'waiting'],
+            ['asset 1', 'stale'],
+            [namesake.uri, 'waiting'],
+        ],
+    );
+});

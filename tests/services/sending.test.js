@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { idsOf, lossOnLeaving } from '../../services/jobs/job_facts.js';
+import { endsOnConfirming, idsOf, lossOnLeaving } from '../../services/jobs/job_facts.js';
 import { choosing, lettered, opened } from './jobs.js';
 import { cached, holds } from './memory_device.js';
 import { MARKER, before, jobOf, namesOf, settle } from './world.js';
@@ -57,7 +57,7 @@ test('a dismissed sheet is no share, and an unconfirmed one is neither skipped n
         [1, 2],
     );
     assert.deepEqual([lossOnLeaving(jobOf(app)), holds(app.disk, MARKER)], ['unsent', true]);
-    await app.sending.confirmShare();
+    await app.sending.answerShare(true);
     assert.deepEqual([lossOnLeaving(jobOf(app)), holds(app.disk, MARKER)], [null, false]);
 });
 
@@ -144,20 +144,65 @@ test('"immediately" gives the app that decrypted files were shared to one minute
     assert.deepEqual([isUnlocked(app), holds(app.disk, MARKER)], [false, false]);
 });
 
-test('a save excuses an absence only while a sheet of the system is up', async () => {
-    for (const [opensSheetToSave, file, stays] of [
-        [true, 1, true],
-        [true, 3, false],
-        [false, 1, false],
+test('a save excuses an absence only while a sheet or prompt of the system can be up', async (t) => {
+    const SYSTEMS = {
+        ios: { opensSheetToSave: true },
+        android: { opensSheetToSave: true, asksForFolder: true },
+        browser: { opensSheetToSave: false },
+    };
+    for (const [system, way, leavesAfter, stays] of [
+        ['ios', 'files', 10_000, true],
+        ['ios', 'photos', 0, true],
+        ['ios', 'photos', 10_000, false],
+        ['android', 'files', 0, true],
+        ['android', 'files', 10_000, false],
+        ['browser', 'files', 0, false],
     ]) {
-        const app = await encrypted('abc', { sendAs: 'each' });
+        const app = await opened({ 'a.jpg': 'a' });
         await app.vault.configure({ autoLockSeconds: 0 });
-        app.share.opensSheetToSave = opensSheetToSave;
-        before(app, 'share.save', file, () => app.device.setAppState('background'));
-        await app.sending.send('files');
-        assert.deepEqual([isUnlocked(app), app.disk.saved.length], [stays, 3]);
+        Object.assign(app.share, SYSTEMS[system]);
+        t.mock.timers.enable({ apis: ['Date'] });
+        app.device.intercept = async (name, perform) => {
+            await settle();
+            t.mock.timers.tick(leavesAfter);
+            if (name.endsWith('.save')) app.device.setAppState('background');
+            return perform();
+        };
+        await app.sending.send(way);
         app.device.setAppState('active');
+        assert.equal(isUnlocked(app), stays, `${system} ${way} ${leavesAfter}`);
+        t.mock.timers.reset();
     }
+});
+
+test('a yes confirms only the last share, and a no confirms nothing', async () => {
+    const app = await encrypted('abc', { sendAs: 'each', owned: true });
+    const [a, b, c] = jobOf(app).outputs;
+    app.device.shareOutcome = 'unknown';
+    await app.sending.send('share', a);
+    await app.sending.send('share', b);
+    await app.sending.answerShare(true);
+    await app.sending.send('share', c);
+    assert.equal(endsOnConfirming(jobOf(app)), false);
+    await app.sending.answerShare(false);
+    await app.sending.answerShare(true);
+    assert.deepEqual(marksOf(app), [['offered'], ['offered', 'share'], ['offered']]);
+    assert.equal(cached(app.disk, 'incoming').length, 2);
+    await app.sending.send('share');
+    assert.equal(endsOnConfirming(jobOf(app)), true);
+});
+
+test('with no sheet, a share is downloads under the hidden names, which can be cancelled', async () => {
+    const app = await encrypted('abc', { sendAs: 'each' });
+    app.share.hasSheetFor = () => false;
+    before(app, 'share.save', 2, app.sending.cancel);
+    await app.sending.send('share');
+    assert.deepEqual(marksOf(app), [['share'], ['share'], []]);
+    await app.sending.send('share');
+    assert.deepEqual(
+        namesOf(app.disk.saved),
+        jobOf(app).outputs.map(({ hiddenName }) => hiddenName),
+    );
 });
 
 test('a lock ends a save of decrypted files quietly', async () => {

@@ -135,3 +135,16 @@ test('a large share shows that it is being received', async () => {
     await user.sees('Recipients');
     expect(screen.queryByText(/^Receiving/)).toBeNull();
 });
+
+test('leaving a draft that was shared drops it, on Android once the user says that it went', async () => {
+    await user.startAsAna();
+    await user.tap('Text');
+    await user.type('Message', 'for myself');
+    await user.tap('Continue');
+    await user.encryptFor('Ana');
+    await user.tap('Share');
+    for (let step = 0; step < 3; step += 1) await user.tap('Back');
+    if (!isIos) await user.tap('Yes, sent');
+    await user.tap('Text');
+    await user.until(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue(''));
+});
