@@ -8,7 +8,7 @@ import FileName from '../../components/layout/file_name';
 import Label from '../../components/layout/label';
 import Note from '../../components/layout/note';
 import Section from '../../components/layout/section';
-import { CAPS } from '../../services/jobs/packing.js';
+import { CAPS } from '../../services/jobs/run/packing.js';
 import Marks from '../job/marks';
 import Outcome from '../job/outcome';
 import SealedSummary from './sealed_summary';

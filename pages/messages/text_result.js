@@ -14,7 +14,7 @@ import Section from '../../components/layout/section';
 import useAction from '../../components/hooks/use_action';
 import WaitingNote from '../../components/layout/waiting_note';
 import Sender from '../../components/people/sender';
-import { sealedMessageFile } from '../../services/jobs/messages.js';
+import { sealedMessageFile } from '../../services/jobs/messages/messages.js';
 import { shortFingerprint, withFingerprint } from '../../services/people/records.js';
 
 const UNSENT = {

@@ -7,7 +7,7 @@ import useAction from '../../components/hooks/use_action';
 import Icon from '../../components/layout/icon';
 import Label from '../../components/layout/label';
 import Spinner from '../../components/layout/spinner';
-import { dayOf } from '../../services/jobs/library_days.js';
+import { dayOf } from '../../services/jobs/library/days.js';
 import TickMark from './tick_mark';
 
 const HEIGHT = 56;

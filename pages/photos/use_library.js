@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useApp, useIsActive } from '../../components/hooks/app_context';
-import { dayOf } from '../../services/jobs/library_days.js';
+import { dayOf } from '../../services/jobs/library/days.js';
 
 // A tile that only flies past is not worth the library's time.
 const LINGER_MS = 120;

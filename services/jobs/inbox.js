@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { MAX_ARMOR_LENGTH, identifyText } from '../../core/index.js';
 import { createTurns } from '../in_turn.js';
-import { identify, withSource } from './file_reading.js';
+import { identify, withSource } from './files/file_reading.js';
 import { isDealtWith } from './job_facts.js';
 
 /**

@@ -2,14 +2,14 @@ import { createExports } from './exports.js';
 import { createInbox } from './inbox.js';
 import { createJob } from './job.js';
 import { createJobStore } from './job_store.js';
-import { createLibrary } from './library.js';
-import { createMessages } from './messages.js';
+import { createLibrary } from './library/library.js';
+import { createMessages } from './messages/messages.js';
 import { createPicking } from './picking.js';
-import { createPreviews } from './previews.js';
-import { createReading } from './reading.js';
-import { createRunner } from './runner.js';
+import { createPreviews } from './files/previews.js';
+import { createReading } from './messages/reading.js';
+import { createRunner } from './run/runner.js';
 import { createSending } from './sending.js';
-import { createTempFiles } from './temp_files.js';
+import { createTempFiles } from './files/temp_files.js';
 
 export function addJobServices(app) {
     app.tempFiles = createTempFiles(app);

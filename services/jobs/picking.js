@@ -1,6 +1,6 @@
 import { CodedError } from '../../core/index.js';
-import { identify, misfit, withSource } from './file_reading.js';
-import { measureSource } from './picture_size.js';
+import { identify, misfit, withSource } from './files/file_reading.js';
+import { measureSource } from './files/picture_size.js';
 
 // A scan decodes the whole picture, at four bytes a pixel. This is over a phone's usual photo.
 const MAX_SCAN_PIXELS = 26e6;

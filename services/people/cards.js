@@ -1,5 +1,5 @@
 import { CodedError } from '../../core/index.js';
-import { blocksIn, changedOnTheWay, wantedBlocks } from '../jobs/threads.js';
+import { blocksIn, changedOnTheWay, wantedBlocks } from '../jobs/messages/threads.js';
 import { receivedName, withFingerprint } from './records.js';
 
 /** Other people's cards, before they become contacts. */

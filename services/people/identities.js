@@ -1,6 +1,6 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { CodedError, wipeKeys } from '../../core/index.js';
-import { safeFileName } from '../jobs/file_names.js';
+import { safeFileName } from '../jobs/files/file_names.js';
 import { checkedName } from '../names.js';
 import {
     personRecord,

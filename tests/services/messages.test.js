@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MAX_TEXT_BYTES } from '../../core/index.js';
 import { memorySink, memorySource } from '../../core/streams.js';
-import { sealedMessageFile } from '../../services/jobs/messages.js';
+import { sealedMessageFile } from '../../services/jobs/messages/messages.js';
 import { NOBODY } from '../../services/people/audience.js';
 import { correspondent } from './texts.js';
 import { MARKER, PASSWORD, identityOf, importCard, person, refuses } from './world.js';

@@ -1,7 +1,7 @@
 /** A day's photos and videos for three people, by each way of sending, on the fake phone. */
 import { createCore, toBase64Url } from '../../../core/index.js';
 import words from '../../../locales/en.json';
-import { CAPS } from '../../../services/jobs/packing.js';
+import { CAPS } from '../../../services/jobs/run/packing.js';
 import phone from '../fakes';
 import { contents } from '../helpers';
 import * as user from './driver';

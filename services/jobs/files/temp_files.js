@@ -1,5 +1,5 @@
-import { AREAS } from '../../core/areas.js';
-import { inSlices } from '../slices.js';
+import { AREAS } from '../../../core/areas.js';
+import { inSlices } from '../../slices.js';
 
 const PLAINTEXT_AREAS = ['plain', 'staging'];
 

@@ -1,5 +1,5 @@
-import { isMediaType, kindOf, typeOf } from '../../core/file_types.js';
-import { MAX_FILE_BYTES, MAX_ITEMS, containerLength, itemLength } from '../../core/index.js';
+import { isMediaType, kindOf, typeOf } from '../../../core/file_types.js';
+import { MAX_FILE_BYTES, MAX_ITEMS, containerLength, itemLength } from '../../../core/index.js';
 
 /** The most bytes in a finished file, for each way of sending that has a cap. */
 export const CAPS = { signal: 100_000_000, mail: 18_000_000 };

@@ -1,5 +1,5 @@
-import { CodedError, findBlocks, findMangled, identifyText } from '../../core/index.js';
-import { misfit } from './file_reading.js';
+import { CodedError, findBlocks, findMangled, identifyText } from '../../../core/index.js';
+import { misfit } from '../files/file_reading.js';
 
 // Words after a block run on into it, so its copies are told by their start, which holds random bytes.
 const TELLING_LENGTH = 256;

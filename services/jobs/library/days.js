@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { createTurns } from '../in_turn.js';
+import { createTurns } from '../../in_turn.js';
 
 // Pages grow from the first size to the second: a quick start, then few calls for a long day.
 const FIRST_PAGE = 120;

@@ -1,6 +1,6 @@
-import { createTurns } from '../in_turn.js';
-import { createNumbering } from './file_names.js';
-import { idsOf, withStatus } from './job_facts.js';
+import { createTurns } from '../../in_turn.js';
+import { createNumbering } from '../files/file_names.js';
+import { idsOf, withStatus } from '../job_facts.js';
 import { planOpening } from './opening.js';
 import { createProgress } from './progress.js';
 import { createRoom } from './room.js';

@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
-import { CodedError } from '../../core/index.js';
-import { createTurns } from '../in_turn.js';
-import { inSlices } from '../slices.js';
-import { createListing } from './library_days.js';
-import { createTicks } from './library_ticks.js';
+import { CodedError } from '../../../core/index.js';
+import { createTurns } from '../../in_turn.js';
+import { inSlices } from '../../slices.js';
+import { createListing } from './days.js';
+import { createTicks } from './ticks.js';
 
 const EVERYTHING = { albumId: null, type: 'all' };
 

@@ -1,10 +1,10 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { createStore } from 'zustand/vanilla';
-import { CodedError, MAX_TEXT_BYTES, fromBase64Url } from '../../core/index.js';
-import { isBlank } from '../names.js';
-import { NOBODY, audienceActions } from '../people/audience.js';
-import { senderKeysOf } from '../people/contacts.js';
-import { publicKeysOf } from '../people/records.js';
+import { CodedError, MAX_TEXT_BYTES, fromBase64Url } from '../../../core/index.js';
+import { isBlank } from '../../names.js';
+import { NOBODY, audienceActions } from '../../people/audience.js';
+import { senderKeysOf } from '../../people/contacts.js';
+import { publicKeysOf } from '../../people/records.js';
 import { openMessages } from './threads.js';
 
 const NO_MESSAGE = {

@@ -1,5 +1,5 @@
-import { CodedError } from '../../core/index.js';
-import { hasGone, idsOf, isHandedOut, unconfirmedIn, withStatus } from './job_facts.js';
+import { CodedError } from '../../../core/index.js';
+import { hasGone, idsOf, isHandedOut, unconfirmedIn, withStatus } from '../job_facts.js';
 
 const isShared = ({ marks }) => marks.includes('share');
 

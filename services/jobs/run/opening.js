@@ -1,13 +1,13 @@
-import { typeOf } from '../../core/file_types.js';
-import { MAX_ARMOR_LENGTH } from '../../core/index.js';
-import { senderKeysOf } from '../people/contacts.js';
-import { inSlices } from '../slices.js';
-import { safeFileName } from './file_names.js';
-import { identify, misfit, withSource } from './file_reading.js';
-import { totalSize, withStatus } from './job_facts.js';
-import { messageFile } from './messages.js';
+import { typeOf } from '../../../core/file_types.js';
+import { MAX_ARMOR_LENGTH } from '../../../core/index.js';
+import { senderKeysOf } from '../../people/contacts.js';
+import { inSlices } from '../../slices.js';
+import { safeFileName } from '../files/file_names.js';
+import { identify, misfit, withSource } from '../files/file_reading.js';
+import { totalSize, withStatus } from '../job_facts.js';
+import { messageFile } from '../messages/messages.js';
 import { measureRoom } from './room.js';
-import { blocksIn, openMessages } from './threads.js';
+import { blocksIn, openMessages } from '../messages/threads.js';
 
 const NOWHERE = { append() {} };
 const HEAD_BYTES = 64;
