@@ -1,6 +1,6 @@
 const PIECES = 16;
 const PIECE_BYTES = 32 * 1024;
-const COMPARED_AT_ONCE = 16;
+const COMPARED_AT_ONCE = 4;
 const STRETCH_MS = 30;
 
 const keys = new WeakMap();

@@ -1,54 +1,13 @@
-import { typeOf } from '../../../core/file_types.js';
 import { MAX_ARMOR_LENGTH } from '../../../core/index.js';
 import { senderKeysOf } from '../../people/contacts.js';
-import { inSlices } from '../../slices.js';
-import { safeFileName } from '../files/file_names.js';
 import { identify, misfit, withSource } from '../files/file_reading.js';
 import { totalSize, withStatus } from '../job_facts.js';
 import { messageFile } from '../messages/messages.js';
+import { createProvisional } from './provisional.js';
 import { measureRoom } from './room.js';
 import { blocksIn, openMessages } from '../messages/threads.js';
 
-const NOWHERE = { append() {} };
 const HEAD_BYTES = 64;
-
-/** The files of one input. They have no name of the sender's until the whole input is known good. */
-function createProvisional({ files, tempFiles }, isWanted) {
-    const written = [];
-    let open = null;
-
-    async function finishOpen() {
-        if (!open) return;
-        const { sink, index, name, meta } = open;
-        const file = await sink.finish('item', typeOf(name, meta.mime));
-        written.push({ index, name, file, isMessage: meta.kind === 'text' });
-        open = null;
-    }
-
-    return {
-        async sinkFor(meta, index) {
-            await finishOpen();
-            const name = safeFileName(meta.name);
-            if (!isWanted({ index, name })) return NOWHERE;
-            open = { sink: await tempFiles.create('plain'), index, name, meta };
-            return open.sink;
-        },
-
-        /** Gives each file the name `nameFor(entry)`, and resolves to the entries. */
-        async keep(nameFor) {
-            await finishOpen();
-            await inSlices(written, async (entry) => {
-                entry.file = await files.rename(entry.file, nameFor(entry));
-            });
-            return written;
-        },
-
-        async discard() {
-            await Promise.allSettled([open?.sink.discard()]);
-            await tempFiles.removeAll(written.map(({ file }) => file));
-        },
-    };
-}
 
 /** Decrypts one input whole or not at all. `repeats` are its outputs to bring back, if it was done before. */
 async function openInput(app, { input, repeats, keys }, run) {
