@@ -12,9 +12,14 @@ const PROMPT_MS = 3000;
  */
 export function createExports({ share, photos, tempFiles, autoLock }) {
     /** For a save that begins with the system's prompt, if any, and then goes on in the app. */
-    function afterPrompt(save) {
-        if (share.opensSheetToSave) autoLock.excuse(() => {}, PROMPT_MS);
-        return save();
+    async function afterPrompt(save) {
+        if (!share.opensSheetToSave) return save();
+        let saving, timer;
+        const start = new Promise((resolve) => (timer = setTimeout(resolve, PROMPT_MS)));
+        await autoLock
+            .excuse(() => Promise.race([(saving = save()), start]))
+            .finally(() => clearTimeout(timer));
+        return saving;
     }
 
     function saveToFiles(items, onSaved, signal) {

@@ -161,10 +161,10 @@ test('a save excuses an absence only while a sheet or prompt of the system can b
         const app = await opened({ 'a.jpg': 'a' });
         await app.vault.configure({ autoLockSeconds: 0 });
         Object.assign(app.share, SYSTEMS[system]);
-        t.mock.timers.enable({ apis: ['Date'] });
+        t.mock.timers.enable({ apis: ['setTimeout'] });
         app.device.intercept = async (name, perform) => {
-            await settle();
             t.mock.timers.tick(leavesAfter);
+            await settle();
             if (name.endsWith('.save')) app.device.setAppState('background');
             return perform();
         };
