@@ -134,7 +134,7 @@ async function sealAll({ core, files, tempFiles }, { inputs, sendAs, sender, rec
                 run.failed([container.taken.pop().input], error);
             } else if (error.code === 'disk_full' && container.taken.length) {
                 // The write that failed may reach far past the room, so small steps could be many.
-                tooMany = container.length / (wasFull ? 2 : 1);
+                tooMany = container.length * (wasFull ? 0.75 : 1);
                 wasFull = true;
             } else {
                 throw error;
