@@ -34,7 +34,7 @@ export default function Button(props) {
     } = props;
     const { box, tone } = KINDS[kind];
     const full = `flex-row gap-2 py-2 ${kind === 'link' ? 'px-2' : 'px-4'} ${grow ? 'grow' : ''}`;
-    const layout = compact ? 'min-w-[48px] basis-0 gap-0.5 py-1' : full;
+    const layout = compact ? 'basis-0 gap-0.5 py-1 min-[390px]:px-1' : full;
     return (
         <Touchable
             accessibilityRole="button"
@@ -42,7 +42,7 @@ export default function Button(props) {
             aria-busy={Boolean(busy)}
             disabled={Boolean(disabled || busy)}
             onPress={onPress}
-            className={`min-h-[48px] max-w-full items-center justify-center ${layout} ${box}`}
+            className={`min-h-[48px] min-w-[48px] max-w-full items-center justify-center ${layout} ${box}`}
             style={[
                 kind === 'glow' && GLOW,
                 compact && { flexGrow: breadthOf(label) },

@@ -40,7 +40,6 @@ function ShareQuestion({ state }) {
             <Button kind="link" label={t('common.no')} onPress={() => sending.answerShare(false)} />
             <Button
                 kind="link"
-                icon="check"
                 label={t(isLast ? 'result.sentAndDone' : 'result.itWent')}
                 onPress={confirm}
             />
