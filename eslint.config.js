@@ -29,6 +29,16 @@ const layer = (files, group) => ({
     },
 });
 
+/** Within services/, a folder imports only from those before it. */
+const SERVICE_FOLDERS = ['vault', 'files', 'people', 'messages', 'jobs'];
+const BELOW_SERVICES = [...REACT, ...EXPO, ...SCREENS, 'node:*', '**/device/**'];
+
+const serviceFolder = (folder, place) =>
+    layer(
+        [`services/${folder}/**`],
+        [...BELOW_SERVICES, ...SERVICE_FOLDERS.slice(place + 1).map((later) => `**/${later}/**`)],
+    );
+
 module.exports = [
     { ignores: ['dist/', 'build/', 'ios/', 'android/', '.expo/'] },
     ...expo,
@@ -48,7 +58,8 @@ module.exports = [
         },
     },
     layer(['core/**'], [...REACT, ...EXPO, ...SCREENS, 'node:*', '**/services/**', '**/device/**']),
-    layer(['services/**'], [...REACT, ...EXPO, ...SCREENS, 'node:*', '**/device/**']),
+    layer(['services/**'], BELOW_SERVICES),
+    ...SERVICE_FOLDERS.map(serviceFolder),
     layer(['device/**'], [...SCREENS, '**/services/**']),
     layer(['components/**', 'theme/**'], [...DEVICE_ONLY, '**/pages/**', '**/device/**']),
     layer(['pages/**'], [...DEVICE_ONLY, '**/device/**']),

@@ -16,6 +16,7 @@ import TextRecipients from './messages/text_recipients';
 import TextResult from './messages/text_result';
 import WriteText from './messages/write_text';
 import Home from './home/home';
+import Unreadable from './home/unreadable';
 import AddIdentity from './identities/add_identity';
 import ExportBackup from './identities/export_backup';
 import IdentityDetail from './identities/identity_detail';
@@ -43,7 +44,7 @@ export default function Navigator() {
 
     // An arrival waits until its screen is closed, so a lock does not lose it.
     const listeners = ({ route: { params } }) => ({
-        beforeRemove: () => params?.arrivalId && app.inbox.dismiss(params.arrivalId),
+        beforeRemove: () => params?.arrivalId && app.inbox.discard(params.arrivalId),
     });
 
     return (
@@ -58,6 +59,7 @@ export default function Navigator() {
             <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenListeners={listeners}>
                 <Stack.Screen name="Home" component={Home} />
                 <Stack.Screen name="Job" component={Job} options={{ gestureEnabled: false }} />
+                <Stack.Screen name="Unreadable" component={Unreadable} />
                 <Stack.Screen name="PhotoGrid" component={PhotoGrid} />
                 <Stack.Screen name="WriteText" component={WriteText} />
                 <Stack.Screen name="TextRecipients" component={TextRecipients} />

@@ -1,14 +1,9 @@
-import { CommonActions, StackActions } from '@react-navigation/native';
+import { CommonActions } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '../components/hooks/app_context';
 
-const SCREEN_FOR = {
-    card: 'ImportCard',
-    backup: 'AddIdentity',
-    message: 'OpenMessage',
-    draft: 'WriteText',
-};
+const SCREEN_FOR = { card: 'ImportCard', message: 'OpenMessage', unreadable: 'Unreadable' };
 const TEXT_SCREENS = ['WriteText', 'TextRecipients'];
 
 /** Nothing interrupts the making or saving of an identity. */
@@ -30,59 +25,55 @@ export function firstRoutes({ vault, messages, job, library, backups, restoring 
     return ['Home', ...steps].map((name) => ({ name }));
 }
 
-function nextArrival(inbox, routes) {
+/** The stack that the state outside it calls for, or null if `routes` will do. */
+function wantedRoutes(routes, { job, inbox, intake, messages, restoring }) {
     const top = routes.at(-1);
-    const shown = routes.map(({ params }) => params?.arrivalId);
-    const fits = ({ type }) =>
-        !isUndisturbed(top) ||
-        (type === 'backup' && top.name === 'AddIdentity' && !top.params?.arrivalId);
-    return inbox.store
+    const shows = (wanted) => routes.some(({ name }) => name === wanted);
+    const without = (...names) => routes.filter(({ name }) => !names.includes(name));
+    const hasJob = Boolean(job.store.getState().phase);
+
+    if (shows('Job') && !hasJob) return without('Job');
+    if (isUndisturbed(top)) return null;
+    // One list of recipients at a time is enough to keep track of.
+    if (hasJob && !shows('Job'))
+        return [...without('PhotoGrid', 'TextRecipients'), { name: 'Job' }];
+    if (restoring.store.getState().underWay && !shows('AddIdentity')) {
+        return [...routes, { name: 'AddIdentity' }];
+    }
+    if (messages.store.getState().needsShowing && top.name !== 'WriteText') {
+        return [...without(...TEXT_SCREENS), { name: 'WriteText' }];
+    }
+    const shownIds = routes.map(({ params }) => params?.arrivalId);
+    const arrival = inbox.store
         .getState()
         .waiting.find(
-            (one) =>
-                SCREEN_FOR[one.type] && !shown.includes(one.id) && inbox.canOpen(one) && fits(one),
+            (one) => SCREEN_FOR[one.type] && !shownIds.includes(one.id) && intake.canOpen(one),
         );
+    return arrival
+        ? [...routes, { name: SCREEN_FOR[arrival.type], params: { arrivalId: arrival.id } }]
+        : null;
 }
 
 /**
- * Keeps the stack in step with what lives outside it: the open job and what other apps send.
- * Returns the function that does so, for the navigator to call when the stack changes.
+ * Keeps the stack in step with what lives outside it: the open job and what other apps send. It
+ * changes nothing but the stack. Returns the function that does so, for the navigator to call when
+ * the stack changes.
  */
 export default function useRouting(navigation) {
-    const { job, inbox } = useApp();
-    const phase = useStore(job.store, (state) => state.phase);
-    const waiting = useStore(inbox.store, (state) => state.waiting);
+    const app = useApp();
+    const phase = useStore(app.job.store, (state) => state.phase);
+    const waiting = useStore(app.inbox.store, (state) => state.waiting);
+    const isRestoring = useStore(app.restoring.store, (state) => state.underWay);
+    const needsDraft = useStore(app.messages.store, (state) => state.needsShowing);
 
     const route = useCallback(() => {
         if (!navigation.isReady()) return;
         const state = navigation.getRootState();
-        const top = state.routes.at(-1);
-        const without = (names) => state.routes.filter(({ name }) => !names.includes(name));
-        const show = (routes) =>
-            navigation.dispatch(
-                CommonActions.reset({ ...state, routes, index: routes.length - 1 }),
-            );
+        const routes = wantedRoutes(state.routes, app);
+        if (!routes) return;
+        navigation.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
+    }, [navigation, app]);
 
-        const hasJob = Boolean(job.store.getState().phase);
-        const showsJob = state.routes.some(({ name }) => name === 'Job');
-        const arrival = nextArrival(inbox, state.routes);
-
-        if (showsJob && !hasJob) {
-            show(without(['Job']));
-        } else if (hasJob && !showsJob && !isUndisturbed(top)) {
-            // One list of recipients at a time is enough to keep track of.
-            show([...without(['PhotoGrid', 'TextRecipients']), { name: 'Job' }]);
-        } else if (arrival?.type === 'draft') {
-            inbox.dismiss(arrival.id);
-            show([...without(TEXT_SCREENS), { name: SCREEN_FOR.draft }]);
-        } else if (arrival) {
-            const go = top.name === 'AddIdentity' ? 'replace' : 'push';
-            navigation.dispatch(
-                StackActions[go](SCREEN_FOR[arrival.type], { arrivalId: arrival.id }),
-            );
-        }
-    }, [navigation, job, inbox]);
-
-    useEffect(route, [route, phase, waiting]);
+    useEffect(route, [route, phase, waiting, isRestoring, needsDraft]);
     return route;
 }

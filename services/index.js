@@ -1,12 +1,20 @@
 import { createCore, trustedEngine } from '../core/index.js';
-import { JOBS_FACE, addJobServices } from './jobs/index.js';
-import { PEOPLE_FACE, addPeopleServices } from './people/index.js';
-import { VAULT_FACE, addVaultServices, startVault } from './vault/index.js';
+import { FILES_FACE, createFileServices } from './files/index.js';
+import { JOBS_FACE, createJobServices } from './jobs/index.js';
+import { MESSAGES_FACE, createMessageServices } from './messages/index.js';
+import { PEOPLE_FACE, createPeopleServices } from './people/index.js';
+import { connectSequences } from './sequences.js';
+import { VAULT_FACE, createVaultServices } from './vault/index.js';
 
-/** For each service or adapter, the members that screens may reach, or `true` for all. */
+/**
+ * For each service or adapter, the members that screens may reach. `true` means all but its steps
+ * in sequences.js, whose names start with "after".
+ */
 const FACE = {
     ...VAULT_FACE,
+    ...FILES_FACE,
     ...PEOPLE_FACE,
+    ...MESSAGES_FACE,
     ...JOBS_FACE,
     about: ['platform', 'version'],
     clipboard: ['copy', 'paste'],
@@ -22,34 +30,48 @@ function readOnly(member) {
     return { getState, getInitialState, subscribe };
 }
 
-/** What screens may call, and the stores that they may read. */
-export function faceOf(app) {
-    const narrowed = (service, members) =>
-        Object.fromEntries(
-            (members === true ? Object.keys(service) : members).map((member) => [
-                member,
-                readOnly(service[member]),
-            ]),
-        );
-    return Object.fromEntries(
-        Object.entries(FACE).map(([name, members]) => [name, narrowed(app[name], members)]),
-    );
+function narrowed(service, members) {
+    const names =
+        members === true ? Object.keys(service).filter((one) => !one.startsWith('after')) : members;
+    return Object.fromEntries(names.map((name) => [name, readOnly(service[name])]));
 }
 
+/** What screens may call, and the stores that they may read. */
+export const faceOf = (services) =>
+    Object.fromEntries(
+        Object.entries(FACE).map(([name, members]) => [name, narrowed(services[name], members)]),
+    );
+
 /**
- * Starts the services on a device: each is handed the adapters and the services before it.
- * `translate(language, key)` supplies the words of the system's biometric prompt.
+ * Starts the services on a device. Each folder is made from the adapters and the folders before it,
+ * and its index.js shows what each service takes. `translate(language, key)` supplies the words of
+ * the system's biometric prompt.
  */
 export async function startServices(device, translate) {
     await device.singleInstance.claim();
-    const app = { ...device, translate, core: createCore(await trustedEngine(device.engine.load)) };
-    addVaultServices(app);
-    addPeopleServices(app);
-    addJobServices(app);
+    const core = createCore(await trustedEngine(device.engine.load));
+    const folders = [
+        createVaultServices,
+        createFileServices,
+        createPeopleServices,
+        createMessageServices,
+        createJobServices,
+    ];
+    const services = folders.reduce((earlier, create) => ({ ...earlier, ...create(earlier) }), {
+        ...device,
+        core,
+        translate,
+    });
+    connectSequences(services);
 
-    await Promise.all([app.tempFiles.sweepAll(), startVault(app), device.screen.protect()]);
-    device.arrivals.subscribe(app.inbox.receive, app.inbox.setReceiving);
-    return app;
+    const { tempFiles, vault, biometrics, inbox } = services;
+    await Promise.all([
+        tempFiles.sweepAll(),
+        vault.load().then(biometrics.dropUnusedKey),
+        device.screen.protect(),
+    ]);
+    device.arrivals.subscribe(inbox.receive, inbox.setReceiving);
+    return services;
 }
 
 export const launch = async (device, translate) => faceOf(await startServices(device, translate));

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { fingerprintGroups } from '../../services/people/records.js';
+import { fingerprintGroups } from '../../services/vault/records.js';
 import { useWords } from '../hooks/app_context';
 import Label from '../layout/label';
 import Note from '../layout/note';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { shortFingerprint } from '../../services/people/records.js';
+import { shortFingerprint } from '../../services/vault/records.js';
 import Touchable from '../controls/touchable';
 import { useWords } from '../hooks/app_context';
 import Icon from '../layout/icon';

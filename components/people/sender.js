@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { shortFingerprint, withFingerprint } from '../../services/people/records.js';
+import { shortFingerprint, withFingerprint } from '../../services/vault/records.js';
 import { useVault, useWords } from '../hooks/app_context';
 import Fingerprint from './fingerprint';
 import Icon from '../layout/icon';

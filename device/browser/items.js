@@ -1,7 +1,8 @@
+import { inSlices } from '../../core/slices.js';
+
 const PIECES = 16;
 const PIECE_BYTES = 32 * 1024;
 const COMPARED_AT_ONCE = 4;
-const STRETCH_MS = 30;
 
 const keys = new WeakMap();
 /** By name, size and date: the different files that were chosen with them. */
@@ -10,14 +11,10 @@ const chosenBefore = new Map();
 /** The first look at a file's size waits for the disk, so frames are let through in between. */
 async function groupedByFacts(files) {
     const groups = new Map();
-    let since = performance.now();
-    for (const file of files) {
+    await inSlices(files, (file) => {
         const facts = [file.name, file.size, file.lastModified].join('/');
         groups.set(facts, [...(groups.get(facts) ?? []), file]);
-        if (performance.now() - since < STRETCH_MS) continue;
-        await new Promise((resolve) => setTimeout(resolve));
-        since = performance.now();
-    }
+    });
     return groups;
 }
 

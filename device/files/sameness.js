@@ -5,8 +5,11 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { File, FileMode } from 'expo-file-system';
 
+import { createPause } from '../../core/slices.js';
 import { quietly } from '../failure';
-import { nextTurn, PIECE_BYTES } from './pieces';
+
+/** A read blocks the JavaScript thread, so long files are compared in blocks. */
+const BLOCK_BYTES = 4 * 1024 * 1024;
 
 /** The copies in hand, by size and name. */
 const lookalikes = new Map();
@@ -15,16 +18,17 @@ const lookOf = ({ size, name }) => `${size} ${name}`;
 
 /** A native digest is far quicker than comparing in a phone's interpreter. */
 async function nextDigest(handle) {
-    const sum = await digest(CryptoDigestAlgorithm.SHA256, handle.readBytes(PIECE_BYTES));
+    const sum = await digest(CryptoDigestAlgorithm.SHA256, handle.readBytes(BLOCK_BYTES));
     return new Uint8Array(sum).join();
 }
 
 async function haveSameBytes(one, other) {
     const handles = [];
+    const pause = createPause();
     try {
         [one, other].forEach(({ uri }) => handles.push(new File(uri).open(FileMode.ReadOnly)));
-        for (let done = 0; done < one.size; done += PIECE_BYTES) {
-            if (done > 0) await nextTurn();
+        for (let done = 0; done < one.size; done += BLOCK_BYTES) {
+            await pause();
             const [ours, theirs] = await Promise.all(handles.map(nextDigest));
             if (ours !== theirs) return false;
         }

@@ -3,12 +3,15 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import { CodedError, shortenName } from '../../core/index.js';
 import { fileIn } from '../files/areas';
-import { nextTurn, PIECE_BYTES } from '../files/pieces';
+import { createPause } from '../../core/slices.js';
 import { failingAs, quietly } from '../failure';
 import { BINARY_TYPE, extensionOf } from '../../core/file_types.js';
 
 /** The most that is held in memory to be written as one stream. */
 const ONE_STREAM_BYTES = 24 * 1024 * 1024;
+
+/** A write blocks the JavaScript thread, so a larger file is appended in blocks of this size. */
+const BLOCK_BYTES = 4 * 1024 * 1024;
 
 /** A file system's 255 bytes, less the longest number that Android adds, " (32)". */
 const NUMBERED_NAME_BYTES = 250;
@@ -36,15 +39,15 @@ function createDocument(folder, name) {
  * Garbage collection can close a handle on a document, so each piece opens the target anew. A cloud
  * folder may refuse to append, or start again from nothing.
  */
-async function fill(target, handle, signal) {
+async function fill(target, handle, { signal, pause }) {
     const { size } = handle;
     for (let written = 0; written < size;) {
         if (signal?.aborted) throw new CodedError('cancelled');
-        const piece = handle.readBytes(size <= ONE_STREAM_BYTES ? size : PIECE_BYTES);
+        const piece = handle.readBytes(size <= ONE_STREAM_BYTES ? size : BLOCK_BYTES);
         if (piece.length === 0) throw new CodedError('save_failed');
         await inFolder(() => target.write(piece, { append: written > 0 }));
         written += piece.length;
-        await nextTurn();
+        await pause();
     }
     if (target.size !== size) throw new CodedError('folder_refused');
 }
@@ -53,13 +56,13 @@ async function fill(target, handle, signal) {
  * `File.copy` is not used: it cannot be stopped, lists the whole folder for each file, and never
  * says which document it made, so deleting a partial one would take a guess.
  */
-async function saveOne(item, folder, signal) {
+async function saveOne(item, folder, pacing) {
     const handle = new File(item.uri).open(FileMode.ReadOnly);
     try {
         const target = await inFolder(() => createDocument(folder, item.name));
         if (target.size > 0) throw new CodedError('folder_refused');
         try {
-            await fill(target, handle, signal);
+            await fill(target, handle, pacing);
         } catch (error) {
             await quietly(() => target.delete());
             throw error;
@@ -83,10 +86,11 @@ export async function saveToFolder(items, onSaved, signal) {
     const folder = await chooseFolder();
     if (!folder) return;
     const failures = [];
+    const pacing = { signal, pause: createPause() };
     for (const item of items) {
         if (signal?.aborted) break;
-        await saveOne(item, folder, signal).then(
-            () => onSaved(item),
+        await saveOne(item, folder, pacing).then(
+            () => onSaved(item, 'sent'),
             (error) => error.code !== 'cancelled' && failures.push(error),
         );
     }

@@ -37,19 +37,19 @@ async function shareFiles(items, title) {
     requireFiles(items, 'share_failed');
     const urls = items.map(({ uri }) => uri);
     const sheet = () => MultiShare.open({ urls, title, failOnCancel: false });
-    if (!onAndroid) return (await sheet()).success ? 'shared' : 'dismissed';
+    if (!onAndroid) return (await sheet()).success ? 'sent' : 'unsent';
     if (urls.length === 1) {
         await shareAsync(urls[0], { mimeType: items[0].mime ?? BINARY_TYPE, dialogTitle: title });
-        return 'unknown';
+        return 'unconfirmed';
     }
     // It never settles if the chosen app answers with a result code of its own.
-    return (await untilBack(sheet))?.success ? 'shared' : 'unknown';
+    return (await untilBack(sheet))?.success ? 'sent' : 'unconfirmed';
 }
 
 async function shareText(message, title) {
     const { action } = await Share.share({ message }, { dialogTitle: title });
-    if (onAndroid) return 'unknown';
-    return action === Share.dismissedAction ? 'dismissed' : 'shared';
+    if (onAndroid) return 'unconfirmed';
+    return action === Share.dismissedAction ? 'unsent' : 'sent';
 }
 
 /** The system's export picker, which asks the user before it replaces a file. */
@@ -61,7 +61,7 @@ async function exportToFiles(items, onSaved) {
         if (error.code === 'CANCELLED') return;
         throw error;
     }
-    for (const item of items) await onSaved(item);
+    for (const item of items) await onSaved(item, 'sent');
 }
 
 export default {

@@ -10,7 +10,7 @@ const saveToFiles = (items, onSaved, signal) =>
         try {
             for (const item of items) {
                 await downloadItem(item, signal);
-                onSaved(item);
+                onSaved(item, 'sent');
             }
         } catch (error) {
             if (!signal?.aborted) throw error;
@@ -22,12 +22,12 @@ const hasSheetFor = (items) =>
     items.length <= SHEET_FILES &&
     items.reduce((sum, { size }) => sum + size, 0) <= SHEET_BYTES;
 
-/** 'shared', 'dismissed', or null if the browser has none for this. */
+/** 'sent', 'unsent', or null if the browser has none for this. */
 async function throughSheet(data) {
     if (!navigator.canShare?.(data)) return null;
     return navigator.share(data).then(
-        () => 'shared',
-        (error) => (error.name === 'AbortError' ? 'dismissed' : null),
+        () => 'sent',
+        (error) => (error.name === 'AbortError' ? 'unsent' : null),
     );
 }
 
@@ -46,13 +46,13 @@ export default {
                 if (shared !== null) return shared;
             }
             await saveToFiles(items, () => {});
-            return 'shared';
+            return 'sent';
         }),
 
     text: (text, { title }) =>
         failingAs('share_failed', async () => {
             const shared = await throughSheet({ text });
             if (shared === null) await download(new File([text], `${title}.txt`));
-            return shared ?? 'shared';
+            return shared ?? 'sent';
         }),
 };

@@ -11,7 +11,7 @@ import Section from '../../components/layout/section';
 import ToggleRow from '../../components/controls/toggle_row';
 import useAction from '../../components/hooks/use_action';
 import useClose from '../../components/hooks/use_close';
-import { withFingerprint } from '../../services/people/records.js';
+import { withFingerprint } from '../../services/vault/records.js';
 import CardBack from './card_back';
 import Namesake from './namesake';
 

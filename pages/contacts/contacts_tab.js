@@ -7,7 +7,7 @@ import Scroller from '../../components/layout/scroller';
 import PersonRow from '../../components/people/person_row';
 import SendMyCard from '../../components/people/send_my_card';
 import usePeopleSearch from '../../components/people/use_people_search';
-import { withFingerprint } from '../../services/people/records.js';
+import { withFingerprint } from '../../services/vault/records.js';
 import DamagedContacts from './damaged_contacts';
 
 const ICON = 'card-account-details-outline';

@@ -6,7 +6,7 @@ import Dialog from '../../components/layout/dialog';
 import ErrorText from '../../components/layout/error_text';
 import Label from '../../components/layout/label';
 import Section from '../../components/layout/section';
-import { damagedOf } from '../../services/people/records.js';
+import { damagedOf } from '../../services/vault/records.js';
 
 export default function DamagedContacts() {
     const { contacts } = useApp();

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useVault, useWords } from '../../components/hooks/app_context';
 import Note from '../../components/layout/note';
-import { shortFingerprint } from '../../services/people/records.js';
+import { shortFingerprint } from '../../services/vault/records.js';
 import { namesakeOf } from '../../services/people/search.js';
 
 /** Points out someone else who has this person's name and another key. */

@@ -13,7 +13,7 @@ import Section from '../../components/layout/section';
 import Sender from '../../components/people/sender';
 import Viewer from '../../components/pictures/viewer';
 import { idsOf, nextStep, totalSize, withStatus } from '../../services/jobs/job_facts.js';
-import { previewKindOf } from '../../services/jobs/files/previews.js';
+import { previewKindOf } from '../../services/files/previews.js';
 import Outcome from '../job/outcome';
 import { OpenedCard, OpenedRow } from './opened_row';
 import Preview from './preview';

@@ -5,7 +5,7 @@ import SourceCards from '../../components/controls/source_cards';
 import useAction from '../../components/hooks/use_action';
 
 export default function DecryptTab({ navigation }) {
-    const { picking, about } = useApp();
+    const { intake, about } = useApp();
     const { t } = useWords();
     const action = useAction();
 
@@ -14,7 +14,7 @@ export default function DecryptTab({ navigation }) {
             icon: 'folder-key-outline',
             title: t('decrypt.files'),
             detail: t('decrypt.filesDetail'),
-            onPress: () => action.run(() => picking.files('decrypt')),
+            onPress: () => action.run(() => intake.pickFiles('decrypt')),
         },
         {
             icon: 'clipboard-text-outline',

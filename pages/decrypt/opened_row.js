@@ -10,7 +10,7 @@ import Label from '../../components/layout/label';
 import Note from '../../components/layout/note';
 import Section from '../../components/layout/section';
 import Thumbnail from '../../components/pictures/thumbnail';
-import { previewKindOf } from '../../services/jobs/files/previews.js';
+import { previewKindOf } from '../../services/files/previews.js';
 import Marks from '../job/marks';
 import Preview from './preview';
 

@@ -7,7 +7,7 @@ import Note from '../../components/layout/note';
 import Spinner from '../../components/layout/spinner';
 import Picture from '../../components/pictures/picture';
 import { pictureKey, previewError } from '../../components/pictures/use_picture';
-import { previewKindOf } from '../../services/jobs/files/previews.js';
+import { previewKindOf } from '../../services/files/previews.js';
 
 const MIN_HEIGHT = 280;
 

@@ -4,7 +4,7 @@ import SourceCards from '../../components/controls/source_cards';
 import useAction from '../../components/hooks/use_action';
 
 export default function EncryptTab({ navigation }) {
-    const { picking } = useApp();
+    const { intake } = useApp();
     const { t } = useWords();
     const action = useAction();
 
@@ -18,7 +18,9 @@ export default function EncryptTab({ navigation }) {
     return (
         <SourceCards
             sources={[
-                source('files', 'folder-outline', () => action.run(() => picking.files('encrypt'))),
+                source('files', 'folder-outline', () =>
+                    action.run(() => intake.pickFiles('encrypt')),
+                ),
                 source('photos', 'image-multiple-outline', () => navigation.navigate('PhotoGrid')),
                 source('text', 'text-box-outline', () => navigation.navigate('WriteText')),
             ]}

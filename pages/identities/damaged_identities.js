@@ -3,7 +3,7 @@ import Row from '../../components/controls/row';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import Label from '../../components/layout/label';
 import Section from '../../components/layout/section';
-import { damagedOf } from '../../services/people/records.js';
+import { damagedOf } from '../../services/vault/records.js';
 import { DeleteWithPassword } from './delete_identity';
 
 export default function DamagedIdentities() {

@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
@@ -11,25 +10,17 @@ import Label from '../../components/layout/label';
 import Page from '../../components/layout/page';
 import PasswordForm from '../../components/controls/password_form';
 import useAction from '../../components/hooks/use_action';
+import useLeaveGuard from '../../components/hooks/use_leave_guard';
 import { backupNameOf } from '../../services/people/backups.js';
 
-function MadeBackup({ navigation, identity, status, onLeave }) {
+function MadeBackup({ navigation, identity, delivery, onLeave }) {
     const { backups } = useApp();
     const { t } = useWords();
     const action = useAction();
-    const [heldMove, setHeldMove] = useState(null);
     const title = t('backup.export');
-    const isKept = status === 'kept';
+    const isKept = delivery === 'sent';
 
-    usePreventRemove(true, ({ data: { action: move } }) => {
-        if (isKept) onLeave(move);
-        else setHeldMove(move);
-    });
-
-    function discard() {
-        setHeldMove(null);
-        onLeave(heldMove);
-    }
+    const { question, stay, leave } = useLeaveGuard({ questionFor: () => !isKept, onLeave });
 
     const answer = (wasSent) => () => action.run(() => backups.answer(wasSent));
 
@@ -58,7 +49,7 @@ function MadeBackup({ navigation, identity, status, onLeave }) {
                 <ErrorText error={action.error} />
                 <FolderNote />
             </EmptyState>
-            {status === 'unsure' && (
+            {delivery === 'unconfirmed' && (
                 <Dialog
                     title={t('backup.sentTitle')}
                     message={t('backup.sent')}
@@ -67,12 +58,12 @@ function MadeBackup({ navigation, identity, status, onLeave }) {
                     confirm={{ label: t('backup.sentYes'), onPress: answer(true) }}
                 />
             )}
-            {heldMove && (
+            {question && (
                 <Dialog
                     title={t('backup.unsavedTitle')}
                     message={t('backup.unsaved')}
-                    onClose={() => setHeldMove(null)}
-                    confirm={{ kind: 'danger', label: t('common.discard'), onPress: discard }}
+                    onClose={stay}
+                    confirm={{ kind: 'danger', label: t('common.discard'), onPress: leave }}
                 />
             )}
         </Page>
@@ -85,20 +76,24 @@ export default function ExportBackup({ navigation, route }) {
     // After a lock, the screen is opened for the backup that is waiting.
     const [id] = useState(route.params?.id ?? backups.store.getState().id);
     const identity = useVault('identities').find((one) => one.id === id);
-    const made = useStore(backups.store, (state) => state.id === id && state.status);
+    const made = useStore(backups.store, (state) => state.id === id && state.delivery);
     // Keeps the screen as it was while it slides away.
     const [leftAs, setLeftAs] = useState(null);
     if (!identity) return null;
 
-    function leave(move) {
+    function leave() {
         setLeftAs(made);
         backups.close();
-        navigation.dispatch(move);
     }
 
-    const status = leftAs ?? made;
-    return status ? (
-        <MadeBackup navigation={navigation} identity={identity} status={status} onLeave={leave} />
+    const delivery = leftAs ?? made;
+    return delivery ? (
+        <MadeBackup
+            navigation={navigation}
+            identity={identity}
+            delivery={delivery}
+            onLeave={leave}
+        />
     ) : (
         <PasswordForm
             title={t('backup.export')}

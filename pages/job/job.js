@@ -1,7 +1,6 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useApp, useWords } from '../../components/hooks/app_context';
+import useLeaveGuard from '../../components/hooks/use_leave_guard';
 import Dialog from '../../components/layout/dialog';
 import { lossOnLeaving } from '../../services/jobs/job_facts.js';
 import DecryptResult from '../decrypt/decrypt_result';
@@ -22,14 +21,19 @@ const SCREENS = {
 function LeaveGuard() {
     const { job } = useApp();
     const { t } = useWords();
-    const [loss, setLoss] = useState(null);
-
-    usePreventRemove(true, () => {
-        const state = job.store.getState();
-        if (state.sending) return;
-        if (state.phase === 'running') job.cancel();
-        else if (lossOnLeaving(state)) setLoss(lossOnLeaving(state));
-        else job.close();
+    const state = job.store.getState;
+    const {
+        question: loss,
+        stay,
+        leave,
+    } = useLeaveGuard({
+        questionFor: () =>
+            !state().sending && state().phase !== 'running' && lossOnLeaving(state()),
+        onLeave() {
+            if (state().phase === 'running') job.cancel();
+            else if (!state().sending) job.close();
+            return false;
+        },
     });
 
     if (!loss) return null;
@@ -37,8 +41,8 @@ function LeaveGuard() {
         <Dialog
             title={t(`leave.${loss}Title`)}
             message={t(`leave.${loss}`)}
-            onClose={() => setLoss(null)}
-            confirm={{ kind: 'danger', label: t('common.discard'), onPress: job.close }}
+            onClose={stay}
+            confirm={{ kind: 'danger', label: t('common.discard'), onPress: leave }}
         />
     );
 }

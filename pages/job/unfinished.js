@@ -27,7 +27,7 @@ export function UnfinishedRow({ input }) {
 
 /** What can be done about the inputs that are not done. */
 export function Remedies({ state, action }) {
-    const { job, picking } = useApp();
+    const { job, intake } = useApp();
     const { t } = useWords();
     const navigation = useNavigation();
     const { inputs, direction } = state;
@@ -40,7 +40,7 @@ export function Remedies({ state, action }) {
     const pickAgain = () =>
         stale.item.fromLibrary
             ? navigation.navigate('PhotoGrid')
-            : action.run(() => picking.files(direction), 'pick');
+            : action.run(() => intake.pickFiles(direction), 'pick');
 
     return (
         <ButtonRow>

@@ -14,7 +14,7 @@ import Note from '../../components/layout/note';
 import Page from '../../components/layout/page';
 import Section from '../../components/layout/section';
 import Sender from '../../components/people/sender';
-import { messageFile } from '../../services/jobs/messages/messages.js';
+import { messageFile } from '../../services/messages/messages.js';
 import AlsoHeld from './also_held';
 
 /** The ways out for one message's text. */
@@ -26,7 +26,7 @@ function Actions({ text, copyKind }) {
 
     async function save() {
         setSaved(false);
-        setSaved(await exports.saveFile(messageFile(text)));
+        setSaved((await exports.saveFile(messageFile(text))) === 'sent');
     }
 
     return (

@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import Button from '../../components/controls/button';
@@ -12,10 +11,11 @@ import Note from '../../components/layout/note';
 import Page from '../../components/layout/page';
 import Section from '../../components/layout/section';
 import useAction from '../../components/hooks/use_action';
+import useLeaveGuard from '../../components/hooks/use_leave_guard';
 import WaitingNote from '../../components/layout/waiting_note';
 import Sender from '../../components/people/sender';
-import { sealedMessageFile } from '../../services/jobs/messages/messages.js';
-import { shortFingerprint, withFingerprint } from '../../services/people/records.js';
+import { sealedMessageFile } from '../../services/messages/messages.js';
+import { shortFingerprint, withFingerprint } from '../../services/vault/records.js';
 
 const UNSENT = {
     title: 'leave.unsentTitle',
@@ -32,22 +32,17 @@ export default function TextResult({ navigation }) {
     const action = useAction();
     const everyone = [...useVault('identities'), ...useVault('contacts')];
     const [{ armored, sender, recipients }] = useState(messages.store.getState().result);
-    const [question, setQuestion] = useState(null);
     const title = t('text.encrypted');
     const nameOf = (one) => withFingerprint(everyone, one)?.name ?? shortFingerprint(one);
 
-    function leave(move) {
-        setQuestion(null);
-        if (isDone(move)) messages.discard();
-        else messages.backToDraft();
-        navigation.dispatch(move);
-    }
-
-    // Going back to the draft loses nothing. Done does, and so does Back once a lock has taken it.
-    usePreventRemove(true, ({ data: { action: move } }) => {
-        const { draft, delivery } = messages.store.getState();
-        if (delivery === 'shared' || (draft && !isDone(move))) leave(move);
-        else setQuestion({ move, ...(delivery === 'unknown' ? UNSURE : UNSENT) });
+    const { question, stay, leave } = useLeaveGuard({
+        // Going back to the draft loses nothing. Done does, and so does Back once a lock has taken it.
+        questionFor(move) {
+            const { draft, delivery } = messages.store.getState();
+            if (delivery === 'sent' || (draft && !isDone(move))) return null;
+            return delivery === 'unconfirmed' ? UNSURE : UNSENT;
+        },
+        onLeave: (move) => (isDone(move) ? messages.discard() : messages.backToDraft()),
     });
 
     const sending = (share) => () => action.run(async () => messages.noteDelivery(await share()));
@@ -73,7 +68,7 @@ export default function TextResult({ navigation }) {
                     compact
                     text={armored}
                     action={action}
-                    onCopied={() => messages.noteDelivery('shared')}
+                    onCopied={() => messages.noteDelivery('sent')}
                 />
             </ButtonRow>
             <Button kind="quiet" label={t('common.done')} onPress={navigation.popToTop} />
@@ -95,11 +90,11 @@ export default function TextResult({ navigation }) {
                 <Dialog
                     title={t(question.title)}
                     message={t(question.message)}
-                    onClose={() => setQuestion(null)}
+                    onClose={stay}
                     confirm={{
                         kind: 'danger',
                         label: t(question.answer),
-                        onPress: () => leave(question.move),
+                        onPress: leave,
                     }}
                 />
             )}

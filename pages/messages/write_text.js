@@ -1,10 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import Button from '../../components/controls/button';
 import TextBox from '../../components/controls/text_box';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
+import useLeaveGuard from '../../components/hooks/use_leave_guard';
+import ArrivalOffer from '../../components/layout/arrival_offer';
 import Dialog from '../../components/layout/dialog';
 import Page from '../../components/layout/page';
 import { MAX_TEXT_BYTES } from '../../core/index.js';
@@ -14,26 +15,16 @@ export default function WriteText({ navigation }) {
     const { t } = useWords();
     const action = useAction();
     const { draft, refusal } = useStore(messages.store);
-    const [heldMove, setHeldMove] = useState(null);
 
     useFocusEffect(messages.enter);
-    useEffect(() => {
-        function onRemove(event) {
-            const { action: move } = event.data;
-            // Text that arrives resets the stack, to show this screen anew.
-            if (move.type === 'RESET') return;
-            if (messages.store.getState().delivery !== 'unknown') return messages.leave();
-            event.preventDefault();
-            setHeldMove(move);
-        }
-        return navigation.addListener('beforeRemove', onRemove);
-    }, [navigation, messages]);
+    const { question, leave } = useLeaveGuard({
+        questionFor: () => messages.store.getState().delivery === 'unconfirmed',
+        onLeave: messages.leave,
+    });
 
     function answer(wentThrough) {
-        setHeldMove(null);
         messages.answerDelivery(wentThrough);
-        messages.leave();
-        navigation.dispatch(heldMove);
+        leave();
     }
 
     function change(text) {
@@ -52,6 +43,7 @@ export default function WriteText({ navigation }) {
             title={t('encrypt.text')}
             footer={<Button label={t('common.continue')} onPress={next} />}
         >
+            <ArrivalOffer type="text" />
             <TextBox
                 label={t('text.message')}
                 limit={MAX_TEXT_BYTES}
@@ -59,7 +51,7 @@ export default function WriteText({ navigation }) {
                 onChangeText={change}
                 error={action.error ?? refusal}
             />
-            {heldMove && (
+            {question && (
                 <Dialog
                     title={t('result.didItGo')}
                     message={t('text.keptIfUnsent')}

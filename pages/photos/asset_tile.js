@@ -6,7 +6,7 @@ import { useApp, useWords } from '../../components/hooks/app_context';
 import Icon from '../../components/layout/icon';
 import Label from '../../components/layout/label';
 import Thumbnail from '../../components/pictures/thumbnail';
-import { hasPicture } from '../../services/jobs/files/previews.js';
+import { hasPicture } from '../../services/files/previews.js';
 import { visibleName } from '../../services/names.js';
 import TickMark from './tick_mark';
 import { useDetailed } from './use_library';

@@ -1,41 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { useApp, useWords } from '../../components/hooks/app_context';
-import useClose from '../../components/hooks/use_close';
+import useLeaveGuard from '../../components/hooks/use_leave_guard';
 import Dialog from '../../components/layout/dialog';
 
-/** Asks before Back drops ticks. Only the app itself resets the stack, to show a job. */
+/** Asks before Back drops ticks. */
 export default function LeaveGuard() {
     const { library } = useApp();
     const { t } = useWords();
-    const navigation = useNavigation();
-    const close = useClose();
-    const [asking, setAsking] = useState(false);
+    const { question, stay, leave } = useLeaveGuard({
+        questionFor: () => library.ticks.getState().isChanged,
+        onLeave: library.discard,
+        onSetAside: library.setAside,
+    });
 
-    useEffect(
-        () =>
-            navigation.addListener('beforeRemove', (event) => {
-                if (event.data.action.type === 'RESET') return library.setAside();
-                if (!library.ticks.getState().isChanged) return library.discard();
-                event.preventDefault();
-                setAsking(true);
-            }),
-        [navigation, library],
-    );
-
-    function discard() {
-        setAsking(false);
-        library.discard();
-        close();
-    }
-
-    if (!asking) return null;
+    if (!question) return null;
     return (
         <Dialog
             title={t('photos.leaveTitle')}
             message={t('photos.leave')}
-            onClose={() => setAsking(false)}
-            confirm={{ kind: 'danger', label: t('common.discard'), onPress: discard }}
+            onClose={stay}
+            confirm={{ kind: 'danger', label: t('common.discard'), onPress: leave }}
         />
     );
 }

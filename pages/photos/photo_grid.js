@@ -35,7 +35,7 @@ function ContinueButton({ busy, onPress }) {
 }
 
 export default function PhotoGrid() {
-    const { library, job, picking } = useApp();
+    const { library, job, intake } = useApp();
     const { t } = useWords();
     const action = useAction();
     const close = useClose();
@@ -66,7 +66,7 @@ export default function PhotoGrid() {
                             <Button
                                 kind="quiet"
                                 label={t('photos.useFiles')}
-                                onPress={() => addToJob(() => picking.files('encrypt'))}
+                                onPress={() => addToJob(() => intake.pickFiles('encrypt'))}
                             />
                             <ErrorText error={action.error} />
                         </EmptyState>

@@ -5,7 +5,7 @@ import ChoiceRow from '../../components/controls/choice_row';
 import { useVault, useWords } from '../../components/hooks/app_context';
 import useShortWindow from '../../components/hooks/use_short_window';
 import Label from '../../components/layout/label';
-import { shortFingerprint } from '../../services/people/records.js';
+import { shortFingerprint } from '../../services/vault/records.js';
 import useAudience from './use_audience';
 
 function SenderRow({ sender, onChange }) {

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import useColumns from '../../components/hooks/use_columns';
+import ArrivalOffer from '../../components/layout/arrival_offer';
 import Dialog from '../../components/layout/dialog';
 import { withStatus } from '../../services/jobs/job_facts.js';
 import Recipients from './recipients';
@@ -27,6 +28,7 @@ export default function FileRecipients() {
             <Recipients
                 owner={job}
                 onEncrypt={job.start}
+                notices={<ArrivalOffer type="encrypt" />}
                 isEmpty={!usable.length}
                 selection={
                     <Selection

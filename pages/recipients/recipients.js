@@ -34,9 +34,9 @@ function Count({ count }) {
 /**
  * The recipients picker, for its `owner`: the job or the message. A job also gives the parts that
  * show its selection, as `Envelope` takes them, and whether it `isEmpty`. Where there is room,
- * `beside(envelope)` draws a column beside the people.
+ * `beside(envelope)` draws a column beside the people. `notices` stand above them.
  */
-export default function Recipients({ owner, onEncrypt, beside, isEmpty, ...parts }) {
+export default function Recipients({ owner, onEncrypt, beside, isEmpty, notices, ...parts }) {
     const { audience } = owner;
     const { job } = useApp();
     const { t } = useWords();
@@ -92,6 +92,7 @@ export default function Recipients({ owner, onEncrypt, beside, isEmpty, ...parts
                     tickFor={owner === job ? 'job' : 'messages'}
                     onToggle={toggle}
                 >
+                    {notices}
                     {!wide && envelope}
                 </People>
             </View>

@@ -46,7 +46,7 @@ function Opener({ summary, usable, first, onPress }) {
 
 /** What is about to be encrypted, in one line. It has `onOpen` unless the items are in view. */
 export default function Selection({ usable, skipped, onOpen }) {
-    const { picking } = useApp();
+    const { intake } = useApp();
     const words = useWords();
     const navigation = useNavigation();
     const action = useAction();
@@ -71,7 +71,7 @@ export default function Selection({ usable, skipped, onOpen }) {
                     icon="file-plus-outline"
                     tone="accent"
                     label={words.t('selection.addFiles')}
-                    onPress={() => action.run(() => picking.files('encrypt'))}
+                    onPress={() => action.run(() => intake.pickFiles('encrypt'))}
                 />
                 <IconButton
                     icon="image-plus-outline"

@@ -1,39 +1,23 @@
-import { createExports } from './exports.js';
-import { createInbox } from './inbox.js';
+import { createIntake } from './intake.js';
 import { createJob } from './job.js';
 import { createJobStore } from './job_store.js';
 import { createLibrary } from './library/library.js';
-import { createMessages } from './messages/messages.js';
-import { createPicking } from './picking.js';
-import { createPreviews } from './files/previews.js';
-import { createReading } from './messages/reading.js';
 import { createRunner } from './run/runner.js';
 import { createSending } from './sending.js';
-import { createTempFiles } from './files/temp_files.js';
 
-export function addJobServices(app) {
-    app.tempFiles = createTempFiles(app);
-    app.exports = createExports(app);
-    app.messages = createMessages(app);
-    app.jobStore = createJobStore();
-    app.runner = createRunner(app);
-    app.sending = createSending(app);
-    app.job = createJob(app);
-    app.previews = createPreviews(app);
-    app.inbox = createInbox(app);
-    app.reading = createReading(app);
-    app.picking = createPicking(app);
-    app.library = createLibrary(app);
+export function createJobServices(earlier) {
+    const { core, files, photos, screen, share, vault, session, autoLock } = earlier;
+    const { tempFiles, exports, inbox, picking, cards, restoring, messages } = earlier;
+    const jobStore = createJobStore();
+    const runner = createRunner({ core, files, vault, session, tempFiles, inbox, cards, jobStore });
+    const sending = createSending({ files, share, vault, tempFiles, exports, jobStore });
+    const job = createJob({ screen, vault, session, tempFiles, jobStore, runner, sending });
+    return {
+        job,
+        sending,
+        intake: createIntake({ vault, session, inbox, picking, restoring, messages, job }),
+        library: createLibrary({ photos, autoLock, job }),
+    };
 }
 
-export const JOBS_FACE = {
-    job: true,
-    inbox: ['store', 'dismiss', 'canOpen'],
-    messages: true,
-    sending: true,
-    exports: ['shareText', 'shareFile', 'saveFile'],
-    previews: true,
-    reading: true,
-    picking: true,
-    library: true,
-};
+export const JOBS_FACE = { job: true, sending: true, intake: true, library: true };

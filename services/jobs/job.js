@@ -62,24 +62,29 @@ export function createJob({ jobStore, runner, sending, screen, vault, session, t
         (now, before) => isBusy(now) !== isBusy(before) && screen.keepAwake(isBusy(now)),
     );
 
-    vault.onErase(close);
-    session.onLock(() => {
-        runner.stop();
-        dispatch('locked');
-    });
-
     return {
         store,
         progress: runner.progress,
         audience,
         close,
         cancel: runner.stop,
+        afterErase: close,
+
+        afterLock() {
+            runner.stop();
+            dispatch('locked');
+        },
+
+        /** Whether `take` may be called now. */
+        accepts: (direction) =>
+            !current().phase || (current().direction === direction && !isBusy(current())),
 
         /** Adds items to the open job, or opens one. Past 'choosing', work starts at once. */
         async take(direction, items) {
             if (!current().phase) note('opened', { direction });
             const spare = add(items);
-            const running = current().phase === 'stopped' && runner.run();
+            const { unlocked } = session.store.getState();
+            const running = current().phase === 'stopped' && unlocked && runner.run();
             await Promise.all([running, tempFiles.removeAll(spare)]);
         },
 

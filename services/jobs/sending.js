@@ -1,13 +1,12 @@
 import { createStore } from 'zustand/vanilla';
-import { inSlices } from '../slices.js';
+import { inSlices } from '../../core/slices.js';
 import { idsOf, nextToSend, unconfirmedIn, withStatus } from './job_facts.js';
 
 const REDRAW_MS = 100;
 const LONG_MS = 500;
 
 /** Sends the job's outputs one of three ways: to 'files', to 'photos', or by 'share'. */
-export function createSending(app) {
-    const { files, share, jobStore, vault, session, tempFiles, exports } = app;
+export function createSending({ files, share, vault, tempFiles, exports, jobStore }) {
     const { current, note, dispatch } = jobStore;
     const progress = createStore(() => ({}));
     let controller = null;
@@ -41,8 +40,8 @@ export function createSending(app) {
         // A browser with no sheet for them downloads them, for the user to attach.
         if (!share.hasSheetFor(items)) return saveWith(exports.saveToFiles, items, task);
         const outcome = await exports.sharing(items, { title, isPlaintext });
-        if (outcome === 'shared') onGone(outputs);
-        if (outcome === 'unknown') note('shareOffered', { ids: idsOf(outputs) });
+        if (outcome === 'sent') onGone(outputs);
+        if (outcome === 'unconfirmed') note('shareOffered', { ids: idsOf(outputs) });
     }
 
     const WAYS = {
@@ -71,12 +70,12 @@ export function createSending(app) {
         };
     }
 
-    // A lock deletes the decrypted files under a save.
-    session.onLock(() => current().direction === 'decrypt' && controller?.abort());
-
     return {
         /** `{ done, count, isLong }` of the files that are leaving. */
         progress,
+
+        /** A lock deletes the decrypted files that a save is reading. */
+        afterLock: () => current().direction === 'decrypt' && controller?.abort(),
 
         cancel: () => controller?.abort(),
 

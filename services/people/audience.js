@@ -1,6 +1,6 @@
 import { CodedError, MAX_RECIPIENTS } from '../../core/index.js';
 import { defaultOf } from './identities.js';
-import { withFingerprint } from './records.js';
+import { withFingerprint } from '../vault/records.js';
 
 /** An audience: who something is for, by fingerprint, and which identity it is from. */
 export const NOBODY = { chosen: [], senderId: null };

@@ -1,8 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 import { CodedError } from '../../core/index.js';
+import { afterAnswer, afterAttempt } from '../delivery.js';
 import { checkNewPassword } from '../vault/passwords.js';
 import { fileStemOf } from './identities.js';
-import { shortFingerprint, withChanges } from './records.js';
+import { shortFingerprint, withChanges } from '../vault/records.js';
 
 /** Two identities can have one name, and a backup must never be saved over the other's. */
 export const backupNameOf = (identity) =>
@@ -10,12 +11,10 @@ export const backupNameOf = (identity) =>
 
 /**
  * Making a backup and getting it out of the app. From `make` until `close`, and across a lock, the
- * store has the identity's `id` and a `status`: 'ready', 'kept', or 'unsure' after a share whose
- * end the system does not tell.
+ * store has the identity's `id` and the file's `delivery`.
  */
-export function createBackups(app) {
-    const { core, vault, session, passwords, outcomes } = app;
-    const store = createStore(() => ({ id: null, status: null }));
+export function createBackups({ core, vault, session, passwords, outcomes, exports }) {
+    const store = createStore(() => ({ id: null, delivery: null }));
     let bytes = null;
 
     const identity = () => vault.document().identities.find(({ id }) => id === store.getState().id);
@@ -23,31 +22,32 @@ export function createBackups(app) {
 
     function close() {
         bytes = null;
-        store.setState({ id: null, status: null });
+        store.setState({ id: null, delivery: null });
     }
 
-    async function markIfKept() {
-        const { id, status } = store.getState();
-        if (status !== 'kept' || identity()?.backedUp !== false) return;
+    async function recordIfSent() {
+        const { id, delivery } = store.getState();
+        if (delivery !== 'sent' || identity()?.backedUp !== false) return;
         await vault.update((contents) => ({
             ...contents,
             identities: withChanges(contents.identities, id, { backedUp: true }),
         }));
     }
 
-    /** A backup that was kept once stays so, however a later share ends. */
-    function settle(status) {
-        if (['ready', 'unsure'].includes(store.getState().status)) store.setState({ status });
-        return markIfKept();
+    /** Moves the delivery on by one of the rules in delivery.js. */
+    function advance(rule, news) {
+        const { id, delivery } = store.getState();
+        if (id) store.setState({ delivery: rule(delivery, news) });
+        return recordIfSent();
     }
-
-    // A lock can come while the sheet is up. If this write fails too, the mark errs on the safe side.
-    session.store.subscribe(() => markIfKept().catch(() => {}));
-    vault.onErase(close);
 
     return {
         store,
         close,
+        afterErase: close,
+
+        /** A share can end behind the lock. If this write fails too, the identity stays not backed up. */
+        afterUnlock: () => recordIfSent().catch(() => {}),
 
         /** Asks for the app's password too: an unlocked phone must not be enough to take the keys. */
         async make(wanted, appPassword, entry) {
@@ -61,20 +61,12 @@ export function createBackups(app) {
                 );
                 if (wasLocked()) throw new CodedError('cancelled');
                 bytes = made;
-                store.setState({ id: wanted.id, status: 'ready' });
+                store.setState({ id: wanted.id, delivery: 'unsent' });
             });
         },
 
-        async save() {
-            if (await app.exports.saveFile(file())) await settle('kept');
-        },
-
-        async share(title) {
-            const ending = await app.exports.shareFile(file(), title);
-            if (ending !== 'dismissed') await settle(ending === 'shared' ? 'kept' : 'unsure');
-        },
-
-        /** The user's word on a share that ended 'unsure'. */
-        answer: (wasSent) => settle(wasSent ? 'kept' : 'ready'),
+        save: async () => advance(afterAttempt, await exports.saveFile(file())),
+        share: async (title) => advance(afterAttempt, await exports.shareFile(file(), title)),
+        answer: (wentThrough) => advance(afterAnswer, wentThrough),
     };
 }

@@ -1,6 +1,6 @@
 import { CodedError } from '../../core/index.js';
-import { blocksIn, changedOnTheWay, wantedBlocks } from '../jobs/messages/threads.js';
-import { receivedName, withFingerprint } from './records.js';
+import { blocksIn, changedOnTheWay, wantedBlocks } from '../files/text_blocks.js';
+import { receivedName, withFingerprint } from '../vault/records.js';
 
 /** Other people's cards, before they become contacts. */
 export function createCards({ core, vault }) {

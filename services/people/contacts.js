@@ -1,6 +1,12 @@
 import { CodedError, MAX_CONTACTS } from '../../core/index.js';
 import { checkedName } from '../names.js';
-import { personRecord, publicKeysOf, roomFor, withChanges, withFingerprint } from './records.js';
+import {
+    personRecord,
+    publicKeysOf,
+    roomFor,
+    withChanges,
+    withFingerprint,
+} from '../vault/records.js';
 
 /** Refuses a card that may not be imported; returns the contact that already has its keys. */
 export function admit(card, contents) {

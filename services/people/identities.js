@@ -1,6 +1,6 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { CodedError, wipeKeys } from '../../core/index.js';
-import { safeFileName } from '../jobs/files/file_names.js';
+import { safeFileName } from '../files/file_names.js';
 import { checkedName } from '../names.js';
 import {
     personRecord,
@@ -9,7 +9,7 @@ import {
     withChanges,
     withFingerprint,
     withOneDefault,
-} from './records.js';
+} from '../vault/records.js';
 
 // With the contact limit, this keeps the document under the 2 MB that Android can read back.
 export const MAX_IDENTITIES = 100;

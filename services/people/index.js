@@ -5,13 +5,17 @@ import { createContacts } from './contacts.js';
 import { createIdentities } from './identities.js';
 import { createRestoring } from './restoring.js';
 
-export function addPeopleServices(app) {
-    app.identities = createIdentities(app);
-    app.contacts = createContacts(app);
-    app.backups = createBackups(app);
-    app.restoring = createRestoring(app);
-    app.cards = createCards(app);
-    app.camera = createCamera(app);
+export function createPeopleServices(earlier) {
+    const { core, scanner, vault, session, autoLock, outcomes, passwords, exports, picking } =
+        earlier;
+    return {
+        identities: createIdentities({ core, vault, passwords, outcomes }),
+        contacts: createContacts({ vault }),
+        backups: createBackups({ core, vault, session, passwords, outcomes, exports }),
+        restoring: createRestoring({ core, vault, session, outcomes, picking }),
+        cards: createCards({ core, vault }),
+        camera: createCamera({ scanner, autoLock }),
+    };
 }
 
 /** These services are written for the screens, and reachable whole. */

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { CodedError, MAX_CONTACTS, wipeKeys } from '../../core/index.js';
 import { contactRecord } from './contacts.js';
 import { identityRecord, withIdentity } from './identities.js';
-import { receivedName, roomFor } from './records.js';
+import { receivedName, roomFor } from '../vault/records.js';
 
 const IDLE = { underWay: false, fileName: null, offer: null };
 
@@ -29,8 +29,7 @@ function withBackup(before, backup) {
  * Restoring a backup. The step and its file outlive a lock; what the file opened to does not.
  * `offer` is `{ name, adds, leavesOut }` while the user decides on a backup with new contacts.
  */
-export function createRestoring(app) {
-    const { core, vault, session, outcomes } = app;
+export function createRestoring({ core, vault, session, outcomes, picking }) {
     const store = createStore(() => IDLE);
     let bytes = null;
     let offered = null;
@@ -81,17 +80,18 @@ export function createRestoring(app) {
         }
     }
 
-    session.onLock(() => {
+    function afterLock() {
         if (!offered) return;
         decline();
         outcomes.report('restore', new CodedError('cancelled'));
-    });
-
-    // Whoever has erased the vault starts again from a backup.
-    vault.onErase(() => begin());
+    }
 
     return {
         store,
+        afterLock,
+
+        /** Whoever has erased the vault starts again from a backup. */
+        afterErase: () => begin(),
 
         /** Starts the step, with a `{ name, bytes }` if there is one yet. */
         begin,
@@ -101,7 +101,7 @@ export function createRestoring(app) {
         /** A cancelled pick keeps the last file. A wrong one does not. */
         async choose() {
             try {
-                const file = await app.picking.backup();
+                const file = await picking.backup();
                 if (file) begin(file);
             } catch (error) {
                 begin();

@@ -11,7 +11,7 @@ function stopwatch() {
 }
 
 /** Locks the app once it has been in the background for as long as the user allows. */
-export function createAutoLock({ lifecycle, vault, session }) {
+export function createAutoLock({ vault, session }) {
     let excuses = [];
     let absence = null;
     let timer;
@@ -29,7 +29,7 @@ export function createAutoLock({ lifecycle, vault, session }) {
     }
 
     // Android stops timers in the background, so the time is checked again on return.
-    lifecycle.subscribe((state) => {
+    function afterAppState(state) {
         if (state === 'background') {
             const graceMs = Math.max(0, ...stillHolding().map((excuse) => excuse.graceMs));
             absence ??= { elapsed: stopwatch(), graceMs };
@@ -42,12 +42,14 @@ export function createAutoLock({ lifecycle, vault, session }) {
                 clearTimeout(timer);
             }
         }
-    });
-
-    // An unlock can finish after the user has left.
-    session.store.subscribe(lockIfDue);
+    }
 
     return {
+        afterAppState,
+
+        /** An unlock can finish after the user has left. */
+        afterUnlock: lockIfDue,
+
         /**
          * Runs a task that opens our own picker, share sheet or dialog, which Android reports as
          * going to the background. A trip that begins during the task, or within `tailMs` after it,

@@ -2,9 +2,15 @@ import { CodedError, toBase64Url } from '../../core/index.js';
 import { bytesIn } from './stored.js';
 
 /** Face or fingerprint unlock: a copy of the vault key in the system's keystore. */
-export function createBiometrics(app) {
-    const { keystore, vault, session, attempts, autoLock, outcomes, translate } = app;
-
+export function createBiometrics({
+    keystore,
+    translate,
+    vault,
+    session,
+    attempts,
+    autoLock,
+    outcomes,
+}) {
     const isEnabled = () => vault.document().config.biometricEnabled;
     const promptWords = () => ({
         prompt: translate(vault.document().config.language, 'lock.biometricPrompt'),
@@ -12,8 +18,6 @@ export function createBiometrics(app) {
 
     // An entry that cannot be deleted now is refused while the toggle is off, and goes at launch.
     const forgetKey = () => keystore.delete().catch(() => {});
-
-    vault.onErase(forgetKey);
 
     async function storeKey() {
         const value = toBase64Url(session.key());
@@ -47,6 +51,7 @@ export function createBiometrics(app) {
         isAvailable: () => keystore.isAvailable(),
         enable: () => outcomes.watch('biometrics', enable),
         disable,
+        afterErase: forgetKey,
 
         /** As `enable`, for Welcome, which is gone by the time the keystore answers. */
         optIn: () => enable().catch((error) => outcomes.report('biometrics', error)),

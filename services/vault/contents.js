@@ -8,7 +8,7 @@
 import { v4 as uuid } from 'uuid';
 import * as v from 'valibot';
 import { wipeKeys } from '../../core/index.js';
-import { damagedOf, withOneDefault } from '../people/records.js';
+import { damagedOf, withOneDefault } from './records.js';
 import { DEFAULT_PREFERENCES, Preferences } from './preferences.js';
 import { labelOf, markOf, openIndex, sealIndex } from './sealed_index.js';
 import { KINDS, openRecord, openSecretKeys, sealRecord } from './sealed_records.js';

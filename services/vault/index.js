@@ -6,19 +6,23 @@ import { createPasswords } from './passwords.js';
 import { createSession } from './session.js';
 import { createVault } from './vault.js';
 
-export function addVaultServices(app) {
-    app.session = createSession(app);
-    app.vault = createVault(app);
-    app.autoLock = createAutoLock(app);
-    app.outcomes = createOutcomes(app);
-    app.attempts = createAttempts(app);
-    app.biometrics = createBiometrics(app);
-    app.passwords = createPasswords(app);
-}
-
-export async function startVault({ vault, biometrics }) {
-    await vault.load();
-    await biometrics.dropUnusedKey();
+export function createVaultServices({ core, storage, vaultFlag, keystore, lifecycle, translate }) {
+    const session = createSession({ core });
+    const outcomes = createOutcomes({ session, lifecycle });
+    const vault = createVault({ core, storage, vaultFlag, session, outcomes });
+    const autoLock = createAutoLock({ vault, session });
+    const attempts = createAttempts({ vault });
+    const biometrics = createBiometrics({
+        keystore,
+        translate,
+        vault,
+        session,
+        attempts,
+        autoLock,
+        outcomes,
+    });
+    const passwords = createPasswords({ core, vault, session, attempts, biometrics, outcomes });
+    return { session, outcomes, vault, autoLock, attempts, biometrics, passwords };
 }
 
 /** What screens may reach of each service. The vault key and key sets are not among it. */

@@ -10,7 +10,7 @@ import {
     openSecret,
 } from '../../core/index.js';
 import { visibleName } from '../names.js';
-import { receivedName, withOneDefault } from '../people/records.js';
+import { receivedName, withOneDefault } from './records.js';
 import { NO_CONTENTS, sealContents } from './contents.js';
 import { labelOf, markOf } from './sealed_index.js';
 import { KINDS, sealToText } from './sealed_records.js';

@@ -4,20 +4,23 @@ import { createStore } from 'zustand/vanilla';
  * How tasks ended that the user could not see end, oldest first: `{ task, result, error }`.
  * A lock takes away the screen that would have said so.
  */
-export function createOutcomes({ session, vault, lifecycle }) {
+export function createOutcomes({ session, lifecycle }) {
     const store = createStore(() => ({ waiting: [] }));
     let unseen = [];
 
     const add = (outcomes) =>
         store.setState(({ waiting }) => ({ waiting: [...waiting, ...outcomes] }));
 
-    // Auto-lock hears of a return first, so a lock that is due comes before this.
-    lifecycle.subscribe((state) => state === 'active' && (unseen = []));
-    session.onLock(() => add(unseen.splice(0)));
-    vault.onErase(() => store.setState({ waiting: [] }));
-
     return {
         store,
+        afterLock: () => add(unseen.splice(0)),
+        afterErase: () => store.setState({ waiting: [] }),
+
+        /** A return with no lock finds the task's own screen, which shows how it ended. */
+        afterAppState(state) {
+            if (state === 'active') unseen = [];
+        },
+
         report: (task, error) => add([{ task, error }]),
         dismiss: () => store.setState(({ waiting }) => ({ waiting: waiting.slice(1) })),
 

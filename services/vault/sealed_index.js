@@ -6,7 +6,7 @@
  */
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { shortenName } from '../../core/index.js';
-import { shortFingerprint } from '../people/records.js';
+import { shortFingerprint } from './records.js';
 import { readSealed, sealToText } from './sealed_records.js';
 
 const CONTEXT = 'index';

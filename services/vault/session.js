@@ -1,21 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import { CodedError, wipeKeys } from '../../core/index.js';
-import { publicKeysOf } from '../people/records.js';
+import { publicKeysOf } from './records.js';
 import { secretKeysIn } from './contents.js';
 import { withBox } from './sealed_records.js';
-
-/** Runs every step, whatever the others throw, and then throws the first failure. */
-function runAll(steps) {
-    const failures = [];
-    for (const step of steps) {
-        try {
-            step();
-        } catch (error) {
-            failures.push(error);
-        }
-    }
-    if (failures.length) throw failures[0];
-}
 
 /**
  * Holds what a lock takes away: the vault key, the opened contents, and every key lent out.
@@ -23,7 +10,7 @@ function runAll(steps) {
  */
 export function createSession({ core }) {
     const store = createStore(() => ({ unlocked: false, lockedByHand: false }));
-    const lockListeners = [];
+    let lockSequence, unlockSequence;
     const wipes = new Set();
     let vaultKey = null;
     let opened = null;
@@ -74,7 +61,7 @@ export function createSession({ core }) {
         /** Unlocks, with a copy of `newKey`. */
         open(nowOpened, newKey) {
             hold(nowOpened, newKey);
-            store.setState({ unlocked: true });
+            unlockSequence(() => store.setState({ unlocked: true }));
         },
 
         /** Keeps up with a write, and with a new key if there is one, unless a lock came first. */
@@ -88,11 +75,12 @@ export function createSession({ core }) {
             vaultKey = null;
             opened = null;
             wipes.forEach((wipe) => wipe());
-            const announce = () => store.setState({ unlocked: false, lockedByHand: byHand });
-            runAll([announce, ...lockListeners]);
+            lockSequence(() => store.setState({ unlocked: false, lockedByHand: byHand }));
         },
 
-        onLock: (listener) => lockListeners.push(listener),
+        /** Each takes its one sequence from sequences.js. */
+        onLock: (sequence) => (lockSequence = sequence),
+        onUnlock: (sequence) => (unlockSequence = sequence),
 
         /** Runs `task` with the identities' key sets, and wipes them when it ends or on lock. */
         withKeys(identities, task) {

@@ -32,19 +32,15 @@ function documentOf(stored, contents) {
  * The one stored document, changed by one write at a time. `status` is 'loading', 'empty' (a first
  * launch), 'ready' or 'failed'. A change to the contents is shown only once it is written.
  */
-export function createVault(app) {
-    const { core, session } = app;
-    const storedCopy = createStoredCopy(app);
+export function createVault({ core, storage, vaultFlag, session, outcomes }) {
+    const storedCopy = createStoredCopy({ storage, vaultFlag });
     const store = createStore(() => ({ status: 'loading', document: documentOf(), error: null }));
     const inTurn = createTurns();
-    const eraseListeners = [];
+    let eraseSequence;
     let stored = null;
 
     const show = (state) =>
         store.setState({ ...state, document: documentOf(stored, session.contents()) });
-
-    // The first listener, so that all others find the document in step with the session.
-    session.store.subscribe(() => show());
 
     /** Work that began before an erase has nothing left to work on. */
     function current() {
@@ -138,15 +134,15 @@ export function createVault(app) {
             }),
 
         /**
-         * Checks `key` and unlocks in one turn, unless `admit(settings)`, which is asked last,
+         * Checks `key` and unlocks in one turn, unless `lastCheck(settings)`, which is asked last,
          * throws. Version 1 is migrated on the way.
          */
-        open: (key, admit) =>
+        open: (key, lastCheck) =>
             inTurn(async () => {
                 const opened = await openWith(core, key, current());
                 if (opened.parts) await writeIfPossible(storedFor(opened, stored));
-                if (opened.indexLost) app.outcomes.report('repair');
-                admit(opened.contents.settings);
+                if (opened.indexLost) outcomes.report('repair');
+                lastCheck(opened.contents.settings);
                 session.open(opened, key);
             }),
 
@@ -169,11 +165,14 @@ export function createVault(app) {
                 session.lock();
                 await storedCopy.erase();
                 stored = null;
-                await Promise.allSettled(eraseListeners.map(async (listener) => listener()));
+                await eraseSequence();
                 show({ status: 'empty', error: null });
             }),
 
-        /** For services that keep something across a lock, which whoever erases must not find. */
-        onErase: (listener) => eraseListeners.push(listener),
+        /** Takes the one sequence, from sequences.js, that follows an erase. */
+        onErase: (sequence) => (eraseSequence = sequence),
+
+        /** Shows or hides the contents, as the session now holds them. */
+        afterLockChange: () => show(),
     };
 }

@@ -364,9 +364,9 @@ test('sharing tells a dismissed sheet from a share, and downloads where there is
         return found;
     });
     assert.deepEqual(outcomes, [
-        ['shared', 'shared'],
-        ['dismissed', 'dismissed'],
-        ['shared', 'shared'],
+        ['sent', 'sent'],
+        ['unsent', 'unsent'],
+        ['sent', 'sent'],
     ]);
     const names = () => started.map((one) => one.suggestedFilename()).sort();
     await eventually(() => assert.deepEqual(names(), ['a.txt', 'b.txt']));

@@ -20,7 +20,7 @@ const makeItems = (names) => Promise.all(names.map((name) => makeItem(name, `in 
 
 const expectedContents = (names) => names.map((name) => [name, `in ${name.length}`]);
 
-const DONE = isIos ? 'shared' : 'unknown';
+const DONE = isIos ? 'sent' : 'unconfirmed';
 
 async function save(items, signal) {
     const saved = [];
@@ -53,7 +53,7 @@ describe('sharing', () => {
     test('a cancel is reported only where it is certain', async () => {
         const items = await makeItems(['a', 'b']);
         [1, 2, 3].forEach(() => phone.answer('share', 'cancel'));
-        const outcome = isIos ? 'dismissed' : 'unknown';
+        const outcome = isIos ? 'unsent' : 'unconfirmed';
         expect(await share.files(items.slice(1), {})).toBe(outcome);
         expect(await share.files(items, {})).toBe(outcome);
         expect(await share.text('words', {})).toBe(outcome);
@@ -62,7 +62,7 @@ describe('sharing', () => {
 
     test('an app that confirms the share is believed', async () => {
         phone.answer('share', 'confirmed');
-        expect(await share.files(await makeItems(['a', 'b']), {})).toBe('shared');
+        expect(await share.files(await makeItems(['a', 'b']), {})).toBe('sent');
     });
 
     test('a renamed file goes under its new name, and can still be removed', async () => {
@@ -78,7 +78,7 @@ describe('sharing', () => {
             phone.hold('share');
             const sharing = share.files(await makeItems(['a', 'b']), {});
             phone.setAppState('active');
-            expect(await sharing).toBe('unknown');
+            expect(await sharing).toBe('unconfirmed');
         }),
     );
 

@@ -10,7 +10,7 @@ const { savedBackup, seeded } = vaults;
 const { PASSWORD, cardOf, identityOf, importCard, person, refuses, twice, unlocked } = world;
 
 const stepOf = (app) => app.restoring.store.getState();
-const statusOf = (app) => [app.backups.store.getState().status, identityOf(app).backedUp];
+const statusOf = (app) => [app.backups.store.getState().delivery, identityOf(app).backedUp];
 
 test("a backup takes the app's password and a good one of its own", async () => {
     const app = await person();
@@ -38,13 +38,13 @@ test('an identity is backed up only once the file has left the app', async () =>
     };
     app.device.share.saveToFiles = async () => {};
     await app.backups.save();
-    assert.deepEqual(await share('dismissed'), ['ready', false]);
-    assert.deepEqual(await share('unknown'), ['unsure', false]);
+    assert.deepEqual(await share('unsent'), ['unsent', false]);
+    assert.deepEqual(await share('unconfirmed'), ['unconfirmed', false]);
     await app.backups.answer(false);
-    assert.deepEqual(statusOf(app), ['ready', false]);
-    await share('unknown');
+    assert.deepEqual(statusOf(app), ['unsent', false]);
+    await share('unconfirmed');
     await app.backups.answer(true);
-    assert.deepEqual(await share('unknown'), ['kept', true]);
+    assert.deepEqual(await share('unconfirmed'), ['sent', true]);
     assert.equal(identityOf(await unlocked(app.disk)).backedUp, true);
 });
 
@@ -55,7 +55,7 @@ test('a made backup outlives a lock, and so does the news that it was shared', a
     await app.backups.share('Backup');
     await app.passwords.unlock(PASSWORD);
     await app.vault.update((contents) => contents);
-    assert.deepEqual(statusOf(app), ['kept', true]);
+    assert.deepEqual(statusOf(app), ['sent', true]);
 });
 
 test('a backup that a lock interrupts is not made, and the user is told', async () => {

@@ -60,17 +60,17 @@ test('an arrival waits for unsent output, but not for a result that was dealt wi
     await chooseForSelf(app, [addFile(app.disk, 'a', 'a')]);
     await app.job.start();
     await app.device.send({ items: [], texts: ['first'] });
-    assert.equal(app.inbox.canOpen({ type: 'text' }), false);
+    assert.equal(app.intake.canOpen({ type: 'text' }), false);
     await app.sending.send('share');
     await app.device.send({ items: [], texts: ['second'] });
-    assert.deepEqual([phaseOf(app), app.inbox.canOpen({ type: 'text' })], [null, true]);
+    assert.deepEqual([phaseOf(app), app.intake.canOpen({ type: 'text' })], [null, true]);
 });
 
 test('an arrival waits for a failure that can be retried, and text for an encrypted message', async () => {
     const app = await person();
     await armor(app, 'unsent');
     assert.deepEqual(
-        ['text', 'card'].map((type) => app.inbox.canOpen({ type })),
+        ['text', 'card'].map((type) => app.intake.canOpen({ type })),
         [false, true],
     );
     await chooseForSelf(app, [addFile(app.disk, 'a', 'a')]);
@@ -83,7 +83,7 @@ test('an arrival waits for a failure that can be retried, and text for an encryp
 test('a pick that ends after the app has locked is kept for later', async () => {
     const app = await person();
     app.device.nextPick = [addFile(app.disk, 'a', 'a')];
-    const picking = app.picking.files('encrypt');
+    const picking = app.intake.pickFiles('encrypt');
     app.session.lock();
     await picking;
     assert.deepEqual([phaseOf(app), waitingIn(app)], [null, [['encrypt', 'a']]]);
@@ -92,7 +92,8 @@ test('a pick that ends after the app has locked is kept for later', async () => 
 test('a pick to decrypt never joins a selection that arrived meanwhile', async () => {
     const app = await person();
     await chooseForSelf(app, [addFile(app.disk, 'arrived', 'a')]);
-    await app.inbox.deliver('decrypt', [addFile(app.disk, 'picked', 'b')]);
+    app.device.nextPick = [addFile(app.disk, 'picked', 'b')];
+    await app.intake.pickFiles('decrypt');
     assert.deepEqual([jobOf(app).inputs.length, waitingIn(app)], [1, [['decrypt', 'picked']]]);
 });
 
@@ -154,10 +155,8 @@ test('shared text joins the draft with no screen to add it', async () => {
     const app = await person();
     await app.device.send({ items: [], texts: ['a note'] });
     await settle();
-    assert.deepEqual(
-        [app.messages.store.getState().draft, waitingIn(app)],
-        ['a note', [['draft']]],
-    );
+    const { draft, needsShowing } = app.messages.store.getState();
+    assert.deepEqual([draft, needsShowing, waitingIn(app)], ['a note', true, []]);
 });
 
 test('erasing the vault drops the job and what was waiting, but for a backup', async () => {
@@ -209,7 +208,7 @@ test('erasing takes shared cards, the photos given to a page, and what was still
 test('text waits while a message may have gone out, and never joins one that has', async () => {
     const app = await person();
     await armor(app, 'for Bo');
-    app.messages.noteDelivery('unknown');
+    app.messages.noteDelivery('unconfirmed');
     app.messages.backToDraft();
     await app.device.send({ items: [], texts: ['for Chie'] });
     await settle();
@@ -223,7 +222,7 @@ test('text waits while a message may have gone out, and never joins one that has
 test('a message that is being readdressed outlives a lock as a draft', async () => {
     const app = await person();
     await armor(app, 'hello');
-    app.messages.noteDelivery('shared');
+    app.messages.noteDelivery('sent');
     app.messages.backToDraft();
     app.messages.audience.toggle(identityOf(app).fingerprint);
     app.session.lock();

@@ -175,7 +175,7 @@ test("the job's photos are ticked, and Continue adds and takes out", async () =>
     const app = await browsing([]);
     [live, plain, far].forEach(app.library.toggle);
     await app.library.confirm();
-    await app.inbox.deliver('encrypt', [addFile(app.disk, 'a.txt', 'text')]);
+    await app.job.take('encrypt', [addFile(app.disk, 'a.txt', 'text')]);
     assert.deepEqual(app.inJob(), ['live', 'live.MOV', 'plain', 'far', 'a.txt']);
     assert.deepEqual([app.ticked(), app.library.isUnfinished()], [['live', 'plain'], false]);
 

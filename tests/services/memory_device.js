@@ -150,7 +150,8 @@ export function memoryDevice(disk, { realScrypt = false, lingerMs = 0 } = {}) {
     const device = {
         intercept: (name, perform) => perform(),
         nextPick: [],
-        shareOutcome: 'shared',
+        shareOutcome: 'sent',
+        saveOutcome: 'sent',
         setAppState(state) {
             appState = state;
             listeners.forEach((listener) => listener(state));
@@ -188,13 +189,16 @@ export function memoryDevice(disk, { realScrypt = false, lingerMs = 0 } = {}) {
             hasSheetFor: () => true,
             opensSheetToSave: true,
             files: call('share.files', (items) => {
-                if (device.shareOutcome !== 'dismissed') disk.shared.push(items.map(contentOf));
+                if (device.shareOutcome !== 'unsent') disk.shared.push(items.map(contentOf));
                 return device.shareOutcome;
             }),
             async saveToFiles(items, onSaved, signal) {
                 for (const item of items) {
                     if (signal?.aborted) return;
-                    await call('share.save', save)(item).then(() => onSaved(item));
+                    await call(
+                        'share.save',
+                        save,
+                    )(item).then(() => onSaved(item, device.saveOutcome));
                 }
             },
         },

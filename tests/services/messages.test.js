@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MAX_TEXT_BYTES } from '../../core/index.js';
 import { memorySink, memorySource } from '../../core/streams.js';
-import { sealedMessageFile } from '../../services/jobs/messages/messages.js';
+import { sealedMessageFile } from '../../services/messages/messages.js';
 import { NOBODY } from '../../services/people/audience.js';
 import { correspondent } from './texts.js';
 import { MARKER, PASSWORD, identityOf, importCard, person, refuses } from './world.js';
@@ -27,7 +27,7 @@ test('going back to fix a typo keeps the sender and the recipients', async () =>
     app.messages.audience.setSender(await app.identities.create('Work'));
     const [ana, work] = app.vault.document().identities;
     await encrypt(app, 'helo');
-    app.messages.noteDelivery('shared');
+    app.messages.noteDelivery('sent');
     app.messages.backToDraft();
     app.messages.setDraft('hello');
     await app.messages.encryptDraft();
@@ -66,8 +66,8 @@ test('a draft that went out is dropped on leaving it, on a lock and when other t
         [() => app.messages.receive('next'), 'next'],
     ]) {
         await encrypt(app, MARKER);
-        app.messages.noteDelivery('shared');
-        app.messages.noteDelivery('unknown');
+        app.messages.noteDelivery('sent');
+        app.messages.noteDelivery('unconfirmed');
         app.messages.backToDraft();
         await then();
         assert.deepEqual([stateOf(app).draft, stateOf(app).audience], [draft, NOBODY]);
@@ -76,7 +76,7 @@ test('a draft that went out is dropped on leaving it, on a lock and when other t
 
 test('a draft that did not go out, or was edited since, is kept', async () => {
     const app = await person();
-    for (const [outcome, edit] of [['dismissed'], ['shared', 'edited'], ['unknown', 'edited']]) {
+    for (const [outcome, edit] of [['unsent'], ['sent', 'edited'], ['unconfirmed', 'edited']]) {
         await encrypt(app, 'typed');
         app.messages.noteDelivery(outcome);
         app.messages.backToDraft();
@@ -90,7 +90,7 @@ test('a draft that did not go out, or was edited since, is kept', async () => {
 test('a draft that may have gone out outlives a lock only in encrypted form', async () => {
     const app = await person();
     const result = await encrypt(app, MARKER);
-    app.messages.noteDelivery('unknown');
+    app.messages.noteDelivery('unconfirmed');
     app.messages.backToDraft();
     app.messages.leave();
     assert.equal(stateOf(app).draft, MARKER);

@@ -1,11 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import {
-    containerName,
-    createNumbering,
-    safeFileName,
-} from '../../services/jobs/files/file_names.js';
+import { containerName, createNumbering, safeFileName } from '../../services/files/file_names.js';
 import { typeOf } from '../../core/file_types.js';
 
 test('ordinary awkward names are left alone', () => {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { createPreviews, previewKindOf } from '../../services/jobs/files/previews.js';
+import { createPreviews, previewKindOf } from '../../services/files/previews.js';
 import { addFile, memoryDevice, newDisk } from './memory_device.js';
 import { heicHeader, jpeg, jpegFrame, jpegSegment, png } from './picture_samples.js';
 import { refuses, settle } from './world.js';

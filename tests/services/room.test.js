@@ -69,7 +69,7 @@ for (const [disk, claimedSpace] of [
 
     test(`on ${disk}, shared output makes room only once the user says that it arrived`, async () => {
         const app = await crowded();
-        app.device.shareOutcome = 'unknown';
+        app.device.shareOutcome = 'unconfirmed';
         await app.sending.send('share');
         await app.job.retry();
         assert.equal(jobOf(app).question.about, 'arrival');

@@ -196,7 +196,7 @@ test('a copy that was handed over stays until its container has gone', async () 
     }
     failAt(app, 'files.open', 2);
     await app.job.start();
-    app.device.shareOutcome = 'unknown';
+    app.device.shareOutcome = 'unconfirmed';
     await app.sending.send('share');
     assert.equal(copies(), 2);
     await app.sending.send('files');

@@ -46,8 +46,8 @@ test('locking zeroes every key in use and drops the records, before any listener
             throw new Error('A faulty listener');
         };
         app.session.store.subscribe(listener);
-        app.session.onLock(listener);
-        app.session.onLock(listener);
+        app.outcomes.afterLock = listener;
+        app.tempFiles.afterLock = listener;
         assert.ok(!isZero(kemSecret));
         assert.throws(app.session.lock, /faulty/);
         assert.deepEqual(seen, Array(3).fill([true, 0]));

@@ -46,10 +46,10 @@ test('the main buttons send what has not gone that way, and all once all have', 
 
 test('a dismissed sheet is no share, and an unconfirmed one is neither skipped nor deleted', async () => {
     const app = await encrypted('ab', { sendAs: 'each', owned: true });
-    app.device.shareOutcome = 'dismissed';
+    app.device.shareOutcome = 'unsent';
     await app.sending.send('share');
     assert.deepEqual(marksOf(app), [[], []]);
-    app.device.shareOutcome = 'unknown';
+    app.device.shareOutcome = 'unconfirmed';
     await app.sending.send('share', { id: jobOf(app).outputs[0].id });
     await app.sending.send('share');
     assert.deepEqual(
@@ -65,7 +65,7 @@ test('Done deletes output unless another app may be reading it', async () => {
     const app = await encrypted('abcd', { sendAs: 'each' });
     const [shared, offered, saved] = jobOf(app).outputs;
     await app.sending.send('share', shared);
-    app.device.shareOutcome = 'unknown';
+    app.device.shareOutcome = 'unconfirmed';
     await app.sending.send('share', offered);
     await app.sending.send('files', saved);
     assert.equal(app.disk.cache.size, 4);
@@ -110,7 +110,7 @@ for (const [way, call] of [
 }
 
 test('on Android shared plaintext stays until the user has been back for a minute', async (t) => {
-    for (const shareOutcome of ['shared', 'unknown']) {
+    for (const shareOutcome of ['sent', 'unconfirmed']) {
         const app = await opened(lettered('a'), { lingerMs: 60_000 });
         await app.vault.configure({ autoLockSeconds: 900 });
         t.mock.timers.enable({ apis: ['setTimeout'] });
@@ -178,7 +178,7 @@ test('a save excuses an absence only while a sheet or prompt of the system can b
 test('a yes confirms only the last share, and a no confirms nothing', async () => {
     const app = await encrypted('abc', { sendAs: 'each', owned: true });
     const [a, b, c] = jobOf(app).outputs;
-    app.device.shareOutcome = 'unknown';
+    app.device.shareOutcome = 'unconfirmed';
     await app.sending.send('share', a);
     await app.sending.send('share', b);
     await app.sending.answerShare(true);

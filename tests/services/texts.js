@@ -1,5 +1,5 @@
 import { createCore } from '../../core/index.js';
-import { publicKeysOf } from '../../services/people/records.js';
+import { publicKeysOf } from '../../services/vault/records.js';
 import { addFile } from './memory_device.js';
 import { identityOf } from './world.js';
 

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MAX_ARMOR_LENGTH, MAX_BLOCKS } from '../../core/index.js';
 import { memorySource } from '../../core/streams.js';
-import { identify, misfit } from '../../services/jobs/files/file_reading.js';
-import { openMessages } from '../../services/jobs/messages/threads.js';
+import { identify, misfit } from '../../services/files/file_reading.js';
+import { openMessages } from '../../services/messages/threads.js';
 import { VECTOR_SETS, quickCore } from '../core/support.js';
 import { keySetFrom } from '../core/vector_cases.js';
 import { CARRIERS, LOSSES, correspondent, withDoubleDash } from './texts.js';
@@ -121,7 +121,7 @@ test('an arrived message opens with no screen, and its plaintext does not outliv
     assert.deepEqual(app.reading.store.getState(), {});
     await app.passwords.unlock(PASSWORD);
     assert.deepEqual(gist((await arrivalRead(app)).found), ['hello']);
-    app.inbox.dismiss(app.inbox.store.getState().waiting[0].id);
+    app.inbox.discard(app.inbox.store.getState().waiting[0].id);
     assert.deepEqual(app.reading.store.getState(), {});
 });
 

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { CodedError } from '../../../core/index.js';
 import { createTurns } from '../../in_turn.js';
-import { inSlices } from '../../slices.js';
+import { inSlices } from '../../../core/slices.js';
 import { createListing } from './days.js';
 import { createTicks } from './ticks.js';
 
@@ -13,7 +13,7 @@ const ASSETS_AT_ONCE = 16;
  * Browsing the photo library and choosing from it. The ticks live here, so they outlive a lock.
  * `preparing` is `{ count, total }` while ticked assets become the job's items.
  */
-export function createLibrary({ photos, job, inbox, autoLock, vault }) {
+export function createLibrary({ photos, autoLock, job }) {
     const store = createStore(() => ({ preparing: null }));
     const ticks = createTicks({ photos, job });
     const inTurn = createTurns();
@@ -50,31 +50,33 @@ export function createLibrary({ photos, job, inbox, autoLock, vault }) {
             { length: Math.ceil(total / ASSETS_AT_ONCE) },
             (_, at) => at * ASSETS_AT_ONCE,
         );
-        const show = (count) => store.setState({ preparing: { count, total } });
         async function prepare(start) {
+            store.setState({ preparing: { count: start, total } });
             const found = await Promise.all(
                 assets.slice(start, start + ASSETS_AT_ONCE).map(photos.toItems),
             );
             items.push(...found.flat().map((item) => ({ ...item, fromLibrary: true })));
             assertWanted();
         }
-        show(0);
-        await inSlices(starts, prepare, show);
+        await inSlices(starts, prepare);
         return items;
     }
-
-    vault.onErase(reset);
-    vault.onErase(() => photos.forget());
 
     return {
         store,
         ticks: ticks.store,
-        access: photos.access,
-        albums: photos.albums,
-        details: photos.details,
-        openSettings: photos.openSettings,
+        access: () => photos.access(),
+        albums: () => photos.albums(),
+        details: (asset) => photos.details(asset),
+        openSettings: () => photos.openSettings(),
         requestAccess: () => autoLock.excuse(photos.requestAccess),
         selectMore: () => autoLock.excuse(photos.selectMore),
+
+        afterErase() {
+            reset();
+            lastFilter = null;
+            photos.forget();
+        },
 
         list(filter) {
             lastFilter = filter;
@@ -108,8 +110,13 @@ export function createLibrary({ photos, job, inbox, autoLock, vault }) {
                 assertWanted();
                 const items = await itemsFor(ticks.newAssets(), assertWanted);
                 const unticked = ticks.droppedInputIds();
+                // Another app's file may have started other work. The ticks then stay for later.
+                if (!job.accepts('encrypt')) {
+                    store.setState({ preparing: null });
+                    throw new CodedError('cancelled');
+                }
                 // Not awaited: a job that is past its recipients encrypts them at once.
-                inbox.deliver('encrypt', items);
+                if (items.length) job.take('encrypt', items);
                 // Second, because a job that is emptied closes and forgets its recipients.
                 if (unticked.length) job.remove(unticked);
                 reset();

@@ -1,11 +1,12 @@
 import { MAX_ARMOR_LENGTH } from '../../../core/index.js';
 import { senderKeysOf } from '../../people/contacts.js';
-import { identify, misfit, withSource } from '../files/file_reading.js';
+import { identify, misfit, withSource } from '../../files/file_reading.js';
 import { totalSize, withStatus } from '../job_facts.js';
-import { messageFile } from '../messages/messages.js';
+import { messageFile } from '../../messages/messages.js';
 import { createProvisional } from './provisional.js';
 import { measureRoom } from './room.js';
-import { blocksIn, openMessages } from '../messages/threads.js';
+import { blocksIn } from '../../files/text_blocks.js';
+import { openMessages } from '../../messages/threads.js';
 
 const HEAD_BYTES = 64;
 
@@ -61,7 +62,7 @@ async function openInput(app, { input, repeats, keys }, run) {
     }
 
     async function read(source) {
-        const found = await identify(source);
+        const found = input.item.content ?? (await identify(source));
         if (found.type === 'container') return readContainer(source);
         if (found.type === 'message') return readMessages(found.text);
         throw misfit(found, 'encrypted');

@@ -1,6 +1,6 @@
 import { typeOf } from '../../../core/file_types.js';
-import { inSlices } from '../../slices.js';
-import { safeFileName } from '../files/file_names.js';
+import { inSlices } from '../../../core/slices.js';
+import { safeFileName } from '../../files/file_names.js';
 
 const NOWHERE = { append() {} };
 

@@ -1,5 +1,5 @@
 import { createTurns } from '../../in_turn.js';
-import { createNumbering } from '../files/file_names.js';
+import { createNumbering } from '../../files/file_names.js';
 import { idsOf, withStatus } from '../job_facts.js';
 import { planOpening } from './opening.js';
 import { createProgress } from './progress.js';

@@ -1,8 +1,8 @@
 import { BINARY_TYPE } from '../../../core/file_types.js';
 import { CodedError, MAX_FILE_BYTES, containerLength } from '../../../core/index.js';
 import { resolveAudience } from '../../people/audience.js';
-import { publicKeysOf } from '../../people/records.js';
-import { containerName, randomContainerName } from '../files/file_names.js';
+import { publicKeysOf } from '../../vault/records.js';
+import { containerName, randomContainerName } from '../../files/file_names.js';
 import { withStatus } from '../job_facts.js';
 import { createPack, entryFor, metaOf } from './packing.js';
 import { measureRoom } from './room.js';

@@ -1,6 +1,6 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { randomBytes, shortenName } from '../../../core/index.js';
-import { HIDDEN } from '../../names.js';
+import { randomBytes, shortenName } from '../../core/index.js';
+import { HIDDEN } from '../names.js';
 
 const MAX_FILE_NAME_BYTES = 255;
 const RESERVED_IN_PATHS = /[:*?"<>|]/g;

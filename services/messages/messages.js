@@ -1,19 +1,21 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { createStore } from 'zustand/vanilla';
-import { CodedError, MAX_TEXT_BYTES, fromBase64Url } from '../../../core/index.js';
-import { isBlank } from '../../names.js';
-import { NOBODY, audienceActions } from '../../people/audience.js';
-import { senderKeysOf } from '../../people/contacts.js';
-import { publicKeysOf } from '../../people/records.js';
+import { CodedError, MAX_TEXT_BYTES, fromBase64Url } from '../../core/index.js';
+import { afterAnswer, afterAttempt } from '../delivery.js';
+import { isBlank } from '../names.js';
+import { NOBODY, audienceActions } from '../people/audience.js';
+import { senderKeysOf } from '../people/contacts.js';
+import { publicKeysOf } from '../vault/records.js';
 import { openMessages } from './threads.js';
 
 const NO_MESSAGE = {
     draft: '',
     audience: NOBODY,
     writing: false,
+    needsShowing: false,
     refusal: null,
     result: null,
-    delivery: null,
+    delivery: 'unsent',
 };
 
 /** A decrypted message as a file. */
@@ -33,8 +35,8 @@ export const sealedMessageFile = (armored) => ({
 /**
  * Text messages. The `draft`, its `audience` and its encrypted `result` live here, in memory only,
  * so that neither a lock nor going back loses them. `writing` says that the user is at the draft,
- * and `refusal` why text was not taken into it. `delivery` is 'shared' once this very draft has gone
- * out, 'unknown' if it may have, and otherwise null.
+ * and `refusal` why text was not taken into it. `needsShowing` asks for the draft's screen, because
+ * text has arrived for it. `delivery` is that of this very draft, for this very audience.
  */
 export function createMessages({ core, vault, session }) {
     const store = createStore(() => NO_MESSAGE);
@@ -43,7 +45,7 @@ export function createMessages({ core, vault, session }) {
         vault,
         read: () => state().audience,
         // For other people, it has yet to go out.
-        write: (choice) => set({ audience: choice, delivery: null }),
+        write: (choice) => set({ audience: choice, delivery: 'unsent' }),
     });
     // The draft as it was last encrypted, until it is edited.
     let sealed = null;
@@ -54,18 +56,17 @@ export function createMessages({ core, vault, session }) {
     }
 
     // Once it is encrypted and on its way, the plaintext has no reason to outlive a lock.
-    session.onLock(() => {
+    function afterLock() {
         const { draft, result, delivery } = state();
-        const kept = result ?? (delivery === 'unknown' && sealed);
+        const kept = result ?? (delivery === 'unconfirmed' && sealed);
         if (kept) set({ ...NO_MESSAGE, result: kept, delivery });
-        else if (delivery || !draft) discard();
-    });
-    vault.onErase(discard);
+        else if (delivery !== 'unsent' || !draft) discard();
+    }
 
     /** Text that is far too long never reaches the field, which would take minutes to draw it. */
     function setDraft(draft) {
         if (draft.length > MAX_TEXT_BYTES) set({ refusal: new CodedError('message_too_long') });
-        else set({ draft, refusal: null, delivery: null });
+        else set({ draft, refusal: null, delivery: 'unsent' });
     }
 
     function checkDraft() {
@@ -79,22 +80,31 @@ export function createMessages({ core, vault, session }) {
         store,
         audience,
         setDraft,
-        checkDraft,
         discard,
-        enter: () => set({ writing: true }),
+        afterLock,
+        afterErase: discard,
+        enter: () => set({ writing: true, needsShowing: false }),
+        askForScreen: () => set({ needsShowing: true }),
+
+        /** The user goes on from the draft, having seen it. Throws if it cannot be encrypted. */
+        checkDraft() {
+            set({ needsShowing: false });
+            checkDraft();
+        },
 
         /** Leaves the draft, which is kept only if it has yet to go out. */
         leave() {
             const { draft, delivery } = state();
-            if (delivery === 'shared' || !draft) discard();
-            else set({ writing: false, refusal: null });
+            if (delivery === 'sent' || !draft) discard();
+            else set({ writing: false, needsShowing: false, refusal: null });
         },
 
         /** Takes text that another app sent, after anything typed that has yet to go out. */
         receive(text) {
-            if (state().delivery === 'shared') discard();
+            if (state().delivery === 'sent') discard();
             const { draft } = state();
             setDraft(draft ? `${draft}\n\n${text}` : text);
+            set({ needsShowing: true });
         },
 
         async encryptDraft() {
@@ -108,19 +118,18 @@ export function createMessages({ core, vault, session }) {
                 sender: sender.fingerprint,
                 recipients: recipients.map(({ fingerprint }) => fingerprint),
             };
-            set({ result: sealed, delivery: null });
+            set({ result: sealed, delivery: 'unsent' });
         },
 
-        /** Notes how copying or sharing the result ended: 'shared', 'dismissed' or 'unknown'. */
+        /** Notes how copying or sharing the result ended: 'sent', 'unsent' or 'unconfirmed'. */
         noteDelivery(outcome) {
             const { result, delivery } = state();
-            if (result && outcome !== 'dismissed' && delivery !== 'shared') {
-                set({ delivery: outcome });
-            }
+            if (result) set({ delivery: afterAttempt(delivery, outcome) });
         },
 
         /** The user's word on a share that the system could not confirm. */
-        answerDelivery: (wentThrough) => set({ delivery: wentThrough ? 'shared' : null }),
+        answerDelivery: (wentThrough) =>
+            set({ delivery: afterAnswer(state().delivery, wentThrough) }),
 
         backToDraft: () => (state().draft ? set({ result: null }) : discard()),
 

@@ -1,6 +1,6 @@
-import { typeOf } from '../../../core/file_types.js';
-import { CodedError, MAX_TEXT_BYTES } from '../../../core/index.js';
-import { createTurns } from '../../in_turn.js';
+import { typeOf } from '../../core/file_types.js';
+import { CodedError, MAX_TEXT_BYTES } from '../../core/index.js';
+import { createTurns } from '../in_turn.js';
 import { startOf, withSource } from './file_reading.js';
 import { measurePicture, measureSource } from './picture_size.js';
 

@@ -1,5 +1,5 @@
-import { AREAS } from '../../../core/areas.js';
-import { inSlices } from '../../slices.js';
+import { AREAS } from '../../core/areas.js';
+import { inSlices } from '../../core/slices.js';
 
 const PLAINTEXT_AREAS = ['plain', 'staging'];
 
@@ -7,7 +7,7 @@ const PLAINTEXT_AREAS = ['plain', 'staging'];
  * The life of files in the app's own cache. A deletion that fails is not the user's problem to
  * solve: the next lock or launch sweeps again.
  */
-export function createTempFiles({ files, lifecycle, share: { lingerMs }, session, vault }) {
+export function createTempFiles({ files, lifecycle, lingerMs }) {
     const lingering = new Set();
     const shared = [];
     let sweeping = Promise.resolve();
@@ -39,20 +39,20 @@ export function createTempFiles({ files, lifecycle, share: { lingerMs }, session
         }, lingerMs);
     }
 
-    lifecycle.subscribe((state) => lingering.forEach((share) => countDown(share, state)));
-
-    session.onLock(() => {
-        lingering.forEach((share) => clearTimeout(share.timer));
-        lingering.clear();
-        sweep(PLAINTEXT_AREAS);
-    });
-
-    vault.onErase(() => {
-        shared.length = 0;
-        return sweep(AREAS);
-    });
-
     return {
+        afterAppState: (state) => lingering.forEach((share) => countDown(share, state)),
+
+        afterLock() {
+            lingering.forEach((share) => clearTimeout(share.timer));
+            lingering.clear();
+            sweep(PLAINTEXT_AREAS);
+        },
+
+        afterErase() {
+            shared.length = 0;
+            return sweep(AREAS);
+        },
+
         create,
         remove,
         removeAll,

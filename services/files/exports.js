@@ -8,7 +8,7 @@ const PROMPT_MS = 3000;
 
 /**
  * The system's ways out of the app, with the auto-lock excused while their sheets are up. A share
- * resolves to 'shared', 'dismissed' or 'unknown'.
+ * resolves to its delivery (see delivery.js), and a save calls `onSaved(item, delivery)`.
  */
 export function createExports({ share, photos, tempFiles, autoLock }) {
     /** For a save that begins with the system's prompt, if any, and then goes on in the app. */
@@ -35,7 +35,7 @@ export function createExports({ share, photos, tempFiles, autoLock }) {
             if (signal.aborted) break;
             try {
                 await photos.save(item);
-                onSaved(item);
+                onSaved(item, 'sent');
             } catch (error) {
                 if (error?.code === 'photos_denied') throw error;
                 failure ??= error;
@@ -70,16 +70,16 @@ export function createExports({ share, photos, tempFiles, autoLock }) {
         /** Shares a card, backup or encrypted message, `{ name, bytes }`. The next launch deletes the file. */
         shareFile: async (file, title) => sharing([await writeSmallFile(file)], { title }),
 
-        /** Saves a card, backup or message, and tells whether the user went through with it. */
+        /** Saves a card, backup or message, and resolves to its delivery. */
         async saveFile(file) {
             const item = await writeSmallFile(file);
-            let saved = false;
+            let delivery = 'unsent';
             try {
-                await saveToFiles([item], () => (saved = true));
+                await saveToFiles([item], (_, outcome) => (delivery = outcome));
             } finally {
                 await tempFiles.remove(item);
             }
-            return saved;
+            return delivery;
         },
     };
 }

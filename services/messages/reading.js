@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { blocksIn } from './threads.js';
+import { blocksIn } from '../files/text_blocks.js';
 
 /**
  * Texts that are being read for their cards or their messages: those waiting in the inbox, under
@@ -56,10 +56,6 @@ export function createReading({ vault, session, cards, messages, inbox }) {
         openArrivals();
     });
 
-    session.store.subscribe(({ unlocked }) =>
-        unlocked ? openArrivals() : store.setState({}, true),
-    );
-
     // A new card proves a sender, and a restored identity opens what was not for anyone here.
     vault.store.subscribe(({ document: now }, { document: before }) => {
         if (now?.contacts === before?.contacts && now?.identities === before?.identities) return;
@@ -72,6 +68,8 @@ export function createReading({ vault, session, cards, messages, inbox }) {
         store,
         open,
         close,
+        afterUnlock: openArrivals,
+        afterLock: () => store.setState({}, true),
 
         /** Forgets what a reading found, and keeps its place, so that it is not read again. */
         reset: (id) => store.setState({ [id]: {} }),

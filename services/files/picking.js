@@ -1,12 +1,12 @@
 import { CodedError } from '../../core/index.js';
-import { identify, misfit, withSource } from './files/file_reading.js';
-import { measureSource } from './files/picture_size.js';
+import { identify, misfit, withSource } from './file_reading.js';
+import { measureSource } from './picture_size.js';
 
 // A scan decodes the whole picture, at four bytes a pixel. This is over a phone's usual photo.
 const MAX_SCAN_PIXELS = 26e6;
 
 /** Choosing files in the system's file browser. */
-export function createPicking({ picker, files, scanner, inbox, tempFiles, autoLock }) {
+export function createPicking({ picker, files, scanner, tempFiles, autoLock }) {
     const pick = (multiple) => autoLock.excuse(() => picker.pick({ multiple }));
 
     /** Asks for one file, and gives what `read(item, found)` makes of it, or null on cancel. */
@@ -39,7 +39,9 @@ export function createPicking({ picker, files, scanner, inbox, tempFiles, autoLo
 
     return {
         backup,
-        files: async (direction) => inbox.deliver(direction, await pick(true)),
+
+        /** Asks for any number of files, and gives them as items. */
+        items: () => pick(true),
 
         /** Asks for a file with cards in it, as text or as a picture, and gives its text. */
         cardText: () =>

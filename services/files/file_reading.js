@@ -1,4 +1,4 @@
-import { isPhotoOrVideo, typeOf } from '../../../core/file_types.js';
+import { isPhotoOrVideo, typeOf } from '../../core/file_types.js';
 import {
     CodedError,
     MAX_ARMOR_LENGTH,
@@ -6,7 +6,7 @@ import {
     identifyBytes,
     identifyText,
     readRange,
-} from '../../../core/index.js';
+} from '../../core/index.js';
 
 const HEAD_BYTES = 1024;
 

@@ -1,5 +1,5 @@
 import { imageDimensionsFromData } from 'image-dimensions';
-import { CodedError } from '../../../core/index.js';
+import { CodedError } from '../../core/index.js';
 import { startOf } from './file_reading.js';
 
 // Past a phone's largest still, 16,384 x 12,288. Its formats can be decoded at a fraction of that.

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { FlatList, View } from 'react-native';
+import Button from '../../components/controls/button';
+import ButtonRow from '../../components/controls/button_row';
+import { useApp, useWords } from '../../components/hooks/app_context';
+import useClose from '../../components/hooks/use_close';
+import ErrorText from '../../components/layout/error_text';
+import FileName from '../../components/layout/file_name';
+import Page from '../../components/layout/page';
+import { visibleName } from '../../services/names.js';
+import { PADDED_COLUMN } from '../../theme/layout';
+
+const renderItem = ({ item }) => (
+    <View className="gap-1 rounded-xl bg-card px-4 py-3">
+        <FileName kind="strong" name={visibleName(item.name)} />
+        <ErrorText inList error={item.error} />
+    </View>
+);
+
+/** Files from another app that could not be read, so that nobody knows yet what they are. */
+export default function Unreadable({ route: { params } }) {
+    const { inbox } = useApp();
+    const { t } = useWords();
+    const close = useClose();
+    // Kept here, so that the list stays while the screen slides away.
+    const [{ items }] = useState(() =>
+        inbox.store.getState().waiting.find(({ id }) => id === params.arrivalId),
+    );
+
+    function retry() {
+        inbox.retry(params.arrivalId);
+        close();
+    }
+
+    const footer = (
+        <ButtonRow>
+            <Button grow kind="quiet" label={t('arrival.remove')} onPress={close} />
+            {items.some(({ problem }) => !problem) && (
+                <Button grow icon="refresh" label={t('common.retry')} onPress={retry} />
+            )}
+        </ButtonRow>
+    );
+
+    return (
+        <Page list title={t('arrival.unreadable')} footer={footer}>
+            <FlatList
+                tabIndex={0}
+                data={items}
+                contentContainerStyle={PADDED_COLUMN}
+                renderItem={renderItem}
+            />
+        </Page>
+    );
+}

@@ -1,0 +1,68 @@
+/**
+ * What the services do on a lock, an unlock, an erase, and when the app leaves or returns. Each
+ * sequence is written here once, in its order. No service listens for these by itself.
+ */
+
+/** Runs every step in order, whatever the others throw, and then throws the first failure. */
+function runAll(steps) {
+    const failures = [];
+    for (const step of steps) {
+        try {
+            step();
+        } catch (error) {
+            failures.push(error);
+        }
+    }
+    if (failures.length) throw failures[0];
+}
+
+export function connectSequences(services) {
+    const { lifecycle, session, vault, autoLock, outcomes, biometrics } = services;
+    const { tempFiles, inbox, backups, restoring, messages, reading } = services;
+    const { job, sending, intake, library } = services;
+
+    // The keys are wiped by now. `announce` tells the screens, which must find the vault's document
+    // in step. Work stops before the decrypted files under it are deleted.
+    session.onLock((announce) =>
+        runAll([
+            vault.afterLockChange,
+            announce,
+            outcomes.afterLock,
+            restoring.afterLock,
+            messages.afterLock,
+            reading.afterLock,
+            sending.afterLock,
+            job.afterLock,
+            tempFiles.afterLock,
+        ]),
+    );
+
+    session.onUnlock((announce) =>
+        runAll([
+            vault.afterLockChange,
+            announce,
+            backups.afterUnlock,
+            reading.afterUnlock,
+            intake.afterUnlock,
+            // Last, as it locks again if the user left while the password was being checked.
+            autoLock.afterUnlock,
+        ]),
+    );
+
+    // Whoever erases the vault must find nothing of its owner's. The sweep follows all writers.
+    vault.onErase(async () => {
+        const forgetting = [outcomes, backups, restoring, messages, inbox, library, job];
+        for (const service of [...forgetting, tempFiles, biometrics]) {
+            await Promise.allSettled([(async () => service.afterErase())()]);
+        }
+    });
+
+    // A lock that is due on return comes first, so that the others find the app locked.
+    lifecycle.subscribe((state) =>
+        runAll([
+            () => autoLock.afterAppState(state),
+            () => outcomes.afterAppState(state),
+            () => tempFiles.afterAppState(state),
+        ]),
+    );
+}
