@@ -23,6 +23,14 @@ export const personRecord = (name, keys) => ({ id: uuid(), name, ...publicKeysOf
 export const withFingerprint = (records, fingerprint) =>
     records.find((record) => record.fingerprint === fingerprint);
 
+/** The record of another key that has the same short fingerprint, and so looks like this one. */
+export const twinOf = (fingerprint, records) =>
+    records.find(
+        (other) =>
+            other.fingerprint !== fingerprint &&
+            shortFingerprint(other.fingerprint) === shortFingerprint(fingerprint),
+    );
+
 export const withChanges = (records, id, changes) =>
     records.map((record) => (record.id === id ? { ...record, ...changes } : record));
 
