@@ -1,5 +1,5 @@
 /**
- * What the vault key opens: `{ settings, preferences, identities, contacts, damaged }`.
+ * What the vault key opens: `{ settings, preferences, jobKey, identities, contacts, damaged }`.
  *
  * A damaged record is `{ id, kind, label, mark, text }`. It has no `text` if it is gone, and no
  * `mark` if the index never named it. Beside the contents go their `sealings`: for each kind, a Map
@@ -20,6 +20,7 @@ const RECORDS_TO_TRY = 3;
 export const NO_CONTENTS = {
     settings: DEFAULT_SETTINGS,
     preferences: DEFAULT_PREFERENCES,
+    jobKey: null,
     identities: [],
     contacts: [],
     damaged: [],
@@ -128,6 +129,7 @@ export async function openContents(box, stored) {
                 biometricEnabled: settings.biometricEnabled && stored.config.biometricEnabled,
             },
             preferences: v.parse(Preferences, index?.preferences ?? {}),
+            jobKey: index?.jobKey ?? null,
             identities: withOneDefault(identities.records),
             contacts: index
                 ? contacts.records

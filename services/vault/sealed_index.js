@@ -28,11 +28,12 @@ const mapLists = (lists, change) =>
     Object.fromEntries(Object.entries(lists).map(([kind, list]) => [kind, change(list, kind)]));
 
 /** `entries` has a list of `{ mark, label }` for each kind of record. */
-export async function sealIndex(box, { settings, preferences, entries }) {
+export async function sealIndex(box, { settings, preferences, jobKey, entries }) {
     const seal = (value) => sealToText(box, utf8ToBytes(JSON.stringify(value)), CONTEXT);
     const marks = mapLists(entries, (list) => list.map(({ mark }) => mark).join(''));
     const labels = mapLists(entries, (list) => list.map(({ label }) => label));
-    return [await seal({ settings, marks, preferences, labels }), await seal({ settings, marks })];
+    const essential = { settings, marks, jobKey };
+    return [await seal({ ...essential, preferences, labels }), await seal(essential)];
 }
 
 /** The first copy that opens, or null. */
@@ -48,7 +49,8 @@ export async function openIndex(box, copies) {
                 label: index.labels?.[kind][at] ?? '',
             })),
         );
-        return { settings: index.settings, preferences: index.preferences, entries };
+        const { settings, preferences, jobKey } = index;
+        return { settings, preferences, jobKey, entries };
     }
     return null;
 }

@@ -116,6 +116,10 @@ export function createVault({ core, storage, vaultFlag, session, outcomes }) {
                 preferences: v.parse(Preferences, { ...contents.preferences, ...changes }),
             })),
 
+        /** The key that seals the record of a job, as text. Null if there is none, or while locked. */
+        jobKey: () => session.contents()?.jobKey ?? null,
+        setJobKey: (jobKey) => update((contents) => ({ ...contents, jobKey })),
+
         /** Turning it off needs no key. */
         setBiometrics: (biometricEnabled) =>
             inTurn(() =>
