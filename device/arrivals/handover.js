@@ -3,9 +3,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { deleteIfPresent, ownedItem, unusableItem } from '../files/areas';
+import { deleteIfPresent, entriesOf, ownedItem, unusableItem } from '../files/areas';
 import { fillSlot, requireReadable, requireSize } from '../files/copies';
-import { quietly } from '../failure';
+import { attemptAll, quietly } from '../failure';
 import { withKey } from '../files/sameness';
 
 /** The last is the disk cache of Android's Image, which is meant for network pictures only. */
@@ -50,8 +50,6 @@ export const adoptCopy = (uri, described) =>
         await copy.move(target);
     });
 
-const entriesOf = (folder) => (folder instanceof Directory && folder.exists ? folder.list() : []);
-
 /** What other apps have opened in this one on iOS. It is taken in, and never swept. */
 export const appleInbox = () => entriesOf(new Directory(Paths.document, 'Inbox'));
 
@@ -66,20 +64,13 @@ const applePickerCopies = () =>
  */
 export function sweepHandovers() {
     if (underWay > 0) return;
-    const failures = [];
-    const attempt = (step) => {
-        try {
-            step();
-        } catch (error) {
-            failures.push(error);
-        }
-    };
-    const discard = (entry) => attempt(() => deleteIfPresent(entry));
-    LIBRARY_CACHES.forEach((name) => discard(new Directory(Paths.cache, name)));
-    if (Platform.OS === 'ios') attempt(() => applePickerCopies().forEach(discard));
-    // This also empties the share extension's folder.
-    attempt(() => getSharedPayloads().length === 0 && clearSharedPayloads());
-    if (failures.length > 0) throw failures[0];
+    const deleteAll = (entries) => attemptAll(entries.map((entry) => () => deleteIfPresent(entry)));
+    attemptAll([
+        () => deleteAll(LIBRARY_CACHES.map((name) => new Directory(Paths.cache, name))),
+        () => Platform.OS === 'ios' && deleteAll(applePickerCopies()),
+        // This also empties the share extension's folder.
+        () => getSharedPayloads().length === 0 && clearSharedPayloads(),
+    ]);
 }
 
 /** Runs a pick or an intake, safe from sweeps, and sweeps after it. */

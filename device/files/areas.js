@@ -7,7 +7,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { AREAS } from '../../core/areas.js';
 import { CodedError } from '../../core/index.js';
-import { coded } from '../failure';
+import { attemptAll, coded } from '../failure';
 
 /** File systems start refusing writes a little before they report no space at all. */
 const RESERVE_BYTES = 4 * 1024 * 1024;
@@ -15,14 +15,34 @@ const RESERVE_BYTES = 4 * 1024 * 1024;
 /** Making a `File` or `Directory` parses a URL, slowly on a phone, so the areas are kept as text. */
 const AREA_URIS = new Map(AREAS.map((area) => [area, new Directory(Paths.cache, area).uri]));
 
-const IN_SLOT = /^(.+\/)([\w-]+\/)[^/]+$/;
+const IN_SLOT = /^(.+\/)([\w-]+)\/[^/]+$/;
 
 function areaUri(area) {
     if (!AREA_URIS.has(area)) throw new RangeError(`Unknown area: ${area}`);
     return AREA_URIS.get(area);
 }
 
-export const areaFolder = (area) => new Directory(areaUri(area));
+export const entriesOf = (folder) =>
+    folder instanceof Directory && folder.exists ? folder.list() : [];
+
+/** The files in an area, as items. iOS lists them under another spelling of the area's path. */
+export function listArea(area) {
+    return entriesOf(new Directory(areaUri(area))).flatMap((slot) => {
+        const [entry] = entriesOf(slot);
+        if (!(entry instanceof File)) return [];
+        const file = new File(`${areaUri(area)}${slot.name}/${encodeURIComponent(entry.name)}`);
+        return ownedItem(file, entry.name, null);
+    });
+}
+
+/** One slot that cannot be deleted does not keep the others. */
+export function clearArea(area, keptSlots) {
+    const folder = new Directory(areaUri(area));
+    if (keptSlots.length === 0) return deleteIfPresent(folder);
+    const kept = new Set(keptSlots);
+    const unwanted = entriesOf(folder).filter(({ name }) => !kept.has(name));
+    return attemptAll(unwanted.map((slot) => () => slot.delete()));
+}
 
 export function newSlot(area) {
     const slot = new Directory(areaUri(area) + randomUUID());
@@ -69,7 +89,8 @@ export function deleteIfPresent(entry) {
 }
 
 export function ownedItem(file, name, mime) {
-    return { name, mime, size: file.size, uri: file.uri, owned: true, needsCopy: false };
+    const { size, uri } = file;
+    return { name, mime, size, uri, slot: IN_SLOT.exec(uri)[2], owned: true, needsCopy: false };
 }
 
 export function unusableItem({ name, mime = null, size = null }, problem) {

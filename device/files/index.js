@@ -3,9 +3,10 @@ import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 
 import { CodedError } from '../../core/index.js';
 import {
-    areaFolder,
+    clearArea,
     deleteIfPresent,
     fileIn,
+    listArea,
     moveWithinSlot,
     newSlot,
     ownedItem,
@@ -14,7 +15,7 @@ import {
 } from './areas';
 import { fillSlot } from './copies';
 import { copyOriginal, firstBytes, requireUnchanged } from './originals';
-import { forgetCopy } from './sameness';
+import { forgetCopy, withListedKeys } from './sameness';
 import { coded, failingAs, quietly } from '../failure';
 import { correctedType, SIGNATURE_BYTES } from './file_types';
 import { sweepHandovers } from '../arrivals/handover';
@@ -127,9 +128,16 @@ export default {
     rename: (item, name) =>
         writing(async () => ownedItem(await moveWithinSlot(item, name), name, item.mime)),
     remove: (item) => failingAs('write_failed', () => remove(item)),
-    clear: (area) =>
+
+    /** The items on disk in an area, an earlier launch's and unfinished ones included. */
+    list: (area) =>
+        failingAs('source_unreadable', () =>
+            area === 'incoming' ? withListedKeys(listArea(area)) : listArea(area),
+        ),
+
+    clear: (area, keptSlots = []) =>
         failingAs('write_failed', () => {
-            deleteIfPresent(areaFolder(area));
+            clearArea(area, keptSlots);
             if (area === 'staging') sweepMotion();
         }),
     clearLeftovers: () => failingAs('write_failed', sweepHandovers),

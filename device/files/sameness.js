@@ -11,10 +11,10 @@ import { quietly } from '../failure';
 /** A read blocks the JavaScript thread, so long files are compared in blocks. */
 const BLOCK_BYTES = 4 * 1024 * 1024;
 
-/** The copies in hand, by size and name. */
-const lookalikes = new Map();
+/** The app's copies by slot. One from an earlier launch has lost its name, and has null. */
+const copies = new Map();
 
-const lookOf = ({ size, name }) => `${size} ${name}`;
+const looksLike = (copy, { size, name }) => size === copy.size && (name ?? copy.name) === copy.name;
 
 /** A native digest is far quicker than comparing in a phone's interpreter. */
 async function nextDigest(handle) {
@@ -40,19 +40,22 @@ async function haveSameBytes(one, other) {
 
 /** `copy` with the key of an earlier copy of the same file, or else with one of its own. */
 export async function withKey(copy) {
-    const keyed = { ...copy, key: copy.uri };
-    for (const earlier of lookalikes.get(lookOf(copy)) ?? []) {
-        if (await quietly(() => haveSameBytes(copy, earlier))) {
+    const keyed = { ...copy, key: copy.slot };
+    for (const earlier of copies.values()) {
+        if (looksLike(copy, earlier) && (await quietly(() => haveSameBytes(copy, earlier)))) {
             keyed.key = earlier.key;
             break;
         }
     }
-    lookalikes.set(lookOf(copy), [...(lookalikes.get(lookOf(copy)) ?? []), keyed]);
+    copies.set(copy.slot, keyed);
     return keyed;
 }
 
-export function forgetCopy(copy) {
-    const others = lookalikes.get(lookOf(copy))?.filter(({ uri }) => uri !== copy.uri) ?? [];
-    if (others.length > 0) lookalikes.set(lookOf(copy), others);
-    else lookalikes.delete(lookOf(copy));
-}
+/** Gives keys to copies that were found on disk, so that later copies are compared with them. */
+export const withListedKeys = (items) =>
+    items.map((item) => {
+        if (!copies.has(item.slot)) copies.set(item.slot, { ...item, name: null, key: item.slot });
+        return { ...item, key: copies.get(item.slot).key };
+    });
+
+export const forgetCopy = ({ slot }) => copies.delete(slot);

@@ -125,7 +125,8 @@ describe('while running', () => {
         }
         expect(await outcomes()).toEqual([['in 5'], ['in 5'], ['in 5']]);
         const keys = received.map(({ items }) => items[0].key);
-        expect(keys).toEqual(Array(3).fill(received[0].items[0].uri));
+        expect(keys).toEqual(Array(3).fill(received[0].items[0].key));
+        expect(keys[0]).toEqual(expect.any(String));
     });
 
     test('a lock and further shares during an intake lose nothing', async () => {

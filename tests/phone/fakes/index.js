@@ -22,6 +22,7 @@
  * Events; a share or open-in sent before the app listens is the one that launches it
  *   share({ documents?, text? })   openIn(...documents | url)  scan(text)   setAppState(state)
  *   relaunch()                     ends the process, keeps the disk; pair with jest.resetModules
+ *   emptyCache()                   the system takes back the app's cache, as it may on a full disk
  *   recreateActivity()             Android replaces the activity under a running app
  *
  * Conditions
@@ -47,7 +48,17 @@
  *   pathsParsed    how many File and Directory objects were made
  *   vibrations     openHandles     platform
  */
-import { APP_GROUP, formatDisk, HOME, isBelow, placeFile, toBytes } from './disk';
+import {
+    APP_GROUP,
+    CACHE,
+    childrenOf,
+    deleteTree,
+    formatDisk,
+    HOME,
+    isBelow,
+    placeFile,
+    toBytes,
+} from './disk';
 import { addDocument, edit, savedDocuments, saveDocument } from './documents';
 import { addAsset } from './library';
 import { openIn, sendShare } from './sharing';
@@ -87,6 +98,7 @@ const phone = {
         formatDisk();
     },
     relaunch: resetProcess,
+    emptyCache: () => childrenOf(CACHE).forEach(deleteTree),
     recreateActivity() {
         setAppState('background');
         state.screen.captureBlocked = false;
