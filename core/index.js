@@ -15,6 +15,7 @@ import { decryptText, encryptText } from './text/message.js';
 export { randomBytes } from './bytes.js';
 export { decodeCbor, encodeCbor } from './cbor.js';
 export { containerLength, containerSize, itemLength } from './container/layout.js';
+export { SET_BYTES } from './container/sets.js';
 export { trustedEngine } from './engines/check.js';
 export { nodeStyleEngine } from './engines/node_style.js';
 export { webCryptoEngine } from './engines/web_crypto.js';
@@ -67,15 +68,21 @@ export function createCore(engine = nobleEngine) {
          * last source has been read, and a failure closes the iterator. `onProgress(done, total)`
          * counts the plaintext bytes of the items reached so far. Appends lag behind reads, so the
          * sink's error may come during a later item. On failure, discard the sink.
+         *
+         * A meta may also have `part: { set, number, index, count }`, where `set` is `SET_BYTES`
+         * bytes, and `piece: { name, mime, size, kind, offset }`. Any that a reader would refuse is
+         * a TypeError.
          */
         encrypt: (job) => encrypt(context, job),
 
         /**
          * `{ source, sinkFor, identities, contacts, onListed, onProgress, signal }`, resolving to
-         * `{ metas, senderFingerprint, senderKnown }`. `onListed({ count, size })` is awaited
+         * `{ metas, containerId, senderFingerprint, senderKnown }`. `containerId` is hex, and the
+         * same whenever the same container is opened. `onListed({ count, size, metas })` is awaited
          * first, then `sinkFor(meta, index)` for each item, once the last sink has all its bytes.
-         * A contact needs only `fingerprint` and `x25519Public`. The sender is proven last, so show
-         * nothing of any item before this resolves, and discard every sink if it does not.
+         * A contact needs only `fingerprint` and `x25519Public`. The sender is proven last, so trust
+         * and show nothing of any item, its meta included, before this resolves, and discard every
+         * sink if it does not.
          */
         decrypt: (job) => decrypt(context, job),
 

@@ -1,6 +1,8 @@
 /** The plaintext bytes of one item, and of all the items in a container. */
 export const MAX_FILE_BYTES = 2 ** 32;
 export const MAX_ITEMS = 10_000;
+/** The items in a set, and its parts. */
+export const MAX_SET_COUNT = 1_000_000;
 export const MAX_RECIPIENTS = 50;
 /** The UTF-8 bytes of a text message. */
 export const MAX_TEXT_BYTES = 128 * 1024;

@@ -1,4 +1,4 @@
-import { clean } from '../bytes.js';
+import { bytesToHex, clean, concatBytes } from '../bytes.js';
 import { assertIntact } from '../errors.js';
 import { HASH_BYTES } from '../primitives.js';
 import { assertEndsAt, statedSize } from '../streams.js';
@@ -6,6 +6,7 @@ import { moveBody, OPENING } from './body.js';
 import { createFileCipher } from './file_cipher.js';
 import { claimedSender, readHeader, verifyHeader } from './header.js';
 import { CHUNK_BYTES } from './layout.js';
+import { encodeMeta } from './meta.js';
 import { createOutput } from './output.js';
 import { checkProof, createDigest } from './proofs.js';
 import { createCursor, walk } from './walk.js';
@@ -39,13 +40,21 @@ async function openItems({ engine, cipher, digest, checkpoint }, { items, size }
     }
 }
 
-const fillsSource = ({ bytesAfter }) => bytesAfter === 0;
+/**
+ * With a lone recipient the digest covers nothing, so the sender could put another body behind the
+ * same header. The first meta is hashed too, so that not even the sender can move or resize a piece.
+ */
+async function containerIdOf(engine, { mac, bodyDigest }, [firstMeta]) {
+    return bytesToHex(await engine.sha256(concatBytes(mac, bodyDigest, encodeMeta(firstMeta))));
+}
+
+const AS_FILE = { withSets: true, accepts: ({ bytesAfter }) => bytesAfter === 0 };
 
 /**
  * `accepts({ metas, bytesAfter })` is asked once the container's end is known and before any body
- * is read. By default the container must be the whole source.
+ * is read. Without `withSets`, a meta's `part` and `piece` are passed over like unknown keys.
  */
-export async function decrypt({ engine, pacer }, job, accepts = fillsSource) {
+export async function decrypt({ engine, pacer }, job, { accepts, withSets } = AS_FILE) {
     const { source, identities, contacts = [], onListed, signal } = job;
     const checkpoint = pacer.checkpointFor(signal, identities);
     await checkpoint();
@@ -64,14 +73,15 @@ export async function decrypt({ engine, pacer }, job, accepts = fillsSource) {
         verifyHeader(header, fileKey);
         const cipher = await createFileCipher(engine, fileKey, header.baseNonce);
         const digest = createDigest(engine, header.entries.length);
-        const listing = await walk({ cursor, header, cipher, digest, checkpoint });
+        const listing = await walk({ cursor, header, cipher, digest, checkpoint, withSets });
         const metas = listing.items.map(({ meta }) => meta);
         assertIntact(accepts({ metas, bytesAfter: cursor.remaining() }));
 
-        await onListed?.({ count: metas.length, size: listing.size });
+        await onListed?.({ count: metas.length, size: listing.size, metas });
         await openItems({ engine, cipher, digest, checkpoint }, listing, job);
         await assertEndsAt(source, sourceSize);
         const content = { mac: header.mac, bodyDigest: await digest.finish() };
+        const containerId = await containerIdOf(engine, content, metas);
 
         await checkpoint();
         const senderFingerprint = claimedSender(header, fileKey);
@@ -79,7 +89,7 @@ export async function decrypt({ engine, pacer }, job, accepts = fillsSource) {
         const sender = identities.find(isSender) ?? contacts.find(isSender);
         const proof = listing.proofs.subarray(position * HASH_BYTES, (position + 1) * HASH_BYTES);
         if (sender) checkProof(engine, sender, identity, content, proof);
-        return { metas, senderFingerprint, senderKnown: sender !== undefined };
+        return { metas, containerId, senderFingerprint, senderKnown: sender !== undefined };
     } finally {
         clean(fileKey);
     }

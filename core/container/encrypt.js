@@ -19,6 +19,7 @@ import {
 import { encodeMeta } from './meta.js';
 import { createOutput } from './output.js';
 import { createDigest, makeProof } from './proofs.js';
+import { createSetRules } from './sets.js';
 import { wrapFileKey } from './wrapping.js';
 
 /** Each recipient once. Keys that are not the ones behind a stated fingerprint are refused. */
@@ -42,6 +43,7 @@ async function distinctRecipients(recipients, checkpoint) {
 /** Writes the records after the header: each item, then the end. */
 function createRecordWriter({ engine, cipher, output, recipientCount, checkpoint, onProgress }) {
     const digest = createDigest(engine, recipientCount);
+    const fits = createSetRules();
     let [record, pieces, done, total] = [0, 0, 0, 0];
 
     function sealPiece(part, index, plaintext, sealed) {
@@ -69,6 +71,8 @@ function createRecordWriter({ engine, cipher, output, recipientCount, checkpoint
             const size = statedSize(source);
             total += size;
             if (record === MAX_ITEMS || total > MAX_FILE_BYTES) throw new CodedError('too_large');
+            if (meta.piece?.size > MAX_FILE_BYTES) throw new CodedError('too_large');
+            if (!fits({ ...meta, size })) throw new TypeError('Invalid part or piece');
             if (record === 0) onProgress?.(0, total);
 
             const metaBytes = encodeMeta({ ...meta, size });

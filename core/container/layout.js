@@ -54,7 +54,7 @@ export function paddingFor(length) {
     return Math.ceil(length / step) * step - length;
 }
 
-/** The bytes that one item, `{ size, meta: { name, mime, kind } }`, adds before padding. */
+/** The bytes that one item, `{ size, meta }`, adds before padding, its `part` and `piece` too. */
 export const itemLength = ({ size, meta }) =>
     SEALED_FRAME_BYTES + encodeMeta({ ...meta, size }).length + TAG_BYTES + bodyLength(size);
 

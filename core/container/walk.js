@@ -16,6 +16,7 @@ import {
     sealedProofsLength,
 } from './layout.js';
 import { decodeMeta } from './meta.js';
+import { createSetRules } from './sets.js';
 
 // One read for a frame and its meta, or for many tiny items.
 const READ_AHEAD_BYTES = SEALED_FRAME_BYTES + MAX_SEALED_META_BYTES;
@@ -49,17 +50,19 @@ export function createCursor(source, size) {
  * Resolves to `{ items, size, proofs }`, with the cursor at the container's end. An item is
  * `{ meta, offset, position }`: where its body is, and where its first chunk counts in the digest.
  */
-export async function walk({ cursor, header, cipher, digest, checkpoint }) {
+export async function walk({ cursor, header, cipher, digest, checkpoint, withSets }) {
     const recipientCount = header.entries.length;
     const shortestTrailer = sealedProofsLength(recipientCount);
     const items = [];
+    const fits = createSetRules();
     let [size, position] = [0, 0];
 
     async function passItem(sealedMeta) {
         assertIntact(sealedMeta.length <= MAX_SEALED_META_BYTES && items.length < MAX_ITEMS);
-        const meta = decodeMeta(await cipher.open(items.length, PART.meta, sealedMeta));
+        const metaBytes = await cipher.open(items.length, PART.meta, sealedMeta);
+        const meta = decodeMeta(metaBytes, withSets && header.version > 1);
         size += meta.size;
-        assertIntact(size <= MAX_FILE_BYTES);
+        assertIntact(size <= MAX_FILE_BYTES && fits(meta));
         items.push({ meta, offset: cursor.offset(), position });
         cursor.skip(bodyLength(meta.size));
         position += chunkCount(meta.size);

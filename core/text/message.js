@@ -12,6 +12,7 @@ const META = { name: 'message.txt', mime: 'text/plain', kind: 'text' };
 // The words after a message decode too, so its container need not reach the source's end.
 const isMessage = ({ metas }) =>
     metas.length === 1 && metas[0].kind === META.kind && metas[0].size <= MAX_TEXT_BYTES;
+const AS_MESSAGE = { withSets: false, accepts: isMessage };
 
 export async function encryptText(context, { text, sender, recipients, signal }) {
     // No text has fewer bytes than units, so a huge one is refused without being encoded.
@@ -37,7 +38,7 @@ export async function decryptText(context, { text, identities, contacts, signal 
         contacts,
         signal,
     };
-    const { senderFingerprint, senderKnown } = await decrypt(context, job, isMessage);
+    const { senderFingerprint, senderKnown } = await decrypt(context, job, AS_MESSAGE);
     await checkpoint();
     return { text: fromUtf8(sink.bytes()), senderFingerprint, senderKnown };
 }

@@ -254,12 +254,11 @@ test('the listing is awaited before the first sink, and the sinks are asked for 
             return { append: (bytes) => events.push(bytes.length) };
         },
     });
-    assert.deepEqual(events, [
-        { count: 2, size: 100 },
-        [{ ...META, size: 100 }, 0],
-        100,
-        [{ ...META, name: 'empty', size: 0 }, 1],
-    ]);
+    const metas = [
+        { ...META, size: 100 },
+        { ...META, name: 'empty', size: 0 },
+    ];
+    assert.deepEqual(events, [{ count: 2, size: 100, metas }, [metas[0], 0], 100, [metas[1], 1]]);
 });
 
 test('a file that is rewritten after the walk cannot lend its proof to other names', async () => {

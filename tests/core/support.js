@@ -39,8 +39,8 @@ function vectorSet(folder) {
     return { folder, read, readText, vectors: JSON.parse(readText('vectors.json')) };
 }
 
-/** The vectors of versions 1 and 2. Each has an ana, a bo and a chie of its own. */
-export const VECTOR_SETS = ['vectors', 'vectors_2'].map(vectorSet);
+/** The vectors of versions 1 and 2, and of sets. Each has identities of its own. */
+export const VECTOR_SETS = ['vectors', 'vectors_2', 'vectors_parts'].map(vectorSet);
 export const [{ read: readVector, readText: readVectorText, vectors }] = VECTOR_SETS;
 
 /** A new copy of one of the first vectors' key sets: 'ana', 'bo' or 'chie'. */

@@ -132,7 +132,7 @@ const refusedOrRight = (text, { name, fingerprint }) =>
         assert.deepEqual([card.name, card.fingerprint], [name, fingerprint]);
     });
 
-for (const { folder, vectors } of VECTOR_SETS) {
+for (const { folder, vectors } of VECTOR_SETS.slice(0, 2)) {
     test(`a card of ${folder} that is cut or loses a character is never completed by a signature`, async () => {
         const owner = vectors.identities.bo;
         const { card } = owner;

@@ -13,6 +13,9 @@ export const keySetFrom = (stored) => ({
     x25519Secret: hexToBytes(stored.x25519Secret),
 });
 
+/** A meta as the vectors of sets state it. */
+const withHexSet = (meta) => ({ ...meta, part: { ...meta.part, set: bytesToHex(meta.part.set) } });
+
 /**
  * `[{ group, file, expected, run(core) }]`. `run` resolves to the outcome in the shape of
  * `expected`: the entry's stated result, or `{ error }`.
@@ -44,10 +47,11 @@ export function vectorCases(vectors, readFile) {
     };
 
     const groups = {
-        async containers(core, bytes) {
+        async containers(core, bytes, { metas }) {
             const sinks = [];
             const sinkFor = (_, index) => (sinks[index] = memorySink());
             const result = await core.decrypt({ source: memorySource(bytes), sinkFor, ...reader });
+            if (metas) return { metas: result.metas.map(withHexSet) };
             const hashOf = (index) => bytesToHex(sha256(sinks[index].bytes()));
             const items = result.metas.map((meta, index) => ({ meta, sha256: hashOf(index) }));
             return { items, sender: senderOf(result) };
@@ -61,7 +65,7 @@ export function vectorCases(vectors, readFile) {
             const read = ({ type, text }) => outcomeOf(blockReaders[type](core, text));
             return { blocks: await Promise.all(core.findBlocks(fromUtf8(bytes)).map(read)) };
         },
-        async backups(core, bytes, password) {
+        async backups(core, bytes, { password }) {
             const { contacts, ...identity } = await core.importBackup(bytes, password);
             const listed = contacts.map((one) => ({ ...person(one), verified: one.verified }));
             return { ...person(identity), contacts: listed };
@@ -79,7 +83,8 @@ export function vectorCases(vectors, readFile) {
             group,
             file,
             expected: inCurrentShape(group, expected),
-            run: (core) => outcomeOf(groups[group](core, readFile(file), password)),
+            run: (core) =>
+                outcomeOf(groups[group](core, readFile(file), { password, ...expected })),
         })),
     );
 }
