@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { containerName, createNumbering, safeFileName } from '../../services/files/file_names.js';
+import { visibleName } from '../../services/names.js';
 import { typeOf } from '../../core/file_types.js';
 
 test('ordinary awkward names are left alone', () => {
@@ -9,7 +10,8 @@ test('ordinary awkward names are left alone', () => {
         'a  b #1 100% [x] (y).txt',
         '👨‍👩‍👧 休暇.heic',
         'Makefile',
-        '.profile',
+        'Conrad.txt',
+        'com10.txt',
         'a.tar.gz',
     ]) {
         assert.equal(safeFileName(name), name);
@@ -26,6 +28,25 @@ test('a name cannot leave its folder or hide its extension', () => {
         'photo\u202egpj.exe': 'photogpj.exe',
         'a.exe\0.jpg. ': 'a.exe.jpg',
         'a:b?.txt': 'a_b_.txt',
+    };
+    assert.deepEqual(Object.keys(cases).map(safeFileName), Object.values(cases));
+});
+
+test('a name cannot hide its file or its folder, or have the system delete it', () => {
+    const cases = {
+        '.nomedia': '_.nomedia',
+        ' \u200b.nomedia': '_.nomedia',
+        '.trashed-1-a.jpg': '_.trashed-1-a.jpg',
+        '.pending-1-a.jpg': '_.pending-1-a.jpg',
+        '~$report.docx': '_~$report.docx',
+        'notes.txt~': 'notes.txt_',
+        'Desktop.ini': '_Desktop.ini',
+        'thumbs.db.': '_thumbs.db',
+        CON: '_CON',
+        'nul .tar.gz': '_nul .tar.gz',
+        'COM¹.txt': '_COM¹.txt',
+        '\u3164\u2800': 'file',
+        '\u200d\ufe0f.jpg': 'file.jpg',
     };
     assert.deepEqual(Object.keys(cases).map(safeFileName), Object.values(cases));
 });
@@ -48,6 +69,16 @@ test('clashes are numbered, whatever their case', () => {
     assert.equal(numbered('a.jpg', 0), 'a.jpg');
 });
 
+test('names that clash only once they are shortened take a few look-ups each', (t) => {
+    const nameOf = (pair) => `${'a'.repeat(123)}${1000 + pair}${'z'.repeat(124)}.txt`;
+    const names = Array.from({ length: 2000 }, (_, index) => nameOf(index >> 1));
+    const lookUps = t.mock.method(String.prototype, 'normalize').mock;
+    const numbered = names.map(createNumbering());
+    assert.ok(lookUps.callCount() < 10 * names.length, `${lookUps.callCount()} look-ups`);
+    assert.equal(new Set(numbered).size, names.length);
+    assert.match(numbered.at(-1), /^a+…z+ \(1001\)\.txt$/);
+});
+
 test('the extension outranks the type that a sender claims', () => {
     assert.equal(typeOf('page.html', 'image/png'), 'text/html');
     assert.equal(typeOf('a.apk', 'image/png'), 'application/vnd.android.package-archive');
@@ -57,7 +88,7 @@ test('the extension outranks the type that a sender claims', () => {
 
 test('fuzz: any names come out safe, distinct and short enough', (t) => {
     const awkward = fc.constantFrom(
-        ...'./\\\0 \n\u202e\u2066%:aA\u00a0',
+        ...'./\\\0 \n\u202e\u2066%:aA~\u00a0\u3164\u200d',
         '\ud800',
         '😀',
         'é'.repeat(120),
@@ -72,7 +103,9 @@ test('fuzz: any names come out safe, distinct and short enough', (t) => {
             const names = [first, second, first].map(safeFileName).map(createNumbering());
             assert.equal(new Set(names.map((one) => one.toLowerCase())).size, names.length);
             for (const one of names) {
-                assert.doesNotMatch(one, /[/\\:\p{Cc}\p{Cs}\p{Bidi_Control}]|^\.*$|[. ]$/u);
+                assert.doesNotMatch(one, /[/\\:\p{Cc}\p{Cs}\p{Bidi_Control}]|^\.|^$|[. ~]$/u);
+                assert.notEqual(visibleName(one), '');
+                assert.equal(safeFileName(one), one);
                 assert.ok(Buffer.byteLength(one) <= 255);
                 assert.ok(Buffer.byteLength(containerName(one, 10_000)) <= 255);
             }
