@@ -1,0 +1,15 @@
+import { useMemo } from 'react';
+import { useVault } from '../../components/hooks/app_context';
+import { createNamesakes } from '../../services/people/namesakes.js';
+
+export function useNamesakes() {
+    const identities = useVault('identities');
+    const contacts = useVault('contacts');
+    return useMemo(() => createNamesakes({ identities, contacts }), [identities, contacts]);
+}
+
+/** Returns `(person) => text`: the name, with the fingerprint's start if someone else has it too. */
+export default function useDistinctName() {
+    const { tagOf } = useNamesakes();
+    return (person) => [person.name, tagOf(person)].filter(Boolean).join(' · ');
+}
