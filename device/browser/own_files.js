@@ -1,50 +1,67 @@
 /**
- * The files that the app writes. Private storage outlives the tab, so each is sealed there, block
- * by block, under a key of its own that cannot be exported and is held nowhere but here.
+ * The files that the app writes. Private storage outlives the tab, so a file that may hold
+ * plaintext is sealed there, block by block, under a key that never leaves memory.
  */
 import { CodedError } from '../../core/index.js';
-import { emptyArea, storedFile, storedInPack } from './stored_bytes';
+import { createStored, removeStored, storedFile, storedSlots } from './stored_files';
 
-// Private storage is three times faster with writes this large than with 64 KiB.
+const STORED_AS_THEY_ARE = ['sealed', 'record'];
 const BLOCK_BYTES = 4 * 1024 * 1024;
-const SMALL_BYTES = 128 * 1024;
 const TAG_BYTES = 16;
 const CIPHER = { name: 'AES-GCM', length: 256 };
+// A stored file costs several round trips to the browser, so small plaintext stays in memory.
+const SMALL_BYTES = 128 * 1024;
+const MOST_HELD_BYTES = 64 * 1024 * 1024;
 
-/** By an item's `key`: `{ area, secret, size, stored }`. */
+/** By slot: `{ area, size }`, with the `held` bytes, or the `secret` that seals the stored ones. */
 const records = new Map();
+let heldBytes = 0;
 
 /** A key seals each block number once. */
 const cipherFor = (block) => ({ ...CIPHER, iv: Uint32Array.of(block, 0, 0) });
 
-export async function removeOwn(key) {
-    const record = records.get(key);
-    records.delete(key);
-    await record?.stored?.release();
+function recordOf(slot, code) {
+    if (!records.has(slot)) throw new CodedError(code);
+    return records.get(slot);
 }
 
-export async function clearOwn(area) {
-    const keys = [...records.keys()].filter((key) => records.get(key).area === area);
-    await Promise.allSettled(keys.map(removeOwn));
-    await emptyArea(area);
+function ownItem(slot, name, mime) {
+    const { size } = recordOf(slot, 'write_failed');
+    return { name, mime, size, owned: true, needsCopy: false, key: slot, slot };
 }
 
-export async function createOwn(area) {
-    const key = crypto.randomUUID();
-    const record = { area, size: 0 };
-    records.set(key, record);
-    record.secret = await crypto.subtle.generateKey(CIPHER, false, ['encrypt', 'decrypt']);
-    let buffer = new Uint8Array();
-    let filled = 0;
-    let block = 0;
-    let writing = null;
+export async function removeOwn(slot) {
+    const record = records.get(slot);
+    if (!records.delete(slot)) return;
+    if (record.held) return void (heldBytes -= record.held.fill(0).length);
+    await record.writer?.abandon();
+    await removeStored(record.area, slot);
+}
 
-    /** A sweep may have taken the file while it was being written. */
-    async function requireKept() {
-        if (records.has(key)) return;
-        await record.stored?.release();
-        throw new CodedError('write_failed');
+export async function clearOwn(area, keptSlots = []) {
+    const kept = new Set(keptSlots);
+    const known = [...records.keys()].filter((slot) => records.get(slot).area === area);
+    await Promise.allSettled(known.filter((slot) => !kept.has(slot)).map(removeOwn));
+    const strays = (await storedSlots(area)).filter((slot) => !kept.has(slot));
+    await Promise.allSettled(strays.map((slot) => removeStored(area, slot)));
+}
+
+export async function listOwn(area) {
+    for (const slot of STORED_AS_THEY_ARE.includes(area) ? await storedSlots(area) : []) {
+        if (!records.has(slot))
+            records.set(slot, { area, size: (await storedFile(area, slot)).size });
     }
+    const slots = [...records.keys()].filter((slot) => records.get(slot).area === area);
+    return slots.map((slot) => ownItem(slot, slot, null));
+}
+
+export function createOwn(area) {
+    const slot = crypto.randomUUID();
+    const isPlaintext = !STORED_AS_THEY_ARE.includes(area);
+    const record = { area, size: 0, writer: isPlaintext ? null : createStored(area, slot) };
+    records.set(slot, record);
+    let buffer = new Uint8Array();
+    let [filled, block, writing] = [0, 0, null];
 
     function take(bytes) {
         if (filled + bytes.length > buffer.length) {
@@ -57,20 +74,22 @@ export async function createOwn(area) {
         record.size += bytes.length;
     }
 
-    function sealBlock() {
-        const plaintext = buffer.subarray(0, filled);
-        filled = 0;
-        return crypto.subtle.encrypt(cipherFor(block++), record.secret, plaintext);
-    }
-
     /** One block is written while the next is filled, so a later call tells of its failure. */
     async function writeBlock() {
-        const sealed = await sealBlock();
-        record.stored ??= await storedFile(area);
-        await writing;
-        await requireKept();
-        writing = record.stored.write(sealed);
-        writing.catch(() => {});
+        if (isPlaintext)
+            record.secret ??= await crypto.subtle.generateKey(CIPHER, false, [
+                'encrypt',
+                'decrypt',
+            ]);
+        const { secret } = recordOf(slot, 'write_failed');
+        const earlier = writing;
+        record.writer ??= createStored(area, slot);
+        writing = record.writer.write({
+            bytes: buffer.subarray(0, filled),
+            cipher: cipherFor(block++),
+            secret,
+        });
+        [buffer, filled] = [(await earlier) ?? new Uint8Array(), 0];
     }
 
     return {
@@ -84,41 +103,41 @@ export async function createOwn(area) {
         },
 
         async finish(name, mime) {
-            if (record.size <= SMALL_BYTES) {
-                record.stored = await storedInPack(area, await sealBlock());
+            const { size } = recordOf(slot, 'write_failed');
+            if (isPlaintext && size <= SMALL_BYTES && heldBytes + size <= MOST_HELD_BYTES) {
+                record.held = buffer.subarray(0, size);
+                heldBytes += size;
             } else {
                 if (filled > 0) await writeBlock();
-                await writing;
-                await record.stored.close();
+                await record.writer.close();
             }
-            await requireKept();
-            return { name, mime, size: record.size, owned: true, needsCopy: false, key };
+            record.writer = null;
+            return ownItem(slot, name, mime);
         },
 
-        discard: () => removeOwn(key),
+        discard: () => removeOwn(slot),
     };
 }
 
-/** Returns `read(offset, length)`, which stops at a block's end and fails after a removal. */
-export function readerOfOwn(key) {
+/** Resolves to `read(offset, length)`, which stops at a block's end and fails after a removal. */
+export async function readerOfOwn(slot) {
+    const { area, size, held, secret } = recordOf(slot, 'source_unreadable');
+    const file = !held && (await storedFile(area, slot));
+    const storedBlockBytes = BLOCK_BYTES + (secret ? TAG_BYTES : 0);
     let last = null;
 
-    function kept() {
-        if (!records.has(key)) throw new CodedError('source_unreadable');
-        return records.get(key);
-    }
-
     async function openBlock(block) {
-        const { secret, size, stored } = kept();
-        const start = block * (BLOCK_BYTES + TAG_BYTES);
-        const length = Math.min(BLOCK_BYTES, size - block * BLOCK_BYTES) + TAG_BYTES;
-        const sealed = await stored.read(start, start + length);
-        return new Uint8Array(await crypto.subtle.decrypt(cipherFor(block), secret, sealed));
+        if (held) return held.slice();
+        const start = block * storedBlockBytes;
+        const stored = await file.slice(start, start + storedBlockBytes).arrayBuffer();
+        return new Uint8Array(
+            secret ? await crypto.subtle.decrypt(cipherFor(block), secret, stored) : stored,
+        );
     }
 
-    kept();
     return async (offset, length) => {
-        if (offset >= kept().size) return new Uint8Array();
+        recordOf(slot, 'source_unreadable');
+        if (offset >= size) return new Uint8Array();
         const block = Math.floor(offset / BLOCK_BYTES);
         if (last?.block !== block) last = { block, bytes: await openBlock(block) };
         const start = offset % BLOCK_BYTES;
@@ -127,7 +146,7 @@ export function readerOfOwn(key) {
 }
 
 /** An owned item's bytes, in order. */
-export async function* blocksOf({ key, size }) {
-    const read = readerOfOwn(key);
+export async function* blocksOf({ slot, size }) {
+    const read = await readerOfOwn(slot);
     for (let offset = 0; offset < size; offset += BLOCK_BYTES) yield read(offset, BLOCK_BYTES);
 }

@@ -1,5 +1,5 @@
 import { releaseDownloads } from '../browser/download';
-import { clearOwn, createOwn, readerOfOwn, removeOwn } from '../browser/own_files';
+import { clearOwn, createOwn, listOwn, readerOfOwn, removeOwn } from '../browser/own_files';
 import { readerOfPicked } from '../browser/picked_files';
 import { failingAs } from '../failure';
 
@@ -10,18 +10,21 @@ const writing =
 
 export default {
     create: writing(async (area) => {
-        const { append, finish, discard } = await createOwn(area);
+        const { append, finish, discard } = createOwn(area);
         return { append: writing(append), finish: writing(finish), discard: writing(discard) };
     }),
 
-    async open({ name, mime, size, owned, key, file }) {
-        const reader = owned ? readerOfOwn(key) : await readerOfPicked(file);
+    async open({ name, mime, size, owned, slot, file }) {
+        const reader = await failingAs('source_unreadable', () =>
+            owned ? readerOfOwn(slot) : readerOfPicked(file),
+        );
         const read = (...range) => failingAs('source_unreadable', () => reader(...range));
         return { name, mime, size, read, close() {} };
     },
 
     rename: async (item, name) => ({ ...item, name }),
-    remove: writing(({ owned, key }) => owned && removeOwn(key)),
+    remove: writing(({ owned, slot }) => owned && removeOwn(slot)),
+    list: (area) => failingAs('source_unreadable', () => listOwn(area)),
     clear: writing(clearOwn),
     clearLeftovers: async () => releaseDownloads(),
 
