@@ -20,6 +20,8 @@ const CARD_KEYS = ['name', 'kem', 'x25519', 'sum', 'v'].map(encodeCbor);
 const LETTER_V = 0x76;
 // Forty times a card of today. It bounds the work that a hostile one can ask of the decoder.
 const MAX_CARD_BYTES = 64 * 1024;
+// A failed decoding is slow, so a text with more prefixes is refused before any is decoded.
+const MAX_PREFIXES = 1000;
 // Shorter than any card or message, and longer than prose runs without punctuation.
 const MIN_MANGLED_LENGTH = 1000;
 
@@ -43,7 +45,6 @@ const mapBytes = (payload) =>
 /** The CBOR map at the start of a card's payload, or null if there is none that has a `v`. */
 export function cardFields(payload) {
     const bytes = mapBytes(payload);
-    // A failed decoding is slow, and a text can mention the prefix a hundred thousand times.
     const fields = bytes.includes(LETTER_V) ? decodeLeadingMap(bytes) : null;
     return fields?.has('v') ? fields : null;
 }
@@ -60,16 +61,15 @@ const isMoreThanMention = ({ type, payload }) =>
     payload.length >= MIN_MANGLED_LENGTH || (type === 'card' && beginsLikeCard(payload));
 
 /**
- * `{ type, payload }` for each prefix. A payload may run on into the words after it: only
- * its own structure says where it ends.
+ * `{ type, payload }` for each prefix, up to one more than the limit. A payload may run on into the
+ * words after it: only its own structure says where it ends.
  */
 function candidatesIn(text) {
-    if (text.length > MAX_ARMOR_LENGTH) throw new CodedError('too_large');
     const parts = text
         .replace(SOFT_BREAK, '')
         .replace(FILLER, '')
         .replace(DASH, '--')
-        .split(PREFIX);
+        .split(PREFIX, 2 * (MAX_PREFIXES + 1) + 1);
     const candidates = [];
     for (let at = 1; at < parts.length; at += 2) {
         const [payload] = parts[at + 1].split(NOT_BASE64URL, 1);
@@ -78,18 +78,27 @@ function candidatesIn(text) {
     return candidates;
 }
 
-function blocksIn(text) {
-    const blocks = [];
-    for (const candidate of candidatesIn(text)) {
-        if (isBlock(candidate)) blocks.push(candidate);
-        if (blocks.length > MAX_BLOCKS) throw new CodedError('too_large');
-    }
-    return blocks;
+function assertWithin(limit, count) {
+    if (count > limit) throw new CodedError('too_large');
 }
 
-/** Every card and message in `text`, in order, as `{ type, text }`. A cut message is one too. */
-export const findBlocks = (text) =>
-    blocksIn(text).map(({ type, payload }) => ({
+function blocksIn(text, withMangled) {
+    assertWithin(MAX_ARMOR_LENGTH, text.length);
+    const candidates = candidatesIn(text);
+    assertWithin(MAX_PREFIXES, candidates.length);
+    const blocks = new Set();
+    for (const candidate of candidates) {
+        if (isBlock(candidate)) assertWithin(MAX_BLOCKS, blocks.add(candidate).size);
+    }
+    return candidates.filter((one) => blocks.has(one) || (withMangled && isMoreThanMention(one)));
+}
+
+/**
+ * Every card and message in `text`, in order, as `{ type, text }`. A cut message is one too.
+ * `withMangled` also lists those that are too cut or changed to count as blocks.
+ */
+export const findBlocks = (text, { withMangled } = {}) =>
+    blocksIn(text, withMangled).map(({ type, payload }) => ({
         type,
         text: (type === 'card' ? CARD_PREFIX : MESSAGE_PREFIX) + payload,
     }));
@@ -100,14 +109,14 @@ export const firstPayload = (text, type) =>
 
 /** The type of each card or message that is too cut or changed for `findBlocks` to list it. */
 export const findMangled = (text) =>
-    candidatesIn(text)
-        .filter((candidate) => isMoreThanMention(candidate) && !isBlock(candidate))
+    blocksIn(text, true)
+        .filter((candidate) => !isBlock(candidate))
         .map(({ type }) => type);
 
 /**
  * 'message', 'card' or null. One that is cut or mangled counts; a prefix that is only mentioned
- * does not. A text with both is a message. Never throws: of a text that is too long, it reads the
- * start.
+ * does not. A text with both is a message. Never throws: of a text that is over a limit, it reads
+ * the start.
  */
 export function identifyText(text) {
     const candidates = candidatesIn(text.slice(0, MAX_ARMOR_LENGTH));

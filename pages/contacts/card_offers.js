@@ -14,7 +14,7 @@ import CardReview from './card_review';
 /** Offers the cards of one text in turn, and then says who was added. */
 export default function CardOffers({ reading }) {
     const app = useApp();
-    const { t } = useWords();
+    const { t, line } = useWords();
     const navigation = useNavigation();
     const close = useClose();
     const tickFor = useRoute().params?.tickFor;
@@ -68,7 +68,7 @@ export default function CardOffers({ reading }) {
     const done = <Button label={t('common.done')} onPress={close} />;
     return (
         <Page title={t('import.added')} footer={done}>
-            <Label kind="title">{taken.map(({ card }) => card.name).join(', ')}</Label>
+            <Label kind="title">{line(taken.map(({ card }) => card.name))}</Label>
             <ErrorText error={tickError} />
             <AlsoHeld reading={reading} />
             {taken.some(({ existing }) => !existing) && <CardBack />}

@@ -28,7 +28,7 @@ const isDone = (move) => move.type === 'POP_TO_TOP';
 
 export default function TextResult({ navigation }) {
     const { exports, messages } = useApp();
-    const { t } = useWords();
+    const { t, line } = useWords();
     const action = useAction();
     const everyone = [...useVault('identities'), ...useVault('contacts')];
     const [{ armored, sender, recipients }] = useState(messages.store.getState().result);
@@ -79,7 +79,7 @@ export default function TextResult({ navigation }) {
         <Page title={title} footer={footer}>
             <Sender senderKnown senderFingerprint={sender} />
             <Label kind="strong">
-                {t('result.for', { names: recipients.map(nameOf).join(', ') })}
+                {t('result.for', { names: line(recipients.map(nameOf)) })}
             </Label>
             <Note>{t('text.fileIsSafer')}</Note>
             <WaitingNote />

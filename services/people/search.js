@@ -24,7 +24,7 @@ function prototypeOf(character) {
 const skeleton = (text) => Array.from(text.normalize('NFKD'), prototypeOf).join('');
 
 /** Two readings, as case changes what a letter resembles: I is a capital i, and looks like l. */
-function readingsOf(name) {
+export function readingsOf(name) {
     const letters = name.replace(BLANKS, '');
     return [fold(letters), fold(skeleton(letters))].map((text) => fold(skeleton(text)));
 }

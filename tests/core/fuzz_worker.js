@@ -8,7 +8,6 @@ import { encodeCbor } from '../../core/cbor.js';
 import {
     canEncryptFor,
     createCore,
-    findMangled,
     identifyText,
     isValidName,
     MAX_ARMOR_LENGTH,
@@ -154,7 +153,7 @@ async function openMessage(text) {
 }
 
 async function openThread(text) {
-    findMangled(text);
+    core.findBlocks(text, { withMangled: true });
     for (const block of core.findBlocks(text)) {
         await (block.type === 'card' ? openCard : openMessage)(block.text);
     }

@@ -30,13 +30,29 @@ test('sizes, times and dates are local', () => {
         '4.3 GB',
     ]);
     expect(wordsIn('fr').size(1_500_000)).toMatch(/^1,5\sMo$/);
-    expect([59, 61, 7200].map(english.duration)).toEqual(['59 s', '2 min', '2 h']);
+    expect([0, 59, 60, 91, 601, 7200, 7680].map(english.duration)).toEqual([
+        '0 s',
+        '59 s',
+        '1 min',
+        '1 min 31 s',
+        '11 min',
+        '2 h',
+        '2 h 8 min',
+    ]);
     expect(wordsIn('ja').date('2027-03-04T12:00:00')).toBe('2027年3月4日');
 });
 
 test('a name that looks like a placeholder stays a name', () => {
     const name = '%{fingerprint} $& {{name}}';
     expect(english.t('contacts.namesake', { name, fingerprint: 'abcd' })).toContain(`“${name}”`);
+});
+
+test('a right-to-left name is isolated, in a sentence and in a list', () => {
+    const [ali, dana] = ['علی', 'דנה'];
+    const alone = (name) => `\u200e\u2068${name}\u2069`;
+    expect(english.t('sender.from', { name: ali })).toBe(`From ${alone(ali)}`);
+    expect(english.line([ali, dana, 'Bo'])).toBe(`${alone(ali)}, ${alone(dana)}, Bo`);
+    expect(english.line([ali, '1234 5678'], ' · ')).toBe(`${alone(ali)} · 1234 5678`);
 });
 
 test("an error's own text is never shown", () => {
