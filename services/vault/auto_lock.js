@@ -1,5 +1,8 @@
 const GRACE_MS = 5 * 60_000;
 
+/** Between two system screens of one task, Android brings the app to the front for a moment. */
+const NEXT_SCREEN_MS = 1000;
+
 /**
  * Returns a function that tells the time since now. The wall clock can be set back, and a phone's
  * monotonic clock stands still while it sleeps, so the longer of the two counts.
@@ -10,6 +13,17 @@ function stopwatch() {
         Date.now() < wall ? Infinity : Math.max(Date.now() - wall, performance.now() - monotonic);
 }
 
+/** An excuse lapses at the earliest of the limits that `limitTo` has been given. */
+function createExcuse(graceMs, tailMs) {
+    const limits = [];
+    return {
+        graceMs,
+        tailMs,
+        limitTo: (ms) => limits.push({ ms, elapsed: stopwatch() }),
+        holds: () => limits.every(({ ms, elapsed }) => elapsed() < ms),
+    };
+}
+
 /** Locks the app once it has been in the background for as long as the user allows. */
 export function createAutoLock({ vault, session }) {
     let excuses = [];
@@ -18,29 +32,32 @@ export function createAutoLock({ vault, session }) {
 
     const stillHolding = () => excuses.filter(({ holds }) => holds());
 
-    // While the app is locked, this voids an unlock that its user has walked away from.
+    // Locking an app that is locked already cancels an unlock that its user has walked away from.
     function lockIfDue() {
         clearTimeout(timer);
         if (!absence) return;
         const chosen = vault.document().config.autoLockSeconds * 1000;
-        const left = Math.max(chosen, absence.graceMs) - absence.elapsed();
+        const allowed = Math.max(chosen, ...absence.excuses.map(({ graceMs }) => graceMs));
+        const left = allowed - absence.elapsed();
         if (left <= 0) session.lock();
         else timer = setTimeout(lockIfDue, left);
     }
 
+    function endAbsence() {
+        absence?.excuses.forEach(({ limitTo, tailMs }) =>
+            limitTo(Math.max(tailMs, NEXT_SCREEN_MS)),
+        );
+        absence = null;
+        clearTimeout(timer);
+    }
+
     // Android stops timers in the background, so the time is checked again on return.
     function afterAppState(state) {
-        if (state === 'background') {
-            const graceMs = Math.max(0, ...stillHolding().map((excuse) => excuse.graceMs));
-            absence ??= { elapsed: stopwatch(), graceMs };
-        }
+        if (state === 'background') absence ??= { elapsed: stopwatch(), excuses: stillHolding() };
         try {
             lockIfDue();
         } finally {
-            if (state === 'active') {
-                absence = null;
-                clearTimeout(timer);
-            }
+            if (state === 'active') endAbsence();
         }
     }
 
@@ -52,17 +69,18 @@ export function createAutoLock({ vault, session }) {
 
         /**
          * Runs a task that opens our own picker, share sheet or dialog, which Android reports as
-         * going to the background. A trip that begins during the task, or within `tailMs` after it,
-         * may last `graceMs`.
+         * going to the background. One trip that begins during the task, or within `tailMs` after
+         * it, may last `graceMs`. A library may never settle the task, so the excuse also ends with
+         * that trip, or after five minutes.
          */
         async excuse(task, tailMs = 0, graceMs = GRACE_MS) {
-            const excuse = { graceMs, holds: () => true };
+            const excuse = createExcuse(graceMs, tailMs);
+            excuse.limitTo(GRACE_MS);
             excuses = [...stillHolding(), excuse];
             try {
                 return await task();
             } finally {
-                const sinceEnd = stopwatch();
-                excuse.holds = () => sinceEnd() < tailMs;
+                excuse.limitTo(tailMs);
             }
         },
     };

@@ -114,3 +114,40 @@ test('a browser tab hidden during Save locks, since no sheet of ours is up', asy
     await app.backups.save();
     assert.equal(isUnlocked(app), false);
 });
+
+const neverSettles = () => new Promise(() => {});
+
+test('an excuse ends with its trip, though its task never does', async (t) => {
+    const { app, pass } = await immediate(t);
+    app.autoLock.excuse(neverSettles);
+    assert.equal(leaveFor(t, app, MINUTE), true);
+    pass(1000);
+    assert.equal(leaveFor(t, app, 1), false);
+});
+
+test('a second system screen that follows at once belongs to the same trip', async (t) => {
+    const { app, pass } = await immediate(t);
+    app.autoLock.excuse(neverSettles);
+    leaveFor(t, app, MINUTE);
+    pass(999);
+    assert.equal(leaveFor(t, app, MINUTE), true);
+    assert.equal(leaveFor(t, app, 1), false, 'but a third does not');
+});
+
+test('an excuse made just before the app is back is kept for its own trip', async (t) => {
+    const { app, pass } = await immediate(t);
+    await app.autoLock.excuse(() => app.device.setAppState('background'));
+    app.autoLock.excuse(neverSettles);
+    app.device.setAppState('active');
+    pass(2000);
+    assert.equal(leaveFor(t, app, MINUTE), true);
+});
+
+test('an excuse that no trip has used lapses after five minutes', async (t) => {
+    const { app, pass } = await immediate(t);
+    for (const wait of [5 * MINUTE - 1, 5 * MINUTE]) {
+        app.autoLock.excuse(neverSettles);
+        pass(wait);
+        assert.equal(leaveFor(t, app, 1), wait < 5 * MINUTE);
+    }
+});
