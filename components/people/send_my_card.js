@@ -1,9 +1,10 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import Button from '../controls/button';
 import { useVault, useWords } from '../hooks/app_context';
 import useAction from '../hooks/use_action';
-import Dialog from '../layout/dialog';
 import ErrorText from '../layout/error_text';
+import Label from '../layout/label';
 import PersonRow from './person_row';
 import useCardSharing from './use_card_sharing';
 
@@ -20,21 +21,27 @@ export default function SendMyCard({ identity, ...props }) {
     const choices = identity ? [identity] : identities;
     if (!choices.length) return null;
 
-    // iOS puts the share sheet on the dialog, and would take it down with the dialog.
-    const send = (chosen) => action.run(() => sharing.asText(chosen)).then(() => setAsking(false));
+    function send(chosen) {
+        setAsking(false);
+        action.run(() => sharing.asText(chosen));
+    }
 
+    // The question is not a dialog: a lock while iOS's share sheet stands over a dialog would leave
+    // the dialog in place, invisible, to swallow every touch.
     return (
         <>
             <Button
                 kind="quiet"
                 icon="card-account-details-outline"
                 label={t('exchange.send')}
-                onPress={() => (choices.length > 1 ? setAsking(true) : send(choices[0]))}
+                onPress={() => (choices.length > 1 ? setAsking(!asking) : send(choices[0]))}
                 {...props}
             />
-            <ErrorText error={action.error} />
             {asking && (
-                <Dialog title={t('exchange.which')} onClose={() => setAsking(false)}>
+                <View className="rounded-xl border border-line bg-card">
+                    <Label kind="heading" role="heading" aria-level={2} className="px-3 pt-3">
+                        {t('exchange.which')}
+                    </Label>
                     {choices.map((one) => (
                         <PersonRow
                             key={one.id}
@@ -43,8 +50,14 @@ export default function SendMyCard({ identity, ...props }) {
                             onPress={send}
                         />
                     ))}
-                </Dialog>
+                    <Button
+                        kind="link"
+                        label={t('common.cancel')}
+                        onPress={() => setAsking(false)}
+                    />
+                </View>
             )}
+            <ErrorText error={action.error} />
         </>
     );
 }

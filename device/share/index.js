@@ -23,33 +23,38 @@ function requireFiles(items, code) {
 function untilBack(sheet) {
     let stopWatching;
     const back = new Promise((resolve) => {
-        // An answer from the sheet comes with the return, and is given a turn to win.
+        // The sheet's answer arrives together with the return; the timer lets the answer come first.
         stopWatching = lifecycle.subscribe((state) => state === 'active' && setTimeout(resolve));
     });
     return Promise.race([sheet(), back]).finally(stopWatching);
 }
 
+/** React Native's own sheet never answers if the user chooses Print, say, and then cancels it. */
+async function appleSheet(content) {
+    const { success } = await MultiShare.open({ ...content, failOnCancel: false });
+    return success ? 'sent' : 'unsent';
+}
+
 /**
- * Android names the chosen app to nobody: react-native-share addresses that broadcast to a receiver
- * that it never declares. Most apps then answer as a closed sheet does, so only an OK is certain.
+ * On Android the app never learns which app was chosen, and most apps answer just as a closed sheet
+ * does, so only an OK is certain. Some answers make react-native-share wait for ever.
  */
 async function shareFiles(items, title) {
     requireFiles(items, 'share_failed');
     const urls = items.map(({ uri }) => uri);
-    const sheet = () => MultiShare.open({ urls, title, failOnCancel: false });
-    if (!onAndroid) return (await sheet()).success ? 'sent' : 'unsent';
-    if (urls.length === 1) {
-        await shareAsync(urls[0], { mimeType: items[0].mime ?? BINARY_TYPE, dialogTitle: title });
-        return 'unconfirmed';
-    }
-    // It never settles if the chosen app answers with a result code of its own.
-    return (await untilBack(sheet))?.success ? 'sent' : 'unconfirmed';
+    if (!onAndroid) return appleSheet({ urls, title });
+    const answer = await untilBack(() =>
+        urls.length === 1
+            ? shareAsync(urls[0], { mimeType: items[0].mime ?? BINARY_TYPE, dialogTitle: title })
+            : MultiShare.open({ urls, title, failOnCancel: false }),
+    );
+    return answer?.success ? 'sent' : 'unconfirmed';
 }
 
 async function shareText(message, title) {
-    const { action } = await Share.share({ message }, { dialogTitle: title });
-    if (onAndroid) return 'unconfirmed';
-    return action === Share.dismissedAction ? 'unsent' : 'sent';
+    if (!onAndroid) return appleSheet({ message, title });
+    await Share.share({ message }, { dialogTitle: title });
+    return 'unconfirmed';
 }
 
 /** The system's export picker, which asks the user before it replaces a file. */

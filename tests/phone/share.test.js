@@ -74,13 +74,19 @@ describe('sharing', () => {
     });
 
     onAndroid(() =>
-        test('a sheet that never answers ends when the user is back', async () => {
+        test.each([1, 2])('an unanswered sheet of %i ends when the user is back', async (count) => {
             phone.hold('share');
-            const sharing = share.files(await makeItems(['a', 'b']), {});
+            const sharing = share.files(await makeItems(['a', 'b'].slice(0, count)), {});
             phone.setAppState('active');
-            expect(await sharing).toBe('unconfirmed');
+            expect(await Promise.race([sharing, settle().then(settle)])).toBe('unconfirmed');
         }),
     );
+
+    test('a text share ends when an activity is chosen and then cancelled', async () => {
+        phone.answer('share', 'cancel activity');
+        const delivery = await Promise.race([share.text('words', {}), settle()]);
+        expect(delivery).toBe(isIos ? 'unsent' : 'unconfirmed');
+    });
 
     test('text goes as it is', async () => {
         expect(await share.text('DFMSG1:abc', { title: 'Message' })).toBe(DONE);

@@ -2,6 +2,7 @@
  * The fake phone: iOS or Android, by the Jest project. setup.js installs it under the real
  * adapters and resets it before each test. It keeps the libraries' quirks, uses no timers, and
  * moves AppState as pickers and prompts do. Wrap what reaches a rendered app in `act`.
+ * A test fails if a sheet, picker or system prompt is opened while a Modal is on screen.
  *
  *     import phone from '../fakes';
  *     phone.answer('pick', [phone.addDocument({ name: 'a.txt', bytes: 'hello' })]);
@@ -15,7 +16,8 @@
  *   placeAppFile(path, bytes)      a file in the app's storage, by its path as in appFiles()
  *
  * answer(question, value) queues the user's next reply; the usual one is first.
- *   'pick'        [] (cancel) | documents        'share'      'done' | 'cancel' | 'confirmed'
+ *   'share'       'done' | 'cancel' | 'confirmed' | 'cancel activity' (Print is chosen, then left)
+ *   'pick'        [] (cancel) | documents
  *   'folder'      'grant' | 'cancel'             'biometric'  'accept' | 'cancel' | 'lockout'
  *   'permission'  'full' | 'limited' | 'denied'  'selection'  [] | assets to add when limited
  *

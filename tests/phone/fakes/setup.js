@@ -7,6 +7,7 @@ import { documentPicker } from './documents';
 import { fileSystem, legacyFileSystem } from './file_system';
 import phone from './index';
 import { mediaLibrary } from './library';
+import { modalModule } from './modal';
 import { installQuickCrypto } from './quick_crypto';
 import { linking, multiShare, sharing, textShare } from './sharing';
 import { isIos, state } from './state';
@@ -50,6 +51,12 @@ jest.doMock(PLATFORM, () => {
     return actual;
 });
 jest.doMock('expo-camera', () => cameraModule(require('react'), require('react-native').View));
+jest.doMock('react-native/Libraries/Modal/Modal', () =>
+    modalModule(
+        require('react'),
+        jest.requireActual('@react-native/jest-preset/jest/mocks/Modal').default,
+    ),
+);
 jest.doMock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.doMock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.doMock(
@@ -66,3 +73,7 @@ Object.defineProperty(globalThis, 'crypto', {
 
 phone.reset();
 beforeEach(phone.reset);
+
+// On iOS, a Modal that is unmounted under a system screen, as by a lock, dismisses only that screen.
+// The Modal stays, invisible, and swallows every touch.
+afterEach(() => expect({ shownOverModal: state.shownOverModal }).toEqual({ shownOverModal: [] }));

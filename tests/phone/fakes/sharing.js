@@ -19,6 +19,8 @@ import {
 
 const WEB_ADDRESS = /^https?:\/\/\S+$/;
 
+const CANCELS = ['cancel', 'cancel activity'];
+
 function filesAt(uris) {
     return uris.map(disk.pathOf).map((path) => {
         if (!disk.isBelow(path, disk.CACHE)) throw nativeError('Failed to find configured root');
@@ -31,7 +33,7 @@ async function shareSheet(content) {
     state.prompts.push({ kind: 'share' });
     await sheet('share');
     const answer = answerTo('share', 'done');
-    if (answer !== 'cancel') state.shared.push(content);
+    if (!CANCELS.includes(answer)) state.shared.push(content);
     return answer;
 }
 
@@ -45,9 +47,10 @@ async function exportPicker(files) {
 
 export const multiShare = {
     /** On Android most receivers set no result, which reads as a cancel. */
-    async open({ urls, title, saveToFiles, failOnCancel = true }) {
+    async open({ urls, message, title, saveToFiles, failOnCancel = true }) {
         if (saveToFiles && isIos) return exportPicker(filesAt(urls));
-        const answer = await shareSheet({ files: filesAt(urls), title });
+        const content = urls ? { files: filesAt(urls) } : { text: message };
+        const answer = await shareSheet({ ...content, title });
         if (answer === 'confirmed' || (answer === 'done' && isIos)) return { success: true };
         if (failOnCancel) throw new Error('User did not share');
         return { success: false, dismissedAction: true };
@@ -58,8 +61,10 @@ export const textShare = {
     sharedAction: 'sharedAction',
     dismissedAction: 'dismissedAction',
 
+    /** iOS never answers once an activity, such as Print, has been chosen and then cancelled. */
     async share({ message }, { dialogTitle } = {}) {
         const answer = await shareSheet({ text: message, title: dialogTitle });
+        if (isIos && answer === 'cancel activity') await new Promise(() => {});
         return { action: answer !== 'cancel' || !isIos ? 'sharedAction' : 'dismissedAction' };
     },
 };

@@ -17,6 +17,7 @@ export function resetProcess() {
         storageMemory: new Map(),
         openHandles: 0,
         picking: false,
+        modals: new Set(),
         screen: { captureBlocked: false, captureKeys: new Set(), blurred: false, awake: false },
     });
     if (!isIos) state.payloads = [];
@@ -42,6 +43,7 @@ export function resetState() {
         faults: new Map(),
         calls: [],
         stalls: [],
+        shownOverModal: [],
         pathsParsed: 0,
         cloudFolder: null,
         shared: [],
@@ -92,6 +94,7 @@ export async function asyncCall(name) {
 
 /** A system screen over the app, which is in the state `covered` (if any) meanwhile. */
 export async function systemScreen(name, covered) {
+    if (state.modals.size > 0) state.shownOverModal.push(name);
     if (covered) setAppState(covered);
     try {
         await asyncCall(name);
