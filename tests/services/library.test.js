@@ -97,7 +97,9 @@ test('select-all waits for the rest of a day, and Continue for select-all', asyn
     await confirmed;
     assert.deepEqual(
         app.inJob(),
-        many(5000).map(({ id }) => id),
+        many(5000)
+            .map(({ id }) => id)
+            .reverse(),
     );
     assert.deepEqual(app.calls, { page: 13, toItems: 5000 });
 });
@@ -112,10 +114,37 @@ test('select-all keeps to the filter and the album, fills a part and then emptie
     await app.open();
     [assets[0], assets[3]].forEach(app.library.toggle);
     await app.library.toggleDay(app.listing, midnight(9));
-    assert.deepEqual(app.ticked().slice(0, 4), ['a0', 'a3', 'a1', 'a5']);
-    assert.deepEqual([app.ticked().length, app.ticked().at(-1)], [251, 'a499']);
+    assert.deepEqual(app.ticked().slice(0, 4), ['a0', 'a3', 'a499', 'a497']);
+    assert.deepEqual([app.ticked().length, app.ticked().at(-1)], [251, 'a1']);
     await app.library.toggleDay(app.listing, midnight(9));
     assert.deepEqual(app.ticked(), ['a0']);
+});
+
+test('a day goes oldest first, and single ticks in the order of the taps', async () => {
+    const assets = [
+        { id: 'evening', time: at(9, 20) },
+        { id: 'noon', time: at(9, 12), live: true },
+        { id: 'morning', time: at(9, 8) },
+        { id: 'late', time: at(8, 23) },
+        { id: 'middle', time: at(8, 12) },
+        { id: 'early', time: at(8, 6) },
+    ];
+    const app = await browsing(assets);
+    await app.open();
+    [assets[4], assets[3]].forEach(app.library.toggle);
+    await app.library.toggleDay(app.listing, midnight(9));
+    app.library.toggle(assets[5]);
+    await app.library.confirm();
+    assert.deepEqual(app.inJob(), [
+        'middle',
+        'late',
+        'morning',
+        'noon',
+        'noon.MOV',
+        'evening',
+        'early',
+    ]);
+    assert.equal(app.listing.store.getState().days[0].assets[0].id, 'evening');
 });
 
 test('a day that cannot be read to its end is not ticked in part', async () => {

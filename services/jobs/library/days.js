@@ -12,7 +12,7 @@ export const dayOf = (time) => (time === null ? null : new Date(time).setHours(0
 
 const countOf = (days) => days.reduce((count, { assets }) => count + assets.length, 0);
 
-/** One pass through the library, newest first. Only its last day can lack assets. */
+/** One pass through the library, newest first. Only the last day so far can be incomplete. */
 function createPass(photos, filter) {
     const days = new Map();
     // A photo taken while paging shifts every offset by one.
@@ -50,7 +50,7 @@ function createPass(photos, filter) {
 
 /**
  * The assets that match `filter`, `{ albumId, type }`, as days of `{ start, assets, isWhole }`.
- * A day that is shown is read to its end, so that its heading can speak for all of it.
+ * A day that is shown is read to its end, so that its heading can count and tick all of it.
  */
 export function createListing(photos, filter) {
     const store = createStore(() => ({ days: [], isLast: false, error: null }));
@@ -84,13 +84,16 @@ export function createListing(photos, filter) {
     return {
         store,
 
-        /** Reads the first days, and again whenever the library changes. Returns its own end. */
+        /**
+         * Reads the first days, and again whenever the library changes. Returns a function that
+         * unsubscribes.
+         */
         follow() {
             inTurn(read);
             return photos.onChange(reload);
         },
 
-        /** Reads on, unless that is under way. */
+        /** Reads another screenful, unless the last one is still being read. */
         async more() {
             if (shownCount() < wanted) return;
             wanted = shownCount() + SCREENFUL;

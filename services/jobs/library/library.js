@@ -29,7 +29,10 @@ export function createLibrary({ photos, autoLock, job }) {
         store.setState({ preparing: null });
     }
 
-    /** Runs `task` after the day that is being ticked, with a check that the user is still here. */
+    /**
+     * Runs `task` once earlier tasks have ended. It is given a function that throws `cancelled` if
+     * the ticks have been discarded since.
+     */
     function duringVisit(task) {
         const { signal } = visit;
         return inTurn(() =>
@@ -94,17 +97,18 @@ export function createLibrary({ photos, autoLock, job }) {
 
         toggle: (asset) => toggle([asset]),
 
+        /** A day is ticked oldest first, though the grid lists it newest first. */
         toggleDay: (listing, start) =>
             duringVisit(async (assertWanted) => {
                 const assets = await listing.assetsOn(start);
                 assertWanted();
-                toggle(assets);
+                toggle([...assets].reverse());
             }),
 
         /** Forgets the changes to the ticks, and stops what was under way. */
         discard: reset,
 
-        /** Makes the job hold what is ticked. */
+        /** Adds newly ticked assets to the job, and removes the unticked ones from it. */
         confirm: () =>
             duringVisit(async (assertWanted) => {
                 assertWanted();
@@ -117,7 +121,7 @@ export function createLibrary({ photos, autoLock, job }) {
                 }
                 // Not awaited: a job that is past its recipients encrypts them at once.
                 if (items.length) job.take('encrypt', items);
-                // Second, because a job that is emptied closes and forgets its recipients.
+                // Removed after adding, because an emptied job closes and forgets its recipients.
                 if (unticked.length) job.remove(unticked);
                 reset();
             }),

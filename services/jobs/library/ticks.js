@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 /**
  * What is ticked in the grid: the job's assets, less those `dropped`, and then those `added`.
- * `numbers` gives each ticked id its place, and `isChanged` says that the job differs.
+ * `numbers` gives each ticked id its place, and `isChanged` says that the job holds other assets.
  */
 export function createTicks({ photos, job }) {
     const store = createStore(() => ({ numbers: new Map(), isChanged: false }));
@@ -23,7 +23,7 @@ export function createTicks({ photos, job }) {
         inputs = open;
         inJob = new Map();
         for (const input of inputs ?? []) {
-            // One that cannot be sent is not ticked, so that it can be picked again.
+            // An input that cannot be sent is not ticked, so that it can be picked again.
             const id = input.status === 'waiting' && photos.assetIdOf(input.item);
             if (id) inJob.set(id, [...(inJob.get(id) ?? []), input.id]);
         }
@@ -38,10 +38,10 @@ export function createTicks({ photos, job }) {
         /** Ticks all of `assets`, or unticks them if they are all ticked. */
         toggle(assets) {
             const { numbers } = store.getState();
-            const ticks = assets.some(({ id }) => !numbers.has(id));
+            const isTicking = assets.some(({ id }) => !numbers.has(id));
             for (const asset of assets) {
-                if (inJob.has(asset.id)) dropped[ticks ? 'delete' : 'add'](asset.id);
-                else if (ticks) added.set(asset.id, asset);
+                if (inJob.has(asset.id)) dropped[isTicking ? 'delete' : 'add'](asset.id);
+                else if (isTicking) added.set(asset.id, asset);
                 else added.delete(asset.id);
             }
             publish();
