@@ -3,64 +3,36 @@ import { memo, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import Button from '../../components/controls/button';
 import Touchable from '../../components/controls/touchable';
-import { useVault, useWords } from '../../components/hooks/app_context';
+import { useWords } from '../../components/hooks/app_context';
 import useShortWindow from '../../components/hooks/use_short_window';
 import Icon from '../../components/layout/icon';
 import Label from '../../components/layout/label';
 import Note from '../../components/layout/note';
 import Avatar from '../../components/people/avatar';
-import { NOBODY } from '../../services/people/audience.js';
-import useAudience, { useResolved } from './use_audience';
+import SameAsLast from './same_as_last';
+import useAudience from './use_audience';
+import useDistinctName, { useNamesakes } from './use_distinct_name';
 
-function SameAsLast({ onPress }) {
-    const { t } = useWords();
-    const { sender, recipients } = useResolved(useVault('preferences').lastAudience ?? NOBODY);
-    const severalSenders = useVault('identities').length > 1;
-    const lines = useShortWindow() ? 1 : 2;
-    if (!recipients.length) return null;
-
-    const title = t('recipients.sameAsLast');
-    const names = recipients.map(({ name }) => name).join(', ');
-    const from = severalSenders && t('sender.from', { name: sender.name });
-    return (
-        <Touchable
-            accessibilityRole="button"
-            aria-label={[title, names, from].filter(Boolean).join(', ')}
-            onPress={onPress}
-            className="mb-1 min-h-[48px] flex-row items-center gap-3 rounded-xl border border-quietLine bg-quiet px-3 py-1"
-        >
-            <Icon name="history" tone="accent" />
-            <View className="flex-1">
-                <Label kind="strong" tone="onQuiet">
-                    {title}
-                </Label>
-                <Label kind="small" tone="hint" numberOfLines={lines}>
-                    {names}
-                </Label>
-                {from && (
-                    <Label kind="small" tone="hint" numberOfLines={1}>
-                        {from}
-                    </Label>
-                )}
-            </View>
-        </Touchable>
-    );
-}
-
-const Chip = memo(function Chip({ person, onRemove }) {
+/** A long name is cut short, but never the `tag` that tells it from a namesake's. */
+const Chip = memo(function Chip({ person, distinctName, tag, onRemove }) {
     const { t } = useWords();
     return (
         <Touchable
             accessibilityRole="button"
-            aria-label={t('selection.remove', { name: person.name })}
+            aria-label={t('selection.remove', { name: distinctName })}
             onPress={() => onRemove(person)}
-            className="min-h-[44px] max-w-[141px] min-[360px]:max-w-[168px] justify-center"
+            className={`min-h-[44px] justify-center ${tag ? 'max-w-[288px]' : 'max-w-[141px] min-[360px]:max-w-[168px]'}`}
         >
             <View className="flex-row items-center gap-1 rounded-full border border-line bg-card p-1 pr-1.5">
                 <Avatar person={person} size={24} />
                 <Label kind="small" numberOfLines={1} className="shrink font-semibold">
                     {person.name}
                 </Label>
+                {tag && (
+                    <Label kind="small" tone="hint" className="shrink-0">
+                        {tag}
+                    </Label>
+                )}
                 <Icon name="close" size={16} tone="hint" />
             </View>
         </Touchable>
@@ -71,6 +43,8 @@ const Chip = memo(function Chip({ person, onRemove }) {
 function Chips({ people, onRemove }) {
     const scroller = useRef(null);
     const oneLine = useShortWindow();
+    const { tagOf } = useNamesakes();
+    const nameOf = useDistinctName();
     return (
         <ScrollView
             ref={scroller}
@@ -87,13 +61,19 @@ function Chips({ people, onRemove }) {
             }}
         >
             {people.map((person) => (
-                <Chip key={person.fingerprint} person={person} onRemove={onRemove} />
+                <Chip
+                    key={person.fingerprint}
+                    person={person}
+                    distinctName={nameOf(person)}
+                    tag={tagOf(person)}
+                    onRemove={onRemove}
+                />
             ))}
         </ScrollView>
     );
 }
 
-/** A way that this choice could lose the result, beside what puts it right. */
+/** Warns that the user could lose access to the result, with a button for the `remedy`. */
 function Caution({ icon, message, remedy, onPress }) {
     return (
         <View className="flex-row items-center">
@@ -109,12 +89,26 @@ function Caution({ icon, message, remedy, onPress }) {
     );
 }
 
+/** Names the contacts that were added after a ticked one of the same name, whose key may be old. */
+function NewerNamesakes({ recipients }) {
+    const { t } = useWords();
+    const { newerOf } = useNamesakes();
+    const nameOf = useDistinctName();
+    const newer = [...new Set(recipients.map(newerOf))].filter(Boolean);
+    if (!newer.length) return null;
+    return (
+        <Note icon="alert-outline" tone="error">
+            {t('recipients.newerNamesake', { names: newer.map(nameOf).join(', ') })}
+        </Note>
+    );
+}
+
 /** Who is ticked, above Encrypt. While nobody is, last time's people are offered there. */
-export default function Chosen({ owner, onToggle }) {
+export default function Chosen({ owner, itemCount, onToggle }) {
     const { t } = useWords();
     const navigation = useNavigation();
     const { sender, recipients, includesSelf } = useAudience(owner);
-    if (!recipients.length) return <SameAsLast onPress={owner.audience.repeatLast} />;
+    if (!recipients.length) return <SameAsLast owner={owner} />;
 
     return (
         <View>
@@ -134,7 +128,13 @@ export default function Chosen({ owner, onToggle }) {
                     onPress={() => navigation.navigate('ExportBackup', { id: recipients[0].id })}
                 />
             )}
+            <NewerNamesakes recipients={recipients} />
             <Chips people={recipients} onRemove={onToggle} />
+            {recipients.length > 1 && itemCount > 1 && (
+                <Note icon="account-multiple-outline" tone="ink">
+                    {t('recipients.eachOpensAll')}
+                </Note>
+            )}
         </View>
     );
 }

@@ -5,6 +5,7 @@ import ChoiceRow from '../../components/controls/choice_row';
 import { useVault, useWords } from '../../components/hooks/app_context';
 import useShortWindow from '../../components/hooks/use_short_window';
 import Label from '../../components/layout/label';
+import Note from '../../components/layout/note';
 import { shortFingerprint } from '../../services/vault/records.js';
 import useAudience from './use_audience';
 
@@ -19,7 +20,7 @@ function SenderRow({ sender, onChange }) {
             compact
             label={t('recipients.sender')}
             options={options}
-            value={sender.id}
+            value={sender?.id}
             onChange={onChange}
         />
     );
@@ -30,6 +31,7 @@ export default function Envelope({ owner, selection, sendAs }) {
     const { t } = useWords();
     const navigation = useNavigation();
     const { sender } = useAudience(owner);
+    const hasIdentity = useVault('identities').length > 0;
     const { fontScale } = useWindowDimensions();
     const sideBySide = useShortWindow() && fontScale < 1.3;
     const cell = sideBySide ? 'min-w-[42%] shrink grow' : '';
@@ -39,13 +41,20 @@ export default function Envelope({ owner, selection, sendAs }) {
             {selection && <View className="border-b border-line">{selection}</View>}
             <View className={`pl-3 pr-2 ${sideBySide ? 'flex-row gap-2' : 'py-1'}`}>
                 {sendAs && <View className={cell}>{sendAs}</View>}
-                {sender && (
+                {hasIdentity && (
                     <View className={cell}>
                         <SenderRow sender={sender} onChange={owner.audience.setSender} />
                     </View>
                 )}
             </View>
-            {!sender && (
+            {hasIdentity && !sender && (
+                <View className="px-3 pb-2">
+                    <Note icon="alert-outline" tone="error">
+                        {t('errors.sender_deleted')}
+                    </Note>
+                </View>
+            )}
+            {!hasIdentity && (
                 <View className="gap-2 p-3">
                     <Label>{t('errors.no_identity')}</Label>
                     <Button

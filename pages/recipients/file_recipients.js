@@ -19,7 +19,7 @@ export default function FileRecipients() {
     const { usable, skipped, listed } = useMemo(() => {
         const good = withStatus(inputs, 'waiting');
         const bad = inputs.filter(({ error }) => error);
-        // Those that will be skipped come first, to be seen.
+        // Inputs that will be skipped are listed first, so that they are seen.
         return { usable: good, skipped: bad, listed: [...bad, ...good] };
     }, [inputs]);
 
@@ -29,7 +29,7 @@ export default function FileRecipients() {
                 owner={job}
                 onEncrypt={job.start}
                 notices={<ArrivalOffer type="encrypt" />}
-                isEmpty={!usable.length}
+                itemCount={usable.length}
                 selection={
                     <Selection
                         usable={usable}
@@ -40,7 +40,7 @@ export default function FileRecipients() {
                 sendAs={usable.length > 1 && <SendAs />}
                 beside={wide && ((envelope) => <SelectionList inputs={listed} header={envelope} />)}
             />
-            {/* Not beside its line: a browser's list does not scroll inside another, dialog or not. */}
+            {/* Outside the people's list, because a browser cannot scroll a list inside another. */}
             {isListOpen && (
                 <Dialog
                     list

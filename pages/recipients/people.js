@@ -15,7 +15,7 @@ import { candidatesOf } from '../../services/people/audience.js';
 import { PADDED_COLUMN } from '../../theme/layout';
 import useAudience from './use_audience';
 
-/** The two halves of an exchange of cards. */
+/** Buttons to send the user's card and to import someone else's. */
 function Exchange({ sender, tickFor, kind }) {
     const { t } = useWords();
     const navigation = useNavigation();
@@ -33,7 +33,7 @@ function Exchange({ sender, tickFor, kind }) {
     );
 }
 
-/** Everyone who can be ticked. `children` stand above them, and make way for a search's matches. */
+/** Everyone who can be ticked. `children` stand above them, and are hidden during a search. */
 export default function People({ owner, tickFor, onToggle, children }) {
     const { t } = useWords();
     const identities = useVault('identities');

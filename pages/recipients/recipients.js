@@ -6,8 +6,9 @@ import useAction from '../../components/hooks/use_action';
 import ErrorText from '../../components/layout/error_text';
 import Label from '../../components/layout/label';
 import Page from '../../components/layout/page';
+import Scroller from '../../components/layout/scroller';
 import { MAX_RECIPIENTS } from '../../core/index.js';
-import { WIDE_COLUMN } from '../../theme/layout';
+import { COLUMN, WIDE_COLUMN } from '../../theme/layout';
 import Chosen from './chosen';
 import Envelope from './envelope';
 import People from './people';
@@ -32,11 +33,11 @@ function Count({ count }) {
 }
 
 /**
- * The recipients picker, for its `owner`: the job or the message. A job also gives the parts that
- * show its selection, as `Envelope` takes them, and whether it `isEmpty`. Where there is room,
- * `beside(envelope)` draws a column beside the people. `notices` stand above them.
+ * The recipients picker, for its `owner`: the job or the message. A job also gives its `itemCount`
+ * and the `rows` that `Envelope` takes. Where there is room, `beside(envelope)` draws a column beside
+ * the people. `notices` stay in view above the people, however those are scrolled or searched.
  */
-export default function Recipients({ owner, onEncrypt, beside, isEmpty, notices, ...parts }) {
+export default function Recipients({ owner, onEncrypt, beside, itemCount = 1, notices, ...rows }) {
     const { audience } = owner;
     const { job } = useApp();
     const { t } = useWords();
@@ -46,9 +47,10 @@ export default function Recipients({ owner, onEncrypt, beside, isEmpty, notices,
 
     const isPutRight = {
         no_identity: Boolean(sender),
+        sender_deleted: Boolean(sender),
         no_recipients: recipients.length > 0,
         too_many_recipients: recipients.length < MAX_RECIPIENTS,
-        nothing_to_encrypt: !isEmpty,
+        nothing_to_encrypt: itemCount > 0,
     }[error?.code];
     useEffect(() => {
         if (isPutRight) clear();
@@ -63,7 +65,7 @@ export default function Recipients({ owner, onEncrypt, beside, isEmpty, notices,
         <>
             <ErrorText error={error} />
             <View className="gap-1">
-                <Chosen owner={owner} onToggle={toggle} />
+                <Chosen owner={owner} itemCount={itemCount} onToggle={toggle} />
                 <Button
                     kind={sender ? 'main' : 'quiet'}
                     icon="lock"
@@ -75,7 +77,7 @@ export default function Recipients({ owner, onEncrypt, beside, isEmpty, notices,
         </>
     );
 
-    const envelope = <Envelope owner={owner} {...parts} />;
+    const envelope = <Envelope owner={owner} {...rows} />;
 
     return (
         <Page
@@ -85,6 +87,11 @@ export default function Recipients({ owner, onEncrypt, beside, isEmpty, notices,
             actions={recipients.length > 0 && <Count count={recipients.length} />}
             footer={footer}
         >
+            <View className="max-h-[25%]" style={wide ? WIDE_COLUMN : COLUMN}>
+                <Scroller contentContainerStyle={{ paddingHorizontal: 16, gap: 4 }}>
+                    {notices}
+                </Scroller>
+            </View>
             <View className="flex-1 flex-row" style={WIDE_COLUMN}>
                 {wide && <View className="flex-1 pl-4">{beside(envelope)}</View>}
                 <People
@@ -92,7 +99,6 @@ export default function Recipients({ owner, onEncrypt, beside, isEmpty, notices,
                     tickFor={owner === job ? 'job' : 'messages'}
                     onToggle={toggle}
                 >
-                    {notices}
                     {!wide && envelope}
                 </People>
             </View>

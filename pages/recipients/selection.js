@@ -44,7 +44,7 @@ function Opener({ summary, usable, first, onPress }) {
     );
 }
 
-/** What is about to be encrypted, in one line. It has `onOpen` unless the items are in view. */
+/** What is about to be encrypted, in one line. `onOpen` lists the items where they are not in view. */
 export default function Selection({ usable, skipped, onOpen }) {
     const { intake } = useApp();
     const words = useWords();

@@ -34,7 +34,7 @@ function Skipped({ inputs: [first, ...others] }) {
     );
 }
 
-/** What will not go, and what goes along unseen. */
+/** Notes on inputs that will be skipped, and on hidden data that goes with the others. */
 export default memo(function SelectionNotes({ usable, skipped }) {
     const { t } = useWords();
     const codes = [...new Set(skipped.map(({ error }) => error.code))];

@@ -3,17 +3,13 @@ import { useStore } from 'zustand';
 import { useVault } from '../../components/hooks/app_context';
 import { resolveAudience } from '../../services/people/audience.js';
 
-/** The records behind `choice`. */
-export function useResolved(choice) {
+/** The sender and recipients of `owner`, which is the job or the message. */
+export default function useAudience(owner) {
+    const audience = useStore(owner.store, (state) => state.audience);
     const identities = useVault('identities');
     const contacts = useVault('contacts');
     return useMemo(
-        () => resolveAudience(choice, { identities, contacts }),
-        [choice, identities, contacts],
+        () => resolveAudience(audience, { identities, contacts }),
+        [audience, identities, contacts],
     );
-}
-
-/** Who the job or message `owner` is from and for. */
-export default function useAudience(owner) {
-    return useResolved(useStore(owner.store, (state) => state.audience));
 }

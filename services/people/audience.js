@@ -2,20 +2,32 @@ import { CodedError, MAX_RECIPIENTS } from '../../core/index.js';
 import { defaultOf } from './identities.js';
 import { withFingerprint } from '../vault/records.js';
 
-/** An audience: who something is for, by fingerprint, and which identity it is from. */
+/**
+ * An audience says who something is for, by fingerprint, and which identity it is from. An audience
+ * that the user has not touched is this very object.
+ */
 export const NOBODY = { chosen: [], senderId: null };
 
-/** The records behind an audience. The sender is the default identity until another is picked. */
+/**
+ * The vault's records for an audience. The sender is the default identity until one is chosen, and
+ * there is none if the chosen one has been deleted.
+ */
 export function resolveAudience({ chosen, senderId }, { identities, contacts }) {
     const everyone = [...identities, ...contacts];
     return {
-        sender: identities.find(({ id }) => id === senderId) ?? defaultOf(identities),
+        sender: senderId ? identities.find(({ id }) => id === senderId) : defaultOf(identities),
         recipients: chosen.map((one) => withFingerprint(everyone, one)).filter(Boolean),
         includesSelf: identities.some(({ fingerprint }) => chosen.includes(fingerprint)),
     };
 }
 
-/** Everyone who can be chosen, once each: `first` the recent ones and one's own identities. */
+/** The audience after "Same as last time". A sender who is already chosen stays. */
+export const repeated = (current, last) => ({
+    chosen: last.chosen,
+    senderId: current.senderId ?? last.senderId,
+});
+
+/** Everyone who can be chosen, once each. `first` has recent recipients and the user's identities. */
 export function candidatesOf({ identities, contacts, recentRecipients }) {
     // A contact's keys may have been restored as an identity since.
     const others = contacts.filter(({ fingerprint }) => !withFingerprint(identities, fingerprint));
@@ -27,7 +39,7 @@ export function candidatesOf({ identities, contacts, recentRecipients }) {
 
 const fingerprintsOf = (records) => records.map(({ fingerprint }) => fingerprint);
 
-/** The ways to change the audience that a job or a message keeps: `read` gives it, `write` sets it. */
+/** The ways to change a job's or a message's audience, which `read` gives and `write` sets. */
 export function audienceActions({ vault, read, write }) {
     const resolve = () => resolveAudience(read(), vault.document());
 
@@ -60,12 +72,17 @@ export function audienceActions({ vault, read, write }) {
                 ? choose(without(fingerprint))
                 : include(fingerprint),
         setSender: (senderId) => write({ ...read(), senderId }),
-        repeatLast: () => write(vault.document().preferences.lastAudience ?? NOBODY),
 
-        /** The records to encrypt with, remembered for next time, or why there are none. */
+        repeatLast() {
+            const { lastAudience } = vault.document().preferences;
+            if (lastAudience) write(repeated(read(), lastAudience));
+        },
+
+        /** Returns the records to encrypt with and remembers them, or throws what is missing. */
         confirm() {
             const audience = resolve();
-            if (!audience.sender) throw new CodedError('no_identity');
+            if (!vault.document().identities.length) throw new CodedError('no_identity');
+            if (!audience.sender) throw new CodedError('sender_deleted');
             if (!audience.recipients.length) throw new CodedError('no_recipients');
             remember(audience);
             return audience;

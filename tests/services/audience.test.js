@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { NOBODY, candidatesOf } from '../../services/people/audience.js';
-import { identityOf, importCard, person, refuses, strangerCard, unlocked } from './world.js';
+import {
+    PASSWORD,
+    identityOf,
+    importCard,
+    person,
+    refuses,
+    strangerCard,
+    unlocked,
+} from './world.js';
 
 const namesOf = (records) => records.map(({ name }) => name);
 const named = (app, name) => {
@@ -86,3 +94,30 @@ test('a choice that cannot be remembered is still confirmed', async () => {
     assert.deepEqual(namesOf((await confirmFor(app, ['Bo'])).recipients), ['Bo']);
     assert.equal(app.vault.document().preferences.lastAudience, null);
 });
+
+for (const owner of ['job', 'messages']) {
+    test(`${owner}: a sender who was chosen stays through "Same as last time" and every tick`, async () => {
+        const app = await knowing('Bo', 'Chie');
+        await app.identities.create('Work');
+        await confirmFor(app, ['Bo']);
+        const { audience } = app[owner];
+        audience.setSender(named(app, 'Work').id);
+        audience.repeatLast();
+        audience.toggle(named(app, 'Chie').fingerprint);
+        const { sender, recipients } = audience.confirm();
+        assert.deepEqual([sender.name, namesOf(recipients)], ['Work', ['Bo', 'Chie']]);
+    });
+
+    test(`${owner}: a chosen sender who is deleted is not replaced by the default`, async () => {
+        const app = await knowing('Bo');
+        await confirmFor(app, ['Bo']);
+        await app.identities.create('Work');
+        const [{ audience }, work] = [app[owner], named(app, 'Work')];
+        audience.setSender(work.id);
+        await app.identities.remove(work, { password: PASSWORD, typedName: 'Work' });
+        audience.repeatLast();
+        await refuses(audience.confirm, 'sender_deleted');
+        audience.setSender(named(app, 'Ana').id);
+        assert.equal(audience.confirm().sender.name, 'Ana');
+    });
+}
