@@ -1,7 +1,11 @@
+import { inSlices } from '../../core/slices.js';
 import { failingAs } from '../failure';
-import { recognise } from './items';
 
-/** Not expo-document-picker's, which makes an address for every file while the frame waits. */
+// Comparing shows no progress, so a larger file that is chosen twice is listed twice.
+const MOST_COMPARED_BYTES = 64 * 1024 * 1024;
+const COMPARED_AT_ONCE = 4 * 1024 * 1024;
+
+/** expo-document-picker is not used: it blocks a frame to make an address for every file. */
 function askForFiles({ type, multiple }) {
     const input = Object.assign(document.createElement('input'), {
         type: 'file',
@@ -15,10 +19,48 @@ function askForFiles({ type, multiple }) {
     }).finally(() => input.remove());
 }
 
-/** Opens the browser's file dialog, and resolves to no files if it is cancelled. */
-export const chooseFiles = (options) =>
+const factsOf = (file) => [file.name, file.size, file.lastModified].join('/');
+
+async function haveSameBytes(one, other) {
+    for (let at = 0; at <= one.size; at += COMPARED_AT_ONCE) {
+        const read = (file) => file.slice(at, at + COMPARED_AT_ONCE).arrayBuffer();
+        if (indexedDB.cmp(...(await Promise.all([one, other].map(read)))) !== 0) return false;
+    }
+    return true;
+}
+
+/** Takes the item with this file's bytes out of `lookAlikes`, and gives its key. */
+async function takeKey(file, lookAlikes = []) {
+    for (const [index, item] of lookAlikes.entries()) {
+        const isSame = await haveSameBytes(file, item.file).catch(() => false);
+        if (isSame) return lookAlikes.splice(index, 1)[0].key;
+    }
+    return crypto.randomUUID();
+}
+
+/**
+ * Opens the browser's file dialog, and resolves to items, or to none if it is cancelled. A browser
+ * does not say where a file is, so a file gets the key of an item in `alreadyChosen` only if their
+ * names, dates and all their bytes agree.
+ */
+export const chooseFiles = ({ alreadyChosen = [], ...options }) =>
     failingAs('pick_failed', async () => {
-        const files = await askForFiles(options);
-        await recognise(files);
-        return files;
+        const comparable = alreadyChosen.filter(({ file }) => file?.size <= MOST_COMPARED_BYTES);
+        const byFacts = Map.groupBy(comparable, ({ file }) => factsOf(file));
+        const items = [];
+        // The first look at a file's size waits for the disk, so the screen draws between files.
+        await inSlices(await askForFiles(options), async (file) => {
+            const { name, type, size } = file;
+            const key = await takeKey(file, byFacts.get(factsOf(file)));
+            items.push({
+                name,
+                mime: type || null,
+                size,
+                key,
+                owned: false,
+                needsCopy: false,
+                file,
+            });
+        });
+        return items;
     });

@@ -2,6 +2,7 @@
  * The files that the app writes. Private storage outlives the tab, so a file that may hold
  * plaintext is sealed there, block by block, under a key that never leaves memory.
  */
+import { BINARY_TYPE } from '../../core/file_types.js';
 import { CodedError } from '../../core/index.js';
 import { createStored, removeStored, storedFile, storedSlots } from './stored_files';
 
@@ -149,4 +150,14 @@ export async function readerOfOwn(slot) {
 export async function* blocksOf({ slot, size }) {
     const read = await readerOfOwn(slot);
     for (let offset = 0; offset < size; offset += BLOCK_BYTES) yield read(offset, BLOCK_BYTES);
+}
+
+/** An owned item as a File, made of bytes: Chromium puts one from a stream on disk at 5 MB. */
+export const fileOf = async (item, type = BINARY_TYPE) =>
+    new File(await Array.fromAsync(blocksOf(item)), item.name, { type });
+
+/** Resolves to the File in storage, or to null if that is not the item's own bytes. */
+export async function storedAsItIs({ slot }) {
+    const { area } = recordOf(slot, 'source_unreadable');
+    return STORED_AS_THEY_ARE.includes(area) ? storedFile(area, slot) : null;
 }

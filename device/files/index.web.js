@@ -1,4 +1,3 @@
-import { releaseDownloads } from '../browser/download';
 import { clearOwn, createOwn, listOwn, readerOfOwn, removeOwn } from '../browser/own_files';
 import { readerOfPicked } from '../browser/picked_files';
 import { failingAs } from '../failure';
@@ -26,7 +25,7 @@ export default {
     remove: writing(({ owned, slot }) => owned && removeOwn(slot)),
     list: (area) => failingAs('source_unreadable', () => listOwn(area)),
     clear: writing(clearOwn),
-    clearLeftovers: async () => releaseDownloads(),
+    async clearLeftovers() {},
 
     async freeSpace() {
         const { quota, usage } = await navigator.storage.estimate();

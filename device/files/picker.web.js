@@ -1,6 +1,5 @@
 import { chooseFiles } from '../browser/choose_files';
-import { itemOf } from '../browser/items';
 
 export default {
-    pick: async ({ multiple }) => (await chooseFiles({ type: '*/*', multiple })).map(itemOf),
+    pick: ({ multiple, alreadyChosen }) => chooseFiles({ type: '*/*', multiple, alreadyChosen }),
 };

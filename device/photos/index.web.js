@@ -1,7 +1,6 @@
 import { kindOf, typeOf } from '../../core/file_types.js';
 import { chooseFiles } from '../browser/choose_files';
-import { downloadItem } from '../browser/download';
-import { itemOf } from '../browser/items';
+import { download } from '../browser/download';
 import { failingAs } from '../failure';
 
 // Browsers leave the type empty for formats that they cannot play.
@@ -28,10 +27,9 @@ async function secondsOf(file) {
     return seconds;
 }
 
-function assetOf(file) {
-    const item = itemOf(file);
+function assetOf(item) {
     const type = kindOf(typeOf(item.name, item.mime)) === 'video' ? 'video' : 'photo';
-    return { ...item, id: item.key, type, time: file.lastModified };
+    return { ...item, id: item.key, type, time: item.file.lastModified };
 }
 
 /** The library is the media that the user has given this page, as under limited access. */
@@ -43,10 +41,8 @@ export default {
 
     async selectMore() {
         const accepted = ['image/*', 'video/*', ...UNTYPED];
-        for (const file of await chooseFiles({ type: accepted, multiple: true })) {
-            const asset = assetOf(file);
-            library.set(asset.id, asset);
-        }
+        const choice = { type: accepted, multiple: true, alreadyChosen: newestFirst };
+        for (const item of await chooseFiles(choice)) library.set(item.key, assetOf(item));
         newestFirst = [...library.values()].sort((a, b) => b.time - a.time);
         listeners.forEach((listener) => listener());
     },
@@ -72,7 +68,7 @@ export default {
         return { seconds: await lengths.get(file) };
     },
 
-    toItems: async ({ file }) => [itemOf(file)],
+    toItems: async ({ id, type, time, ...item }) => [item],
     assetIdOf: ({ key }) => (library.has(key) ? key : null),
-    save: (item) => failingAs('save_failed', () => downloadItem(item)),
+    save: (item) => failingAs('save_failed', () => download(item)),
 };

@@ -1,4 +1,5 @@
-import { fileOf, download, downloadItem } from '../browser/download';
+import { download } from '../browser/download';
+import { fileOf } from '../browser/own_files';
 import { failingAs } from '../failure';
 
 // The most that Chromium's share sheet takes.
@@ -8,10 +9,7 @@ const SHEET_BYTES = 50_000_000;
 const saveToFiles = (items, onSaved, signal) =>
     failingAs('save_failed', async () => {
         try {
-            for (const item of items) {
-                await downloadItem(item, signal);
-                onSaved(item, 'sent');
-            }
+            for (const item of items) onSaved(item, await download(item, signal));
         } catch (error) {
             if (!signal?.aborted) throw error;
         }
@@ -22,7 +20,7 @@ const hasSheetFor = (items) =>
     items.length <= SHEET_FILES &&
     items.reduce((sum, { size }) => sum + size, 0) <= SHEET_BYTES;
 
-/** 'sent', 'unsent', or null if the browser has none for this. */
+/** Resolves to the delivery, or to null if the browser has no share sheet for `data`. */
 async function throughSheet(data) {
     if (!navigator.canShare?.(data)) return null;
     return navigator.share(data).then(
@@ -45,14 +43,15 @@ export default {
                 const shared = await throughSheet({ files });
                 if (shared !== null) return shared;
             }
-            await saveToFiles(items, () => {});
-            return 'sent';
+            const deliveries = [];
+            for (const item of items) deliveries.push(await download(item));
+            return deliveries.includes('unconfirmed') ? 'unconfirmed' : 'sent';
         }),
 
     text: (text, { title }) =>
         failingAs('share_failed', async () => {
+            const file = new File([text], `${title}.txt`);
             const shared = await throughSheet({ text });
-            if (shared === null) await download(new File([text], `${title}.txt`));
-            return shared ?? 'sent';
+            return shared ?? download({ name: file.name, size: file.size, file });
         }),
 };

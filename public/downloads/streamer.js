@@ -1,5 +1,6 @@
-/** A service worker that turns blocks from the page into one download. It stores nothing. */
+/** A service worker that serves the downloads that the page offers it. It stores nothing. */
 
+const BLOCK_BYTES = 4 * 1024 * 1024;
 const offers = new Map();
 
 const encodedName = (name) =>
@@ -8,18 +9,64 @@ const encodedName = (name) =>
         (sign) => `%${sign.charCodeAt(0).toString(16)}`,
     );
 
-/** Asks the page for each block only when the browser has taken the last. */
-function streamFrom(port) {
+/** Reads one block ahead, into buffers that take turns: fresh memory would halve the speed. */
+async function* blocksOfFile(file) {
+    const reader = file.stream().getReader({ mode: 'byob' });
+    const buffers = Array.from(
+        { length: 3 },
+        () => new ArrayBuffer(Math.min(file.size + 1, BLOCK_BYTES)),
+    );
+    const read = () => reader.read(new Uint8Array(buffers.shift()));
+    try {
+        for (let next = await read(); !next.done;) {
+            const ahead = read();
+            yield next.value;
+            buffers.push(next.value.buffer);
+            next = await ahead;
+        }
+    } finally {
+        await reader.cancel();
+    }
+}
+
+/** Only the page holds the keys of decrypted files, so it is asked for each of their blocks. */
+async function* blocksFromPage(port) {
+    for (;;) {
+        port.postMessage('more');
+        const { data } = await new Promise((resolve) =>
+            port.addEventListener('message', resolve, { once: true }),
+        );
+        if (!(data instanceof Uint8Array)) return;
+        yield data;
+    }
+}
+
+/**
+ * Gives a block only when the browser has taken the last. A browser refuses a download by
+ * cancelling its stream, so even a short one stays open for `openMs`.
+ */
+function streamOf({ file, port, openMs }) {
+    const blocks = file ? blocksOfFile(file) : blocksFromPage(port);
+    const longEnough = new Promise((resolve) => setTimeout(resolve, openMs));
+
+    async function pull(stream) {
+        const { done, value } = await blocks.next();
+        if (!done) return stream.enqueue(value);
+        await longEnough;
+        stream.close();
+        port.postMessage('ended');
+    }
+
+    function fail(stream) {
+        stream?.error();
+        port.postMessage('failed');
+        blocks.return();
+    }
+
     const source = {
-        start(stream) {
-            port.onmessage = ({ data }) => {
-                if (data === 'end') stream.close();
-                else if (data === 'stop') stream.error();
-                else stream.enqueue(data);
-            };
-        },
-        pull: () => port.postMessage('more'),
-        cancel: () => port.postMessage('refused'),
+        start: (stream) => void (port.onmessage = ({ data }) => data === 'stop' && fail(stream)),
+        pull: (stream) => pull(stream).catch(() => fail(stream)),
+        cancel: () => fail(),
     };
     return new ReadableStream(source, { highWaterMark: 0 });
 }
@@ -43,5 +90,5 @@ self.onfetch = (event) => {
         'Cache-Control': 'no-store',
         'X-Content-Type-Options': 'nosniff',
     };
-    event.respondWith(new Response(streamFrom(offer.port), { headers }));
+    event.respondWith(new Response(streamOf(offer), { headers }));
 };

@@ -10,10 +10,10 @@ const { outputFiles } = await build({
         resolveDir: ROOT,
         contents: `
             import { readRange } from './core/index.js';
-            import { itemOf, recognise } from './device/browser/items';
             import files from './device/files';
+            import picker from './device/files/picker';
             import share from './device/share';
-            Object.assign(globalThis, { files, share, itemOf, recognise, readRange });`,
+            Object.assign(globalThis, { files, share, picker, readRange });`,
     },
     bundle: true,
     write: false,
@@ -21,7 +21,7 @@ const { outputFiles } = await build({
 });
 
 function addHelpers() {
-    const { files, readRange } = globalThis;
+    const { files, picker, share, readRange } = globalThis;
 
     /** Bytes that differ from block to block and from seed to seed. */
     const sample = (size, seed = 0) => new Uint8Array(size).map((_, at) => (at + seed) % 251);
@@ -50,7 +50,31 @@ function addHelpers() {
             (error) => error.code,
         );
 
-    Object.assign(globalThis, { sample, write, holds, outcomeOf });
+    /** Picks `chosen`, Files made in the page, as if from the browser's dialog. */
+    function choose(chosen, alreadyChosen) {
+        const { click } = HTMLElement.prototype;
+        const transfer = new DataTransfer();
+        chosen.forEach((file) => transfer.items.add(file));
+        HTMLElement.prototype.click = function answer() {
+            HTMLElement.prototype.click = click;
+            Object.assign(this, { files: transfer.files }).onchange();
+        };
+        return picker.pick({ multiple: true, alreadyChosen });
+    }
+
+    const tap = () => document.body.click();
+
+    /** Taps and saves. Resolves to each item's delivery, and then to the error's code, if any. */
+    async function save(items) {
+        const said = [];
+        tap();
+        await share
+            .saveToFiles(items, (_, delivery) => said.push(delivery))
+            .catch((error) => said.push(error.code));
+        return said;
+    }
+
+    Object.assign(globalThis, { sample, write, holds, outcomeOf, choose, tap, save });
 }
 
 export async function withAdapters(user) {
