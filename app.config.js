@@ -31,6 +31,18 @@ const documentType = (name, rank, types) => ({
     LSItemContentTypes: types,
 });
 
+/** The stores want a higher number with each upload: 1.2.0 is 10200. */
+function buildNumberOf(release) {
+    const [, major, minor, patch] = /^(\d+)\.(\d\d?)\.(\d\d?)$/.exec(release)?.map(Number) ?? [];
+    if (major === undefined) throw new Error(`No build number for ${release}`);
+    return major * 10_000 + minor * 100 + patch;
+}
+
+const accessedApi = (category, reason) => ({
+    NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+    NSPrivacyAccessedAPITypeReasons: [reason],
+});
+
 module.exports = {
     name: 'Offline File Encryption',
     slug: SLUG,
@@ -41,6 +53,15 @@ module.exports = {
     locales: usage.locales,
     ios: {
         bundleIdentifier: appId,
+        buildNumber: String(buildNumberOf(version)),
+        // What expo-sharing uses, in the app and in its extension, and does not declare: the app
+        // group's defaults and file dates. `pod install` adds what the other libraries declare.
+        privacyManifests: {
+            NSPrivacyAccessedAPITypes: [
+                accessedApi('UserDefaults', '1C8F.1'),
+                accessedApi('FileTimestamp', 'C617.1'),
+            ],
+        },
         supportsTablet: true,
         userInterfaceStyle: 'automatic',
         infoPlist: {
@@ -59,6 +80,7 @@ module.exports = {
     },
     android: {
         package: appId,
+        versionCode: buildNumberOf(version),
         allowBackup: false,
         adaptiveIcon: {
             foregroundImage: './assets/adaptive_icon.png',
@@ -82,7 +104,7 @@ module.exports = {
         './plugins/with_android_manifest',
         './plugins/with_no_backup',
         './plugins/with_share_extension',
-        './plugins/with_share_intents',
+        './plugins/with_main_activity',
         ...(development ? [] : ['./plugins/with_no_local_network']),
         // An app built for iOS 27 does not start without it.
         ['expo-build-properties', { ios: { enableSceneSupport: true } }],

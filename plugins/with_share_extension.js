@@ -1,11 +1,13 @@
 /** Edits the iOS share extension, which expo-sharing writes anew on every prebuild. */
 const fs = require('node:fs');
 const path = require('node:path');
-const { withDangerousMod } = require('expo/config-plugins');
+const { IOSConfig, withDangerousMod, withXcodeProject } = require('expo/config-plugins');
 
 const { replaceOnce } = require('./native_text');
 
+/** The name of the extension's folder, and of its target and group in Xcode. */
 const FOLDER = 'expo-sharing-extension';
+const MANIFEST = 'PrivacyInfo.xcprivacy';
 
 const TEXT_OR_NOTHING = `(UTType.text.identifier) {
       return await handleText(provider)
@@ -41,4 +43,26 @@ function editExtension(mod) {
     return mod;
 }
 
-module.exports = (config) => withDangerousMod(config, ['ios', editExtension]);
+/** Gives the extension a copy of the privacy manifest that prebuild has written for the app. */
+function addPrivacyManifest(mod) {
+    const { platformProjectRoot: root, projectName } = mod.modRequest;
+    fs.copyFileSync(path.join(root, projectName, MANIFEST), path.join(root, FOLDER, MANIFEST));
+
+    const project = mod.modResults;
+    const group = project.findPBXGroupKey({ name: FOLDER });
+    const file = project.addFile(MANIFEST, group, { lastKnownFileType: 'text.xml' });
+    // Without --clean, the project has the file already.
+    if (!file) return mod;
+    file.uuid = project.generateUuid();
+    project.addToPbxBuildFileSection(file);
+
+    // Expo's helper finds a build phase by its name, and would take the app's for the extension's.
+    const [, target] = IOSConfig.Target.findNativeTargetByName(project, FOLDER);
+    const phases = project.hash.project.objects.PBXResourcesBuildPhase;
+    const resources = target.buildPhases.map(({ value }) => phases[value]).find(Boolean);
+    resources.files.push({ value: file.uuid, comment: `${MANIFEST} in Resources` });
+    return mod;
+}
+
+module.exports = (config) =>
+    withXcodeProject(withDangerousMod(config, ['ios', editExtension]), addPrivacyManifest);

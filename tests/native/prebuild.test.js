@@ -3,7 +3,14 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { describe, test } from 'node:test';
 
-import { libraryManifests, mergedPermissions, nameOf, prebuild, readXml } from './project.js';
+import {
+    libraryManifests,
+    mergedPermissions,
+    nameOf,
+    prebuild,
+    readXml,
+    resourcesOf,
+} from './project.js';
 import { parse, statementsOf } from './syntax.js';
 import { replaceOnce } from '../../plugins/native_text.js';
 
@@ -12,6 +19,7 @@ const IOS = 'ios/OfflineFileEncryption';
 const EXTENSION = 'ios/expo-sharing-extension';
 const ACTIVITY = `${ANDROID}/java/org/offlinefileencryption/app/MainActivity.kt`;
 const CONTROLLER = `${EXTENSION}/ShareIntoViewController.swift`;
+const XCODE_PROJECT = `${IOS}.xcodeproj/project.pbxproj`;
 const APP_GROUP = 'group.org.offlinefileencryption.app';
 
 /** Every permission of a release build, with the last API level on which it is asked for. */
@@ -49,7 +57,12 @@ async function load(variant, prepare) {
     return { ...project, manifest, application, info: project.plist(`${IOS}/Info.plist`) };
 }
 
-const release = await load();
+function setVersion(folder, version) {
+    const file = path.join(folder, 'package.json');
+    fs.writeFileSync(file, JSON.stringify({ ...JSON.parse(fs.readFileSync(file)), version }));
+}
+
+const release = await load(undefined, (folder) => setVersion(folder, '3.14.7'));
 const development = await load('development', addCatalogWithQuotes);
 const libraries = await libraryManifests(release);
 
@@ -99,6 +112,36 @@ test('a development build adds the network and nothing else of note', () => {
     assert.equal(development.info.NSAppTransportSecurity.NSAllowsLocalNetworking, true);
 });
 
+describe('for the stores', () => {
+    test('the build numbers follow the version, in the share extension too', () => {
+        assert.match(release.text('android/app/build.gradle'), /versionCode 31407\n/);
+        assert.equal(release.info.CFBundleVersion, '31407');
+        assert.match(release.text(XCODE_PROJECT), /CURRENT_PROJECT_VERSION = "?31407"?;/);
+    });
+
+    test('a version that would give a number twice stops the prebuild', () => {
+        const prepare = (folder) => setVersion(folder, '1.2.100');
+        assert.throws(() => prebuild(undefined, prepare), /No build number for 1\.2\.100/);
+    });
+
+    for (const target of [path.basename(IOS), path.basename(EXTENSION)]) {
+        test(`${target} ships a privacy manifest of its own`, () => {
+            const manifest = `${target}/PrivacyInfo.xcprivacy`;
+            assert.deepEqual(
+                resourcesOf(release, target).filter((file) => file.endsWith('.xcprivacy')),
+                [manifest],
+            );
+            const declared = release.plist(`ios/${manifest}`);
+            assert.deepEqual(declared.NSPrivacyAccessedAPITypes.map(Object.values), [
+                ['NSPrivacyAccessedAPICategoryUserDefaults', ['1C8F.1']],
+                ['NSPrivacyAccessedAPICategoryFileTimestamp', ['C617.1']],
+            ]);
+            assert.equal(declared.NSPrivacyTracking, false);
+            assert.deepEqual(declared.NSPrivacyCollectedDataTypes, []);
+        });
+    }
+});
+
 describe('native edits', () => {
     test('stop the prebuild when their anchor is missing or repeated', () => {
         assert.equal(replaceOnce('a b', 'b', '$&c'), 'a $&c');
@@ -107,7 +150,10 @@ describe('native edits', () => {
     });
 
     test('are made once, however often prebuild runs', () => {
-        const edited = () => [ACTIVITY, CONTROLLER].map(release.text);
+        const edited = () => [
+            ...[ACTIVITY, CONTROLLER].map(release.text),
+            resourcesOf(release, path.basename(EXTENSION)),
+        ];
         const first = edited();
         release.again();
         assert.deepEqual(edited(), first);
@@ -155,19 +201,41 @@ for (const [variant, project] of Object.entries({ release, development })) {
             assert.deepEqual(required, ['false', 'false']);
         });
 
-        test("drop a replayed intent, and retype a text file's, before the libraries see them", async () => {
+        test('drop a replayed intent, and rewrite a share, before the libraries see them', async () => {
             const activity = await parse('kotlin', project.text(ACTIVITY));
             assert.equal(activity.hasError, false);
             assert.deepEqual(statementsOf(activity, 'onCreate').slice(-4), [
                 'val fromRecents = (intent.flags and Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0',
                 'if (savedInstanceState != null || fromRecents) setIntent(Intent(Intent.ACTION_MAIN))',
-                'retypeTextFile(intent)',
+                'runCatching { rewriteShare(intent) }',
                 'super.onCreate(null)',
             ]);
             assert.deepEqual(statementsOf(activity, 'onNewIntent'), [
-                'retypeTextFile(intent)',
+                'runCatching { rewriteShare(intent) }',
                 'super.onNewIntent(intent)',
             ]);
+        });
+
+        test('pass on a text file, files in ClipData, and text of any style or type', async () => {
+            const activity = await parse('kotlin', project.text(ACTIVITY));
+            const rewriting = statementsOf(activity, 'rewriteShare').join(' ');
+            for (const step of [
+                'sent.setType("application/octet-stream")',
+                'SEND_MULTIPLE).putParcelableArrayListExtra(Intent.EXTRA_STREAM, ArrayList(clipped))',
+                'SEND).setType("text/plain").putExtra(Intent.EXTRA_TEXT, text.toString())',
+            ]) {
+                assert.ok(rewriting.includes(step), step);
+            }
+        });
+
+        test('give back the folders that were saved into, on a fresh start', async () => {
+            const activity = await parse('kotlin', project.text(ACTIVITY));
+            const onCreate = statementsOf(activity, 'onCreate');
+            assert.ok(onCreate.includes('if (savedInstanceState == null) releaseFolderGrants()'));
+            assert.match(
+                statementsOf(activity, 'releaseFolderGrants').at(-1),
+                /in contentResolver\.persistedUriPermissions.*releasePersistableUriPermission/,
+            );
         });
 
         test('start in a scene on iOS, and still pass links on', async () => {

@@ -13,7 +13,7 @@ export const MODULES = path.join(ROOT, 'node_modules');
 const INPUTS = ['app.config.js', 'package.json', 'assets', 'locales', 'plugins'];
 
 const fromExpo = createRequire(path.join(MODULES, 'expo', 'package.json'));
-const { XML } = fromExpo('@expo/config-plugins');
+const { IOSConfig, XML } = fromExpo('@expo/config-plugins');
 const plist = createRequire(fromExpo.resolve('@expo/config-plugins'))('@expo/plist').default;
 
 export const readXml = (file) => XML.readXMLAsync({ path: file });
@@ -54,6 +54,24 @@ export function prebuild(variant, prepare) {
         plist: (file) => JSON.parse(JSON.stringify(plist.parse(text(file)))),
         autolinking: (command) => JSON.parse(expo('autolinking', command, '-p', 'android', '-j')),
     };
+}
+
+/** The paths below ios/ of the files that Xcode copies into a target. */
+export function resourcesOf(project, targetName) {
+    const xcode = IOSConfig.XcodeUtils.getPbxproj(project.at('.'));
+    const { objects } = xcode.hash.project;
+    const [, target] = IOSConfig.Target.findNativeTargetByName(xcode, targetName);
+    function pathOf({ value }) {
+        const { fileRef } = objects.PBXBuildFile[value];
+        const group = Object.values(objects.PBXGroup).find(({ children }) =>
+            children?.some((child) => child.value === fileRef),
+        );
+        const file = objects.PBXFileReference[fileRef];
+        return path.join(group.path ?? '', file?.path ?? '').replaceAll('"', '');
+    }
+    return target.buildPhases
+        .flatMap(({ value }) => objects.PBXResourcesBuildPhase[value]?.files ?? [])
+        .map(pathOf);
 }
 
 /** The main manifests of React Native and of every library that the Android build links. */
