@@ -2,11 +2,28 @@ import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Palette from '../../theme/palette';
 import { useWords } from '../hooks/app_context';
+import useMoreBelow from '../hooks/use_more_below';
 import Button from '../controls/button';
 import ButtonRow from '../controls/button_row';
 import Cover from './cover';
+import Icon from './icon';
 import Label from './label';
 import Scroller from './scroller';
+
+/** A rule and an arrow in the gap under content that is cut off. Scroll bars show only while moving. */
+function MoreBelow() {
+    return (
+        <View
+            testID="more-below"
+            pointerEvents="none"
+            className="absolute inset-x-0 top-full items-center border-t border-outline"
+        >
+            <View className="-mt-3 rounded-full border border-outline bg-card">
+                <Icon name="chevron-down" size={22} tone="accent" />
+            </View>
+        </View>
+    );
+}
 
 /**
  * A question over the screen, shown while mounted. `confirm` holds the second button's props. Its
@@ -15,6 +32,7 @@ import Scroller from './scroller';
 export default function Dialog({ title, message, closeLabel, onClose, confirm, list, children }) {
     const { t } = useWords();
     const { top, bottom } = useSafeAreaInsets();
+    const [hasMore, scrollProps] = useMoreBelow();
     const content = (
         <>
             <Label kind="title" role="heading">
@@ -36,7 +54,12 @@ export default function Dialog({ title, message, closeLabel, onClose, confirm, l
                             {list ? (
                                 content
                             ) : (
-                                <Scroller contentContainerStyle={{ gap: 12 }}>{content}</Scroller>
+                                <View className="shrink">
+                                    <Scroller {...scrollProps} contentContainerStyle={{ gap: 12 }}>
+                                        {content}
+                                    </Scroller>
+                                    {hasMore && <MoreBelow />}
+                                </View>
                             )}
                             <ButtonRow>
                                 <Button

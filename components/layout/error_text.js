@@ -4,6 +4,9 @@ import { useWords } from '../hooks/app_context';
 import Label from './label';
 import { RevealContext } from './scroller';
 
+// A thread usually holds the user's own messages too, so these are not shown as a fault.
+const ORDINARY = ['message_not_for_you', 'none_for_you'];
+
 /** An error's words and what to do next, announced and scrolled into view unless it is `inList`. */
 export default function ErrorText({ error, inList }) {
     const words = useWords();
@@ -22,7 +25,7 @@ export default function ErrorText({ error, inList }) {
     if (!error) return null;
     return (
         <View ref={view} collapsable={false} role={inList ? undefined : 'alert'} className="gap-1">
-            <Label tone="error">{message}</Label>
+            <Label tone={ORDINARY.includes(error.code) ? 'ink' : 'error'}>{message}</Label>
             {advice && (
                 <Label kind="small" tone="hint">
                     {advice}

@@ -45,7 +45,7 @@ export default function Page({ title, root, actions, footer, list, readOnly, wid
                         role="heading"
                         numberOfLines={2}
                         maxFontSizeMultiplier={1.4}
-                        className="flex-1 px-2 py-1"
+                        className="my-1 flex-1 px-2"
                     >
                         {title}
                     </Label>

@@ -6,7 +6,7 @@ const MARGIN = 12;
 /** `reveal(view)` scrolls the nearest `Scroller` just far enough to show that view. */
 export const RevealContext = createContext(() => {});
 
-export default function Scroller({ children, ...props }) {
+export default function Scroller({ children, onScroll, ...props }) {
     const scroller = useRef(null);
     const offset = useRef(0);
 
@@ -32,8 +32,9 @@ export default function Scroller({ children, ...props }) {
             ref={scroller}
             keyboardShouldPersistTaps="handled"
             scrollEventThrottle={16}
-            onScroll={({ nativeEvent }) => {
-                offset.current = nativeEvent.contentOffset.y;
+            onScroll={(event) => {
+                offset.current = event.nativeEvent.contentOffset.y;
+                onScroll?.(event);
             }}
             {...props}
         >

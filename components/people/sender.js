@@ -1,23 +1,35 @@
 import { View } from 'react-native';
-import { shortFingerprint, withFingerprint } from '../../services/vault/records.js';
+import { shortFingerprint, twinOf, withFingerprint } from '../../services/vault/records.js';
 import { useVault, useWords } from '../hooks/app_context';
 import Fingerprint from './fingerprint';
+import ImportCardButton from './import_card_button';
 import Icon from '../layout/icon';
 import Label from '../layout/label';
 import Note from '../layout/note';
 
-/** Who an item is from. A name appears only if the sender's proof was checked. */
-export default function Sender({ senderFingerprint, senderKnown }) {
+/**
+ * Who a file or message is from. A name appears only if the sender's proof was checked. An unknown
+ * sender comes with a way to import their card, unless the screen already `offersCard`.
+ */
+export default function Sender({ senderFingerprint, senderKnown, offersCard }) {
     const { t } = useWords();
     const everyone = [...useVault('identities'), ...useVault('contacts')];
-    const person = senderKnown && withFingerprint(everyone, senderFingerprint);
+    const person = withFingerprint(everyone, senderFingerprint);
 
-    if (!person) {
+    if (!person || !senderKnown) {
+        const twin = twinOf(senderFingerprint, everyone);
         return (
             <View className="gap-2">
                 <Label kind="strong">{t('sender.unknown')}</Label>
                 <Fingerprint value={senderFingerprint} />
-                <Note icon="alert-outline">{t('sender.onlyAClaim')}</Note>
+                {twin ? (
+                    <Note icon="alert-outline" tone="error">
+                        {t('sender.resembles', { name: twin.name })}
+                    </Note>
+                ) : (
+                    <Note icon="alert-outline">{t('sender.onlyAClaim')}</Note>
+                )}
+                {!person && !twin && !offersCard && <ImportCardButton />}
             </View>
         );
     }

@@ -1,42 +1,56 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import Button from '../../components/controls/button';
-import { useApp, useWords } from '../../components/hooks/app_context';
-import useClose from '../../components/hooks/use_close';
+import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import ErrorText from '../../components/layout/error_text';
 import Label from '../../components/layout/label';
-import Page from '../../components/layout/page';
+import Note from '../../components/layout/note';
 import Section from '../../components/layout/section';
+import { offerFor } from '../../services/people/cards.js';
 import AlsoHeld from '../messages/also_held';
-import CardBack from './card_back';
+import CardErrors from './card_errors';
 import CardReview from './card_review';
+import CardsTaken from './cards_taken';
 
-/** Offers the cards of one text in turn, and then says who was added. */
+/**
+ * Offers the cards of one text in turn, and then says who was added. Opened from Recipients, it
+ * ticks them in the audience of `tickFor`, but never one that replaces another key.
+ */
 export default function CardOffers({ reading }) {
     const app = useApp();
-    const { t, line } = useWords();
+    const { t } = useWords();
     const navigation = useNavigation();
-    const close = useClose();
+    const contacts = useVault('contacts');
     const tickFor = useRoute().params?.tickFor;
     const { offers, failures } = reading.found;
     const [index, setIndex] = useState(0);
     const [taken, setTaken] = useState([]);
     const [tickError, setTickError] = useState(null);
-    const offer = offers[index];
+    // An offer follows the contacts, except while its own card is being added to them.
+    const [accepting, setAccepting] = useState(null);
+    const offer = accepting ?? (offers[index] && offerFor(offers[index].card, contacts));
     const isAllThereIs = offers.length === 1 && !reading.other?.text;
 
-    async function accept() {
-        const id = await app.contacts.accept(offer.card);
+    function tick({ fingerprint }) {
         try {
-            if (tickFor) app[tickFor].audience.include(offer.card.fingerprint);
+            app[tickFor].audience.include(fingerprint);
         } catch (error) {
             setTickError(error);
         }
+    }
+
+    async function accept(replaced) {
+        setAccepting(offer);
+        const id = await app.contacts.accept(offer.card, replaced?.id).catch((error) => {
+            setAccepting(null);
+            throw error;
+        });
+        if (tickFor && !replaced) tick(offer.card);
         if (isAllThereIs && !tickFor && navigation.isFocused()) {
             navigation.replace('ContactDetail', { id, isNew: !offer.existing });
         } else {
-            setTaken([...taken, offer]);
+            setTaken([...taken, { ...offer, replaced }]);
             setIndex(index + 1);
+            setAccepting(null);
         }
     }
 
@@ -45,33 +59,32 @@ export default function CardOffers({ reading }) {
         else setIndex(index + 1);
     }
 
-    if (offer) {
+    if (!offer) {
         return (
-            <CardReview
-                key={index}
-                offer={offer}
-                place={{ count: index + 1, total: offers.length }}
-                onAccept={accept}
-                onDecline={decline}
-            >
-                {failures.length > 0 && (
-                    <Section>
-                        <Label>{t('import.unread', { count: failures.length })}</Label>
-                        <ErrorText inList error={failures[0]} />
-                    </Section>
+            <CardsTaken offers={taken}>
+                {tickFor && taken.some(({ replaced }) => replaced) && (
+                    <Note tone="ink">{t('import.tickAgain')}</Note>
                 )}
+                <ErrorText error={tickError} />
                 <AlsoHeld reading={reading} />
-            </CardReview>
+            </CardsTaken>
         );
     }
-
-    const done = <Button label={t('common.done')} onPress={close} />;
     return (
-        <Page title={t('import.added')} footer={done}>
-            <Label kind="title">{line(taken.map(({ card }) => card.name))}</Label>
-            <ErrorText error={tickError} />
+        <CardReview
+            key={index}
+            offer={offer}
+            place={{ count: index + 1, total: offers.length }}
+            onAccept={accept}
+            onDecline={decline}
+        >
+            {failures.length > 0 && (
+                <Section>
+                    <Label>{t('import.unread', { count: failures.length })}</Label>
+                    <CardErrors errors={failures} />
+                </Section>
+            )}
             <AlsoHeld reading={reading} />
-            {taken.some(({ existing }) => !existing) && <CardBack />}
-        </Page>
+        </CardReview>
     );
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import Button from '../../components/controls/button';
 import ButtonRow from '../../components/controls/button_row';
 import { useWords } from '../../components/hooks/app_context';
@@ -8,6 +9,7 @@ import Page from '../../components/layout/page';
 import Section from '../../components/layout/section';
 import Fingerprint from '../../components/people/fingerprint';
 import Namesake from './namesake';
+import ReplaceDialog from './replace_dialog';
 
 function acceptKey({ card, existing }) {
     if (!existing) return 'import.add';
@@ -16,12 +18,14 @@ function acceptKey({ card, existing }) {
 
 /**
  * A card's name and fingerprint, for the user to look at before it becomes a contact. `place` is
- * its `{ count, total }` among the cards of one text.
+ * its `{ count, total }` among the cards of one text. `onAccept` is given the contact that the card
+ * is to replace, if the user asked for that.
  */
 export default function CardReview({ offer, place, onAccept, onDecline, children }) {
-    const { card, existing } = offer;
+    const { card, existing, replaceable } = offer;
     const { t } = useWords();
     const action = useAction();
+    const [isReplacing, setReplacing] = useState(false);
     const isAlone = place.total === 1;
 
     const count = !isAlone && (
@@ -33,6 +37,15 @@ export default function CardReview({ offer, place, onAccept, onDecline, children
     const footer = (
         <>
             <ErrorText error={action.error} />
+            {replaceable && (
+                <Button
+                    kind="quiet"
+                    icon="key-change"
+                    label={t('import.replace')}
+                    disabled={action.busy}
+                    onPress={() => setReplacing(true)}
+                />
+            )}
             <ButtonRow>
                 <Button
                     grow
@@ -59,6 +72,14 @@ export default function CardReview({ offer, place, onAccept, onDecline, children
                 <Fingerprint explained value={card.fingerprint} />
             </Section>
             {children}
+            {isReplacing && replaceable && (
+                <ReplaceDialog
+                    card={card}
+                    contact={replaceable}
+                    onReplace={() => onAccept(replaceable).then(() => setReplacing(false))}
+                    onClose={() => setReplacing(false)}
+                />
+            )}
         </Page>
     );
 }

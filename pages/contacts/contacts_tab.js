@@ -4,6 +4,7 @@ import SearchBar from '../../components/controls/search_bar';
 import { useVault, useWords } from '../../components/hooks/app_context';
 import EmptyState from '../../components/layout/empty_state';
 import Scroller from '../../components/layout/scroller';
+import ImportCardButton from '../../components/people/import_card_button';
 import PersonRow from '../../components/people/person_row';
 import SendMyCard from '../../components/people/send_my_card';
 import usePeopleSearch from '../../components/people/use_people_search';
@@ -12,7 +13,7 @@ import DamagedContacts from './damaged_contacts';
 
 const ICON = 'card-account-details-outline';
 
-/** Holds the search, which therefore goes with the last contact. */
+/** The search's text is kept here, so that deleting the last contact clears it. */
 function ContactList({ contacts, onOpen }) {
     const { t, date } = useWords();
     const identities = useVault('identities');
@@ -62,6 +63,7 @@ export default function ContactsTab({ navigation }) {
                 <Scroller contentContainerStyle={LIST_UNDER_BUTTON}>
                     <DamagedContacts />
                     <EmptyState icon={ICON} message={t('contacts.empty')}>
+                        <ImportCardButton kind="main" />
                         <SendMyCard />
                     </EmptyState>
                 </Scroller>

@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
 import Button from '../../components/controls/button';
 import { useApp, useWords } from '../../components/hooks/app_context';
-import ErrorText from '../../components/layout/error_text';
 import Label from '../../components/layout/label';
 import Note from '../../components/layout/note';
 import Section from '../../components/layout/section';
+import CardErrors from '../contacts/card_errors';
 
 const WORDS = {
     card: { note: 'import.alsoMessage', button: 'decrypt.submit' },
@@ -17,11 +17,11 @@ export default function AlsoHeld({ reading: { type, other, passOn } }) {
     const isWaiting = useStore(useApp().inbox.store, ({ waiting }) =>
         waiting.some(({ text }) => text === other?.text),
     );
-    if (!other?.text && !other?.error) return null;
+    if (!other?.text && !other?.errors.length) return null;
     return (
         <Section>
             <Label>{t(WORDS[type].note)}</Label>
-            <ErrorText inList error={other.error} />
+            <CardErrors errors={other.errors} />
             {isWaiting && <Note icon="tray-full">{t('result.waiting')}</Note>}
             {other.text !== '' && !isWaiting && (
                 <Button kind="quiet" label={t(WORDS[type].button)} onPress={passOn} />

@@ -2,9 +2,12 @@ import Button from '../../components/controls/button';
 import PasteField from '../../components/controls/paste_field';
 import { useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
+import Note from '../../components/layout/note';
 import Page from '../../components/layout/page';
 import Spinner from '../../components/layout/spinner';
+import CardAdvice from '../../components/people/card_advice';
 import { MESSAGE_PREFIX } from '../../core/index.js';
+import CardOffers from '../contacts/card_offers';
 import AlsoHeld from './also_held';
 import OpenedMessages from './opened_messages';
 import useReading from './use_reading';
@@ -14,9 +17,11 @@ export default function OpenMessage() {
     const action = useAction();
     const reading = useReading('message');
 
+    if (reading.found && reading.type === 'card') return <CardOffers reading={reading} />;
     if (reading.found) return <OpenedMessages reading={reading} />;
     return (
         <Page title={t('decrypt.text')}>
+            {reading.closedByLock && <Note icon="lock-outline">{t('text.closedByLock')}</Note>}
             {reading.pending ? (
                 <Spinner size="large" />
             ) : (
@@ -31,12 +36,13 @@ export default function OpenMessage() {
                 >
                     <Button
                         grow
-                        label={t('decrypt.submit')}
+                        label={t(reading.closedByLock ? 'decrypt.again' : 'decrypt.submit')}
                         busy={action.busy}
                         onPress={() => action.run(() => reading.open(reading.typed))}
                     />
                 </PasteField>
             )}
+            <CardAdvice errors={[reading.error]} />
             <AlsoHeld reading={reading} />
         </Page>
     );

@@ -13,8 +13,9 @@ import LongText from '../../components/layout/long_text';
 import Note from '../../components/layout/note';
 import Page from '../../components/layout/page';
 import Section from '../../components/layout/section';
+import CardAdvice from '../../components/people/card_advice';
 import Sender from '../../components/people/sender';
-import { messageFile } from '../../services/messages/messages.js';
+import { MESSAGE_FILE_NAME, messageFile } from '../../services/messages/messages.js';
 import AlsoHeld from './also_held';
 
 /** The ways out for one message's text. */
@@ -22,17 +23,20 @@ function Actions({ text, copyKind }) {
     const { exports } = useApp();
     const { t } = useWords();
     const action = useAction();
-    const [saved, setSaved] = useState(false);
+    const [delivery, setDelivery] = useState('unsent');
 
     async function save() {
-        setSaved(false);
-        setSaved((await exports.saveFile(messageFile(text))) === 'sent');
+        setDelivery('unsent');
+        setDelivery(await exports.saveFile(messageFile(text)));
     }
 
     return (
         <>
             <ErrorText error={action.error} />
-            {saved && (
+            {delivery === 'unconfirmed' && (
+                <Note tone="ink">{t('text.maybeSaved', { name: MESSAGE_FILE_NAME })}</Note>
+            )}
+            {delivery === 'sent' && (
                 <Note icon="check" tone="success">
                     {t('result.saved')}
                 </Note>
@@ -76,7 +80,7 @@ export default function OpenedMessages({ reading }) {
     return (
         <Page title={t(anyOpened ? 'result.decrypted' : 'result.notDecrypted')} footer={footer}>
             <AlsoHeld reading={reading} />
-            {messages.map(({ text, error, ...sender }, index) => (
+            {messages.map(({ text, error, senderFingerprint, senderKnown }, index) => (
                 <Section key={index}>
                     {!isAlone && (
                         <Label kind="small" tone="hint">
@@ -87,7 +91,11 @@ export default function OpenedMessages({ reading }) {
                         <ErrorText inList error={error} />
                     ) : (
                         <>
-                            <Sender {...sender} />
+                            <Sender
+                                senderFingerprint={senderFingerprint}
+                                senderKnown={senderKnown}
+                                offersCard={reading.other.text !== ''}
+                            />
                             <View className="border-t border-line py-2">
                                 <LongText text={text} />
                             </View>
@@ -96,6 +104,7 @@ export default function OpenedMessages({ reading }) {
                     )}
                 </Section>
             ))}
+            <CardAdvice errors={messages.map(({ error }) => error)} />
             {anyOpened && <FolderNote />}
         </Page>
     );

@@ -14,15 +14,15 @@ import useAction from '../../components/hooks/use_action';
 import useLeaveGuard from '../../components/hooks/use_leave_guard';
 import WaitingNote from '../../components/layout/waiting_note';
 import Sender from '../../components/people/sender';
-import { sealedMessageFile } from '../../services/messages/messages.js';
 import { shortFingerprint, withFingerprint } from '../../services/vault/records.js';
+import useDistinctName from '../recipients/use_distinct_name';
 
 const UNSENT = {
     title: 'leave.unsentTitle',
     message: 'leave.unsentText',
     answer: 'common.discard',
 };
-const UNSURE = { title: 'result.didItGo', message: 'text.maybeSent', answer: 'result.itWent' };
+const UNCONFIRMED = { title: 'result.didItGo', message: 'text.maybeSent', answer: 'result.itWent' };
 
 const isDone = (move) => move.type === 'POP_TO_TOP';
 
@@ -33,14 +33,19 @@ export default function TextResult({ navigation }) {
     const everyone = [...useVault('identities'), ...useVault('contacts')];
     const [{ armored, sender, recipients }] = useState(messages.store.getState().result);
     const title = t('text.encrypted');
-    const nameOf = (one) => withFingerprint(everyone, one)?.name ?? shortFingerprint(one);
+    const distinctName = useDistinctName();
+
+    function nameOf(fingerprint) {
+        const person = withFingerprint(everyone, fingerprint);
+        return person ? distinctName(person) : shortFingerprint(fingerprint);
+    }
 
     const { question, stay, leave } = useLeaveGuard({
         // Going back to the draft loses nothing. Done does, and so does Back once a lock has taken it.
         questionFor(move) {
             const { draft, delivery } = messages.store.getState();
             if (delivery === 'sent' || (draft && !isDone(move))) return null;
-            return delivery === 'unconfirmed' ? UNSURE : UNSENT;
+            return delivery === 'unconfirmed' ? UNCONFIRMED : UNSENT;
         },
         onLeave: (move) => (isDone(move) ? messages.discard() : messages.backToDraft()),
     });
@@ -62,7 +67,7 @@ export default function TextResult({ navigation }) {
                     kind="quiet"
                     icon="file-outline"
                     label={t('identities.shareFile')}
-                    onPress={sending(() => exports.shareFile(sealedMessageFile(armored), title))}
+                    onPress={sending(() => exports.shareFile(messages.resultFile(), title))}
                 />
                 <CopyButton
                     compact
@@ -78,9 +83,7 @@ export default function TextResult({ navigation }) {
     return (
         <Page title={title} footer={footer}>
             <Sender senderKnown senderFingerprint={sender} />
-            <Label kind="strong">
-                {t('result.for', { names: line(recipients.map(nameOf)) })}
-            </Label>
+            <Label kind="strong">{t('result.for', { names: line(recipients.map(nameOf)) })}</Label>
             <Note>{t('text.fileIsSafer')}</Note>
             <WaitingNote />
             <Section>

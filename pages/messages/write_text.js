@@ -18,7 +18,7 @@ export default function WriteText({ navigation }) {
 
     useFocusEffect(messages.enter);
     const { question, leave } = useLeaveGuard({
-        questionFor: () => messages.store.getState().delivery === 'unconfirmed',
+        questionFor: () => messages.store.getState().pastDelivery === 'unconfirmed',
         onLeave: messages.leave,
     });
 

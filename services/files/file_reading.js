@@ -15,9 +15,11 @@ const CONTROL_CODE = /[\x01-\x08]/;
 const WIDE_LETTERS = /(?:\w\0){4}/;
 const ZEROS = '\0\0\0';
 
+/** For each kind of file that can be wanted, the error code for each form of file that is not one. */
 const MISFITS = {
     encrypted: { media: 'is_media', binary: 'plain_file', text: 'not_encrypted' },
-    card: { media: 'no_code', binary: 'invalid_card', text: 'invalid_card' },
+    card: { media: 'no_code', binary: 'other_than_card', text: 'invalid_card' },
+    backup: { media: 'invalid_backup', binary: 'other_than_backup', text: 'invalid_backup' },
 };
 
 /** Runs `task` on an item's bytes, then closes it, which deletes any copy made to read it. */
@@ -68,10 +70,10 @@ export async function identify(source) {
     return { type: textType, text };
 }
 
-/** The error for having `found` this where something 'encrypted', a 'card' or a 'backup' was wanted. */
+/** The error for a file that `identify` found not to be what was `wanted`: a key of MISFITS. */
 export function misfit({ type, form }, wanted) {
     if (type) return new CodedError(`is_${type}`);
     if (form === 'empty') return new CodedError('empty_file');
-    if (wanted === 'backup') return new CodedError('invalid_backup');
-    return new CodedError(form === 'long_text' ? 'text_too_long' : MISFITS[wanted][form]);
+    if (form !== 'long_text') return new CodedError(MISFITS[wanted][form]);
+    return new CodedError(wanted === 'backup' ? 'invalid_backup' : 'text_too_long');
 }

@@ -7,11 +7,11 @@ const MAX_SCAN_PIXELS = 26e6;
 
 /** Choosing files in the system's file browser. */
 export function createPicking({ picker, files, scanner, tempFiles, autoLock }) {
-    const pick = (multiple) => autoLock.excuse(() => picker.pick({ multiple }));
+    const pick = (options) => autoLock.excuse(() => picker.pick(options));
 
     /** Asks for one file, and gives what `read(item, found)` makes of it, or null on cancel. */
     async function withPicked(read) {
-        const [item] = await pick(false);
+        const [item] = await pick({ multiple: false });
         if (!item) return null;
         try {
             return await read(item, await withSource(files, item, identify));
@@ -24,8 +24,10 @@ export function createPicking({ picker, files, scanner, tempFiles, autoLock }) {
     async function scan(item, found) {
         const picture = await withSource(files, item, measureSource).catch(() => null);
         if (!picture) throw misfit(found, 'card');
-        const fits = picture.width * picture.height <= MAX_SCAN_PIXELS;
-        const codes = fits ? await scanner.codesIn(item) : [];
+        if (picture.width * picture.height > MAX_SCAN_PIXELS) {
+            throw new CodedError('too_large_to_scan');
+        }
+        const codes = await scanner.codesIn(item);
         if (!codes.length) throw new CodedError('no_code');
         return codes.join('\n');
     }
@@ -40,8 +42,8 @@ export function createPicking({ picker, files, scanner, tempFiles, autoLock }) {
     return {
         backup,
 
-        /** Asks for any number of files, and gives them as items. */
-        items: () => pick(true),
+        /** Asks for any number of files, as items. A repeat of one `alreadyChosen` gets its `key`. */
+        items: (alreadyChosen) => pick({ multiple: true, alreadyChosen }),
 
         /** Asks for a file with cards in it, as text or as a picture, and gives its text. */
         cardText: () =>

@@ -1,32 +1,46 @@
 /** Finding the cards and the encrypted messages in a text. Each of them is a block. */
 import { CodedError, findBlocks, findMangled, identifyText } from '../../core/index.js';
-import { misfit } from './file_reading.js';
+
+// One line of a mail. Two messages differ within it, and so do two cards unless the name fills it.
+const TELLING_LENGTH = 72;
 
 /** The error for a 'card' or 'message' that its carrier has altered. */
 export const changedOnTheWay = (type) =>
     new CodedError(type === 'card' ? 'card_changed' : 'message_changed');
 
-/**
- * What `text` holds of one type: its `blocks`, in order and each once, and an error in `lost` for
- * each that is past recognising.
- */
-export function blocksIn(text, type) {
+/** The blocks of one type in `text`, mangled ones included, in order and each once. */
+export function blocksOfType(text, type) {
     try {
-        const blocks = findBlocks(text).filter((block) => block.type === type);
-        return {
-            blocks: [...new Set(blocks.map((block) => block.text))],
-            lost: findMangled(text)
-                .filter((other) => other === type)
-                .map(changedOnTheWay),
-        };
+        const blocks = findBlocks(text, { withMangled: true }).filter((one) => one.type === type);
+        return [...new Set(blocks.map((block) => block.text))];
     } catch (error) {
         throw error.code === 'too_large' ? new CodedError('text_too_long') : error;
     }
 }
 
-/** As `blocksIn`, but a text with nothing of that type is refused. */
+export const blocksIn = (text, type) => ({
+    lost: findMangled(text)
+        .filter((other) => other === type)
+        .map(changedOnTheWay),
+});
+
+/** As `blocksOfType`, but a text that has none is refused. */
 export function wantedBlocks(text, type) {
-    const held = blocksIn(text, type);
-    if (held.blocks.length || held.lost.length) return held;
-    throw misfit({ type: identifyText(text), form: 'text' }, type === 'card' ? type : 'encrypted');
+    const blocks = blocksOfType(text, type);
+    if (blocks.length) return blocks;
+    const other = identifyText(text);
+    if (other) throw new CodedError(`is_${other}`);
+    throw new CodedError(type === 'card' ? 'invalid_card' : 'no_message');
+}
+
+/** The words after a block run on into it, so its copies are recognised by this start. */
+export const startOfBlock = (block) => block.slice(0, TELLING_LENGTH);
+
+/** Drops each failed `{ block, error }` that is only a cut or changed quote of one that was read. */
+export function withoutSpoiltQuotes(outcomes) {
+    const whole = outcomes.filter(({ error }) => !error);
+    return outcomes.filter(
+        ({ block, error }) =>
+            !error || !whole.some((read) => read.block.startsWith(startOfBlock(block))),
+    );
 }

@@ -1,12 +1,13 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { createStore } from 'zustand/vanilla';
-import { CodedError, MAX_TEXT_BYTES, fromBase64Url } from '../../core/index.js';
+import { CodedError, MAX_TEXT_BYTES, MESSAGE_PREFIX, fromBase64Url } from '../../core/index.js';
 import { afterAnswer, afterAttempt } from '../delivery.js';
+import { containerName, randomContainerName } from '../files/file_names.js';
 import { isBlank } from '../names.js';
 import { NOBODY, audienceActions } from '../people/audience.js';
 import { senderKeysOf } from '../people/contacts.js';
 import { publicKeysOf } from '../vault/records.js';
-import { openMessages } from './threads.js';
+import { openMessages, proveSenders } from './threads.js';
 
 const NO_MESSAGE = {
     draft: '',
@@ -16,57 +17,60 @@ const NO_MESSAGE = {
     refusal: null,
     result: null,
     delivery: 'unsent',
+    pastDelivery: 'unsent',
 };
+
+const UNSENT = { delivery: 'unsent', pastDelivery: 'unsent' };
+
+export const MESSAGE_FILE_NAME = 'message.txt';
 
 /** A decrypted message as a file. */
 export const messageFile = (text) => ({
-    name: 'message.txt',
+    name: MESSAGE_FILE_NAME,
     mime: 'text/plain',
     area: 'plain',
     bytes: utf8ToBytes(text),
-});
-
-/** An encrypted message as a file: the container that its text spells out. */
-export const sealedMessageFile = (armored) => ({
-    name: 'message.txt.dfx',
-    bytes: fromBase64Url(armored.slice(armored.indexOf(':') + 1)),
 });
 
 /**
  * Text messages. The `draft`, its `audience` and its encrypted `result` live here, in memory only,
  * so that neither a lock nor going back loses them. `writing` says that the user is at the draft,
  * and `refusal` why text was not taken into it. `needsShowing` asks for the draft's screen, because
- * text has arrived for it. `delivery` is that of this very draft, for this very audience.
+ * text has arrived for it.
+ *
+ * `delivery` is that of this very draft, for this very audience. A draft that is on screen again
+ * is unsent; `pastDelivery` then decides only whether it is kept if the user leaves it unchanged.
  */
-export function createMessages({ core, vault, session }) {
+export function createMessages({ core, vault, session, cards }) {
     const store = createStore(() => NO_MESSAGE);
     const { getState: state, setState: set } = store;
     const audience = audienceActions({
         vault,
         read: () => state().audience,
-        // For other people, it has yet to go out.
-        write: (choice) => set({ audience: choice, delivery: 'unsent' }),
+        write: (choice) => set({ audience: choice, ...UNSENT }),
     });
-    // The draft as it was last encrypted, until it is edited.
-    let sealed = null;
 
-    function discard() {
-        sealed = null;
-        set(NO_MESSAGE);
-    }
+    const discard = () => set(NO_MESSAGE);
 
-    // Once it is encrypted and on its way, the plaintext has no reason to outlive a lock.
+    // While its result is on screen, the plaintext has no reason to outlive a lock.
     function afterLock() {
         const { draft, result, delivery } = state();
-        const kept = result ?? (delivery === 'unconfirmed' && sealed);
-        if (kept) set({ ...NO_MESSAGE, result: kept, delivery });
-        else if (delivery !== 'unsent' || !draft) discard();
+        if (result) set({ ...NO_MESSAGE, result, delivery });
+        else if (!draft) discard();
     }
 
     /** Text that is far too long never reaches the field, which would take minutes to draw it. */
     function setDraft(draft) {
         if (draft.length > MAX_TEXT_BYTES) set({ refusal: new CodedError('message_too_long') });
-        else set({ draft, refusal: null, delivery: 'unsent' });
+        else set({ draft, refusal: null, ...UNSENT });
+    }
+
+    /** Runs `task({ identities, contacts })` with the keys that open messages and prove senders. */
+    function withReadingKeys(task) {
+        const { identities, contacts } = vault.document();
+        return session.withKeys(identities, (keySets) =>
+            task({ identities: keySets, contacts: senderKeysOf(contacts) }),
+        );
     }
 
     function checkDraft() {
@@ -83,8 +87,16 @@ export function createMessages({ core, vault, session }) {
         discard,
         afterLock,
         afterErase: discard,
-        enter: () => set({ writing: true, needsShowing: false }),
         askForScreen: () => set({ needsShowing: true }),
+
+        /** The draft comes on screen. */
+        enter: () =>
+            set(({ delivery, pastDelivery }) => ({
+                writing: true,
+                needsShowing: false,
+                delivery: 'unsent',
+                pastDelivery: afterAttempt(pastDelivery, delivery),
+            })),
 
         /** The user goes on from the draft, having seen it. Throws if it cannot be encrypted. */
         checkDraft() {
@@ -94,8 +106,8 @@ export function createMessages({ core, vault, session }) {
 
         /** Leaves the draft, which is kept only if it has yet to go out. */
         leave() {
-            const { draft, delivery } = state();
-            if (delivery === 'sent' || !draft) discard();
+            const { draft, pastDelivery } = state();
+            if (pastDelivery === 'sent' || !draft) discard();
             else set({ writing: false, needsShowing: false, refusal: null });
         },
 
@@ -113,12 +125,23 @@ export function createMessages({ core, vault, session }) {
             const armored = await session.withKeys([sender], ([keys]) =>
                 core.encryptText({ text, sender: keys, recipients: recipients.map(publicKeysOf) }),
             );
-            sealed = {
+            const result = {
                 armored,
+                hiddenName: randomContainerName(),
                 sender: sender.fingerprint,
                 recipients: recipients.map(({ fingerprint }) => fingerprint),
             };
-            set({ result: sealed, delivery: 'unsent' });
+            set({ result, ...UNSENT });
+        },
+
+        /** The result as a file: the container that its text spells out, named as any shared file is. */
+        resultFile() {
+            const { armored, hiddenName } = state().result;
+            const { shareRealNames } = vault.document().preferences;
+            return {
+                name: shareRealNames ? containerName(MESSAGE_FILE_NAME, 1) : hiddenName,
+                bytes: fromBase64Url(armored.slice(MESSAGE_PREFIX.length)),
+            };
         },
 
         /** Notes how copying or sharing the result ended: 'sent', 'unsent' or 'unconfirmed'. */
@@ -127,20 +150,32 @@ export function createMessages({ core, vault, session }) {
             if (result) set({ delivery: afterAttempt(delivery, outcome) });
         },
 
-        /** The user's word on a share that the system could not confirm. */
+        /** Takes the user's answer about a share that the system could not confirm. */
         answerDelivery: (wentThrough) =>
-            set({ delivery: afterAnswer(state().delivery, wentThrough) }),
+            set(({ delivery, pastDelivery }) => ({
+                delivery: afterAnswer(delivery, wentThrough),
+                pastDelivery: afterAnswer(pastDelivery, wentThrough),
+            })),
 
         backToDraft: () => (state().draft ? set({ result: null }) : discard()),
 
-        /** Every message in `text`, as `openMessages` gives them. A lone failure is thrown. */
-        async open(text) {
-            const { identities, contacts } = vault.document();
-            const opened = await session.withKeys(identities, (keySets) =>
-                openMessages(core, { text, identities: keySets, contacts: senderKeysOf(contacts) }),
+        /**
+         * Opens a text. Resolves to its `messages`, as `openMessages` gives them, and to the `cards`
+         * beside them, as `cards.unknownIn` does.
+         */
+        async open(text, { signal } = {}) {
+            const messages = await withReadingKeys((keys) =>
+                openMessages(core, { ...keys, text, signal }),
             );
-            if (opened.length === 1 && opened[0].error) throw opened[0].error;
-            return opened;
+            return { messages, cards: cards.unknownIn(text) };
+        },
+
+        /** Brings a result of `open` up to date with the contacts that were added since. */
+        async reopen(opened) {
+            const messages = await withReadingKeys((keys) =>
+                proveSenders(core, { ...keys, messages: opened.messages }),
+            );
+            return { messages, cards: cards.stillUnknown(opened.cards) };
         },
     };
 }

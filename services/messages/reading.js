@@ -1,66 +1,104 @@
 import { createStore } from 'zustand/vanilla';
-import { blocksIn } from '../files/text_blocks.js';
+import { identifyText } from '../../core/index.js';
+import { blocksOfType } from '../files/text_blocks.js';
+import { withFingerprint } from '../vault/records.js';
+
+const offeredIn = ({ type, found }) =>
+    type === 'card' && found ? found.offers.map(({ card }) => card) : [];
 
 /**
  * Texts that are being read for their cards or their messages: those waiting in the inbox, under
- * their ids, and those that a screen hands over, under an id of its own. A reading is
- * `{ type, text, busy, found, error, other }`, where `other` is the `{ text, error }` of what it also
- * holds of the other type. None outlives a lock; those in the inbox are then read again.
+ * their ids, and those that a screen hands over, under an id of its own. A reading has
+ * - `type`, 'card' or 'message', its `text`, and `busy` until it is done;
+ * - `found`, the messages or what `cards.read` gives, or else an `error`;
+ * - `other`, the `{ text, errors }` of what the text also holds of the other type;
+ * - or only `closedByLock`, with its type and text, until the user asks for it again.
  */
 export function createReading({ vault, session, cards, messages, inbox }) {
     const store = createStore(() => ({}));
     const readings = store.getState;
+    const waiting = () => inbox.store.getState().waiting;
 
-    const READERS = {
-        card: {
-            find: async (text) => cards.read(text),
-            async findOther(text) {
-                const { blocks, lost } = blocksIn(text, 'message');
-                return { text: blocks.join('\n'), error: lost[0] };
-            },
-        },
-        message: {
-            find: messages.open,
-            findOther: async (text) => ({
-                text: cards.newIn(text),
-                error: blocksIn(text, 'card').lost[0],
-            }),
-        },
-    };
-
-    async function outcomeOf(type, text) {
-        const { find, findOther } = READERS[type];
-        const [found, other] = await Promise.allSettled([find(text), findOther(text)]);
-        return { found: found.value, error: found.reason, other: other.value };
+    function readCards(text) {
+        let other;
+        try {
+            other = { text: blocksOfType(text, 'message').join('\n'), errors: [] };
+            return { found: cards.read(text), other };
+        } catch (error) {
+            return { error, other };
+        }
     }
 
+    /** The failure of a text's only message is the reading's own error. */
+    function messagesOutcome(opened) {
+        const error = opened.messages.length === 1 ? opened.messages[0].error : undefined;
+        return { opened, error, found: error ? undefined : opened.messages, other: opened.cards };
+    }
+
+    /** Shows what `opening` resolves to, unless the reading is closed or started again first. */
+    async function readMessages(id, text, opening) {
+        const started = { ...readings()[id], type: 'message', text, busy: true };
+        store.setState({ [id]: started });
+        const outcome = await opening.then(messagesOutcome, (error) => ({ error }));
+        if (readings()[id] === started) {
+            store.setState({ [id]: { type: 'message', text, ...outcome } });
+        }
+    }
+
+    /** A text with a card and no message is read for its cards, wherever it was pasted. */
     async function open(id, type, text) {
         if (!session.store.getState().unlocked) return;
-        const started = { ...readings()[id], type, text, busy: true };
-        store.setState({ [id]: started });
-        const outcome = await outcomeOf(type, text);
-        if (readings()[id] === started) store.setState({ [id]: { type, text, ...outcome } });
+        if (type === 'card' || identifyText(text) === 'card') {
+            store.setState({ [id]: { type: 'card', text, ...readCards(text) } });
+        } else {
+            await readMessages(id, text, messages.open(text));
+        }
     }
 
     const close = (id) => store.setState(({ [id]: closed, ...rest }) => rest, true);
 
-    function openArrivals() {
-        for (const { id, type, text } of inbox.store.getState().waiting) {
-            if (READERS[type] && !readings()[id]) open(id, type, text);
-        }
+    /** Whether other arrivals already offer all that this one holds, as mails with one signature do. */
+    function isRepeat(id) {
+        const { type, found, other } = readings()[id];
+        if (type !== 'card' || !found || found.failures.length || other.text) return false;
+        const offered = waiting().flatMap((one) =>
+            one.id === id ? [] : offeredIn(readings()[one.id] ?? {}),
+        );
+        return found.offers.every(
+            ({ card }) => withFingerprint(offered, card.fingerprint)?.name === card.name,
+        );
     }
 
-    inbox.store.subscribe(({ waiting }, before) => {
-        const ids = waiting.map(({ id }) => id);
+    function openArrivals() {
+        if (!session.store.getState().unlocked) return;
+        const repeats = [];
+        for (const { id, type, text, closedByLock, isAskedFor } of waiting()) {
+            if (!['card', 'message'].includes(type) || readings()[id]) continue;
+            if (closedByLock) store.setState({ [id]: { type, text, closedByLock } });
+            else open(id, type, text);
+            if (!isAskedFor && isRepeat(id)) {
+                store.setState({ [id]: {} });
+                repeats.push(id);
+            }
+        }
+        repeats.forEach((id) => inbox.discard(id));
+    }
+
+    inbox.store.subscribe((now, before) => {
+        const ids = now.waiting.map(({ id }) => id);
         before.waiting.forEach(({ id }) => ids.includes(id) || close(id));
         openArrivals();
     });
 
-    // A new card proves a sender, and a restored identity opens what was not for anyone here.
+    // A new contact can prove a sender, and a restored identity opens what was not for anyone here.
     vault.store.subscribe(({ document: now }, { document: before }) => {
-        if (now?.contacts === before?.contacts && now?.identities === before?.identities) return;
-        for (const [id, { type, text }] of Object.entries(readings())) {
-            if (type === 'message') open(id, type, text);
+        if (!session.store.getState().unlocked) return;
+        const hasSameIdentities = now.identities === before.identities;
+        if (hasSameIdentities && now.contacts === before.contacts) return;
+        for (const [id, { type, text, opened, busy }] of Object.entries(readings())) {
+            if (type !== 'message' || !(opened || busy)) continue;
+            const canReuse = opened && hasSameIdentities && !busy;
+            readMessages(id, text, canReuse ? messages.reopen(opened) : messages.open(text));
         }
     });
 
@@ -69,12 +107,27 @@ export function createReading({ vault, session, cards, messages, inbox }) {
         open,
         close,
         afterUnlock: openArrivals,
-        afterLock: () => store.setState({}, true),
+
+        /** No plaintext outlives a lock. A text that was pasted waits in the inbox, as a shared one does. */
+        afterLock() {
+            const pasted = Object.values(readings()).filter(
+                ({ found, text }) => found && !waiting().some((arrival) => arrival.text === text),
+            );
+            store.setState({}, true);
+            if (!pasted.length) return;
+            inbox.add(
+                pasted.map(({ type, text }) => ({ type, text, closedByLock: type === 'message' })),
+            );
+        },
 
         /** Forgets what a reading found, and keeps its place, so that it is not read again. */
         reset: (id) => store.setState({ [id]: {} }),
 
         /** Sends what a reading also holds through the inbox, to the screen that deals with it. */
-        passOn: (id) => inbox.receive({ items: [], texts: [readings()[id].other.text] }),
+        passOn(id) {
+            const { type, other } = readings()[id];
+            const otherType = type === 'card' ? 'message' : 'card';
+            inbox.add([{ type: otherType, text: other.text, isAskedFor: true }]);
+        },
     };
 }

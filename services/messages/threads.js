@@ -1,8 +1,12 @@
 import { CodedError } from '../../core/index.js';
-import { changedOnTheWay, wantedBlocks } from '../files/text_blocks.js';
+import {
+    changedOnTheWay,
+    startOfBlock,
+    wantedBlocks,
+    withoutSpoiltQuotes,
+} from '../files/text_blocks.js';
+import { withFingerprint } from '../vault/records.js';
 
-// Words after a block run on into it, so its copies are told by their start, which holds random bytes.
-const TELLING_LENGTH = 256;
 // One digit in 64 is an underscore.
 const DIGITS_WITH_AN_UNDERSCORE = 256;
 
@@ -15,23 +19,46 @@ function failureOf(block, error) {
     if (error.code === 'not_for_you' && !lostItsUnderscores(block)) {
         return new CodedError('message_not_for_you');
     }
-    const isAltered = ['not_for_you', 'damaged'].includes(error.code);
+    const isAltered = ['not_for_you', 'not_encrypted', 'damaged'].includes(error.code);
     return isAltered ? changedOnTheWay('message') : error;
 }
 
+const openBlock = (core, block, job) =>
+    core.decryptText({ ...job, text: block }).then(
+        (message) => ({ block, ...message }),
+        (error) => ({ block, error: failureOf(block, error) }),
+    );
+
+/** Where no message opens, the sender may lack the user's card, so the advice is different. */
+const asNoneForYou = ({ block, error }) => ({
+    block,
+    error: error.code === 'message_not_for_you' ? new CodedError('none_for_you') : error,
+});
+
 /**
- * Every message in `text`, in order and repeats once, each as
- * `{ text, senderFingerprint, senderKnown }` or `{ error }`. Throws if the text holds none.
+ * Every message in `text`, in order and quotes once, each as
+ * `{ block, text, senderFingerprint, senderKnown }` or `{ block, error }`. Throws if there is none.
  */
-export async function openMessages(core, { text, identities, contacts, signal }) {
-    const { blocks, lost } = wantedBlocks(text, 'message');
+export async function openMessages(core, { text, ...job }) {
     const outcomes = new Map();
-    for (const block of blocks) {
-        const outcome = await core
-            .decryptText({ text: block, identities, contacts, signal })
-            .catch((error) => ({ error: failureOf(block, error) }));
-        const start = block.slice(0, TELLING_LENGTH);
-        outcomes.set(JSON.stringify([start, outcome.text, outcome.error?.code]), outcome);
+    for (const block of wantedBlocks(text, 'message')) {
+        const outcome = await openBlock(core, block, job);
+        outcomes.set(
+            JSON.stringify([startOfBlock(block), outcome.text, outcome.error?.code]),
+            outcome,
+        );
     }
-    return [...outcomes.values(), ...lost.map((error) => ({ error }))];
+    const messages = withoutSpoiltQuotes([...outcomes.values()]);
+    return messages.every(({ error }) => error) ? messages.map(asNoneForYou) : messages;
+}
+
+/** Opens again only those of `messages` whose unknown sender is now a contact, to check the proof. */
+export async function proveSenders(core, { messages, ...job }) {
+    const proven = [];
+    for (const message of messages) {
+        const { block, senderKnown, senderFingerprint } = message;
+        const canBeProven = !senderKnown && withFingerprint(job.contacts, senderFingerprint);
+        proven.push(canBeProven ? await openBlock(core, block, job) : message);
+    }
+    return proven;
 }

@@ -1,60 +1,80 @@
 import { CodedError } from '../../core/index.js';
-import { blocksIn, changedOnTheWay, wantedBlocks } from '../files/text_blocks.js';
+import {
+    blocksOfType,
+    changedOnTheWay,
+    wantedBlocks,
+    withoutSpoiltQuotes,
+} from '../files/text_blocks.js';
 import { receivedName, withFingerprint } from '../vault/records.js';
+import { refuseTwin } from './contacts.js';
+
+/** What importing `card` would meet: the `existing` contact with its keys, or one that it may replace. */
+export function offerFor(card, contacts) {
+    const existing = withFingerprint(contacts, card.fingerprint);
+    const sameName = contacts.filter(({ name }) => name.normalize() === card.name.normalize());
+    const replaceable = !existing && sameName.length === 1 ? sameName[0] : undefined;
+    return { card, existing, replaceable };
+}
 
 /** Other people's cards, before they become contacts. */
 export function createCards({ core, vault }) {
     function decode(block) {
         try {
             const card = core.decodeCard(block);
-            return { ...card, name: receivedName(card) };
+            refuseTwin(card, vault.document());
+            return { block, card: { ...card, name: receivedName(card) } };
         } catch (error) {
-            throw error.code === 'invalid_card' ? changedOnTheWay('card') : error;
+            return {
+                block,
+                error: error.code === 'invalid_card' ? changedOnTheWay('card') : error,
+            };
         }
     }
 
-    /** Each block as `{ block, card }` or `{ block, error }`, and each person once. */
+    /** The blocks as `cards`, each a `{ block, card }` and each person once, and as `errors`. */
     function decodeEach(blocks) {
-        const outcomes = new Map();
-        for (const block of blocks) {
-            try {
-                const card = decode(block);
-                if (!outcomes.has(card.fingerprint))
-                    outcomes.set(card.fingerprint, { block, card });
-            } catch (error) {
-                outcomes.set(block, { block, error });
-            }
+        const outcomes = withoutSpoiltQuotes(blocks.map(decode));
+        const cards = new Map();
+        for (const one of outcomes) {
+            if (one.card && !cards.has(one.card.fingerprint)) cards.set(one.card.fingerprint, one);
         }
-        return [...outcomes.values()];
+        return { cards: [...cards.values()], errors: outcomes.flatMap(({ error }) => error ?? []) };
     }
 
     const recordOf = (card, list) => withFingerprint(vault.document()[list], card.fingerprint);
 
+    /** Narrows a result of `unknownIn` to the people who are still unknown, decoding nothing. */
+    function stillUnknown({ cards: all, errors }) {
+        const cards = all.filter(
+            ({ card }) => !recordOf(card, 'identities') && !recordOf(card, 'contacts'),
+        );
+        return { cards, errors, text: cards.map(({ block }) => block).join('\n') };
+    }
+
+    const unknownIn = (text) => stillUnknown(decodeEach(blocksOfType(text, 'card')));
+
     return {
         /**
-         * The cards in `text` for the user to look at, as `{ offers, failures }`: each offer is
-         * `{ card, existing }`, and each failure an error. Beside a card with news, one's own and
+         * The cards in `text` for the user to look at, as `{ offers, failures }`: each offer is as
+         * `offerFor` gives it, and each failure an error. Beside a card with news, one's own and
          * unchanged ones are passed over. Throws if there is nothing to offer.
          */
         read(text) {
-            const { blocks, lost } = wantedBlocks(text, 'card');
-            const outcomes = decodeEach(blocks);
-            const failures = [...outcomes.flatMap(({ error }) => error ?? []), ...lost];
-            const others = outcomes
-                .filter(({ card }) => card && !recordOf(card, 'identities'))
-                .map(({ card }) => ({ card, existing: recordOf(card, 'contacts') }));
+            const { cards, errors: failures } = decodeEach(wantedBlocks(text, 'card'));
+            const others = cards
+                .filter(({ card }) => !recordOf(card, 'identities'))
+                .map(({ card }) => offerFor(card, vault.document().contacts));
             if (!others.length) throw failures[0] ?? new CodedError('own_card');
             const news = others.filter(({ card, existing }) => existing?.name !== card.name);
             return { offers: news.length ? news : others.slice(0, 1), failures };
         },
 
-        /** The cards in `text` that belong to nobody known, as a text of their own. */
-        newIn(text) {
-            const isKnown = (card) => recordOf(card, 'identities') ?? recordOf(card, 'contacts');
-            return decodeEach(blocksIn(text, 'card').blocks)
-                .filter(({ card }) => !card || !isKnown(card))
-                .map(({ block }) => block)
-                .join('\n');
-        },
+        /**
+         * The cards in `text` that belong to nobody known, as a `text` of their own, and the
+         * `errors` of those that cannot be imported.
+         */
+        unknownIn,
+        stillUnknown,
+        newIn: (text) => unknownIn(text).text,
     };
 }

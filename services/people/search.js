@@ -29,29 +29,48 @@ export function readingsOf(name) {
     return [fold(letters), fold(skeleton(letters))].map((text) => fold(skeleton(text)));
 }
 
-/** Someone else whose name looks the same. */
-export function namesakeOf({ name, fingerprint }, records) {
-    const wanted = readingsOf(name);
+// Records never change, and a restore compares hundreds of them with hundreds of others.
+const readingsByRecord = new WeakMap();
+
+function readingsOfRecord(record) {
+    if (!readingsByRecord.has(record)) readingsByRecord.set(record, readingsOf(record.name));
+    return readingsByRecord.get(record);
+}
+
+/** Someone among `records` whose name looks the same as this person's, and whose key differs. */
+export function namesakeOf(person, records) {
+    const wanted = readingsOfRecord(person);
     return records.find(
         (other) =>
-            other.fingerprint !== fingerprint &&
-            readingsOf(other.name).some((reading) => wanted.includes(reading)),
+            readingsOfRecord(other).some((reading) => wanted.includes(reading)) &&
+            other.fingerprint !== person.fingerprint,
     );
 }
 
-/** Returns a search over names and the start of fingerprints. */
+const wordsOf = (text) => fold(text).split(/\s+/).filter(Boolean);
+
+/**
+ * Returns a search over names and the start of fingerprints. It gives first the names that have
+ * the typed words, then those whose words begin with them, and then those that merely hold them.
+ */
 export function searchIn(records) {
     let names;
     return (query) => {
-        const words = fold(query).split(/\s+/).filter(Boolean);
-        if (!words.length) return records;
-        names ??= records.map((record) => fold(record.name));
-        const digits = words.join('');
-        return records.filter(
-            (record, index) =>
-                words.every((word) => names[index].includes(word)) ||
-                (digits.length >= 4 && record.fingerprint.startsWith(digits)),
-        );
+        const typed = wordsOf(query);
+        if (!typed.length) return records;
+        names ??= records.map((record) => wordsOf(record.name));
+        const matching = (fits) =>
+            records.filter((_, index) =>
+                typed.every((part) => names[index].some((word) => fits(word, part))),
+            );
+        const digits = typed.join('');
+        const found = new Set([
+            ...matching((word, part) => word === part),
+            ...matching((word, part) => word.startsWith(part)),
+            ...matching((word, part) => word.includes(part)),
+            ...records.filter((one) => digits.length >= 4 && one.fingerprint.startsWith(digits)),
+        ]);
+        return [...found];
     };
 }
 

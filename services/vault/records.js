@@ -1,13 +1,13 @@
 import { v4 as uuid } from 'uuid';
 import { visibleName } from '../names.js';
 
-/** Groups of 4 digits: 8 to compare, 8 more to show quietly. */
+/** A fingerprint's 16 groups of 4 digits. */
 export const fingerprintGroups = (fingerprint) => fingerprint.match(/.{4}/g);
 
 export const shortFingerprint = (fingerprint) =>
     `${fingerprint.slice(0, 4)} ${fingerprint.slice(4, 8)}`;
 
-/** The name to keep for keys that came from outside, where it may be nothing but hidden marks. */
+/** The name from a card or a backup, or the short fingerprint if nothing of that name would show. */
 export const receivedName = ({ name, fingerprint }) =>
     visibleName(name) || shortFingerprint(fingerprint);
 
@@ -24,12 +24,12 @@ export const withFingerprint = (records, fingerprint) =>
     records.find((record) => record.fingerprint === fingerprint);
 
 /** The record of another key that has the same short fingerprint, and so looks like this one. */
-export const twinOf = (fingerprint, records) =>
-    records.find(
-        (other) =>
-            other.fingerprint !== fingerprint &&
-            shortFingerprint(other.fingerprint) === shortFingerprint(fingerprint),
+export function twinOf(fingerprint, records) {
+    const start = fingerprint.slice(0, 8);
+    return records.find(
+        (other) => other.fingerprint.startsWith(start) && other.fingerprint !== fingerprint,
     );
+}
 
 export const withChanges = (records, id, changes) =>
     records.map((record) => (record.id === id ? { ...record, ...changes } : record));

@@ -63,7 +63,7 @@ test('the wrong file names itself', async () => {
     await refuses(() => offeredIn(app, 'DFBAK1...'), 'is_backup');
     await refuses(() => offeredIn(app, ''), 'empty_file');
     await refuses(() => offeredIn(app, 'Dear Ana'), 'invalid_card');
-    await refuses(() => offeredIn(app, `PK\x03\x04${bo.card}`, 'a.zip'), 'invalid_card');
+    await refuses(() => offeredIn(app, `PK\x03\x04${bo.card}`, 'a.zip'), 'other_than_card');
     assert.equal(app.disk.cache.size, 0);
 });
 
@@ -74,7 +74,7 @@ test('a picture is scanned, unless it is too large to decode', async () => {
 
     const huge = Buffer.from(PICTURE);
     [16, 20].forEach((at) => huge.writeUInt32BE(6000, at));
-    await refuses(() => offeredIn(app, huge, 'huge.png'), 'no_code');
+    await refuses(() => offeredIn(app, huge, 'huge.png'), 'too_large_to_scan');
     app.device.scanner.codesIn = async () => [];
     await refuses(() => offeredIn(app, PICTURE, 'cat.png'), 'no_code');
     assert.equal(app.disk.cache.size, 0);

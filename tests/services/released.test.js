@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { addFile, newDisk } from './memory_device.js';
 import { restore } from './vaults.js';
+import { messagesIn } from './texts.js';
 import { jobOf, person, unlocked } from './world.js';
 
 const SENDER = '88a8171e0468722c28be210a77d3d23927e5f9de344fc9c8c427e04df3ef1e56';
@@ -39,7 +40,7 @@ test('the container opens', async () => {
 });
 
 test('the message opens', async () => {
-    assert.deepEqual(await app.messages.open(`${fixture('message.txt')}`), [
+    assert.deepEqual(await messagesIn(app, `${fixture('message.txt')}`), [
         { text: 'Привіт 👋\nsecond line', ...FROM_CONTACT },
     ]);
 });
@@ -94,7 +95,7 @@ test('a version 2 vault keeps its records, sound and damaged, its settings and i
         preferences,
     );
     for (const version of [1, 2]) {
-        assert.deepEqual(await sealed.messages.open(`${fixture('message.txt', version)}`), [
+        assert.deepEqual(await messagesIn(sealed, `${fixture('message.txt', version)}`), [
             { text: 'Привіт 👋\nsecond line', ...FROM_CONTACT },
         ]);
     }

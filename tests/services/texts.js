@@ -50,3 +50,7 @@ export const LOSSES = {
 export function offerFile(app, content, name = 'saved.txt') {
     app.device.nextPick = [addFile(app.disk, name, content, { owned: true })];
 }
+
+/** The messages that `app` finds in `text`, without their blocks. */
+export const messagesIn = async (app, text) =>
+    (await app.messages.open(text)).messages.map(({ block, ...message }) => message);

@@ -50,7 +50,7 @@ test('a quoted message is given once, and the same words sent again are not a re
 
 test('each message has its own sender', async () => {
     const text = `${await chie.write(bo, 'one')}\n${await correspondent('X').write(bo, 'two')}`;
-    const [one, two] = await open(text, { contacts: [chie.keys] });
+    const [{ block, ...one }, two] = await open(text, { contacts: [chie.keys] });
     assert.deepEqual(one, {
         text: 'one',
         senderFingerprint: chie.keys.fingerprint,
@@ -85,7 +85,7 @@ test('a message whose start is lost is not passed over', async () => {
 });
 
 test('a text with no message, or too much, is refused with its own words', async () => {
-    await refuses(() => open('Paste the DFMSG1: text.'), 'not_encrypted');
+    await refuses(() => open('Paste the DFMSG1: text.'), 'no_message');
     await refuses(() => open(chie.card), 'is_card');
     await refuses(() => open('x'.repeat(MAX_ARMOR_LENGTH + 1)), 'text_too_long');
     const message = await chie.write(bo, 'hi');
@@ -156,5 +156,5 @@ test('a cut card beside a message is pointed out', async () => {
     const app = await person();
     const text = `${await bo.write(app, 'hello')}\n${bo.card.slice(0, 900)}`;
     await app.reading.open('screen', 'message', text);
-    assert.equal(app.reading.store.getState().screen.other.error.code, 'card_changed');
+    assert.equal(app.reading.store.getState().screen.other.errors[0].code, 'card_changed');
 });
