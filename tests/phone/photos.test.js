@@ -294,7 +294,7 @@ describe('saving', () => {
     test('a failure keeps the file for another try', async () => {
         const item = await makeItem('a.JPG', 'bytes', 'image/jpeg');
         phone.fail('savePhoto');
-        await expect(photos.save(item)).rejects.toMatchObject(coded('save_failed'));
+        await expect(photos.save(item)).rejects.toMatchObject(coded('photos_refused'));
         phone.setCapacity(6);
         await expect(photos.save(item)).rejects.toMatchObject(coded('disk_full'));
         expect(await readAll(item)).toBe('bytes');

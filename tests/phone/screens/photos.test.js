@@ -248,7 +248,7 @@ test('a refused save to Photos keeps the file', async () => {
     await decryptPicture();
     phone.fail('savePhoto');
     await user.tap('Save to Photos');
-    await user.sees(/Saving failed/);
+    await user.sees(/Use Save to Files/);
     await user.tap('Save to Photos');
     await user.until(() => expect(contents(phone.savedPhotos())).toEqual([['a.png', MARKER]]));
     expect(user.promptsOf('photosAdd').length).toBe(isIos ? 1 : 0);
