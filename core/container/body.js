@@ -1,7 +1,7 @@
 import { viewOf } from '../bytes.js';
 import { TAG_BYTES } from '../primitives.js';
 import { borrowExactly } from '../streams.js';
-import { PART } from './file_cipher.js';
+import { FLAG } from './file_cipher.js';
 import { CHUNK_BYTES, chunkCount } from './layout.js';
 
 /** The bytes that a chunk has beside its plaintext, as it is read and as it is written. */
@@ -10,7 +10,7 @@ export const OPENING = { extraIn: TAG_BYTES, extraOut: 0 };
 
 /**
  * Moves one item of `size` plaintext bytes from `offset` in the source to the output, a block at a
- * time, through `convert(part, index, from, to)`. `onBlock(bytes)` is told of each block's
+ * time, through `convert(flag, index, from, to)`. `onBlock(bytes)` is told of each block's
  * plaintext.
  */
 export async function moveBody(direction, { engine, output, checkpoint, onBlock }, body) {
@@ -30,7 +30,7 @@ export async function moveBody(direction, { engine, output, checkpoint, onBlock 
         );
         for (let at = 0; at < count; at += 1) {
             convert(
-                first + at === chunks - 1 ? PART.lastChunk : PART.chunk,
+                first + at === chunks - 1 ? FLAG.lastChunk : FLAG.chunk,
                 first + at,
                 viewOf(from, at * chunkIn, (at + 1) * chunkIn),
                 viewOf(to, at * chunkOut, (at + 1) * chunkOut),

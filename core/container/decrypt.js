@@ -27,8 +27,8 @@ async function openItems({ engine, cipher, digest, checkpoint }, { items, size }
         for (const [record, { meta, offset, position }] of items.entries()) {
             await checkpoint();
             sink = await sinkFor({ ...meta }, record);
-            function convert(part, index, sealed, plaintext) {
-                output.after(cipher.openInto(record, part, index, sealed, plaintext));
+            function convert(flag, index, sealed, plaintext) {
+                output.after(cipher.openInto(record, flag, index, sealed, plaintext));
                 output.after(digest.add(position + index, sealed));
             }
             const body = { source, offset, size: meta.size, convert };

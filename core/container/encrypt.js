@@ -6,7 +6,7 @@ import { MAX_FILE_BYTES, MAX_ITEMS, MAX_RECIPIENTS } from '../limits.js';
 import { HASH_BYTES, KEY_BYTES, NONCE_BYTES, TAG_BYTES } from '../primitives.js';
 import { assertEndsAt, statedSize } from '../streams.js';
 import { moveBody, SEALING } from './body.js';
-import { createFileCipher, PART } from './file_cipher.js';
+import { createFileCipher, FLAG } from './file_cipher.js';
 import { encodeHeader, encodePreamble } from './header.js';
 import {
     FRAME_LENGTH_BYTES,
@@ -44,20 +44,20 @@ async function distinctRecipients(recipients, checkpoint) {
 function createRecordWriter({ engine, cipher, output, recipientCount, checkpoint, onProgress }) {
     const digest = createDigest(engine, recipientCount);
     const fits = createSetRules();
-    let [record, pieces, done, total] = [0, 0, 0, 0];
+    let [record, fields, done, total] = [0, 0, 0, 0];
 
-    function sealPiece(part, index, plaintext, sealed) {
-        const position = pieces++;
-        const sealing = cipher.sealInto(record, part, index, plaintext, sealed);
+    function sealField(flag, index, plaintext, sealed) {
+        const position = fields++;
+        const sealing = cipher.sealInto(record, flag, index, plaintext, sealed);
         output.after(andThen(sealing, () => digest.add(position, sealed)));
     }
 
-    const writePiece = async (part, plaintext) =>
-        sealPiece(part, 0, plaintext, await output.reserve(plaintext.length + TAG_BYTES));
+    const writeField = async (flag, plaintext) =>
+        sealField(flag, 0, plaintext, await output.reserve(plaintext.length + TAG_BYTES));
 
     function writeFrame(type, next) {
         const length = toBigEndian(next.length + TAG_BYTES, FRAME_LENGTH_BYTES);
-        return writePiece(PART.frame, concatBytes(Uint8Array.of(type), length));
+        return writeField(FLAG.frame, concatBytes(Uint8Array.of(type), length));
     }
 
     function onBlock(length) {
@@ -77,8 +77,8 @@ function createRecordWriter({ engine, cipher, output, recipientCount, checkpoint
 
             const metaBytes = encodeMeta({ ...meta, size });
             await writeFrame(FRAME_TYPE.item, metaBytes);
-            await writePiece(PART.meta, metaBytes);
-            const body = { source, offset: 0, size, convert: sealPiece };
+            await writeField(FLAG.meta, metaBytes);
+            const body = { source, offset: 0, size, convert: sealField };
             await moveBody(SEALING, { engine, output, checkpoint, onBlock }, body);
             await assertEndsAt(source, size);
             record += 1;
@@ -99,7 +99,7 @@ function createRecordWriter({ engine, cipher, output, recipientCount, checkpoint
                 trailer.set(proofFor(position, bodyDigest), position * HASH_BYTES);
             }
             const sealed = await output.reserve(trailer.length + TAG_BYTES);
-            output.after(cipher.sealInto(record, PART.trailer, 0, trailer, sealed));
+            output.after(cipher.sealInto(record, FLAG.trailer, 0, trailer, sealed));
             await output.drain();
         },
     };

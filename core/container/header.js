@@ -48,10 +48,10 @@ export function encodeHeader({ preamble, entries, baseNonce }, fileKey) {
 
 /** The header of either version. Nothing in it is trusted before `verifyHeader`. */
 export async function readHeader(cursor) {
-    const parts = [];
+    const taken = [];
     async function take(length) {
-        parts.push(await cursor.take(length));
-        return parts[parts.length - 1];
+        taken.push(await cursor.take(length));
+        return taken[taken.length - 1];
     }
 
     const magic = await take(Math.min(CONTAINER_MAGIC.length, cursor.remaining()));
@@ -60,7 +60,7 @@ export async function readHeader(cursor) {
     if (version > VERSION) throw new CodedError('newer_version');
     assertIntact(version > 0);
     const sender = await take(FINGERPRINT_BYTES);
-    const preamble = concatBytes(...parts);
+    const preamble = concatBytes(...taken);
 
     const [count] = await take(1);
     assertIntact(count >= 1 && count <= MAX_RECIPIENTS);
@@ -72,7 +72,7 @@ export async function readHeader(cursor) {
     const baseNonce = await take(NONCE_BYTES);
     const sealedMeta =
         version === 1 ? await take(fromBigEndian(await take(META_LENGTH_BYTES))) : null;
-    const fields = concatBytes(...parts);
+    const fields = concatBytes(...taken);
     const mac = await cursor.take(HASH_BYTES);
     return { version, preamble, sender, entries, baseNonce, sealedMeta, fields, mac };
 }

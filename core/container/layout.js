@@ -1,4 +1,4 @@
-// The sizes of a container's parts, and of the whole.
+// The sizes of a container's fields, and of the whole.
 import { KEY_BYTES, HASH_BYTES, NONCE_BYTES, TAG_BYTES } from '../primitives.js';
 import { toUtf8 } from '../bytes.js';
 import { FINGERPRINT_BYTES, X25519_BYTES } from '../keys/public_keys.js';

@@ -6,7 +6,7 @@ import { receivingProofKey, sendingProofKey } from '../keys/key_set.js';
 import { authenticate, HASH_BYTES } from '../primitives.js';
 
 /**
- * The hash of the hashes of a container's sealed pieces. `add(position, sealed)` takes them in any
+ * The hash of the hashes of a container's sealed fields. `add(position, sealed)` takes them in any
  * order, and may return a promise, which must settle before `finish()`.
  */
 export function createDigest(engine, recipientCount) {

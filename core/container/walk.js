@@ -4,7 +4,7 @@ import { assertIntact } from '../errors.js';
 import { MAX_FILE_BYTES, MAX_ITEMS } from '../limits.js';
 import { HASH_BYTES } from '../primitives.js';
 import { borrowExactly } from '../streams.js';
-import { PART } from './file_cipher.js';
+import { FLAG } from './file_cipher.js';
 import {
     bodyLength,
     CHUNK_BYTES,
@@ -59,7 +59,7 @@ export async function walk({ cursor, header, cipher, digest, checkpoint, withSet
 
     async function passItem(sealedMeta) {
         assertIntact(sealedMeta.length <= MAX_SEALED_META_BYTES && items.length < MAX_ITEMS);
-        const metaBytes = await cipher.open(items.length, PART.meta, sealedMeta);
+        const metaBytes = await cipher.open(items.length, FLAG.meta, sealedMeta);
         const meta = decodeMeta(metaBytes, withSets && header.version > 1);
         size += meta.size;
         assertIntact(size <= MAX_FILE_BYTES && fits(meta));
@@ -68,7 +68,7 @@ export async function walk({ cursor, header, cipher, digest, checkpoint, withSet
         position += chunkCount(meta.size);
     }
 
-    async function takePiece(length) {
+    async function takeField(length) {
         const sealed = await cursor.take(length);
         await digest.add(position++, sealed);
         return sealed;
@@ -80,19 +80,19 @@ export async function walk({ cursor, header, cipher, digest, checkpoint, withSet
             await checkpoint();
             const frame = await cipher.open(
                 items.length,
-                PART.frame,
-                await takePiece(SEALED_FRAME_BYTES),
+                FLAG.frame,
+                await takeField(SEALED_FRAME_BYTES),
             );
             const [type, length] = [frame[0], fromBigEndian(frame.subarray(1))];
             if (type === FRAME_TYPE.trailer) return length;
             assertIntact(type === FRAME_TYPE.item);
-            await passItem(await takePiece(length));
+            await passItem(await takeField(length));
         }
     }
 
     async function openTrailer(record, length) {
         assertIntact(length >= shortestTrailer && length <= shortestTrailer + MAX_PADDING_BYTES);
-        const trailer = await cipher.open(record, PART.trailer, await cursor.take(length));
+        const trailer = await cipher.open(record, FLAG.trailer, await cursor.take(length));
         // A megabyte of padding is too long to look through in one stretch on Hermes.
         for (let at = HASH_BYTES * recipientCount; at < trailer.length; at += CHUNK_BYTES) {
             await checkpoint();
