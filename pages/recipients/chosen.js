@@ -91,14 +91,14 @@ function Caution({ icon, message, remedy, onPress }) {
 
 /** Names the contacts that were added after a ticked one of the same name, whose key may be old. */
 function NewerNamesakes({ recipients }) {
-    const { t } = useWords();
+    const { t, line } = useWords();
     const { newerOf } = useNamesakes();
     const nameOf = useDistinctName();
     const newer = [...new Set(recipients.map(newerOf))].filter(Boolean);
     if (!newer.length) return null;
     return (
         <Note icon="alert-outline" tone="error">
-            {t('recipients.newerNamesake', { names: newer.map(nameOf).join(', ') })}
+            {t('recipients.newerNamesake', { names: line(newer.map(nameOf)) })}
         </Note>
     );
 }

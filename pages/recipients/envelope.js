@@ -10,10 +10,10 @@ import { shortFingerprint } from '../../services/vault/records.js';
 import useAudience from './use_audience';
 
 function SenderRow({ sender, onChange }) {
-    const { t } = useWords();
+    const { t, line } = useWords();
     const options = useVault('identities').map(({ id, name, fingerprint }) => ({
         value: id,
-        label: `${name} · ${shortFingerprint(fingerprint)}`,
+        label: line([name, shortFingerprint(fingerprint)], ' · '),
     }));
     return (
         <ChoiceRow

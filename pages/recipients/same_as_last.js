@@ -10,7 +10,7 @@ import useDistinctName from './use_distinct_name';
 
 /** Offers last time's people. It shows what a tap will choose, and how that differs from last time. */
 export default function SameAsLast({ owner }) {
-    const { t } = useWords();
+    const { t, line } = useWords();
     const current = useStore(owner.store, (state) => state.audience);
     const last = useVault('preferences').lastAudience ?? NOBODY;
     const identities = useVault('identities');
@@ -22,7 +22,7 @@ export default function SameAsLast({ owner }) {
     if (!recipients.length) return null;
 
     const title = t('recipients.sameAsLast');
-    const names = recipients.map(nameOf).join(', ');
+    const names = line(recipients.map(nameOf));
     // The vault forgets a sender who is deleted, and the default identity then takes their place.
     const isSenderReplaced = !offered.senderId;
     const namesSender = sender && (identities.length > 1 || isSenderReplaced);

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useVault } from '../../components/hooks/app_context';
+import { useVault, useWords } from '../../components/hooks/app_context';
 import { createNamesakes } from '../../services/people/namesakes.js';
 
 export function useNamesakes() {
@@ -10,6 +10,7 @@ export function useNamesakes() {
 
 /** Returns `(person) => text`: the name, with the fingerprint's start if someone else has it too. */
 export default function useDistinctName() {
+    const { line } = useWords();
     const { tagOf } = useNamesakes();
-    return (person) => [person.name, tagOf(person)].filter(Boolean).join(' · ');
+    return (person) => line([person.name, tagOf(person)].filter(Boolean), ' · ');
 }

@@ -185,7 +185,7 @@ test('a message keeps its chosen sender, and waits for another once that is dele
     await user.tap('Continue');
     await user.sees(SENDER_DELETED);
     await user.tap('Encrypt');
-    await user.until(() => expect(screen.getByRole('alert')).toHaveTextContent(SENDER_DELETED));
+    await user.until(() => expect(screen.getAllByText(SENDER_DELETED)).toHaveLength(2));
     await chooseSender(ana);
     expect(screen.queryByText(SENDER_DELETED)).toBeNull();
     await user.tap('Encrypt');
