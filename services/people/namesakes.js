@@ -1,12 +1,37 @@
 import { fingerprintGroups } from '../vault/records.js';
-import { namesakeOf } from './search.js';
+import { readingsOf } from './search.js';
 
 const SHORT_GROUPS = 2;
 
+// Kept for as long as each record, because several components ask about the same contacts.
+const knownReadings = new WeakMap();
+
+function readingsFor(person) {
+    if (!knownReadings.has(person)) knownReadings.set(person, readingsOf(person.name));
+    return knownReadings.get(person);
+}
+
+function groupedByReading(people) {
+    const groups = new Map();
+    for (const person of people) {
+        for (const reading of readingsFor(person)) {
+            if (!groups.has(reading)) groups.set(reading, new Set());
+            groups.get(reading).add(person);
+        }
+    }
+    return groups;
+}
+
 /** Tells apart the people in the vault whose names look the same. */
 export function createNamesakes({ identities, contacts }) {
-    const everyone = [...identities, ...contacts];
-    const namesakesOf = (person) => everyone.filter((other) => namesakeOf(person, [other]));
+    let byReading;
+
+    function namesakesOf(person) {
+        byReading ??= groupedByReading([...identities, ...contacts]);
+        return readingsFor(person)
+            .flatMap((reading) => [...(byReading.get(reading) ?? [])])
+            .filter(({ fingerprint }) => fingerprint !== person.fingerprint);
+    }
 
     return {
         /**
@@ -30,11 +55,8 @@ export function createNamesakes({ identities, contacts }) {
         newerOf(contact) {
             const place = contacts.indexOf(contact);
             if (place < 0) return undefined;
-            const others = namesakesOf(contact);
-            return contacts
-                .slice(place + 1)
-                .filter((other) => others.includes(other))
-                .pop();
+            const newest = Math.max(...namesakesOf(contact).map((one) => contacts.indexOf(one)));
+            return newest > place ? contacts[newest] : undefined;
         },
     };
 }
