@@ -3,10 +3,11 @@ import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { deleteIfPresent, unusableItem } from '../files/areas';
-import { copyWhole, requireSize } from '../files/copies';
+import { copyWhole, providedFile, requireSize } from '../files/copies';
 import { quietly } from '../failure';
 import { extensionOf, typeOf } from '../../core/file_types.js';
 import { nameFor } from '../files/file_types';
+import { withLocationWarning } from '../photos/location';
 import { adoptCopy, appleInbox, incomingItem, pathInAppleHome } from './handover';
 import { displayName, isForeignProvider, statedSizes } from './providers';
 
@@ -41,14 +42,21 @@ async function describe(uri, mime) {
     return { name: nameFor(name, mime), mime: mime ?? null };
 }
 
-/** The item for a file that lies outside the app. A stream must have `sizeOf(uri)` bytes, if any. */
-export async function copiedItem(uri, sentType, sizeOf) {
+/** If the provider states no size, this reads its stream once more, and holds up the screen. */
+const providedSize = (uri) => quietly(() => providedFile(uri)?.size);
+
+/**
+ * Copies a file that lies outside the app into an item. A stream can end early with no error, so
+ * its copy is checked against `sizeOf(uri)`, where that is known.
+ */
+export async function copiedItem(uri, sentType, sizeOf = providedSize) {
     if (!isForeign(uri)) return unusableItem(await describe(uri, sentType), 'source_unreadable');
     const described = await describe(uri, sentType ?? (await quietly(() => new File(uri).type)));
     const name = (Platform.OS === 'android' && (await displayName(uri))) || described.name;
-    return incomingItem({ ...described, name }, async (target) => {
-        if (await copyWhole(uri, target)) requireSize(target, await sizeOf?.(uri));
+    const item = await incomingItem({ ...described, name }, async (target) => {
+        if (await copyWhole(uri, target)) requireSize(target, await sizeOf(uri));
     });
+    return withLocationWarning(item, uri);
 }
 
 /** Empties iOS's inbox into items. */

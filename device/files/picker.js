@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { failingAs } from '../failure';
 import { typeOf } from '../../core/file_types.js';
 import { adoptCopy, duringHandover, pathInAppleHome } from '../arrivals/handover';
+import { askForLocation, withLocationWarning } from '../photos/location';
 
 /** iOS hands over a copy inside the app's container; Android, the original's content:// URI. */
 function pickedItem({ uri, name, mimeType, size, lastModified: modified }) {
@@ -18,7 +19,10 @@ async function pickDocuments(multiple) {
     const { canceled, assets } = await getDocumentAsync(options);
     const items = [];
     for (const asset of canceled ? [] : assets) items.push(await pickedItem(asset));
-    return items;
+    // A single pick is for a card or a backup, whose location does not matter.
+    if (!multiple) return items;
+    await askForLocation(items);
+    return Promise.all(items.map((item) => withLocationWarning(item, item.uri)));
 }
 
 export default {

@@ -226,6 +226,14 @@ describe('while running', () => {
             expect(await outcomes()).toEqual([['disk_full']]);
         });
 
+        test('an opened stream is refused if it is shorter than its provider says', async () => {
+            for (const [index, reportedSize] of [99, 4, null].entries()) {
+                const uri = `content://mail/${index}`;
+                phone.openIn(document('a', { streamed: true, reportedSize, uri }));
+            }
+            expect(await outcomes()).toEqual([['source_unreadable'], ['in 1'], ['in 1']]);
+        });
+
         test('a stream is copied once, and refused if it is cut short', async () => {
             const streams = [99, 4, null].map((reportedSize, index) =>
                 document('a', { streamed: true, reportedSize, uri: `content://mail/${index}` }),

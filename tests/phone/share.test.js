@@ -171,22 +171,60 @@ describe('saving to files', () => {
             ]);
         });
 
-        test.each(['refuses', 'truncates'])(
-            'a folder that %s appends takes one stream',
-            async (way) => {
-                const sizes = [LARGE, 18 * MIB];
-                const items = await Promise.all(
-                    sizes.map((size) => makeItem('a', Buffer.alloc(size))),
-                );
+        describe('a large file, in a folder that cannot append', () => {
+            const large = () => makeItem('a.dfx', Buffer.alloc(LARGE));
+            const sizes = () => phone.saved().map(({ name, bytes }) => [name, bytes.length]);
+
+            async function deliveries(items) {
+                const reported = [];
+                await share.saveToFiles(items, (_, delivery) => reported.push(delivery));
+                return reported;
+            }
+
+            beforeEach(() => phone.setCloudFolder('refuses'));
+
+            test.each(['refuses', 'truncates'])('goes as one stream if it %s', async (way) => {
+                const file = await large();
+                const items = ['a.dfx', 'b.dfx', 'b.dfx'].map((name) => ({ ...file, name }));
+                phone.addSaved({ name: 'a.dfx', bytes: 'theirs' });
                 phone.setCloudFolder(way);
-                const { saved, code } = await save(items);
-                expect([saved.map(({ size }) => size), code]).toEqual([
-                    [18 * MIB],
-                    'folder_refused',
+                expect(await deliveries(items)).toEqual(['sent', 'sent', 'sent']);
+                expect(sizes()).toEqual([
+                    ['a.dfx', 6],
+                    ['a (1).dfx', LARGE],
+                    ['b.dfx', LARGE],
+                    ['b (1).dfx', LARGE],
                 ]);
-                expect(phone.saved().map(({ bytes }) => bytes.length)).toEqual([18 * MIB]);
-            },
-        );
+                expect(await files.list('plain')).toMatchObject([{ name: 'a.dfx' }]);
+            });
+
+            test.each([
+                ['fails', () => phone.fail('saveStream')],
+                ['is cut short', () => phone.setCloudFolder('cuts')],
+            ])('leaves nothing if the stream %s', async (_, spoil) => {
+                spoil();
+                expect(await save([await large()])).toEqual({ saved: [], code: 'folder_refused' });
+                expect(sizes()).toEqual([]);
+            });
+
+            test("never has another's new file deleted in its place", async () => {
+                const land = phone.hold('copy');
+                const saving = save([await large()]);
+                while (!phone.calls.includes('delete')) await settle();
+                await settle();
+                phone.addSaved({ name: 'synced', bytes: 'theirs' });
+                phone.fail('saveCreate');
+                land();
+                expect((await saving).code).toBe('folder_refused');
+                expect(sizes()).toEqual([['synced', 6]]);
+            });
+
+            test('is unconfirmed if the folder renames it, so that it cannot be checked', async () => {
+                phone.addSaved({ name: 'A.DFX', bytes: 'theirs' });
+                expect(await deliveries([await large()])).toEqual(['unconfirmed']);
+                expect(sizes().map(([, size]) => size)).toEqual([6, LARGE]);
+            });
+        });
 
         test.each([
             ['saveCreate', 'folder_refused'],

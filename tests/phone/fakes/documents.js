@@ -3,7 +3,16 @@ import { posix } from 'node:path';
 import types from 'mime';
 
 import { HOME, placeFile, requireShortName, systemUriOf, toBytes } from './disk';
-import { answerTo, APP_ID, isIos, nativeError, nextId, sheet, state } from './state';
+import {
+    answerTo,
+    APP_ID,
+    isIos,
+    maySeeLocation,
+    nativeError,
+    nextId,
+    sheet,
+    state,
+} from './state';
 
 export const BINARY = 'application/octet-stream';
 export const LOCAL_STORAGE = 'com.android.externalstorage.documents';
@@ -40,6 +49,14 @@ export function readDocument(uri) {
     const document = state.documents.get(uri);
     if (!document || document.unreadable) throw nativeError(`No content provider: ${uri}`);
     return document;
+}
+
+/** Without the permission, and always from its photo picker, Android zeroes the GPS tags. */
+export function servedBytes({ bytes, gps, uri }) {
+    const isAllowed = maySeeLocation() && !uri?.startsWith('content://media/picker');
+    if (!gps || state.androidApi < 29 || isAllowed) return bytes;
+    const start = Buffer.from(bytes).indexOf(gps);
+    return bytes.slice().fill(0, start, start + gps.length);
 }
 
 export const savedDocuments = () => [...state.documents.values()].filter(({ saved }) => saved);

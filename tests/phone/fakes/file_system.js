@@ -3,12 +3,23 @@ import { posix } from 'node:path';
 import types from 'mime';
 
 import * as disk from './disk';
-import { GRANTED_TREE, LOCAL_STORAGE, readDocument, reportedSize, saveDocument } from './documents';
+import {
+    GRANTED_TREE,
+    LOCAL_STORAGE,
+    readDocument,
+    reportedSize,
+    savedDocuments,
+    saveDocument,
+    servedBytes,
+} from './documents';
 import { copyAssetTo } from './library';
 import { answerTo, asyncCall, call, isIos, nativeError, sheet, state } from './state';
 
 const isContent = (uri) => uri.startsWith('content:');
 const isDocument = (uri) => isContent(uri) && uri.includes('/document/');
+
+const alreadyExists = () =>
+    nativeError('Destination already exists', 'ERR_DESTINATION_ALREADY_EXISTS');
 
 function storedFile(uri) {
     const file = state.files.get(disk.pathOf(uri));
@@ -19,10 +30,19 @@ function storedFile(uri) {
 function freeTarget({ uri }) {
     const path = disk.pathOf(uri);
     disk.requireParent(path);
-    if (state.files.has(path) || state.folders.has(path)) {
-        throw nativeError('Destination already exists', 'ERR_DESTINATION_ALREADY_EXISTS');
-    }
+    if (state.files.has(path) || state.folders.has(path)) throw alreadyExists();
     return path;
+}
+
+/** Keeps the file's name, refuses that exact name if it is taken, and tells nothing of the copy. */
+function copyIntoFolder({ uri, type }) {
+    const name = posix.basename(disk.pathOf(uri));
+    if (savedDocuments().some((document) => document.name === name)) throw alreadyExists();
+    const { bytes } = storedFile(uri);
+    call('saveCreate');
+    const document = saveDocument(name, type ?? '*/*', bytes.subarray(0, 1));
+    call('saveStream');
+    document.bytes = state.cloudFolder === 'cuts' ? document.bytes : bytes;
 }
 
 class Handle {
@@ -121,7 +141,7 @@ class FileSystemFile extends Entry {
             const document = readDocument(this.uri);
             if (append && state.cloudFolder === 'refuses')
                 throw nativeError('Unsupported mode: wa');
-            const kept = append && state.cloudFolder !== 'truncates' ? [document.bytes] : [];
+            const kept = append && !state.cloudFolder ? [document.bytes] : [];
             document.bytes = disk.toBytes(Buffer.concat([...kept, bytes]));
             if (document.bytes.length > disk.freeBytes()) throw disk.diskFull();
             return;
@@ -145,8 +165,12 @@ class FileSystemFile extends Entry {
     /** A failure leaves a partial target, and a streamed document copies as empty. */
     async copy(target) {
         await asyncCall('copy');
+        if (isContent(target.uri)) return copyIntoFolder(this);
         const source = isContent(this.uri) ? readDocument(this.uri) : storedFile(this.uri);
-        disk.writeFile(freeTarget(target), source.streamed ? new Uint8Array() : source.bytes);
+        return disk.writeFile(
+            freeTarget(target),
+            source.streamed ? new Uint8Array() : servedBytes(source),
+        );
     }
 
     async move(target) {
@@ -181,6 +205,8 @@ class FileSystemDirectory extends Entry {
     }
 
     listAsRecords() {
+        if (isContent(this.uri))
+            return savedDocuments().map(({ uri }) => ({ isDirectory: false, uri }));
         if (!this.exists) throw nativeError('No such directory');
         return disk.childrenOf(disk.pathOf(this.uri)).map((path) => ({
             isDirectory: state.folders.has(path),
@@ -213,7 +239,7 @@ export const legacyFileSystem = {
         if (from.startsWith('ph://')) return copyAssetTo(from, disk.pathOf(to));
         if (!isIos) state.stalls.push('queue');
         const source = isContent(from) ? readDocument(from) : storedFile(from);
-        return disk.writeFile(disk.pathOf(to), source.bytes);
+        return disk.writeFile(disk.pathOf(to), servedBytes(source));
     },
 
     async getFreeDiskStorageAsync() {

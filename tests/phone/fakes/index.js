@@ -8,7 +8,8 @@
  *     phone.answer('pick', [phone.addDocument({ name: 'a.txt', bytes: 'hello' })]);
  *
  * Content (`bytes` is a string or bytes)
- *   addDocument({ name, bytes, mime?, streamed?, reportedSize?, unreadable?, local? })
+ *   addDocument({ name, bytes, mime?, streamed?, reportedSize?, unreadable?, local?, gps? })
+ *                                  `gps` is the stretch of `bytes` that holds a location
  *   addAsset({ name, bytes, album?, seconds?, time?, live?, inCloud?, edited?, selected?,
  *              pathClosed? })
  *   edit(document | asset, bytes)  the original changes
@@ -28,22 +29,25 @@
  *   recreateActivity()             Android replaces the activity under a running app
  *
  * Conditions
- *   setPermission('photos' | 'photosAdd' | 'camera', level)   setCapacity(bytes for the app)
+ *   setPermission('photos' | 'photosAdd' | 'mediaLocation' | 'camera', level)
+ *   setCapacity(bytes for the app)
  *   setBiometrics(enrolled)   invalidateKeystore()   setLanguages(tags)   setAndroidApi(level)
  *   setCloudFolder('refuses' | 'truncates')   what the folder saved into does with an append
+ *   setCloudFolder('cuts')                    it truncates, and also cuts a long stream short
  *   fail(call, { skip?, error? })  the call throws once, after `skip` good ones
  *   hold(call)                     the next such call waits for the function that this returns
  *   Calls that can be held: pick folder share permission selection biometric copy move resolve name
  *   query savePhoto freeSpace storageRead storageWrite keystoreGet keystoreSet keystoreDelete
  *   clip paste protect keepAwake isInCloud subtypes assetUri extractMotion.
- *   Synchronous: create open read write delete saveCreate saveWrite.
+ *   Synchronous: create open read write delete saveCreate saveWrite saveStream.
  *
  * What happened
  *   appFiles()     [{ path, bytes }]: the app's container and, on iOS, its app group
  *   appHolds(text) whether the text is anywhere in those files or in AsyncStorage
  *   saved()  savedPhotos()         [{ name, bytes }] in the user's folder; added to the library
  *   shared         [{ files: [{ name, bytes, mime? }], title } | { text, title }]
- *   prompts        [{ kind, text? }]: biometric photos photosAdd camera share folder settings
+ *   prompts        [{ kind, text? }]: biometric photos photosAdd mediaLocation camera share folder
+ *                  settings
  *   requests       network use; calls: every native call, in order
  *   storage, secrets (Maps)   clipboard (settable)   screen { captureBlocked, blurred, awake }
  *   stalls         a whole file read on Android's one 'queue' for modules, or in the 'script'

@@ -36,6 +36,9 @@ const MODULES = {
     '@react-native-async-storage/async-storage': asDefault(system.asyncStorage),
     'react-native-share': asDefault(multiShare),
     'react-native/Libraries/AppState/AppState': asDefault(system.appState),
+    'react-native/Libraries/PermissionsAndroid/PermissionsAndroid': asDefault(
+        system.permissionsAndroid,
+    ),
     'react-native/Libraries/Share/Share': asDefault(textShare),
     'react-native/Libraries/Vibration/Vibration': asDefault(system.vibration),
 };

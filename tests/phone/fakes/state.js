@@ -33,7 +33,12 @@ export function resetState() {
         documents: new Map(),
         assets: [],
         payloads: [],
-        permissions: { photos: 'undetermined', photosAdd: 'undetermined', camera: 'undetermined' },
+        permissions: {
+            photos: 'undetermined',
+            photosAdd: 'undetermined',
+            mediaLocation: 'undetermined',
+            camera: 'undetermined',
+        },
         biometrics: true,
         secrets: new Map(),
         storage: new Map(),
@@ -111,3 +116,8 @@ export async function permissionDialog(kind) {
     await systemScreen('permission', isIos ? 'inactive' : 'background');
     return answerTo('permission', 'full');
 }
+
+/** Android grants this with the photo library, or by itself. */
+export const maySeeLocation = () =>
+    state.permissions.mediaLocation === 'full' ||
+    ['full', 'limited'].includes(state.permissions.photos);

@@ -2,7 +2,17 @@
 import { createHash, randomFillSync, randomUUID } from 'node:crypto';
 
 import { freeBytes } from './disk';
-import { answerTo, asyncCall, isIos, listen, nativeError, state, systemScreen } from './state';
+import {
+    answerTo,
+    asyncCall,
+    isIos,
+    listen,
+    maySeeLocation,
+    nativeError,
+    permissionDialog,
+    state,
+    systemScreen,
+} from './state';
 
 const ANDROID_ROW_BYTES = 2 * 1024 * 1024;
 const STORAGE_FULL = isIos
@@ -133,6 +143,21 @@ async function setAwake(awake) {
 export const keepAwake = {
     activateKeepAwakeAsync: () => setAwake(true),
     deactivateKeepAwake: () => setAwake(false),
+};
+
+const MEDIA_LOCATION = 'android.permission.ACCESS_MEDIA_LOCATION';
+
+/** Knows one permission. Android refuses one that is newer than itself. */
+export const permissionsAndroid = {
+    PERMISSIONS: { ACCESS_MEDIA_LOCATION: MEDIA_LOCATION },
+    check: async (name) => name === MEDIA_LOCATION && state.androidApi >= 29 && maySeeLocation(),
+
+    async request(name) {
+        if (isIos || name !== MEDIA_LOCATION) throw nativeError('Unknown permission');
+        if (!maySeeLocation())
+            state.permissions.mediaLocation = await permissionDialog('mediaLocation');
+        return maySeeLocation() ? 'granted' : 'denied';
+    },
 };
 
 export const vibration = { vibrate: () => (state.vibrations += 1), cancel() {} };
