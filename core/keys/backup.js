@@ -50,9 +50,18 @@ async function eachContact(contacts, convert, checkpoint) {
     return converted;
 }
 
+/**
+ * cbor-x drops a buffer that it outgrows without zeroing it. So the secret keys are encoded without
+ * the contacts, which then take the place of the last byte: an empty list.
+ */
 function encodeContent({ name, kemSecret, x25519Secret, kemPublic, x25519Public }, contacts) {
-    const publicKeys = { kem: kemPublic, x25519: x25519Public };
-    return encodeCbor({ name: wellFormed(name), kemSecret, x25519Secret, ...publicKeys, contacts });
+    const keys = { kemSecret, x25519Secret, kem: kemPublic, x25519: x25519Public };
+    const head = encodeCbor({ name: wellFormed(name), ...keys, contacts: [] });
+    try {
+        return concatBytes(head.subarray(0, -1), encodeCbor(contacts));
+    } finally {
+        clean(head);
+    }
 }
 
 async function decodeContent({ engine, pacer }, bytes) {

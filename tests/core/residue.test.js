@@ -134,6 +134,17 @@ test("no secret is left in the buffer that cbor-x's encoders share", () => {
     assert.deepEqual(found(OWN_SECRETS, [before, sharedBuffer()]), []);
 });
 
+test('no secret is left in a buffer that cbor-x outgrew while it encoded a backup', async () => {
+    const encoder = new Encoder();
+    encoder.useBuffer(Buffer.allocUnsafeSlow(8192).fill(0));
+    const outgrown = encoder.encode(0);
+    const contacts = Array(10).fill({ ...chie, name: 'Chie' });
+    await createCore(quickEngine).exportBackup({ ...keysOf('bo'), name: 'Bo', contacts }, PASSWORD);
+    const current = encoder.encode(0);
+    assert.notEqual(current.buffer, outgrown.buffer);
+    assert.deepEqual(found(OWN_SECRETS, [outgrown, current]), []);
+});
+
 test('no secret is left in what node:crypto was given or gave back', async () => {
     const arrays = [];
     const kept = (bytes) => (arrays[arrays.length] = bytes);
