@@ -1,32 +1,26 @@
-import { useMemo } from 'react';
+import { useDeferredValue } from 'react';
 import { PixelRatio, View, useWindowDimensions } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import QRCode from 'react-native-qrcode-svg';
 import { useWords } from '../../components/hooks/app_context';
-import { cardCode } from '../../services/people/card_code.js';
 
 const MAX_WIDTH = 560;
-const QUIET_MODULES = 4;
+
+// Scanners need a margin of four modules. They are widest in the shortest card's code, of 137.
+const QUIET_FRACTION = 4 / 137;
 
 /** A card is a dense code, so it takes the screen's whole width, black on white in either theme. */
 export default function CardCode({ card }) {
     const { t } = useWords();
     const width = PixelRatio.roundToNearestPixel(Math.min(useWindowDimensions().width, MAX_WIDTH));
-    const { size, path } = useMemo(() => cardCode(card), [card]);
-    const side = size + 2 * QUIET_MODULES;
+    // Making the code stalls a phone for a moment, so the screen is drawn without it first.
+    const drawn = useDeferredValue(card, null);
     return (
-        <View
-            accessible
-            role="img"
-            aria-label={t('identities.qr')}
-            className="-mx-4 self-center bg-onFill"
-        >
-            <Svg
-                width={width}
-                height={width}
-                viewBox={`${-QUIET_MODULES} ${-QUIET_MODULES} ${side} ${side}`}
-            >
-                <Path d={path} fill="none" stroke="black" strokeWidth={1} />
-            </Svg>
+        <View className="-mx-4 self-center bg-onFill" style={{ width, height: width }}>
+            {drawn && (
+                <View accessible role="img" aria-label={t('identities.qr')}>
+                    <QRCode value={drawn} ecl="L" size={width} quietZone={width * QUIET_FRACTION} />
+                </View>
+            )}
         </View>
     );
 }
