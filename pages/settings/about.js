@@ -11,6 +11,9 @@ const ALGORITHMS = {
     password: 'scrypt (N = 2¹⁷, r = 8, p = 1)',
 };
 
+/** docs/privacy.md has the same text. */
+const PRIVACY_POLICY = ['about.noCollection', 'about.onDevice', 'about.permissions'];
+
 const ENGINES = { node: 'react-native-quick-crypto', webcrypto: 'WebCrypto', noble: 'noble' };
 
 function Fact({ label, value }) {
@@ -32,6 +35,11 @@ export default function About() {
             <Section title={t('home.title')}>
                 <Label>{t('about.summary')}</Label>
                 <Fact label={t('about.version')} value={about.version} />
+            </Section>
+            <Section title={t('about.privacy')}>
+                {PRIVACY_POLICY.map((key) => (
+                    <Label key={key}>{t(key)}</Label>
+                ))}
             </Section>
             <Section title={t('about.algorithms')}>
                 {Object.entries(ALGORITHMS).map(([key, value]) => (
