@@ -10,7 +10,7 @@ import Cover from './components/layout/cover';
 import device from './device';
 import { languageFor, wordsIn } from './locales';
 import Lock from './pages/lock/lock';
-import OutcomeDialog from './pages/lock/outcome_dialog';
+import Notices from './pages/lock/notices';
 import Navigator from './pages/navigator';
 import Trouble from './pages/welcome/trouble';
 import Welcome from './pages/welcome/welcome';
@@ -52,7 +52,7 @@ function Launched() {
             )}
             {status === 'empty' && <Welcome />}
             {status === 'ready' && (unlocked ? <Navigator /> : <Lock />)}
-            {unlocked && <OutcomeDialog />}
+            {unlocked && <Notices />}
             <Cover />
         </Frame>
     );

@@ -1,8 +1,9 @@
 import { useRef } from 'react';
+import { PASSWORD_FLAWS } from '../../services/vault/passwords.js';
 import { useWords } from '../hooks/app_context';
 import Field from './field';
 
-export const NEW_PASSWORD_ERRORS = ['password_too_short', 'passwords_differ'];
+export const NEW_PASSWORD_ERRORS = [...PASSWORD_FLAWS, 'passwords_differ'];
 export const NO_PASSWORD = { password: '', confirmation: '' };
 
 /** A new password, typed twice. `entry` is `{ password, confirmation }`. */
@@ -23,7 +24,7 @@ export default function NewPasswordFields({ label, entry, onChange, action, onSu
                 hint={t('password.rule')}
                 value={entry.password}
                 onChangeText={typeInto('password')}
-                error={action.errorIn(['password_too_short'])}
+                error={action.errorIn(PASSWORD_FLAWS)}
                 returnKeyType="next"
                 onSubmitEditing={() => second.current.focus()}
             />

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import Segments from '../../components/controls/segments';
@@ -13,16 +13,19 @@ export default function AddIdentity({ navigation }) {
     const { t } = useWords();
     const hasNone = useVault('identities').length === 0;
     const isRestoring = useStore(restoring.store, (state) => state.underWay);
-    const mode = isRestoring ? 'restore' : 'create';
+    // A restore that ends does not change the mode, or Create would show as the screen slides away.
+    const [mode, setMode] = useState('create');
+    if (isRestoring && mode !== 'restore') setMode('restore');
     const Form = FORMS[mode];
 
-    // Leaving ends the step. A lock, which also unmounts the screen, does not.
+    // Leaving the screen ends the restore. A lock, which also unmounts the screen, does not.
     useEffect(() => navigation.addListener('beforeRemove', restoring.end), [navigation, restoring]);
 
     function change(chosen) {
         if (chosen === mode) return;
         if (chosen === 'restore') restoring.begin();
         else restoring.end();
+        setMode(chosen);
     }
 
     return (

@@ -11,9 +11,8 @@ import Page from '../../components/layout/page';
 import PasswordForm from '../../components/controls/password_form';
 import useAction from '../../components/hooks/use_action';
 import useLeaveGuard from '../../components/hooks/use_leave_guard';
-import { backupNameOf } from '../../services/people/backups.js';
 
-function MadeBackup({ navigation, identity, delivery, onLeave }) {
+function MadeBackup({ navigation, made: { fileName, delivery }, onLeave }) {
     const { backups } = useApp();
     const { t } = useWords();
     const action = useAction();
@@ -31,9 +30,7 @@ function MadeBackup({ navigation, identity, delivery, onLeave }) {
         >
             <EmptyState
                 icon={isKept ? 'check-circle-outline' : 'file-key-outline'}
-                message={t(isKept ? 'backup.saved' : 'backup.ready', {
-                    name: backupNameOf(identity),
-                })}
+                message={t(isKept ? 'backup.saved' : 'backup.ready', { name: fileName })}
             >
                 <Button
                     icon="tray-arrow-down"
@@ -76,8 +73,8 @@ export default function ExportBackup({ navigation, route }) {
     // After a lock, the screen is opened for the backup that is waiting.
     const [id] = useState(route.params?.id ?? backups.store.getState().id);
     const identity = useVault('identities').find((one) => one.id === id);
-    const made = useStore(backups.store, (state) => state.id === id && state.delivery);
-    // Keeps the screen as it was while it slides away.
+    const made = useStore(backups.store, (state) => state.id === id && state);
+    // Leaving closes the backup, and the screen still shows it while it slides away.
     const [leftAs, setLeftAs] = useState(null);
     if (!identity) return null;
 
@@ -86,14 +83,9 @@ export default function ExportBackup({ navigation, route }) {
         backups.close();
     }
 
-    const delivery = leftAs ?? made;
-    return delivery ? (
-        <MadeBackup
-            navigation={navigation}
-            identity={identity}
-            delivery={delivery}
-            onLeave={leave}
-        />
+    const shown = leftAs ?? made;
+    return shown ? (
+        <MadeBackup navigation={navigation} made={shown} onLeave={leave} />
     ) : (
         <PasswordForm
             title={t('backup.export')}
@@ -102,6 +94,7 @@ export default function ExportBackup({ navigation, route }) {
             onSubmit={(current, entry) => backups.make(identity, current, entry)}
         >
             <Label>{t('backup.intro', { name: identity.name })}</Label>
+            <Label>{t('backup.guessing')}</Label>
         </PasswordForm>
     );
 }

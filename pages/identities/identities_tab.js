@@ -1,9 +1,10 @@
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import AddButton, { LIST_UNDER_BUTTON } from '../../components/controls/add_button';
 import { useVault, useWords } from '../../components/hooks/app_context';
 import EmptyState from '../../components/layout/empty_state';
 import Note from '../../components/layout/note';
 import PersonRow from '../../components/people/person_row';
+import BackupReminder from './backup_reminder';
 import DamagedIdentities from './damaged_identities';
 
 export default function IdentitiesTab({ navigation }) {
@@ -20,7 +21,14 @@ export default function IdentitiesTab({ navigation }) {
                 ListEmptyComponent={
                     <EmptyState icon="key-variant" message={t('identities.empty')} />
                 }
-                ListFooterComponent={identities.length ? <Note>{t('identities.hint')}</Note> : null}
+                ListFooterComponent={
+                    identities.length ? (
+                        <View className="gap-4">
+                            <BackupReminder />
+                            <Note>{t('identities.hint')}</Note>
+                        </View>
+                    ) : null
+                }
                 ListFooterComponentStyle={{ paddingTop: 8 }}
                 renderItem={({ item }) => (
                     <PersonRow

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import Button from '../../components/controls/button';
-import Dialog from '../../components/layout/dialog';
 import ErrorText from '../../components/layout/error_text';
 import Field from '../../components/controls/field';
 import FileName from '../../components/layout/file_name';
@@ -12,9 +11,9 @@ import Label from '../../components/layout/label';
 import Page from '../../components/layout/page';
 import useAction from '../../components/hooks/use_action';
 import useClose from '../../components/hooks/use_close';
-import { MAX_CONTACTS } from '../../core/index.js';
+import RestoreOffer from './restore_offer';
 
-const PASSWORD_ERRORS = ['wrong_password'];
+const PASSWORD_ERRORS = ['password_required', 'wrong_password'];
 
 export default function RestoreIdentity({ children }) {
     const { restoring } = useApp();
@@ -31,7 +30,13 @@ export default function RestoreIdentity({ children }) {
         picking.run(restoring.choose);
     }
 
-    const closeAfter = (step) => action.run(async () => (await step()) && close());
+    const closeAfter = (step) =>
+        action.run(async () => {
+            if (!(await step())) return;
+            // Another backup that was waiting takes this one's place, and closing would drop it.
+            if (restoring.store.getState().underWay) setPassword('');
+            else close();
+        });
     const submit = () => hasFile && closeAfter(() => restoring.open(password));
 
     const footer = (
@@ -71,21 +76,11 @@ export default function RestoreIdentity({ children }) {
             />
             <ErrorText error={action.errorOutside(PASSWORD_ERRORS)} />
             {offer && (
-                <Dialog
-                    title={t('backup.restoreNamed', { name: offer.name })}
-                    message={t('backup.adds', { total: offer.adds })}
-                    onClose={restoring.decline}
-                    confirm={{
-                        label: t('identities.restore'),
-                        onPress: () => closeAfter(restoring.accept),
-                    }}
-                >
-                    {offer.leavesOut > 0 && (
-                        <Label tone="error">
-                            {t('backup.leavesOut', { total: offer.leavesOut, limit: MAX_CONTACTS })}
-                        </Label>
-                    )}
-                </Dialog>
+                <RestoreOffer
+                    offer={offer}
+                    onDecline={restoring.decline}
+                    onAccept={(answer) => closeAfter(() => restoring.accept(answer))}
+                />
             )}
         </Page>
     );

@@ -18,13 +18,13 @@ export default function Lock() {
     const scanned = useAction();
     const [password, setPassword] = useState('');
     const [erasing, setErasing] = useState(false);
-    // The user has to know this one before unlocking.
+    // A password change that ended behind the lock is told here, since it decides what to type.
     const passwordChanged = useStore(outcomes.store, ({ waiting }) =>
         waiting.some(({ task, error }) => task === 'password' && !error),
     );
 
-    // One prompt a lock, once the app is in front. The prompt itself makes the app inactive and
-    // active again, which must not start another.
+    // The biometric prompt starts once after each lock, when the app is in front. The prompt itself
+    // makes the app inactive and active again, which must not start another.
     const promptOwed = useRef(biometricEnabled && !session.store.getState().lockedByHand);
     useEffect(() => {
         if (!isActive || !promptOwed.current) return;

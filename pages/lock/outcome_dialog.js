@@ -10,8 +10,8 @@ const WORDS = {
     create: { title: 'identities.createSubmit', done: 'outcome.created' },
     delete: { title: 'tabs.identities', done: 'outcome.deleted' },
     password: { title: 'settings.changePassword', done: 'settings.passwordChanged' },
-    repair: { title: 'settings.security', done: 'outcome.repaired' },
     restore: { title: 'identities.restoreSubmit', done: 'outcome.restored' },
+    restoreContacts: { title: 'tabs.contacts', done: 'outcome.contactsAdded' },
 };
 
 /** Says how a task ended whose own screen was gone by then. */

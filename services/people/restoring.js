@@ -1,33 +1,35 @@
 import { createStore } from 'zustand/vanilla';
-import { CodedError, MAX_CONTACTS, wipeKeys } from '../../core/index.js';
-import { contactRecord } from './contacts.js';
+import { CodedError, wipeKeys } from '../../core/index.js';
+import { receivedName, withFingerprint } from '../vault/records.js';
 import { identityRecord, withIdentity } from './identities.js';
-import { receivedName, roomFor } from '../vault/records.js';
+import { sortRestored, withRestoredContacts } from './restored_contacts.js';
 
 const IDLE = { underWay: false, fileName: null, offer: null };
 
-/** The contents with a backup added, or a refusal. Nobody who is there already is changed. */
-function withBackup(before, backup) {
-    const contents = withIdentity(before, identityRecord(receivedName(backup), backup, true));
-    const known = new Set(
-        [...contents.identities, ...contents.contacts].map(({ fingerprint }) => fingerprint),
+const withIdentityOf = (contents, backup) =>
+    withIdentity(contents, identityRecord(receivedName(backup), backup, true));
+
+/** The offer for a backup, or null if it has no contact that `contents` lacks. */
+function offerFor(contents, backup, identityExists) {
+    const { adds, leftOut } = sortRestored(
+        identityExists ? contents : withIdentityOf(contents, backup),
+        backup.contacts,
     );
-    const strangers = backup.contacts.filter(
-        ({ fingerprint }) => !known.has(fingerprint) && known.add(fingerprint),
-    );
-    const added = strangers
-        .slice(0, roomFor('contacts', contents, MAX_CONTACTS))
-        .map((contact) => contactRecord(receivedName(contact), contact, contact.verified));
+    if (![adds, ...Object.values(leftOut)].some((list) => list.length)) return null;
     return {
-        contents: { ...contents, contacts: [...contents.contacts, ...added] },
-        adds: added.length,
-        leavesOut: strangers.length - added.length,
+        name: receivedName(backup),
+        identityExists,
+        adds: adds.map(({ name }) => name),
+        hasVerified: adds.some(({ verified }) => verified),
+        leftOut,
     };
 }
 
 /**
- * Restoring a backup. The step and its file outlive a lock; what the file opened to does not.
- * `offer` is `{ name, adds, leavesOut }` while the user decides on a backup with new contacts.
+ * Restoring a backup. `underWay` and the chosen file outlive a lock; the opened backup does not.
+ * While the user decides on a backup with new contacts, `offer` is
+ * `{ name, identityExists, adds, hasVerified, leftOut }`, where `adds` lists names and `leftOut` is
+ * as `sortRestored` gives it.
  */
 export function createRestoring({ core, vault, session, outcomes, picking }) {
     const store = createStore(() => IDLE);
@@ -51,9 +53,16 @@ export function createRestoring({ core, vault, session, outcomes, picking }) {
         store.setState(IDLE);
     }
 
-    async function add(backup, from) {
+    /** Adds an opened backup, wipes its keys, and ends the restore unless `from` has been replaced. */
+    async function add(backup, from, { identityExists, isOwn } = {}) {
         try {
-            await vault.update((contents) => withBackup(contents, backup).contents, backup);
+            await vault.update(
+                (before) => {
+                    const contents = identityExists ? before : withIdentityOf(before, backup);
+                    return withRestoredContacts(contents, backup.contacts, isOwn === true);
+                },
+                identityExists ? undefined : backup,
+            );
         } finally {
             wipeKeys(backup);
         }
@@ -62,18 +71,24 @@ export function createRestoring({ core, vault, session, outcomes, picking }) {
     }
 
     async function open(password) {
+        if (!password) throw new CodedError('password_required');
         const wasLocked = session.watchForLock();
         const from = bytes;
         const backup = await core.importBackup(from, password);
         try {
             if (wasLocked()) throw new CodedError('cancelled');
-            const { adds, leavesOut } = withBackup(vault.document(), backup);
-            if (!adds && !leavesOut) return await add(backup, from);
+            const contents = vault.document();
+            const identityExists = Boolean(
+                withFingerprint(contents.identities, backup.fingerprint),
+            );
+            const offer = offerFor(contents, backup, identityExists);
+            if (!offer) return await add(backup, from);
             if (bytes === from) {
                 decline();
                 offered = backup;
-                store.setState({ offer: { name: receivedName(backup), adds, leavesOut } });
+                store.setState({ offer });
             }
+            if (identityExists) throw new CodedError('identity_exists');
             return false;
         } finally {
             if (offered !== backup) wipeKeys(backup);
@@ -93,12 +108,12 @@ export function createRestoring({ core, vault, session, outcomes, picking }) {
         /** Whoever has erased the vault starts again from a backup. */
         afterErase: () => begin(),
 
-        /** Starts the step, with a `{ name, bytes }` if there is one yet. */
+        /** Starts a restore, with the backup's `{ name, bytes }` if a file has been chosen. */
         begin,
         end,
         decline,
 
-        /** A cancelled pick keeps the last file. A wrong one does not. */
+        /** Picks the backup. Cancelling keeps the file chosen before, and picking a wrong one drops it. */
         async choose() {
             try {
                 const file = await picking.backup();
@@ -109,15 +124,22 @@ export function createRestoring({ core, vault, session, outcomes, picking }) {
             }
         },
 
-        /** Resolves to true once the identity is restored, or to false if there is an offer first. */
+        /**
+         * Resolves to true once the identity is restored, or to false if there is an offer first.
+         * An identity that is already there is refused, but its backup's contacts are still offered.
+         */
         open: (password) => outcomes.watch('restore', () => open(password)),
 
-        async accept() {
+        /** Anyone can write "verified" in a backup, so it counts only in one that `isOwn`. */
+        async accept({ isOwn } = {}) {
             const backup = offered;
             if (!backup) return false;
+            const { identityExists } = store.getState().offer;
             offered = null;
             store.setState({ offer: null });
-            return outcomes.watch('restore', () => add(backup, bytes));
+            return outcomes.watch(identityExists ? 'restoreContacts' : 'restore', () =>
+                add(backup, bytes, { identityExists, isOwn }),
+            );
         },
     };
 }

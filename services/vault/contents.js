@@ -1,18 +1,28 @@
 /**
- * What the vault key opens: `{ settings, preferences, jobKey, identities, contacts, damaged }`.
+ * The contents are what the vault key opens:
  *
- * A damaged record is `{ id, kind, label, mark, text }`. It has no `text` if it is gone, and no
- * `mark` if the index never named it. Beside the contents go their `sealings`: for each kind, a Map
- * from a fingerprint to `{ record, text, mark, label }`, by which a write reseals only what changed.
+ *     { settings, preferences, jobKey, unreadRepair, identities, contacts, damaged }
+ *
+ * `unreadRepair` is a repair that the user has yet to read about: 'index' if the index was lost,
+ * 'copy' if one copy of it was, or null.
+ *
+ * A damaged record is `{ id, kind, label, nonceTag, text }`. It has no `text` if it is gone, and no
+ * `nonceTag` if the index never named it.
+ *
+ * Beside the contents go their `sealings`: for each kind, a Map from a fingerprint to
+ * `{ record, text, nonceTag, label }`. They let a write reseal only the records that changed.
  */
 import { v4 as uuid } from 'uuid';
 import * as v from 'valibot';
 import { wipeKeys } from '../../core/index.js';
 import { damagedOf, withOneDefault } from './records.js';
 import { DEFAULT_PREFERENCES, Preferences } from './preferences.js';
-import { labelOf, markOf, openIndex, sealIndex } from './sealed_index.js';
+import { labelOf, nonceTagOf, openIndex, openIndexCopy, sealIndex } from './sealed_index.js';
 import { KINDS, openRecord, openSecretKeys, sealRecord } from './sealed_records.js';
 import { DEFAULT_SETTINGS, STRICT_SETTINGS } from './settings.js';
+
+/** What a record loses when nothing shows that it is the user's latest word on that person. */
+const DISTRUSTED = { identities: { isDefault: false }, contacts: { verified: false } };
 
 // Trying every record would make a wrong password slow.
 const RECORDS_TO_TRY = 3;
@@ -21,6 +31,7 @@ export const NO_CONTENTS = {
     settings: DEFAULT_SETTINGS,
     preferences: DEFAULT_PREFERENCES,
     jobKey: null,
+    unreadRepair: null,
     identities: [],
     contacts: [],
     damaged: [],
@@ -29,7 +40,7 @@ export const NO_CONTENTS = {
 const sealingOf = (kind, record, text) => ({
     record,
     text,
-    mark: markOf(text),
+    nonceTag: nonceTagOf(text),
     label: labelOf(kind, record),
 });
 
@@ -60,17 +71,19 @@ export async function sealContents(box, contents, { kept, secretKeysOf } = {}) {
             sealings[kind].set(record.fingerprint, sealing);
         }
         const all = [...sealings[kind].values(), ...damagedOf(kind, contents.damaged)];
-        entries[kind] = all.filter(({ mark }) => mark);
+        entries[kind] = all.filter(({ nonceTag }) => nonceTag);
         parts[kind] = all.map(({ text }) => text).filter((text) => text !== undefined);
     }
-    const index = await sealIndex(box, { ...contents, entries });
+    const index = await sealIndex(box, contents, entries);
     return { contents, sealings, parts: { index, ...parts } };
 }
 
-/** Whether the box is this vault's. No single part decides, since any one can be damaged. */
+/** Whether the box opens any part of the vault. One is enough, since the others can be damaged. */
 export async function opensContents(box, stored) {
-    // The smaller copy first.
-    if (await openIndex(box, [...stored.index].reverse())) return true;
+    // Reversed, as the second copy is the smaller.
+    for (const text of [...stored.index].reverse()) {
+        if (await openIndexCopy(box, text)) return true;
+    }
     for (const kind of KINDS) {
         for (const text of stored[kind].slice(0, RECORDS_TO_TRY)) {
             if (await openRecord(box, kind, text)) return true;
@@ -81,38 +94,44 @@ export async function opensContents(box, stored) {
 
 /** Sorts stored texts into sound and damaged, by the index's `entries` if there are any. */
 async function openList(box, kind, texts, entries) {
-    const awaited = new Map(entries?.map((entry) => [entry.mark, entry]));
+    const awaited = new Map(entries?.map((entry) => [entry.nonceTag, entry]));
     const sealings = new Map();
     const strays = [];
     for (const text of texts) {
-        const mark = markOf(text);
-        const record = (!entries || awaited.has(mark)) && (await openRecord(box, kind, text));
+        const nonceTag = nonceTagOf(text);
+        const record = (!entries || awaited.has(nonceTag)) && (await openRecord(box, kind, text));
         if (record && !sealings.has(record.fingerprint)) {
-            const label = awaited.get(mark)?.label || labelOf(kind, record);
-            sealings.set(record.fingerprint, { record, text, mark, label });
-            awaited.delete(mark);
+            const label = awaited.get(nonceTag)?.label || labelOf(kind, record);
+            sealings.set(record.fingerprint, { record, text, nonceTag, label });
+            awaited.delete(nonceTag);
         } else {
             strays.push(text);
         }
     }
 
-    // A text that does not open is most likely what became of an entry that has none.
+    // Texts that did not open are paired, in order, with the entries whose text was not found.
     const unmet = [...awaited.values()];
     const damaged = Array.from({ length: Math.max(unmet.length, strays.length) }, (_, at) => ({
         id: uuid(),
         kind,
-        label: '',
-        ...unmet[at],
+        label: unmet[at]?.label ?? '',
+        nonceTag: unmet[at]?.nonceTag,
         text: strays[at],
     }));
-    const places = new Map(entries?.map(({ mark }, at) => [mark, at]));
-    const inOrder = [...sealings.values()];
-    if (entries) inOrder.sort((a, b) => places.get(a.mark) - places.get(b.mark));
-    return { sealings, damaged, records: inOrder.map(({ record }) => record) };
+    if (!entries)
+        return { sealings, damaged, records: [...sealings.values()].map(({ record }) => record) };
+
+    const byTag = new Map([...sealings.values()].map((one) => [one.nonceTag, one.record]));
+    const records = entries.flatMap(({ nonceTag, wasDamaged }) => {
+        const record = byTag.get(nonceTag);
+        if (!record) return [];
+        return wasDamaged ? { ...record, ...DISTRUSTED[kind] } : record;
+    });
+    return { sealings, damaged, records };
 }
 
 /**
- * Resolves to `{ contents, sealings, indexLost }`. With no index, nothing shows that a record is
+ * Resolves to `{ contents, sealings, isRepaired }`. With no index, nothing shows that a record is
  * the current one, so no contact stays verified.
  */
 export async function openContents(box, stored) {
@@ -125,18 +144,24 @@ export async function openContents(box, stored) {
             settings: {
                 ...settings,
                 language: stored.config.language,
-                // The lock screen can turn this off without the key. Nobody can turn it on so.
+                // The readable config can turn biometrics off, for the lock screen, but never on.
                 biometricEnabled: settings.biometricEnabled && stored.config.biometricEnabled,
             },
             preferences: v.parse(Preferences, index?.preferences ?? {}),
             jobKey: index?.jobKey ?? null,
+            unreadRepair: unreadRepairIn(index),
             identities: withOneDefault(identities.records),
             contacts: index
                 ? contacts.records
-                : contacts.records.map((contact) => ({ ...contact, verified: false })),
+                : contacts.records.map((contact) => ({ ...contact, ...DISTRUSTED.contacts })),
             damaged: [...identities.damaged, ...contacts.damaged],
         },
         sealings: { identities: identities.sealings, contacts: contacts.sealings },
-        indexLost: !index,
+        isRepaired: !index || index.lacksCopy,
     };
+}
+
+function unreadRepairIn(index) {
+    if (!index) return 'index';
+    return index.unreadRepair ?? (index.lacksCopy ? 'copy' : null);
 }

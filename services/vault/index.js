@@ -9,7 +9,7 @@ import { createVault } from './vault.js';
 export function createVaultServices({ core, storage, vaultFlag, keystore, lifecycle, translate }) {
     const session = createSession({ core });
     const outcomes = createOutcomes({ session, lifecycle });
-    const vault = createVault({ core, storage, vaultFlag, session, outcomes });
+    const vault = createVault({ core, storage, vaultFlag, session });
     const autoLock = createAutoLock({ vault, session });
     const attempts = createAttempts({ vault });
     const biometrics = createBiometrics({
@@ -27,7 +27,7 @@ export function createVaultServices({ core, storage, vaultFlag, keystore, lifecy
 
 /** What screens may reach of each service. The vault key and key sets are not among it. */
 export const VAULT_FACE = {
-    vault: ['store', 'document', 'load', 'erase', 'configure', 'prefer'],
+    vault: ['store', 'document', 'load', 'erase', 'configure', 'prefer', 'dismissRepair'],
     session: ['store', 'lock'],
     outcomes: ['store', 'dismiss'],
     attempts: ['secondsToWait'],

@@ -12,7 +12,7 @@ import {
 import { visibleName } from '../names.js';
 import { receivedName, withOneDefault } from './records.js';
 import { NO_CONTENTS, sealContents } from './contents.js';
-import { labelOf, markOf } from './sealed_index.js';
+import { labelOf, nonceTagOf } from './sealed_index.js';
 import { KINDS, sealToText } from './sealed_records.js';
 import { DateText, bytesIn } from './stored.js';
 
@@ -45,12 +45,12 @@ const SCHEMAS = {
 export const opensVersion1 = (key, { config }) =>
     openSecret(key, bytesIn(config.vaultCheck), utf8ToBytes('vault check')) !== null;
 
-/** Sealed for a context of its own, it is kept out of sight and never opens as a record. */
+/** Seals an unsound record for a context of its own, so that it never opens as a sound one. */
 async function setAside(box, kind, stored) {
     const text = await sealToText(box, utf8ToBytes(JSON.stringify(stored)), 'version 1');
     const name = isValidName(stored?.name) && visibleName(stored.name);
     const label = name ? labelOf(kind, { name }) : '';
-    return { id: uuid(), kind, label, mark: markOf(text), text };
+    return { id: uuid(), kind, label, nonceTag: nonceTagOf(text), text };
 }
 
 /** A version 1 document as `sealContents` gives it. `box` is made from `key`. */

@@ -2,10 +2,23 @@ import { CodedError, SALT_BYTES, randomBytes } from '../../core/index.js';
 
 const MIN_PASSWORD_LENGTH = 10;
 
+/** What pasting can bring along unseen. Joiners are allowed, as Persian and emoji need them. */
+const INVISIBLE = {
+    password_control: /\p{Cc}/u,
+    password_zero_width: /[\u200b\ufeff]/,
+    password_edge_space: /^\s|\s$/,
+};
+
+/** The codes with which a new password is refused for what it is, its confirmation aside. */
+export const PASSWORD_FLAWS = ['password_too_short', ...Object.keys(INVISIBLE)];
+
 const areSame = (one, other) => one.normalize('NFC') === other.normalize('NFC');
 
 /** The rule for any new password, the app's or a backup's. */
 export function checkNewPassword({ password, confirmation }) {
+    for (const [code, pattern] of Object.entries(INVISIBLE)) {
+        if (pattern.test(password)) throw new CodedError(code);
+    }
     const { length } = [...password.normalize('NFC')];
     if (length < MIN_PASSWORD_LENGTH) throw new CodedError('password_too_short');
     if (!areSame(password, confirmation)) throw new CodedError('passwords_differ');

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { DateText } from './stored.js';
 
 const MAX_RECENT = 50;
 
@@ -12,6 +13,8 @@ const ENTRIES = {
         null,
     ),
     recentRecipients: v.optional(fingerprints, []),
+    // Every contact that was added up to this time is in some backup.
+    backedUpUntil: v.optional(v.nullable(DateText), null),
 };
 
 export const Preferences = v.object(ENTRIES);

@@ -10,13 +10,15 @@ import { shortFingerprint } from './records.js';
 import { readSealed, sealToText } from './sealed_records.js';
 
 const CONTEXT = 'index';
-const MARK_LENGTH = 8;
-const MARKS = new RegExp(`.{${MARK_LENGTH}}`, 'g');
+const COPIES = 2;
+const TAG_LENGTH = 8;
+const TAGS = new RegExp(`.{${TAG_LENGTH}}`, 'g');
 const LABEL_BYTES = { identities: 40, contacts: 20 };
 
 /** What tells one sealing from any other: the first 48 bits of its random nonce. */
-export const markOf = (text) => (typeof text === 'string' ? text.slice(0, MARK_LENGTH) : null);
+export const nonceTagOf = (text) => (typeof text === 'string' ? text.slice(0, TAG_LENGTH) : null);
 
+/** The name under which a record is shown if it is ever damaged. */
 export function labelOf(kind, { name, fingerprint }) {
     const shown = shortenName(name, LABEL_BYTES[kind]);
     return kind === 'identities' && fingerprint
@@ -27,30 +29,49 @@ export function labelOf(kind, { name, fingerprint }) {
 const mapLists = (lists, change) =>
     Object.fromEntries(Object.entries(lists).map(([kind, list]) => [kind, change(list, kind)]));
 
-/** `entries` has a list of `{ mark, label }` for each kind of record. */
-export async function sealIndex(box, { settings, preferences, jobKey, entries }) {
+/**
+ * Resolves to both copies. For each kind of record, `entries` lists `{ nonceTag, label }`: first
+ * those of the sound records in `contents`, then those of the damaged.
+ */
+export async function sealIndex(box, contents, entries) {
     const seal = (value) => sealToText(box, utf8ToBytes(JSON.stringify(value)), CONTEXT);
-    const marks = mapLists(entries, (list) => list.map(({ mark }) => mark).join(''));
+    const { settings, jobKey, unreadRepair, preferences } = contents;
+    const inBoth = {
+        settings,
+        jobKey,
+        unreadRepair,
+        // The nonce tags, under the name that they have in stored vaults.
+        marks: mapLists(entries, (list) => list.map(({ nonceTag }) => nonceTag).join('')),
+        soundCounts: mapLists(entries, (_, kind) => contents[kind].length),
+    };
     const labels = mapLists(entries, (list) => list.map(({ label }) => label));
-    const essential = { settings, marks, jobKey };
-    return [await seal({ ...essential, preferences, labels }), await seal(essential)];
+    return [await seal({ ...inBoth, preferences, labels }), await seal(inBoth)];
 }
 
-/** The first copy that opens, or null. */
-export async function openIndex(box, copies) {
-    for (const text of copies) {
-        const index = await readSealed(box, text, CONTEXT, (bytes) =>
-            JSON.parse(new TextDecoder().decode(bytes)),
-        );
-        if (!index) continue;
-        const entries = mapLists(index.marks, (marks, kind) =>
-            (marks.match(MARKS) ?? []).map((mark, at) => ({
-                mark,
-                label: index.labels?.[kind][at] ?? '',
-            })),
-        );
-        const { settings, preferences, jobKey } = index;
-        return { settings, preferences, jobKey, entries };
-    }
-    return null;
+/** One copy as it was stored, or null if it does not open. */
+export const openIndexCopy = (box, text) =>
+    readSealed(box, text, CONTEXT, (bytes) => JSON.parse(new TextDecoder().decode(bytes)));
+
+const partInBoth = ({ preferences, labels, ...inBoth }) => JSON.stringify(inBoth);
+
+/**
+ * Resolves to the index, with `lacksCopy` if only one copy opened. Null if none opens, or if they
+ * differ: one is then older, and nothing says which.
+ */
+export async function openIndex(box, texts) {
+    const copies = (await Promise.all(texts.map((text) => openIndexCopy(box, text)))).filter(
+        Boolean,
+    );
+    if (new Set(copies.map(partInBoth)).size !== 1) return null;
+
+    const [{ marks, soundCounts, labels, ...rest }] = copies;
+    const entries = mapLists(marks, (tags, kind) =>
+        (tags.match(TAGS) ?? []).map((nonceTag, at) => ({
+            nonceTag,
+            label: labels?.[kind][at] ?? '',
+            // Release 1.1.0 stored no counts.
+            wasDamaged: at >= (soundCounts?.[kind] ?? Infinity),
+        })),
+    );
+    return { ...rest, entries, lacksCopy: copies.length < COPIES };
 }

@@ -10,7 +10,7 @@ const LAYOUTS = {
     contacts: { date: 'addedAt', flags: ['verified'] },
 };
 
-/** Runs `task` with the box that seals this vault's parts, which shares no key with version 1. */
+/** Runs `task` with the box that seals the vault's parts. Version 1 never used the box's subkey. */
 export async function withBox(core, key, task) {
     const box = core.secretBox(key, 'DFX vault 2');
     try {
@@ -81,4 +81,19 @@ export async function openSecretKeys(box, text) {
     });
     if (!keys) throw new CodedError('vault_corrupt');
     return keys;
+}
+
+/** The bytes of a damaged record's text, with zero bits for whatever is not base64url. */
+function remainsOf(stored) {
+    const text = typeof stored === 'string' ? stored : JSON.stringify(stored);
+    return bytesIn(text.replace(/[^\w-]/g, 'A').padEnd(Math.ceil(text.length / 4) * 4, 'A'));
+}
+
+/**
+ * Seals what is left of a damaged record under a new key, since the old key could still recover
+ * most of it. Wrapping from an earlier change comes off first, so that the record does not grow.
+ */
+export async function wrapDamaged(oldBox, newBox, text) {
+    const unwrapped = await readSealed(oldBox, text, 'damaged', (bytes) => bytes.slice());
+    return sealToText(newBox, unwrapped ?? remainsOf(text), 'damaged');
 }

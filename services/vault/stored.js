@@ -34,7 +34,7 @@ export const DateText = v.pipe(
 
 const CONFIG = {
     passwordSalt: v.custom((text) => bytesIn(text)?.length === SALT_BYTES),
-    // For the record only: a cost that was read from storage could be lowered.
+    // Stored but never used, since anyone could lower the cost in it.
     kdfParams: v.optional(v.unknown()),
     language: v.fallback(v.nullable(v.string()), null),
     biometricEnabled: v.fallback(v.boolean(), false),
@@ -82,6 +82,23 @@ export function parseStored(text) {
     return output;
 }
 
+const ERASED_START = '{"erased":';
+const Erased = v.pipe(
+    v.string(),
+    v.startsWith(ERASED_START),
+    v.parseJson(),
+    v.object({ erased: v.object({ language: v.string() }) }),
+);
+
+/** What stands in storage between an erase and the next password, to keep the language. */
+export const erasedText = (kept) => JSON.stringify({ erased: kept });
+
+/** What was given to `erasedText`, or null for any other text. */
+export function keptIn(text) {
+    const { success, output } = v.safeParse(Erased, text, { abortPipeEarly: true });
+    return success ? output.erased : null;
+}
+
 export const withConfig = (stored, changes) => ({
     ...stored,
     config: { ...stored.config, ...changes },
@@ -113,7 +130,7 @@ export function storedFor({ contents, parts }, before) {
             lockedUntil,
         },
         ...parts,
-        // A damaged record stays under the key it had. Without that key's salt, no repair could help.
+        // Inside its wrapping, a damaged record has its old key. A repair would need that key's salt.
         formerSalts: contents.damaged.length ? (before.formerSalts ?? []) : [],
     };
 }

@@ -1,9 +1,11 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import { CodedError, fromBase64Url } from '../../core/index.js';
 import { createTurns } from '../in_turn.js';
 import { NO_CONTENTS, sealContents, secretKeysIn } from './contents.js';
-import { isKeyOf, openWith, resealed } from './opening.js';
+import { openWith, opensAnyPart, resealed } from './opening.js';
 import { Preferences, prunedPreferences } from './preferences.js';
 import { withBox } from './sealed_records.js';
 import { STRICT_SETTINGS, SettingChanges, withSettings } from './settings.js';
@@ -13,17 +15,20 @@ import { createStoredCopy } from './stored_copy.js';
 /** Failures after which nothing stored can be opened, by this release or a later one. */
 const BEYOND_RETRY = ['vault_corrupt', 'vault_missing'];
 
+const hashOf = (key) => bytesToHex(sha256(key));
+
 /** What readers see: nothing sealed, and with no `contents` only what the lock screen needs. */
-function documentOf(stored, contents) {
-    const { language = null, biometricEnabled = false } = stored?.config ?? {};
-    const { failedAttempts = 0, lockedUntil = null } = stored?.config ?? {};
-    const { identities, contacts, preferences, damaged } = contents ?? NO_CONTENTS;
+function documentOf(config = {}, contents) {
+    const { language = null, biometricEnabled = false } = config;
+    const { failedAttempts = 0, lockedUntil = null } = config;
+    const { identities, contacts, preferences, unreadRepair, damaged } = contents ?? NO_CONTENTS;
     const settings = contents?.settings ?? { ...STRICT_SETTINGS, language, biometricEnabled };
     return {
         config: { ...settings, failedAttempts, lockedUntil },
         identities,
         contacts,
         preferences,
+        unreadRepair,
         damaged: damaged.map(({ id, kind, label }) => ({ id, kind, label })),
     };
 }
@@ -32,20 +37,40 @@ function documentOf(stored, contents) {
  * The one stored document, changed by one write at a time. `status` is 'loading', 'empty' (a first
  * launch), 'ready' or 'failed'. A change to the contents is shown only once it is written.
  */
-export function createVault({ core, storage, vaultFlag, session, outcomes }) {
+export function createVault({ core, storage, vaultFlag, session }) {
     const storedCopy = createStoredCopy({ storage, vaultFlag });
     const store = createStore(() => ({ status: 'loading', document: documentOf(), error: null }));
     const inTurn = createTurns();
     let eraseSequence;
     let stored = null;
 
-    const show = (state) =>
-        store.setState({ ...state, document: documentOf(stored, session.contents()) });
+    /** The hash of the key that last opened the vault since launch. A lock leaves it. */
+    let keyHash = null;
 
-    /** Work that began before an erase has nothing left to work on. */
+    function show(state) {
+        const config = stored?.config ?? storedCopy.keptFromErased();
+        store.setState({ ...state, document: documentOf(config, session.contents()) });
+    }
+
+    /** The stored document. Cancels work that began before an erase. */
     function current() {
         if (!stored) throw new CodedError('cancelled');
         return stored;
+    }
+
+    /** Storage is asked only until a key has opened the vault, as anyone can plant a part there. */
+    async function isRightKey(key) {
+        const document = current();
+        return keyHash ? hashOf(key) === keyHash : opensAnyPart(core, key, document);
+    }
+
+    async function requireRightKey(key) {
+        if (!(await isRightKey(key))) throw new CodedError('wrong_app_password');
+    }
+
+    function unlock(opened, key) {
+        keyHash = hashOf(key);
+        session.open(opened, key);
     }
 
     async function read() {
@@ -62,7 +87,7 @@ export function createVault({ core, storage, vaultFlag, session, outcomes }) {
         stored = next;
     }
 
-    /** For what must not keep the owner out: if it cannot be written, the next write carries it. */
+    /** For a change whose failure must not stop an unlock. The next write stores it, if this cannot. */
     async function writeIfPossible(next) {
         await storedCopy.write(next).catch(() => {});
         stored = next;
@@ -99,12 +124,12 @@ export function createVault({ core, storage, vaultFlag, session, outcomes }) {
         document: () => store.getState().document,
         load: () => inTurn(() => (stored ? undefined : read())),
         salt: () => fromBase64Url(current().config.passwordSalt),
-        accepts: (key) => inTurn(() => isKeyOf(core, key, current())),
+        accepts: (key) => inTurn(() => isRightKey(key)),
 
         /** Replaces the contents with `change(contents)`. `newKeys` is an added identity's key set. */
         update,
 
-        /** Applies the changes, if any, that `change(config)` gives. Needs no key, and no storage. */
+        /** Merges in what `change(config)` returns, if anything. Works while locked, or if writes fail. */
         amend: (change) => inTurn(() => changeConfig(change)),
 
         configure: (changes) =>
@@ -116,11 +141,13 @@ export function createVault({ core, storage, vaultFlag, session, outcomes }) {
                 preferences: v.parse(Preferences, { ...contents.preferences, ...changes }),
             })),
 
+        dismissRepair: () => update((contents) => ({ ...contents, unreadRepair: null })),
+
         /** The key that seals the record of a job, as text. Null if there is none, or while locked. */
         jobKey: () => session.contents()?.jobKey ?? null,
         setJobKey: (jobKey) => update((contents) => ({ ...contents, jobKey })),
 
-        /** Turning it off needs no key. */
+        /** Biometrics can be turned off while locked, but not on. */
         setBiometrics: (biometricEnabled) =>
             inTurn(() =>
                 biometricEnabled || session.contents()
@@ -131,10 +158,11 @@ export function createVault({ core, storage, vaultFlag, session, outcomes }) {
         create: (key, salt) =>
             inTurn(async () => {
                 if (store.getState().status !== 'empty') throw new CodedError('already_set_up');
-                const sealed = await withBox(core, key, (box) => sealContents(box, NO_CONTENTS));
+                const contents = withSettings(NO_CONTENTS, storedCopy.keptFromErased());
+                const sealed = await withBox(core, key, (box) => sealContents(box, contents));
                 await write(storedFor(sealed, withSalt(null, salt)));
                 show({ status: 'ready' });
-                session.open(sealed, key);
+                unlock(sealed, key);
             }),
 
         /**
@@ -143,23 +171,25 @@ export function createVault({ core, storage, vaultFlag, session, outcomes }) {
          */
         open: (key, lastCheck) =>
             inTurn(async () => {
-                const opened = await openWith(core, key, current());
+                await requireRightKey(key);
+                const opened = await openWith(core, key, stored);
                 if (opened.parts) await writeIfPossible(storedFor(opened, stored));
-                if (opened.indexLost) outcomes.report('repair');
                 lastCheck(opened.contents.settings);
-                session.open(opened, key);
+                unlock(opened, key);
             }),
 
         /** Reseals everything in one write, whether or not the app is locked by then. */
         changeKey: (oldKey, newKey, salt) =>
             inTurn(async () => {
-                const sealed = await resealed(core, oldKey, newKey, current());
+                await requireRightKey(oldKey);
+                const sealed = await resealed(core, oldKey, newKey, stored);
                 await write(storedFor(sealed, withSalt(stored, salt)));
+                keyHash = hashOf(newKey);
                 session.follow(sealed, newKey);
                 show();
             }),
 
-        /** Gives up a vault that is locked or beyond retry. One that has come back is loaded. */
+        /** Erases all but the language. A vault that failed to load is read again, and kept if it may open. */
         erase: () =>
             inTurn(async () => {
                 if (!stored) {
@@ -167,8 +197,9 @@ export function createVault({ core, storage, vaultFlag, session, outcomes }) {
                     if (!BEYOND_RETRY.includes(store.getState().error?.code)) return;
                 }
                 session.lock();
-                await storedCopy.erase();
+                await storedCopy.erase(stored?.config.language);
                 stored = null;
+                keyHash = null;
                 await eraseSequence();
                 show({ status: 'empty', error: null });
             }),

@@ -24,7 +24,8 @@ test('two identities with one name get different file names', async () => {
     const app = await seeded({ identities: ['Ana/Home', 'Ana/Home'] });
     for (const identity of app.vault.document().identities) {
         const [first, second] = identity.fingerprint.match(/.{4}/g);
-        assert.equal((await savedBackup(app, identity)).name, `Ana_Home ${first} ${second}.dfbak`);
+        const { name } = await savedBackup(app, identity);
+        assert.match(name, new RegExp(`^Ana_Home ${first} ${second} [\\d-]{10}\\.dfbak$`));
     }
 });
 
@@ -78,10 +79,10 @@ test('on a new device, a verified friend is still known', async () => {
     fresh.restoring.begin(await savedBackup(ana));
     await refuses(() => fresh.restoring.open(PASSWORD), 'wrong_password');
     assert.equal(await fresh.restoring.open(BACKUP_PASSWORD), false);
-    assert.deepEqual(stepOf(fresh).offer, { name: 'Ana', adds: 1, leavesOut: 0 });
+    assert.deepEqual([stepOf(fresh).offer.name, stepOf(fresh).offer.adds], ['Ana', ['Bo']]);
     assert.deepEqual(census(fresh).sound, ['Temporary']);
 
-    assert.equal(await fresh.restoring.accept(), true);
+    assert.equal(await fresh.restoring.accept({ isOwn: true }), true);
     assert.deepEqual(stepOf(fresh), { underWay: false, fileName: null, offer: null });
     const { fingerprint, verified } = named(fresh, 'Bo');
     assert.deepEqual([fingerprint, verified], [identityOf(bo).fingerprint, true]);
@@ -115,11 +116,12 @@ test('a backup of an identity that is there changes nothing, whatever contacts i
     assert.equal(app.disk.document, before);
 });
 
-test('contacts past the limit are counted and left out, and the identity is restored', async () => {
+test('contacts past the limit are named and left out, and the identity is restored', async () => {
     const app = await seeded({ identities: [], contacts: MAX_CONTACTS - 1 });
     app.restoring.begin(await savedBackup(await seeded({ contacts: ['Bo', 'Chie', 'Dov'] })));
     await app.restoring.open(BACKUP_PASSWORD);
-    assert.deepEqual(stepOf(app).offer, { name: 'Ana', adds: 1, leavesOut: 2 });
+    const { adds, leftOut } = stepOf(app).offer;
+    assert.deepEqual([adds, leftOut.overLimit], [['Bo'], ['Chie', 'Dov']]);
     await app.restoring.accept();
     assert.deepEqual([census(app).sound.length, identityOf(app).name], [MAX_CONTACTS + 1, 'Ana']);
 });

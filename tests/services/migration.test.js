@@ -116,7 +116,12 @@ for (const [title, [name, damage]] of Object.entries(DAMAGE)) {
         assert.equal(kept, JSON.stringify(old[kind].find((one) => one.name === name)));
 
         await app.passwords.change(PASSWORD, twice(NEW_PASSWORD));
-        assert.equal(JSON.parse(disk.document)[kind].at(-1), text);
+        const wrapped = await withBox(app.core, app.session.key(), (box) =>
+            readSealed(box, JSON.parse(disk.document)[kind].at(-1), 'damaged', (bytes) =>
+                Buffer.from(bytes).toString('base64url'),
+            ),
+        );
+        assert.equal(wrapped.slice(0, text.length), text);
         const again = await start(disk);
         await again.passwords.unlock(NEW_PASSWORD);
         const sound = EVERYONE.filter((one) => one !== name);

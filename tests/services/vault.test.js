@@ -117,7 +117,9 @@ test('a full vault refuses more, and still fits what Android can read back', asy
     await app.vault.prefer({
         lastAudience: { chosen, senderId: identities[0].id },
         recentRecipients: chosen,
+        backedUpUntil: new Date().toISOString(),
     });
+    await app.vault.setJobKey('k'.repeat(43));
     const card = app.core.decodeCard(strangerCard('One more'));
     await refuses(() => app.contacts.accept(card), 'too_many_contacts');
     await refuses(() => app.identities.create('One more'), 'too_many_identities');
@@ -126,6 +128,15 @@ test('a full vault refuses more, and still fits what Android can read back', asy
 
     const damaged = await unlocked(edited(app.disk, (stored) => (stored.contacts[0] += 'AAAA')));
     await refuses(() => damaged.contacts.accept(card), 'too_many_contacts');
+
+    const ruined = await unlocked(
+        edited(
+            app.disk,
+            (stored) => (stored.identities = stored.identities.map((text) => `${text}!`)),
+        ),
+    );
+    await ruined.passwords.change(PASSWORD, twice(NEW_PASSWORD));
+    assert.ok(Buffer.byteLength(ruined.disk.document) < 2_000_000);
 });
 
 test('preferences have defaults, are kept, and forget a deleted person in the same write', async () => {
@@ -135,6 +146,7 @@ test('preferences have defaults, are kept, and forget a deleted person in the sa
         shareRealNames: false,
         lastAudience: null,
         recentRecipients: [],
+        backedUpUntil: null,
     };
     assert.deepEqual(app.vault.document().preferences, defaults);
     const [work, bo, chie] = ['Work', 'Bo', 'Chie'].map((name) => named(app, name));
@@ -184,6 +196,7 @@ test('a screen can change three settings, and reads nothing sealed', async () =>
         'erase',
         'configure',
         'prefer',
+        'dismissRepair',
     ]);
 });
 

@@ -12,6 +12,8 @@ export const stateOf = ({ vault }) =>
 export const reported = ({ outcomes }) =>
     outcomes.store.getState().waiting.map(({ task, error }) => `${task} ${error?.code ?? 'done'}`);
 
+export const repairOf = ({ vault }) => vault.document().unreadRepair;
+
 export const named = (app, name) => {
     const { identities, contacts } = app.vault.document();
     return [...identities, ...contacts].find((one) => one.name === name);

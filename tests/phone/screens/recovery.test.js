@@ -22,6 +22,7 @@ async function fillInBackup() {
     await user.tap('Ana');
     await user.tap('Export backup');
     await user.sees(/and all your contacts/);
+    await user.sees(backup.guessing);
     await user.type('App password', user.PASSWORD);
     await user.type('Backup password', OWN_PASSWORD);
     await user.type('Confirm password', OWN_PASSWORD);
@@ -30,7 +31,7 @@ async function fillInBackup() {
 async function makeBackup() {
     await fillInBackup();
     await user.tap('Export backup');
-    await user.sees(/^Ana b4d8 64c8.dfbak is ready/);
+    await user.sees(/^Ana b4d8 64c8 \d{4}-\d\d-\d\d.dfbak is ready/);
 }
 
 async function lockAndUnlock() {
@@ -97,6 +98,7 @@ test('a forgotten password: erase, set a new one, and restore with the contacts'
     await user.type('Backup password', OWN_PASSWORD);
     await user.tap('Restore identity');
     await user.sees(/^Contacts that it will add: 1\./);
+    await user.flip(backup.isOwn);
     await user.tap('Restore');
     await user.tab('Contacts');
     await user.find('button', /^Богдан, .*Verified$/);
