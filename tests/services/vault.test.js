@@ -161,7 +161,7 @@ test('preferences have defaults, are kept, and forget a deleted person in the sa
     assert.deepEqual((await unlocked(app.disk)).vault.document().preferences, {
         ...defaults,
         sendAs: 'signal',
-        lastAudience: { chosen: [chie.fingerprint], senderId: null },
+        lastAudience: { chosen: [chie.fingerprint], senderId: null, leftOut: 2 },
         recentRecipients: [chie.fingerprint],
     });
     await assert.rejects(app.vault.prefer({ sendAs: 'pigeon' }));
