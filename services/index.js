@@ -64,9 +64,9 @@ export async function startServices(device, translate) {
     });
     connectSequences(services);
 
-    const { tempFiles, vault, biometrics, inbox } = services;
+    const { keptJob, vault, biometrics, inbox } = services;
     await Promise.all([
-        tempFiles.sweepAll(),
+        keptJob.sweepAtLaunch(),
         vault.load().then(biometrics.dropUnusedKey),
         device.screen.protect(),
     ]);

@@ -19,7 +19,7 @@ function runAll(steps) {
 export function connectSequences(services) {
     const { lifecycle, session, vault, autoLock, outcomes, biometrics } = services;
     const { tempFiles, inbox, backups, restoring, messages, reading } = services;
-    const { job, sending, intake, library } = services;
+    const { job, sending, keptJob, intake, library } = services;
 
     // The keys are wiped by now. `announce` tells the screens, which must find the vault's document
     // in step. Work stops before the decrypted files under it are deleted.
@@ -43,6 +43,7 @@ export function connectSequences(services) {
             announce,
             backups.afterUnlock,
             reading.afterUnlock,
+            keptJob.afterUnlock,
             intake.afterUnlock,
             // Last, as it locks again if the user left while the password was being checked.
             autoLock.afterUnlock,
@@ -51,7 +52,7 @@ export function connectSequences(services) {
 
     // Whoever erases the vault must find nothing of its owner's. The sweep follows all writers.
     vault.onErase(async () => {
-        const forgetting = [outcomes, backups, restoring, messages, inbox, library, job];
+        const forgetting = [outcomes, backups, restoring, messages, inbox, library, job, keptJob];
         for (const service of [...forgetting, tempFiles, biometrics]) {
             await Promise.allSettled([(async () => service.afterErase())()]);
         }

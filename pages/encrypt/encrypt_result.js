@@ -1,65 +1,16 @@
-import { View } from 'react-native';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import IconButton from '../../components/controls/icon_button';
 import ToggleRow from '../../components/controls/toggle_row';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
 import FileName from '../../components/layout/file_name';
 import Label from '../../components/layout/label';
-import Note from '../../components/layout/note';
 import Section from '../../components/layout/section';
-import { CAPS } from '../../services/jobs/run/packing.js';
-import Marks from '../job/marks';
+import { groupedBy } from '../../services/jobs/rows.js';
+import { namedOutputs } from '../../services/jobs/sets/written.js';
 import Outcome from '../job/outcome';
+import SealedRow from './sealed_row';
 import SealedSummary from './sealed_summary';
-
-function SealedRow({ output, cap, action, alone }) {
-    const { sending } = useApp();
-    const { t, size } = useWords();
-    const { shareRealNames } = useVault('preferences');
-    const { id, name, hiddenName, inputIds, status } = output;
-
-    const exit = (way, icon, words) => (
-        <IconButton
-            icon={icon}
-            tone="accent"
-            label={t(words, { name })}
-            onPress={() =>
-                action.run(() => sending.send(way, { id, title: t('common.share') }), 'one')
-            }
-        />
-    );
-
-    return (
-        <View testID="sealed" className="grow gap-1 rounded-xl bg-card px-4 py-3">
-            <FileName kind="strong" name={name} />
-            <View className="flex-row items-center">
-                <View className="flex-1 gap-1">
-                    <Label kind="small" tone="hint">
-                        {`${t('common.items', { count: inputIds.length })} · ${size(output.size)}`}
-                    </Label>
-                    {!shareRealNames && (
-                        <Label kind="small" tone="hint">
-                            {t('result.sharedAs', { name: hiddenName })}
-                        </Label>
-                    )}
-                    <Marks output={output} otherwise={t('result.notSent')} />
-                </View>
-                {!alone && status === 'ready' && (
-                    <View className="-mr-2 flex-row">
-                        {exit('share', 'share-variant', 'result.shareOne')}
-                        {exit('files', 'tray-arrow-down', 'result.saveOne')}
-                    </View>
-                )}
-            </View>
-            {output.size > cap && (
-                <Note icon="alert-outline" tone="error">
-                    {t('result.overCap', { size: size(cap) })}
-                </Note>
-            )}
-        </View>
-    );
-}
 
 function NameSwitch({ action }) {
     const { vault } = useApp();
@@ -79,30 +30,38 @@ function NameSwitch({ action }) {
     );
 }
 
+/** A group for each set. Where there are several, numbered parts stand under their set's name. */
+function groupsOf({ outputs, sets }, action) {
+    const renderRow = (output) => (
+        <SealedRow output={output} action={action} alone={outputs.length === 1} />
+    );
+    return [...groupedBy(outputs, ({ part }) => part?.set)].map(([id, rows]) => ({
+        key: `sealed ${id}`,
+        heading:
+            sets.length > 1 && rows[0].numbering ? (
+                <FileName kind="heading" name={sets.find((set) => set.id === id).name} />
+            ) : undefined,
+        rows,
+        renderRow,
+    }));
+}
+
 export default function EncryptResult() {
     const { t } = useWords();
     const action = useAction();
-    const state = useStore(useApp().job.store);
-    const { outputs, sendAs } = state;
-
-    const renderRow = (output) => (
-        <SealedRow
-            output={output}
-            cap={CAPS[sendAs]}
-            action={action}
-            alone={outputs.length === 1}
-        />
-    );
+    const job = useStore(useApp().job.store);
+    const state = useMemo(() => ({ ...job, outputs: namedOutputs(job) }), [job]);
+    const hasFiles = state.outputs.length > 0;
 
     return (
         <Outcome
-            title={t(outputs.length ? 'result.encrypted' : 'result.notEncrypted')}
+            title={t(hasFiles ? 'result.encrypted' : 'result.notEncrypted')}
             state={state}
             action={action}
-            summary={<SealedSummary {...state} />}
-            groups={[{ key: 'sealed', rows: outputs, renderRow }]}
+            summary={<SealedSummary state={state} />}
+            groups={groupsOf(state, action)}
         >
-            {outputs.length > 0 && <NameSwitch action={action} />}
+            {hasFiles && <NameSwitch action={action} />}
         </Outcome>
     );
 }

@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import IconButton from '../../components/controls/icon_button';
+import LaunchNotices from '../../components/layout/launch_notices';
 import Page from '../../components/layout/page';
+import { COLUMN } from '../../theme/layout';
 import ContactsTab from '../contacts/contacts_tab';
 import DecryptTab from '../decrypt/decrypt_tab';
 import EncryptTab from '../encrypt/encrypt_tab';
@@ -43,6 +45,9 @@ export default function Home({ navigation }) {
     return (
         <Page root list title={t('home.title')} actions={actions}>
             <TabBar tabs={TABS} active={active} onChange={setActive} />
+            <View className="gap-2 px-4" style={COLUMN}>
+                <LaunchNotices />
+            </View>
             <View className="flex-1">
                 <Content navigation={navigation} />
             </View>

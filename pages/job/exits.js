@@ -8,44 +8,21 @@ import FolderNote from '../../components/layout/folder_note';
 import Label from '../../components/layout/label';
 import Spinner from '../../components/layout/spinner';
 import {
-    endsOnConfirming,
     nextStep,
     nextToSend,
+    sharesOneByOne,
     suitsPhotos,
-    unconfirmedIn,
     withStatus,
 } from '../../services/jobs/job_facts.js';
+import { incompleteSetsIn } from '../../services/jobs/sets/received.js';
+import DeliveryQuestion from './delivery_question';
+import SharePart, { partToConfirmIn } from './share_part';
 
 const WAYS = {
     files: { words: 'common.saveToFiles', icon: 'tray-arrow-down' },
     photos: { words: 'common.saveToPhotos', icon: 'image-outline' },
     share: { words: 'common.share', icon: 'share-variant' },
 };
-
-/** Android seldom says what became of a share, so the user does. The last one also ends the job. */
-function ShareQuestion({ state }) {
-    const { job, sending } = useApp();
-    const { t } = useWords();
-    if (!unconfirmedIn(state).length) return null;
-    const isLast = endsOnConfirming(state);
-
-    async function confirm() {
-        await sending.answerShare(true);
-        if (isLast) await job.close();
-    }
-
-    return (
-        <View className="flex-row flex-wrap items-center justify-end">
-            <Label className="grow basis-32">{t('result.didItGo')}</Label>
-            <Button kind="link" label={t('common.no')} onPress={() => sending.answerShare(false)} />
-            <Button
-                kind="link"
-                label={t(isLast ? 'result.sentAndDone' : 'result.itWent')}
-                onPress={confirm}
-            />
-        </View>
-    );
-}
 
 /** Not a dialog: iOS cannot show one while its own sheet is up. */
 function LongSave() {
@@ -63,7 +40,7 @@ function LongSave() {
     );
 }
 
-/** The ways out of a stopped job, in one row. */
+/** The ways out of a stopped job. */
 export default function Exits({ state, action }) {
     const { sending, library } = useApp();
     const { t } = useWords();
@@ -76,25 +53,34 @@ export default function Exits({ state, action }) {
     if (isLong && state.sending) return <LongSave />;
 
     const ready = withStatus(state.outputs, 'ready');
-    const holdsPlaintext = state.direction === 'decrypt' && ready.length > 0;
-    const kindOf = (way) => (way === nextStep(state) ? 'main' : 'quiet');
-    const ways = holdsPlaintext
+    const isDecrypted = state.direction === 'decrypt';
+    const discards = isDecrypted && (ready.length > 0 || incompleteSetsIn(state).length > 0);
+    const goesByParts = ready.length > 0 && sharesOneByOne(state);
+    const step = nextStep(state);
+    const kindOf = (way) => (way === step ? 'main' : 'quiet');
+    const ways = isDecrypted
         ? ['files', ready.some(suitsPhotos) && 'photos', 'share']
-        : ['share', 'files'];
-    const leaveIcon = holdsPlaintext ? 'trash-can-outline' : 'check';
+        : [!goesByParts && 'share', 'files'];
 
-    const exit = (way) => (
-        <Button
-            key={way}
-            compact
-            kind={kindOf(way)}
-            icon={WAYS[way].icon}
-            label={t(WAYS[way].words)}
-            busy={action.busy === way}
-            disabled={!nextToSend(state, way).length}
-            onPress={() => action.run(() => sending.send(way, { title: t('common.share') }), way)}
-        />
-    );
+    function exit(way) {
+        const count = nextToSend(state, way).length;
+        const name = t(WAYS[way].words);
+        const showsCount = isDecrypted && state.outputs.length > 1;
+        return (
+            <Button
+                key={way}
+                compact
+                kind={kindOf(way)}
+                icon={WAYS[way].icon}
+                label={showsCount ? t('result.withCount', { action: name, count }) : name}
+                busy={action.busy === way}
+                disabled={!count}
+                onPress={() =>
+                    action.run(() => sending.send(way, { title: t('common.share') }), way)
+                }
+            />
+        );
+    }
 
     return (
         <>
@@ -106,17 +92,18 @@ export default function Exits({ state, action }) {
                     onPress={library.openSettings}
                 />
             )}
-            <ShareQuestion state={state} />
+            {!(goesByParts && partToConfirmIn(state)) && <DeliveryQuestion state={state} />}
+            {goesByParts && <SharePart state={state} action={action} />}
             <View className="flex-row gap-1 min-[360px]:gap-2">
                 {ready.length > 0 && ways.filter(Boolean).map(exit)}
                 <Button
                     compact={ready.length > 0}
                     grow
                     kind={kindOf('leave')}
-                    icon={ready.length > 0 && leaveIcon}
-                    label={t(holdsPlaintext ? 'common.discard' : 'common.done')}
+                    icon={ready.length > 0 && (discards ? 'trash-can-outline' : 'check')}
+                    label={t(discards ? 'common.discard' : 'common.done')}
                     disabled={Boolean(state.sending)}
-                    onPress={navigation.goBack}
+                    onPress={navigation.popToTop}
                 />
             </View>
             {ready.length > 0 && <FolderNote />}

@@ -10,14 +10,17 @@ export default function SpaceQuestion() {
     const question = useStore(job.store, (state) => state.question);
     if (!question) return null;
 
-    if (question.about === 'arrival') {
+    if (question.about === 'shared') {
         return (
             <Dialog
                 title={t('space.arrivedTitle')}
                 message={t('space.arrived')}
                 closeLabel={t('space.notYet')}
-                onClose={() => job.answerArrival(false)}
-                confirm={{ label: t('space.theyArrived'), onPress: () => job.answerArrival(true) }}
+                onClose={() => job.answerSharedArrived(false)}
+                confirm={{
+                    label: t('space.theyArrived'),
+                    onPress: () => job.answerSharedArrived(true),
+                }}
             />
         );
     }

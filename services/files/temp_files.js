@@ -9,7 +9,7 @@ const PLAINTEXT_AREAS = ['plain', 'staging'];
  */
 export function createTempFiles({ files, lifecycle, lingerMs }) {
     const lingering = new Set();
-    const shared = [];
+    const sharedContainers = [];
     let sweeping = Promise.resolve();
 
     const remove = (item) => files.remove(item).catch(() => {});
@@ -19,56 +19,63 @@ export function createTempFiles({ files, lifecycle, lingerMs }) {
             remove,
         );
 
-    function sweep(areas) {
-        const deletions = [...areas.map((area) => files.clear(area)), files.clearLeftovers()];
+    /** New files wait for a sweep, which could otherwise take them too. */
+    function sweepBy(deletions) {
         sweeping = Promise.allSettled([sweeping, ...deletions]);
         return sweeping;
     }
+
+    /** Empties `areas`, and the places where libraries leave copies. */
+    const sweepWhole = (areas) =>
+        sweepBy([...areas.map((area) => files.clear(area)), files.clearLeftovers()]);
 
     async function create(area) {
         await sweeping;
         return files.create(area);
     }
 
-    function countDown(share, state) {
-        clearTimeout(share.timer);
+    function countDown(shared, state) {
+        clearTimeout(shared.timer);
         if (state !== 'active') return;
-        share.timer = setTimeout(() => {
-            lingering.delete(share);
-            removeAll(share.items);
+        shared.timer = setTimeout(() => {
+            lingering.delete(shared);
+            removeAll(shared.items);
         }, lingerMs);
     }
 
     return {
-        afterAppState: (state) => lingering.forEach((share) => countDown(share, state)),
+        afterAppState: (state) => lingering.forEach((shared) => countDown(shared, state)),
 
         afterLock() {
-            lingering.forEach((share) => clearTimeout(share.timer));
+            lingering.forEach((shared) => clearTimeout(shared.timer));
             lingering.clear();
-            sweep(PLAINTEXT_AREAS);
+            sweepWhole(PLAINTEXT_AREAS);
         },
 
         afterErase() {
-            shared.length = 0;
-            return sweep(AREAS);
+            sharedContainers.length = 0;
+            return sweepWhole(AREAS);
         },
 
         create,
         remove,
         removeAll,
-        sweepAll: () => sweep(AREAS),
+        sweepPlaintext: () => sweepWhole(PLAINTEXT_AREAS),
+
+        /** Empties one area, but for the files in `keptSlots`. */
+        sweep: (area, keptSlots = []) => files.clear(area, keptSlots).catch(() => {}),
 
         /** Another app may read a shared container at any time, so it stays until the next launch. */
-        keepShared: (items) => void items.forEach((item) => shared.push(item)),
-        holdsShared: () => shared.length > 0,
-        removeShared: () => removeAll(shared.splice(0)),
+        keepShared: (items) => void items.forEach((item) => sharedContainers.push(item)),
+        holdsShared: () => sharedContainers.length > 0,
+        removeShared: () => removeAll(sharedContainers.splice(0)),
 
         /** Removes shared plaintext once the user has been back long enough for it to be read. */
         async removeAfterShare(items) {
             if (!lingerMs || !items.length) return removeAll(items);
-            const share = { items };
-            lingering.add(share);
-            countDown(share, lifecycle.current());
+            const shared = { items };
+            lingering.add(shared);
+            countDown(shared, lifecycle.current());
         },
 
         /**

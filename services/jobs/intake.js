@@ -1,27 +1,45 @@
 import { NOBODY } from '../people/audience.js';
 import { isDealtWith } from './job_facts.js';
+import { incompleteSetsIn } from './sets/received.js';
 
 /** The arrivals that may be opened over a selection that is still being addressed. */
 const FITS_BESIDE_SELECTION = ['encrypt', 'unreadable', 'card', 'backup'];
+
+/** Those that may be opened while a set waits for parts. Any encrypted file may be one of them. */
+const FITS_BESIDE_INCOMPLETE_SET = ['decrypt', 'unreadable', 'card', 'backup', 'message'];
 
 /**
  * Hands each waiting arrival to the job, the draft or the restore, once that takes no unfinished
  * work off the screen. Cards, messages and unreadable files stay in the inbox while their own
  * screens show them.
  */
-export function createIntake({ vault, session, inbox, picking, restoring, messages, job }) {
+export function createIntake({
+    vault,
+    session,
+    inbox,
+    picking,
+    restoring,
+    messages,
+    job,
+    keptJob,
+}) {
     const offeredTexts = new Set();
 
     const isUnlocked = () => session.store.getState().unlocked;
 
     function canOpen({ type }) {
-        const { phase, question } = job.store.getState();
+        const state = job.store.getState();
+        const { phase, question, sending } = state;
         const { result, delivery } = messages.store.getState();
+        if (keptJob.store.getState().isRestoring) return false;
         if (question || (type === 'text' && (result || delivery === 'unconfirmed'))) return false;
         // The identity that it is for may be about to be restored.
         if (type === 'decrypt' && !vault.document().identities.length) return false;
         if (type === 'backup' && restoring.store.getState().fileName !== null) return false;
-        return !phase || (phase === 'choosing' && FITS_BESIDE_SELECTION.includes(type));
+        if (!phase) return true;
+        if (phase === 'choosing') return FITS_BESIDE_SELECTION.includes(type);
+        const awaitsParts = phase === 'stopped' && !sending && incompleteSetsIn(state).length > 0;
+        return awaitsParts && FITS_BESIDE_INCOMPLETE_SET.includes(type);
     }
 
     /**
@@ -61,7 +79,8 @@ export function createIntake({ vault, session, inbox, picking, restoring, messag
 
     // Deferred, so that it does not run inside the change that made way for it.
     const takeUpSoon = () => void Promise.resolve().then(takeUpNext);
-    for (const { store } of [inbox, vault, job, messages, restoring]) store.subscribe(takeUpSoon);
+    for (const { store } of [inbox, vault, job, keptJob, messages, restoring])
+        store.subscribe(takeUpSoon);
 
     // A result that was dealt with and left on screen makes way for a new arrival.
     inbox.store.subscribe(({ waiting }, before) => {

@@ -1,131 +1,146 @@
-import { CodedError, MAX_FILE_BYTES } from '../../core/index.js';
+import { CodedError } from '../../core/index.js';
 import { audienceActions } from '../people/audience.js';
-import { repeatsIn, withPredecessors } from './repicking.js';
-import { idsOf, isHandedOut, withStatus } from './job_facts.js';
+import { canGoBack, idsOf, withStatus } from './job_facts.js';
+import { additionOf } from './repicking.js';
+import { newSetEvents } from './sets/written.js';
 
-/** Why an item cannot be worked on, if that is known before it is opened. */
-function problemWith(item, direction) {
-    if (item.problem) return item.problem;
-    return direction === 'encrypt' && item.size > MAX_FILE_BYTES ? 'too_large' : null;
-}
+const isBusy = (job) => job.phase === 'running' || job.sending !== null;
+
+const filesOf = (outputs) => withStatus(outputs, 'ready').map(({ file }) => file);
 
 /** The files being encrypted or decrypted, and what the user can do about them. */
-export function createJob({ jobStore, runner, sending, screen, vault, session, tempFiles }) {
-    const { store, current, note, dispatch } = jobStore;
+export function createJob({
+    screen,
+    vault,
+    session,
+    tempFiles,
+    jobStore,
+    runner,
+    sending,
+    keptJob,
+}) {
+    const { store, dispatch, dispatchAll } = jobStore;
+    const state = store.getState;
     const audience = audienceActions({
         vault,
-        read: () => current().audience,
+        read: () => state().audience,
         write: (choice) => dispatch('audienceChosen', { audience: choice }),
     });
-    let nextId = 0;
 
-    /** Notes each item once, and gives the items that are then spare. */
-    function add(items) {
-        const { inputs, outputs, direction } = current();
-        const hasOutputs = new Set(outputs.flatMap(({ inputIds }) => inputIds));
-        const spare = [];
-        const replaced = [];
-
-        for (const { item, name, before } of withPredecessors(items, inputs)) {
-            const isDone = before?.status === 'done';
-            if (before && before.item.uri !== item.uri) spare.push(isDone ? item : before.item);
-            if (isDone) continue;
-
-            // A container that is picked again may hold other items by now.
-            const keepsPlace = before && !hasOutputs.has(before.id);
-            if (before && !keepsPlace) replaced.push(before.id);
-            const id = keepsPlace ? before.id : nextId++;
-            note('inputAdded', { input: { id, name, size: item.size, item } });
-            const problem = problemWith(item, direction);
-            if (problem) note('inputsFailed', { ids: [id], error: new CodedError(problem) });
-        }
-        note('inputsRemoved', { ids: replaced });
-        return [...spare, ...repeatsIn(items)];
-    }
-
-    async function close() {
-        runner.stop();
-        const { direction, inputs, outputs } = jobStore.reset();
-        const ready = withStatus(outputs, 'ready');
-        const filesOf = (isOut) =>
-            ready.filter((output) => isHandedOut(output) === isOut).map(({ file }) => file);
-        await Promise.all([
-            (direction === 'encrypt' ? tempFiles.keepShared : tempFiles.removeAfterShare)(
-                filesOf(true),
-            ),
-            tempFiles.removeAll([...filesOf(false), ...inputs.map(({ item }) => item)]),
-        ]);
-    }
-
-    const isBusy = (job) => job.phase === 'running' || job.sending !== null;
     store.subscribe(
         (now, before) => isBusy(now) !== isBusy(before) && screen.keepAwake(isBusy(now)),
     );
+
+    /** Whether `take` may be called now. */
+    const accepts = (direction) =>
+        !state().phase || (state().direction === direction && !isBusy(state()));
+
+    async function close() {
+        runner.stop('cancel');
+        const { direction, inputs, outputs } = state();
+        dispatch('closed');
+        // First, or a kill in between would leave a record of files that are gone.
+        await keptJob.flush();
+        const handedOut = filesOf(outputs.filter(({ isHandedOut }) => isHandedOut));
+        const others = filesOf(outputs.filter(({ isHandedOut }) => !isHandedOut));
+        await Promise.all([
+            (direction === 'encrypt' ? tempFiles.keepShared : tempFiles.removeAfterShare)(
+                handedOut,
+            ),
+            tempFiles.removeAll([...others, ...inputs.map(({ item }) => item)]),
+        ]);
+    }
+
+    /** Works on what is left of a stopped job. */
+    async function resume(options) {
+        if (state().phase === 'stopped' && session.store.getState().unlocked)
+            await runner.start(options);
+    }
+
+    /** Goes on after the job's question. */
+    async function answer(answers) {
+        const { question } = state();
+        if (question) await runner.start({ ...answers, repeating: question.repeating });
+    }
 
     return {
         store,
         progress: runner.progress,
         audience,
+        accepts,
         close,
-        cancel: runner.stop,
+        cancel: () => runner.stop('cancel'),
+        resume: () => resume(),
         afterErase: close,
 
         afterLock() {
-            runner.stop();
+            runner.stop('lock');
             dispatch('locked');
         },
 
-        /** Whether `take` may be called now. */
-        accepts: (direction) =>
-            !current().phase || (current().direction === direction && !isBusy(current())),
-
         /** Adds items to the open job, or opens one. Past 'choosing', work starts at once. */
         async take(direction, items) {
-            if (!current().phase) note('opened', { direction });
-            const spare = add(items);
-            const { unlocked } = session.store.getState();
-            const running = current().phase === 'stopped' && unlocked && runner.run();
-            await Promise.all([running, tempFiles.removeAll(spare)]);
+            if (!accepts(direction)) throw new CodedError('cancelled');
+            const { events, spare } = additionOf(items, { ...state(), direction });
+            dispatchAll(state().phase ? events : [{ type: 'opened', direction }, ...events]);
+            if (direction === 'encrypt' && state().phase === 'stopped')
+                dispatchAll(newSetEvents(state()));
+            await Promise.all([resume(), tempFiles.removeAll(spare)]);
         },
 
+        /** Takes inputs out of the selection. With the last one, the job ends. */
         async remove(ids) {
             const unwanted = new Set(ids);
-            const { inputs } = current();
+            const { phase, inputs } = state();
+            if (phase !== 'choosing') return;
             const removed = inputs.filter(({ id }) => unwanted.has(id));
             if (removed.length === inputs.length) return close();
             dispatch('inputsRemoved', { ids });
             await tempFiles.removeAll(removed.map(({ item }) => item));
         },
 
+        /** Encrypts the selection for those who are ticked. */
         async start() {
-            const { phase, inputs } = current();
+            const { phase, inputs } = state();
             if (phase !== 'choosing') return;
             if (!withStatus(inputs, 'waiting').length) throw new CodedError('nothing_to_encrypt');
-            const { sendAs } = vault.document().preferences;
-            note('audienceConfirmed', { senderId: audience.confirm().sender.id, sendAs });
-            await runner.run();
+            const { sender, recipients } = audience.confirm();
+            const sealedFor = {
+                sender: sender.fingerprint,
+                recipients: recipients.map(({ fingerprint }) => fingerprint),
+            };
+            dispatch('encryptPressed', { sealedFor, sendAs: vault.document().preferences.sendAs });
+            dispatchAll(newSetEvents(state()));
+            await runner.start();
         },
 
-        /** Works on the inputs that are left. */
-        resume: () => runner.run(),
+        /** Returns from Result to Recipients, and deletes the files that were made. */
+        async goBack() {
+            const job = state();
+            if (!canGoBack(job)) return;
+            dispatch('wentBack');
+            await keptJob.flush();
+            await tempFiles.removeAll(filesOf(job.outputs));
+        },
 
-        retry() {
-            if (current().phase !== 'stopped') return undefined;
-            note('retryAsked');
-            return runner.run();
+        async retry() {
+            if (dispatch('retryAsked')) await resume();
         },
 
         /** Brings back these deleted outputs or, with no `ids`, all that a lock has cleared. */
-        decryptAgain: (ids = idsOf(withStatus(current().outputs, 'cleared'))) =>
-            runner.run({ again: ids }),
-
-        /** Goes on after `question`: to do what fits, or with shared files deleted if they `arrived`. */
-        doWhatFits: () => runner.run({ whatFits: true, arrived: false }),
-        async answerArrival(arrived) {
-            const { again } = current().question ?? {};
-            if (arrived) await sending.answerShare(true);
-            await runner.run({ arrived, again });
+        async decryptAgain(ids = idsOf(withStatus(state().outputs, 'cleared'))) {
+            if (state().direction !== 'decrypt' || !dispatch('outputsWanted', { ids })) return;
+            await resume({ repeating: true });
         },
+
+        doWhatFits: () => answer({ whatFits: true, sharedArrived: false }),
+
+        /** If shared files have arrived, the app's copies are deleted to make room. */
+        async answerSharedArrived(sharedArrived) {
+            if (sharedArrived) await sending.answer(true, 'share');
+            await answer({ sharedArrived });
+        },
+
         dismissQuestion: () => dispatch('questionDismissed'),
 
         tick: (ids, ticked) => dispatch('outputsTicked', { ids, ticked }),

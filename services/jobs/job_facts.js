@@ -1,71 +1,118 @@
-/** What follows from a job's state. The statuses are described in job_state.js. */
+/** What follows from a job's state, which is described in job_state.js. */
+import { withStatus } from './rows.js';
+import { CAPS } from './run/packing.js';
+import { incompleteSetsIn, unjoinedIn } from './sets/received.js';
+
+export { idsOf, totalSize, withStatus } from './rows.js';
 
 // Not SVG or a vendor's type: Android's library refuses any with a plus or a dot.
 const LIBRARY_TYPE = /^(image|video)\/[\w-]+$/;
 
-export const idsOf = (rows) => rows.map(({ id }) => id);
-
-export const withStatus = (rows, ...statuses) =>
-    rows.filter(({ status }) => statuses.includes(status));
-
-export const totalSize = (rows) => rows.reduce((sum, { size }) => sum + (size ?? 0), 0);
-
 export const suitsPhotos = ({ mime }) => LIBRARY_TYPE.test(mime);
 
+export const isSpaceError = (error) => ['disk_full', 'no_space'].includes(error?.code);
+
 /** Whether an output is known to be somewhere else too. */
-export const hasGone = ({ marks }) => marks.some((mark) => mark !== 'offered');
+export const hasGone = ({ deliveries }) => Object.values(deliveries).includes('sent');
 
-/** Whether another app may be reading an output's file. */
-export const isHandedOut = ({ marks }) => marks.includes('share') || marks.includes('offered');
+/** The outputs that exist only here. */
+export const unsentIn = ({ outputs }) =>
+    withStatus(outputs, 'ready').filter((one) => !hasGone(one));
 
-/** The outputs that the user is asked about: did their share go through? */
-export function unconfirmedIn({ outputs, unconfirmed }) {
-    const ids = new Set(unconfirmed);
-    return withStatus(outputs, 'ready').filter(
-        ({ id, marks }) => ids.has(id) && !marks.includes('share'),
+/** What the user is asked about, "Did it go?", as `{ way, outputs }`, or null. */
+export function toConfirmIn(job) {
+    const awaiting = withStatus(job.outputs, 'ready').filter(({ awaitsAnswer }) => awaitsAnswer);
+    if (!awaiting.length) return null;
+    const way = awaiting[0].awaitsAnswer;
+    return { way, outputs: awaiting.filter(({ awaitsAnswer }) => awaitsAnswer === way) };
+}
+
+/** How many of an encrypting job's items are `encrypted` and `unencrypted`, restarts included. */
+export function itemCountsOf({ inputs, beforeRestart }) {
+    const done = withStatus(inputs, 'done').length;
+    return {
+        encrypted: done + (beforeRestart?.encrypted ?? 0),
+        unencrypted: inputs.length - done + (beforeRestart?.unencrypted ?? 0),
+    };
+}
+
+/** Whether a yes to "Did it go?" leaves nothing to do or to lose. */
+export function endsOnConfirming(job) {
+    const asked = new Set(toConfirmIn(job)?.outputs);
+    return (
+        job.direction === 'encrypt' &&
+        job.inputs.every(({ status }) => status === 'done') &&
+        unsentIn(job).every((output) => asked.has(output))
     );
 }
 
-/** Whether a yes to that question leaves nothing to do or to lose. */
-export const endsOnConfirming = (job) =>
-    job.direction === 'encrypt' &&
-    job.outputs.filter((output) => !hasGone(output)).length ===
-        unconfirmedIn(job).filter((output) => !hasGone(output)).length &&
-    job.inputs.every(({ status }) => status === 'done');
+/** Whether files go to the share sheet one at a time: a carrier with a cap takes one a message. */
+export const sharesOneByOne = ({ direction, sendAs, outputs }) =>
+    direction === 'encrypt' && sendAs in CAPS && outputs.length > 1;
+
+function decryptedToSend({ outputs, hasTicked }, way) {
+    const takesAll = outputs.length === 1 || (way !== 'share' && !hasTicked);
+    return withStatus(outputs, 'ready').filter(
+        (output) => (takesAll || output.ticked) && (way !== 'photos' || suitsPhotos(output)),
+    );
+}
+
+function encryptedToSend(job, way) {
+    const ready = withStatus(job.outputs, 'ready');
+    const notThisWay = ready.filter(({ deliveries }) => deliveries[way] !== 'sent');
+    const wanted = notThisWay.length ? notThisWay : ready;
+    if (way !== 'share' || !sharesOneByOne(job)) return wanted;
+    return [...unsentIn(job), ...wanted].slice(0, 1);
+}
 
 /**
- * What the main button for `way` sends. Of decrypted files, the ticked ones. Of encrypted files,
- * those that have not yet gone that way, or all once all have.
+ * What the main button for `way` sends. Of decrypted files, the ticked ones; a save takes all until
+ * one has been ticked. Of encrypted files, those that have not gone that way, or all once all have.
  */
-export function nextToSend({ direction, outputs }, way) {
-    const ready = withStatus(outputs, 'ready');
-    if (direction === 'decrypt') {
-        return ready.filter((output) => output.ticked && (way !== 'photos' || suitsPhotos(output)));
+export const nextToSend = (job, way) =>
+    (job.direction === 'decrypt' ? decryptedToSend : encryptedToSend)(job, way);
+
+/** How many items Continue would work on. */
+export const countLeftIn = (job) =>
+    withStatus(job.inputs, 'waiting').length + (job.joinError ? 0 : unjoinedIn(job).length);
+
+export const canRetry = ({ inputs, joinError }) =>
+    Boolean(joinError) || inputs.some(({ status }) => status === 'failed');
+
+/** What a stopped job calls for first: 'resume', 'again', 'retry', 'parts', a way, or 'leave'. */
+export function nextStep(job) {
+    const ready = withStatus(job.outputs, 'ready');
+    if (countLeftIn(job)) return 'resume';
+    if (withStatus(job.outputs, 'cleared').length) return 'again';
+    if (job.direction === 'decrypt' && ready.length) {
+        const toSave = nextToSend(job, 'files');
+        return (toSave.length ? toSave : ready).every(suitsPhotos) ? 'photos' : 'files';
     }
-    const unsent = ready.filter(({ marks }) => !marks.includes(way));
-    return unsent.length ? unsent : ready;
+    if (unsentIn(job).length) return 'share';
+    if (canRetry(job)) return 'retry';
+    return incompleteSetsIn(job).length ? 'parts' : 'leave';
 }
 
-/** What a stopped job calls for first: 'resume', 'again', 'retry', a way of sending, or 'leave'. */
-export function nextStep({ direction, inputs, outputs }) {
-    const has = (rows, wanted) => rows.some(({ status }) => status === wanted);
-    if (has(inputs, 'waiting')) return 'resume';
-    if (has(outputs, 'cleared')) return 'again';
-    if (direction === 'decrypt' && has(outputs, 'ready')) return 'files';
-    if (!outputs.every(hasGone)) return 'share';
-    return has(inputs, 'failed') ? 'retry' : 'leave';
-}
+/** Whether Back may return from Result to Recipients, which throws the encrypted files away. */
+export const canGoBack = ({ direction, phase, sending, hasOffered, beforeRestart }) =>
+    direction === 'encrypt' && phase === 'stopped' && !sending && !hasOffered && !beforeRestart;
 
-/** What leaving would lose: 'unsent', 'unencrypted', 'selection', or null if not worth a question. */
-export function lossOnLeaving({ direction, phase, inputs, outputs }) {
-    if (direction === 'decrypt') return null;
-    if (phase === 'choosing') {
-        const chosen = withStatus(inputs, 'waiting');
-        // A copy that was handed over may be the only one.
-        return chosen.length > 1 || chosen[0]?.item.owned ? 'selection' : null;
+/** Whether leaving deletes a handed-over copy, which may be the only one, of something unencrypted. */
+export const losesOnlyCopy = ({ direction, inputs }) =>
+    direction === 'encrypt' && inputs.some(({ status, item }) => item.owned && status !== 'done');
+
+/**
+ * What leaving would lose: 'selection', 'unsent', 'unencrypted' or 'parts', or null if it is not
+ * worth a question.
+ */
+export function lossOnLeaving(job) {
+    if (job.direction === 'decrypt') return incompleteSetsIn(job).length ? 'parts' : null;
+    if (job.phase === 'choosing') {
+        const isWorthAsking = withStatus(job.inputs, 'waiting').length > 1 || losesOnlyCopy(job);
+        return isWorthAsking ? 'selection' : null;
     }
-    if (!outputs.every(hasGone)) return 'unsent';
-    return inputs.every(({ status }) => status === 'done') ? null : 'unencrypted';
+    if (unsentIn(job).length) return 'unsent';
+    return job.inputs.every(({ status }) => status === 'done') ? null : 'unencrypted';
 }
 
 /** Whether the user has done all that can be done with a job. */

@@ -1,20 +1,21 @@
 import { createStore } from 'zustand/vanilla';
 import { inSlices } from '../../core/slices.js';
-import { idsOf, nextToSend, unconfirmedIn, withStatus } from './job_facts.js';
+import { hasGone, idsOf, nextToSend, toConfirmIn, withStatus } from './job_facts.js';
+import { namedOutputs } from './sets/written.js';
 
 const REDRAW_MS = 100;
 const LONG_MS = 500;
 
 /** Sends the job's outputs one of three ways: to 'files', to 'photos', or by 'share'. */
-export function createSending({ files, share, vault, tempFiles, exports, jobStore }) {
-    const { current, note, dispatch } = jobStore;
+export function createSending({ files, share, vault, tempFiles, exports, jobStore, keptJob }) {
+    const { store, dispatch } = jobStore;
     const progress = createStore(() => ({}));
     let controller = null;
 
     /** `save` may stop part-way; what it did not save is kept for another try. */
-    function saveWith(save, items, { outputs, signal, onGone }) {
+    function saveWith(save, items, { outputs, signal, onLeft }) {
         const byItem = new Map(items.map((item, index) => [item, outputs[index]]));
-        return save(items, (item) => onGone([byItem.get(item)]), signal);
+        return save(items, (item, delivery) => onLeft([byItem.get(item)], delivery), signal);
     }
 
     const savingWith = (save) => (task) =>
@@ -25,23 +26,24 @@ export function createSending({ files, share, vault, tempFiles, exports, jobStor
         );
 
     /** A file's name is all that a carrier learns from it, so by default that is the hidden one. */
-    async function underShareName({ id, name, hiddenName = name, file }) {
+    async function underShareName({ id, name, hiddenName = name, file }, batch) {
         const wanted = vault.document().preferences.shareRealNames ? name : hiddenName;
         if (file.name === wanted) return file;
         const renamed = await files.rename(file, wanted);
-        note('outputRenamed', { id, file: renamed });
+        batch.report('outputRenamed', { id, file: renamed });
         return renamed;
     }
 
     async function shareAll(task) {
-        const { outputs, title, isPlaintext, onGone } = task;
+        const { outputs, title, isPlaintext, onLeft, batch } = task;
         const items = [];
-        await inSlices(outputs, async (output) => items.push(await underShareName(output)));
+        await inSlices(outputs, async (output) => items.push(await underShareName(output, batch)));
+        // The app may be killed behind the sheet, and must then know that these were offered.
+        await keptJob.flush();
         // A browser with no sheet for them downloads them, for the user to attach.
         if (!share.hasSheetFor(items)) return saveWith(exports.saveToFiles, items, task);
-        const outcome = await exports.sharing(items, { title, isPlaintext });
-        if (outcome === 'sent') onGone(outputs);
-        if (outcome === 'unconfirmed') note('shareOffered', { ids: idsOf(outputs) });
+        const delivery = await exports.sharing(items, { title, isPlaintext });
+        if (delivery !== 'unsent') onLeft(outputs, delivery, { throughSheet: true });
     }
 
     const WAYS = {
@@ -50,85 +52,95 @@ export function createSending({ files, share, vault, tempFiles, exports, jobStor
         share: shareAll,
     };
 
-    /** Returns what follows once outputs have gone `way`, and adds the deletions to `removals`. */
-    function afterGoing(way, { direction, inputs }, removals) {
-        const items = new Map(inputs.map(({ id, item }) => [id, item]));
-        return (outputs) => {
-            for (const { id } of outputs) note('outputSent', { id, mark: way });
-            if (direction === 'encrypt') {
-                const copies = outputs.flatMap(({ inputIds }) =>
-                    inputIds.map((id) => items.get(id)),
-                );
-                removals.push(tempFiles.removeAll(copies));
-                return;
-            }
-            note('outputsFreed', { ids: idsOf(outputs) });
-            const mayBeRead =
-                way === 'share' || outputs.some(({ marks }) => marks.includes('offered'));
-            const remove = mayBeRead ? tempFiles.removeAfterShare : tempFiles.removeAll;
-            removals.push(remove(outputs.map(({ file }) => file)));
+    /** Deletes decrypted files that have left. Another app may not have read its own yet. */
+    function removeDecrypted(outputs, throughSheet) {
+        const mayBeRead = throughSheet || outputs.some(({ isHandedOut }) => isHandedOut);
+        const remove = mayBeRead ? tempFiles.removeAfterShare : tempFiles.removeAll;
+        return remove(outputs.map(({ file }) => file));
+    }
+
+    /** Deletes the handed-over copies behind `sent` outputs, once all that holds them has gone. */
+    function removeSpentCopies(sent) {
+        const { inputs, outputs } = store.getState();
+        const spent = new Set(sent.flatMap(({ inputIds }) => inputIds));
+        for (const output of outputs.filter((one) => !hasGone(one))) {
+            output.inputIds.forEach((id) => spent.delete(id));
+        }
+        return tempFiles.removeAll(
+            inputs.filter(({ id }) => spent.has(id)).map(({ item }) => item),
+        );
+    }
+
+    /** Returns the function that counts files as they leave, for the screen of a long save. */
+    function startCounting(count) {
+        let [done, drawnAt] = [0, 0];
+        progress.setState({ done, count, isLong: false });
+        return (more) => {
+            done += more;
+            if (Math.abs(Date.now() - drawnAt) < REDRAW_MS) return;
+            drawnAt = Date.now();
+            progress.setState({ done });
         };
+    }
+
+    /** Sends the output `id` or, with none, those of the main button. `title` heads the sheet. */
+    async function send(way, { id, title } = {}) {
+        const job = { ...store.getState(), outputs: namedOutputs(store.getState()) };
+        const outputs =
+            id === undefined
+                ? nextToSend(job, way)
+                : withStatus(job.outputs, 'ready').filter((output) => output.id === id);
+        if (!outputs.length || !dispatch('sendingStarted', { way, ids: idsOf(outputs) })) return;
+
+        const { signal } = (controller = new AbortController());
+        const isPlaintext = job.direction === 'decrypt';
+        const batch = jobStore.createBatch();
+        const countLeft = startCounting(outputs.length);
+        const timer = setTimeout(() => progress.setState({ isLong: true }), LONG_MS);
+        const removals = [];
+
+        function onLeft(left, delivery, { throughSheet = false } = {}) {
+            batch.report('outputsLeft', { ids: idsOf(left), delivery, throughSheet });
+            countLeft(left.length);
+            // A save of decrypted files never asks: they can be decrypted again.
+            if (!isPlaintext || (throughSheet && delivery !== 'sent')) return;
+            batch.report('outputsFreed', { ids: idsOf(left) });
+            removals.push(removeDecrypted(left, throughSheet));
+        }
+
+        try {
+            await WAYS[way]({ outputs, title, signal, isPlaintext, batch, onLeft });
+        } catch (error) {
+            if (!signal.aborted) throw error;
+        } finally {
+            clearTimeout(timer);
+            batch.flush();
+            await Promise.all([...removals, isPlaintext || removeSpentCopies(outputs)]);
+            dispatch('sendingEnded');
+            await keptJob.flush();
+        }
     }
 
     return {
         /** `{ done, count, isLong }` of the files that are leaving. */
         progress,
-
-        /** A lock deletes the decrypted files that a save is reading. */
-        afterLock: () => current().direction === 'decrypt' && controller?.abort(),
-
+        send,
         cancel: () => controller?.abort(),
 
-        /** The user's word stands for a share that the system could not confirm. */
-        async answerShare(wentThrough) {
-            const job = current();
-            const removals = [];
-            if (wentThrough) afterGoing('share', job, removals)(unconfirmedIn(job));
-            dispatch('shareAnswered');
-            await Promise.all(removals);
-        },
+        /** A lock deletes the decrypted files that a save is reading. */
+        afterLock: () => store.getState().direction === 'decrypt' && controller?.abort(),
 
-        /** Sends the output `id` or, with none, those of the main button. `title` heads the sheet. */
-        async send(way, { id, title } = {}) {
-            const job = current();
-            const outputs =
-                id === undefined
-                    ? nextToSend(job, way)
-                    : withStatus(job.outputs, 'ready').filter((output) => output.id === id);
-            if (job.phase !== 'stopped' || job.sending || !outputs.length) return;
-
-            const { signal } = (controller = new AbortController());
-            const removals = [];
-            const settle = afterGoing(way, job, removals);
-            let done = 0;
-            let drawnAt = 0;
-
-            function onGone(gone) {
-                settle(gone);
-                done += gone.length;
-                if (Math.abs(Date.now() - drawnAt) < REDRAW_MS) return;
-                drawnAt = Date.now();
-                progress.setState({ done });
-            }
-
-            progress.setState({ done, count: outputs.length, isLong: false });
-            const timer = setTimeout(() => progress.setState({ isLong: true }), LONG_MS);
-            dispatch('sendingStarted', { way });
-            try {
-                await WAYS[way]({
-                    outputs,
-                    title,
-                    signal,
-                    onGone,
-                    isPlaintext: job.direction === 'decrypt',
-                });
-            } catch (error) {
-                if (!signal.aborted) throw error;
-            } finally {
-                clearTimeout(timer);
-                await Promise.all(removals);
-                dispatch('sendingEnded');
-            }
+        /** The user's word on files that left by `way`, if the system could not confirm it. */
+        async answer(wentThrough, way = toConfirmIn(store.getState())?.way) {
+            const { direction, outputs } = store.getState();
+            const asked = withStatus(outputs, 'ready').filter(
+                (one) => way && one.awaitsAnswer === way,
+            );
+            const ids = idsOf(asked);
+            if (!dispatch('deliveryAnswered', { ids, wentThrough }) || !wentThrough) return;
+            if (direction === 'encrypt') return removeSpentCopies(asked);
+            dispatch('outputsFreed', { ids });
+            await removeDecrypted(asked, true);
         },
     };
 }

@@ -10,7 +10,7 @@ const FAULTS = {
     },
     'fail after taking effect'({ name, perform, failure }) {
         // An adapter that fails to open or create a file leaves nothing of it.
-        if (!['files.open', 'files.create'].includes(name)) perform();
+        if (!/\.(open|create)$/.test(name)) perform();
         throw failure;
     },
     'kill before': ({ kill }) => kill(),
@@ -45,7 +45,12 @@ async function disturb(app, act, fault, point) {
         () => 'succeeded',
         (error) => assert.ok(error instanceof CodedError, error.stack) ?? 'refused',
     );
-    const ending = await Promise.race([ended, died]);
+    // The job's record is written after the act has ended, and can meet the fault too.
+    const recorded = ended.then(async (ending) => {
+        await app.keptJob?.flush();
+        return ending;
+    });
+    const ending = await Promise.race([recorded, died]);
     await settle();
     return hit && { app, hit, ending };
 }

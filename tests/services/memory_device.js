@@ -21,12 +21,14 @@ const FAILURES = {
     files: 'write_failed',
     source: 'source_unreadable',
     sink: 'disk_full',
+    record: 'write_failed',
     share: 'save_failed',
     photos: 'save_failed',
 };
 
 /**
- * What outlives the app's process. `cache` maps a file's key to `{ area, chunks }`. A
+ * What outlives the app's process. `cache` maps a file's key to `{ area, chunks, name }`, and
+ * `records` does so for the job's record. A
  * `claimedSpace` is reported as free whatever the `capacity`, as browsers do.
  */
 export const newDisk = () => ({
@@ -34,6 +36,7 @@ export const newDisk = () => ({
     vaultFlag: false,
     keystore: null,
     cache: new Map(),
+    records: new Map(),
     originals: new Map(),
     saved: [],
     shared: [],
@@ -46,14 +49,22 @@ export const cached = (disk, area) => [...disk.cache.values()].filter((file) => 
 
 export const holds = (disk, text) =>
     Boolean(disk.document?.includes(text)) ||
-    [...disk.cache.values()].some((file) => bytesOf(file).includes(text));
+    [...disk.cache.values(), ...disk.records.values()].some((file) => bytesOf(file).includes(text));
 
 /** A file as a picker gives it: the user's own, or with `owned` a copy that was handed over. */
 export function addFile(disk, name, bytes, { owned = false, ...rest } = {}) {
     const file = { area: 'incoming', chunks: [Buffer.from(bytes)] };
     const uri = `file-${disk.nextKey++}`;
     (owned ? disk.cache : disk.originals).set(uri, file);
-    return { name, mime: null, size: bytesOf(file).length, uri, owned, ...rest };
+    return {
+        name,
+        mime: null,
+        size: bytesOf(file).length,
+        uri,
+        owned,
+        ...(owned && { slot: uri }),
+        ...rest,
+    };
 }
 
 function filesOn(disk, call) {
@@ -67,24 +78,40 @@ function filesOn(disk, call) {
             throw new CodedError('disk_full');
     }
 
+    const placeOf = (area) => (area === 'record' ? disk.records : disk.cache);
+
+    /** Calls for the job's record have names of their own, such as 'record.create'. */
+    const callFor = (area, name, work) =>
+        call(area === 'record' ? name.replace(/\w+/, 'record') : name, work);
+
     function put(area, chunks) {
         const uri = `file-${disk.nextKey++}`;
-        disk.cache.set(uri, { area, chunks });
+        placeOf(area).set(uri, { area, chunks, name: 'partial' });
         return uri;
     }
 
+    function ownedItem(uri, file) {
+        const size = file.chunks.reduce((sum, { length }) => sum + length, 0);
+        return { name: file.name, mime: null, size, uri, slot: uri, owned: true };
+    }
+
     function open(item) {
-        const file = disk.cache.get(item.uri) ?? disk.originals.get(item.uri);
+        const file = [disk.cache, disk.originals, disk.records]
+            .find((place) => place.has(item.uri))
+            ?.get(item.uri);
         if (!file) throw new CodedError('source_unreadable');
         const bytes = bytesOf(file);
         if (item.needsCopy) requireRoom(bytes);
         const staged = item.needsCopy && put('staging', [bytes]);
+        const close = callFor(file.area, 'source.close', () => disk.cache.delete(staged));
         return {
             name: item.name,
             mime: item.mime,
             size: bytes.length,
-            read: call('source.read', (offset, length) => bytes.subarray(offset, offset + length)),
-            close: () => call('source.close', () => disk.cache.delete(staged))().catch(() => {}),
+            read: callFor(file.area, 'source.read', (offset, length) =>
+                bytes.subarray(offset, offset + length),
+            ),
+            close: () => close().catch(() => {}),
         };
     }
 
@@ -92,27 +119,42 @@ function filesOn(disk, call) {
         const chunks = [];
         const uri = put(area, chunks);
         return {
-            append: call('sink.append', (bytes) => {
+            append: callFor(area, 'sink.append', (bytes) => {
                 requireRoom(bytes);
                 chunks.push(Buffer.from(bytes));
             }),
-            finish: call('sink.finish', (name, mime) => {
-                if (!disk.cache.has(uri)) throw new CodedError('write_failed');
-                return { name, mime, size: bytesOf({ chunks }).length, uri, owned: true };
+            finish: callFor(area, 'sink.finish', (name, mime) => {
+                if (!placeOf(area).has(uri)) throw new CodedError('write_failed');
+                return { ...ownedItem(uri, Object.assign(placeOf(area).get(uri), { name })), mime };
             }),
-            discard: call('sink.discard', () => disk.cache.delete(uri)),
+            discard: callFor(area, 'sink.discard', () => placeOf(area).delete(uri)),
         };
     }
 
+    const entriesIn = (area) => [...placeOf(area)].filter(([, file]) => file.area === area);
+
+    function clear(area, keptSlots = []) {
+        for (const [uri] of entriesIn(area))
+            if (!keptSlots.includes(uri)) placeOf(area).delete(uri);
+    }
+
+    const list = (area) =>
+        entriesIn(area).map(([uri, file]) => ownedItem(uri, { name: 'copy', ...file }));
+
+    const byArea =
+        (name, work) =>
+        (area, ...rest) =>
+            callFor(area, name, work)(area, ...rest);
+
     return {
-        open: call('files.open', open),
-        create: call('files.create', create),
+        open: (item) => callFor(disk.records.get(item.uri)?.area, 'files.open', open)(item),
+        create: byArea('files.create', create),
+        list: byArea('files.list', list),
+        clear: byArea('files.clear', clear),
         remove: call('files.remove', ({ uri, owned }) => owned && disk.cache.delete(uri)),
-        clear: call('files.clear', (area) =>
-            disk.cache.forEach((file, uri) => file.area === area && disk.cache.delete(uri)),
-        ),
         rename: call('files.rename', (item, name) => {
             if (!disk.cache.has(item.uri)) throw new CodedError('write_failed');
+            disk.cache.get(item.uri).name = name;
             return { ...item, name };
         }),
         peek: async ({ uri }, length) => bytesOf(disk.originals.get(uri)).subarray(0, length),

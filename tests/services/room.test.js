@@ -72,15 +72,15 @@ for (const [disk, claimedSpace] of [
         app.device.shareOutcome = 'unconfirmed';
         await app.sending.send('share');
         await app.job.retry();
-        assert.equal(jobOf(app).question.about, 'arrival');
-        await app.job.answerArrival(false);
+        assert.equal(jobOf(app).question.about, 'shared');
+        await app.job.answerSharedArrived(false);
         assert.deepEqual(
             [jobOf(app).question, app.disk.cache.size, outputNames(app)],
             [null, 1, ['a +1.dfx']],
         );
 
         await app.job.retry();
-        await app.job.answerArrival(true);
+        await app.job.answerSharedArrived(true);
         await app.sending.send('share');
         assert.deepEqual(await itemsIn(app, app.disk.shared.flat()), ['ab', 'cd']);
     });
@@ -94,8 +94,8 @@ test('what an earlier job shared can make room too', async () => {
     await app.job.close();
     await chooseForSelf(app, [addFile(app.disk, 'b', Buffer.alloc(3 * MB))]);
     await app.job.start();
-    assert.equal(jobOf(app).question.about, 'arrival');
-    await app.job.answerArrival(true);
+    assert.equal(jobOf(app).question.about, 'shared');
+    await app.job.answerSharedArrived(true);
     assert.deepEqual([outputNames(app), app.disk.cache.size], [['b.dfx'], 1]);
 });
 
@@ -137,7 +137,7 @@ test('output that was saved and also shared is not freed without a question', as
     await app.sending.send('files');
     await app.sending.send('share');
     await app.job.retry();
-    assert.deepEqual([jobOf(app).question.about, app.disk.cache.size], ['arrival', 1]);
+    assert.deepEqual([jobOf(app).question.about, app.disk.cache.size], ['shared', 1]);
 });
 
 test('decrypting again goes on after the question about shared files', async () => {
@@ -151,7 +151,7 @@ test('decrypting again goes on after the question about shared files', async () 
     const ids = jobOf(app).outputs.map(({ id }) => id);
     await app.job.decryptAgain(ids);
     await app.job.decryptAgain(ids);
-    await app.job.answerArrival(true);
+    await app.job.answerSharedArrived(true);
     assert.deepEqual([jobOf(app).question, jobOf(app).outputs[0].status], [null, 'ready']);
 });
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MAX_FILE_BYTES, MAX_ITEMS, containerSize } from '../../core/index.js';
+import { MAX_FILE_BYTES, MAX_ITEMS, containerLength, itemLength } from '../../core/index.js';
 import { idsOf, lossOnLeaving } from '../../services/jobs/job_facts.js';
-import { CAPS, createPack, entryFor, metaOf } from '../../services/jobs/run/packing.js';
+import { CAPS, capacityOf, createPack, metaOf } from '../../services/jobs/run/packing.js';
 import { choosing, contentsOf, lettered } from './jobs.js';
 import { addFile, cached, holds } from './memory_device.js';
 import * as world from './world.js';
@@ -25,7 +25,7 @@ test('a selection becomes one file, which holds no name and no fingerprint', asy
     assert.equal(app.device.awake, false);
 });
 
-test('"one file each" numbers equal names', async () => {
+test('a separate file per item numbers equal names', async () => {
     const app = await choosing({ 'a.txt': '1', b: '2' }, { sendAs: 'each' });
     await app.job.take('encrypt', [addFile(app.disk, 'A.txt', '3')]);
     await app.job.start();
@@ -33,7 +33,7 @@ test('"one file each" numbers equal names', async () => {
     assert.deepEqual(await contentsOf(app), [{ 'a.txt': '1' }, { b: '2' }, { 'A.txt': '3' }]);
 });
 
-test('a cap counts the finished file, and an item over it goes alone', async () => {
+test('a cap counts the finished file, and an item over it goes last, in pieces', async () => {
     // The first three come to less than the cap, but not with their padding.
     const sizes = { a: 6 * MB, huge: 18 * MB, b: 6 * MB, c: 5.9 * MB, d: 6 * MB, e: 5.9 * MB };
     for (const options of [{}, { size: null, needsCopy: true }]) {
@@ -44,22 +44,22 @@ test('a cap counts the finished file, and an item over it goes alone', async () 
         await app.job.take('encrypt', items);
         await app.job.start();
         const packed = (await contentsOf(app)).map((contents) => Object.keys(contents).join());
-        assert.deepEqual(packed, ['a,b', 'c,d,e', 'huge']);
+        assert.deepEqual(packed, ['a,b', 'c,d,e', 'huge.001', 'huge.002']);
         const over = jobOf(app).outputs.filter(({ size }) => size > CAPS.mail);
-        assert.deepEqual(world.namesOf(over), ['huge.dfx']);
+        assert.deepEqual(over, []);
     }
 });
 
 test('a container is full at its cap to the byte, at 4 GiB and at 10,000 items', () => {
+    const meta = metaOf({ name: 'a.jpg' });
     function countThatFit(sendAs, size) {
-        const pack = createPack(sendAs, 3);
-        const entry = entryFor({ name: 'a.jpg', size });
+        const pack = createPack(sendAs, capacityOf(sendAs, 3));
+        const entry = { size, length: itemLength({ size, meta }) };
         let count = 0;
         for (; pack.takes(entry); count += 1) pack.add(entry);
         return count;
     }
-    const lengthOf = (count, size) =>
-        containerSize(Array(count).fill({ size, meta: metaOf({ name: 'a.jpg' }) }), 3);
+    const lengthOf = (count, size) => containerLength(count * itemLength({ size, meta }), 3);
     for (const [sendAs, cap] of [
         ['signal', 100_000_000],
         ['mail', 18_000_000],
@@ -170,7 +170,9 @@ test('Cancel answers at once, keeps the choice, and deletes the container in pro
     await app.job.start();
     assert.deepEqual(seen, [true, 'choosing', false]);
     assert.deepEqual([outcomes(app), app.disk.cache.size], [Array(3).fill('waiting'), 0]);
+    assert.equal(jobOf(app).stoppedBy, 'cancel');
     await app.job.start();
+    assert.equal(jobOf(app).stoppedBy, null);
     assert.deepEqual(await contentsOf(app), [lettered('abc')]);
 });
 

@@ -1,11 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { endsOnConfirming, idsOf, lossOnLeaving } from '../../services/jobs/job_facts.js';
-import { choosing, lettered, opened } from './jobs.js';
+import {
+    endsOnConfirming,
+    idsOf,
+    lossOnLeaving,
+    nextStep,
+    nextToSend,
+    toConfirmIn,
+} from '../../services/jobs/job_facts.js';
+import { choosing, deliveriesOf, lettered, opened } from './jobs.js';
 import { cached, holds } from './memory_device.js';
 import { MARKER, before, jobOf, namesOf, settle } from './world.js';
 
-const marksOf = (app) => jobOf(app).outputs.map(({ marks }) => marks);
 const isUnlocked = (app) => app.session.store.getState().unlocked;
 
 async function encrypted(letters, options) {
@@ -48,7 +54,7 @@ test('a dismissed sheet is no share, and an unconfirmed one is neither skipped n
     const app = await encrypted('ab', { sendAs: 'each', owned: true });
     app.device.shareOutcome = 'unsent';
     await app.sending.send('share');
-    assert.deepEqual(marksOf(app), [[], []]);
+    assert.deepEqual(deliveriesOf(app), ['', '']);
     app.device.shareOutcome = 'unconfirmed';
     await app.sending.send('share', { id: jobOf(app).outputs[0].id });
     await app.sending.send('share');
@@ -57,7 +63,7 @@ test('a dismissed sheet is no share, and an unconfirmed one is neither skipped n
         [1, 2],
     );
     assert.deepEqual([lossOnLeaving(jobOf(app)), holds(app.disk, MARKER)], ['unsent', true]);
-    await app.sending.answerShare(true);
+    await app.sending.answer(true);
     assert.deepEqual([lossOnLeaving(jobOf(app)), holds(app.disk, MARKER)], [null, false]);
 });
 
@@ -81,12 +87,12 @@ test('only ticked files leave, and only those are deleted', async () => {
         'd.pdf': 'd',
         'e.jpg': 'e',
     });
-    app.job.tick(idsOf(jobOf(app).outputs.slice(3)), false);
+    app.job.tick(idsOf(jobOf(app).outputs.slice(0, 3)), true);
     await app.sending.send('photos');
     assert.deepEqual(namesOf(app.disk.saved), ['a.heic', 'c.mov']);
     await app.sending.send('share');
     assert.deepEqual(namesOf(app.disk.shared.flat()), ['b.svg']);
-    assert.deepEqual(marksOf(app), [['photos'], ['share'], ['photos'], [], []]);
+    assert.deepEqual(deliveriesOf(app), ['photos sent', 'share sent', 'photos sent', '', '']);
     assert.equal(cached(app.disk, 'plain').length, 2);
 });
 
@@ -105,7 +111,10 @@ for (const [way, call] of [
         });
         await app.sending.send(way);
         assert.deepEqual(seen, [{ done: 1, count: 3, isLong: true }, true]);
-        assert.deepEqual([marksOf(app), app.disk.cache.size], [[[way], [way], []], 1]);
+        assert.deepEqual(
+            [deliveriesOf(app), app.disk.cache.size],
+            [[`${way} sent`, `${way} sent`, ''], 1],
+        );
     });
 }
 
@@ -181,12 +190,12 @@ test('a yes confirms only the last share, and a no confirms nothing', async () =
     app.device.shareOutcome = 'unconfirmed';
     await app.sending.send('share', a);
     await app.sending.send('share', b);
-    await app.sending.answerShare(true);
+    await app.sending.answer(true);
     await app.sending.send('share', c);
     assert.equal(endsOnConfirming(jobOf(app)), false);
-    await app.sending.answerShare(false);
-    await app.sending.answerShare(true);
-    assert.deepEqual(marksOf(app), [['offered'], ['offered', 'share'], ['offered']]);
+    await app.sending.answer(false);
+    await app.sending.answer(true);
+    assert.deepEqual(deliveriesOf(app), ['share unconfirmed', 'share sent', 'share unsent']);
     assert.equal(cached(app.disk, 'incoming').length, 2);
     await app.sending.send('share');
     assert.equal(endsOnConfirming(jobOf(app)), true);
@@ -197,7 +206,7 @@ test('with no sheet, a share is downloads under the hidden names, which can be c
     app.share.hasSheetFor = () => false;
     before(app, 'share.save', 2, app.sending.cancel);
     await app.sending.send('share');
-    assert.deepEqual(marksOf(app), [['share'], ['share'], []]);
+    assert.deepEqual(deliveriesOf(app), ['share sent', 'share sent', '']);
     await app.sending.send('share');
     assert.deepEqual(
         namesOf(app.disk.saved),
@@ -210,7 +219,61 @@ test('a lock ends a save of decrypted files quietly', async () => {
     before(app, 'photos.save', 2, () => app.session.lock());
     await app.sending.send('photos');
     assert.deepEqual(
-        [marksOf(app)[0], marksOf(app)[2], jobOf(app).sending],
-        [['photos'], [], null],
+        [deliveriesOf(app)[0], deliveriesOf(app)[2], jobOf(app).sending],
+        ['photos sent', '', null],
     );
+});
+
+test('nothing starts ticked: a save takes all until the first tick, and Share needs one', async () => {
+    const app = await opened({ 'a.jpg': 'a', 'b.pdf': 'b', 'c.jpg': 'c' });
+    const taken = () =>
+        ['files', 'photos', 'share'].map((way) => namesOf(nextToSend(jobOf(app), way)).join());
+    const [a] = idsOf(jobOf(app).outputs);
+    assert.deepEqual(taken(), ['a.jpg,b.pdf,c.jpg', 'a.jpg,c.jpg', '']);
+    assert.equal(nextStep(jobOf(app)), 'files');
+    await app.sending.send('share');
+    assert.deepEqual(app.disk.shared, []);
+
+    app.job.tick([a], true);
+    assert.deepEqual([taken(), nextStep(jobOf(app))], [Array(3).fill('a.jpg'), 'photos']);
+    app.job.tick([a], false);
+    assert.deepEqual(taken(), ['', '', '']);
+});
+
+test('a lone decrypted item is shared with no tick, but the last of several is not', async () => {
+    const [lone, several] = [await opened(lettered('a')), await opened(lettered('ab'))];
+    await several.sending.send('files', jobOf(several).outputs[0]);
+    for (const app of [lone, several]) await app.sending.send('share');
+    assert.deepEqual([namesOf(lone.disk.shared.flat()), several.disk.shared], [['a'], []]);
+});
+
+test('a save that the browser cannot confirm is asked about, and counts only on a yes', async () => {
+    const app = await encrypted('a', { owned: true });
+    app.device.saveOutcome = 'unconfirmed';
+    await app.sending.send('files');
+    assert.deepEqual(
+        [toConfirmIn(jobOf(app)).way, lossOnLeaving(jobOf(app)), holds(app.disk, MARKER)],
+        ['files', 'unsent', true],
+    );
+    await app.sending.answer(true);
+    assert.deepEqual([deliveriesOf(app), holds(app.disk, MARKER)], [['files sent'], false]);
+});
+
+test('an unconfirmed save of decrypted files never asks, and still deletes them', async () => {
+    const app = await opened(lettered('ab'));
+    app.device.saveOutcome = 'unconfirmed';
+    await app.sending.send('files');
+    assert.deepEqual(
+        [toConfirmIn(jobOf(app)), deliveriesOf(app), holds(app.disk, MARKER)],
+        [null, Array(2).fill('files unconfirmed'), false],
+    );
+});
+
+test('decrypted files whose share is unconfirmed stay until the user says that it went', async () => {
+    const app = await opened(lettered('a'));
+    app.device.shareOutcome = 'unconfirmed';
+    await app.sending.send('share');
+    assert.equal(holds(app.disk, MARKER), true);
+    await app.sending.answer(true);
+    assert.deepEqual([jobOf(app).outputs[0].status, holds(app.disk, MARKER)], ['freed', false]);
 });

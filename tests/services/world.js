@@ -10,10 +10,15 @@ export const twice = (password) => ({ password, confirmation: password });
 export const refuses = (task, code) => assert.rejects(async () => task(), { code });
 export const settle = () => new Promise((resolve) => setImmediate(resolve));
 
-export async function start(disk = newDisk(), options) {
-    const device = memoryDevice(disk, options);
-    return { ...(await startServices(device, () => 'Unlock')), device, disk };
-}
+export const startOn = async (device) => ({
+    ...(await startServices(device, () => 'Unlock')),
+    device,
+});
+
+export const start = async (disk = newDisk(), options) => ({
+    ...(await startOn(memoryDevice(disk, options))),
+    disk,
+});
 
 export async function unlocked(disk, options) {
     const app = await start(disk, options);

@@ -1,128 +1,150 @@
-import { MAX_ARMOR_LENGTH } from '../../../core/index.js';
+import { CodedError } from '../../../core/index.js';
 import { senderKeysOf } from '../../people/contacts.js';
-import { identify, misfit, withSource } from '../../files/file_reading.js';
-import { totalSize, withStatus } from '../job_facts.js';
-import { messageFile } from '../../messages/messages.js';
+import { groupedBy, totalSize } from '../rows.js';
+import { outputIdOf, partsIn } from '../sets/received.js';
+import { NOWHERE, createInputReader } from './input_reader.js';
+import { join, joinsDueIn, taskOf } from './joining.js';
 import { createProvisional } from './provisional.js';
+import { recheckParts } from './rechecking.js';
 import { measureRoom } from './room.js';
-import { blocksIn } from '../../files/text_blocks.js';
-import { openMessages } from '../../messages/threads.js';
 
-const HEAD_BYTES = 64;
+const isToRefill = ({ status, isWanted }) => status === 'cleared' || isWanted;
 
-/** Decrypts one input whole or not at all. `repeats` are its outputs to bring back, if it was done before. */
-async function openInput(app, { input, repeats, keys }, run) {
-    const { core, files } = app;
-    const { meter, signal } = run;
-    // With the name in it, an item of a container that was swapped unnoticed takes no other's row.
-    const idOf = ({ index, name }) => `${input.id}/${index}/${name}`;
-    const wanted = repeats && new Set(repeats.map(({ id }) => id));
-    const provisional = createProvisional(app, (entry) => !wanted || wanted.has(idOf(entry)));
+/** The inputs that a run opens: the waiting ones or, when repeating, those with wanted outputs. */
+function inputsDueIn({ inputs, outputs }, repeating) {
+    if (!repeating) return inputs.filter(({ status }) => status === 'waiting');
+    const wanted = new Set(outputs.flatMap((one) => (one.isWanted ? one.containerIds : [])));
+    // A piece that has passed is read when its item is joined.
+    const isForJoining = ({ status, container }) => status === 'done' && container.piece;
+    return inputs.filter((input) => wanted.has(input.container?.id) && !isForJoining(input));
+}
 
-    async function readContainer(source) {
-        let started = 0;
-        const { senderFingerprint, senderKnown } = await core.decrypt({
-            ...keys,
-            source,
-            signal,
-            async onListed({ count, size }) {
-                const shortage = (await measureRoom(files))(repeats ? totalSize(repeats) : size);
+/** What the job has opened so far, for telling a new container from a repeat without a search. */
+function ledgerOf(job, repeating) {
+    const numberOf = ({ set, number }) => `${set}#${number}`;
+    const opened = job.inputs.filter(({ container }) => container);
+    const inputs = new Map(opened.map((input) => [input.container.id, input]));
+    const parts = new Map(
+        partsIn(job).map(({ container }) => [numberOf(container.part), container.id]),
+    );
+    const refills = job.outputs.filter((one) => (repeating ? one.isWanted : isToRefill(one)));
+    const refillsByContainer = groupedBy(refills, ({ containerIds }) => containerIds.join());
+    const shownIds = new Set(job.outputs.map(({ id }) => id));
+
+    return {
+        /** The rows that only this very container may fill again. */
+        refillsOf: (containerId) => refillsByContainer.get(containerId) ?? [],
+        isShown: (outputId) => shownIds.has(outputId),
+
+        /** Of the parts with one number, the first that passed counts. */
+        isSuperseded: ({ id, part }) => Boolean(part) && (parts.get(numberOf(part)) ?? id) !== id,
+
+        /** Records a container and its outputs. Returns the input that held it before, if another. */
+        add(input, container, outputs) {
+            const earlier = inputs.get(container.id);
+            inputs.set(container.id, input);
+            if (container.part) parts.set(numberOf(container.part), container.id);
+            refillsByContainer.delete(container.id);
+            outputs.forEach(({ id }) => shownIds.add(id));
+            return earlier?.id === input.id ? undefined : earlier;
+        },
+    };
+}
+
+/** Returns the planner that decrypts a job's inputs. Plans are described in runner.js. */
+export function createOpening({ core, files, vault, session, tempFiles, inbox, messages }) {
+    async function dropRepeat(input, run) {
+        run.report('inputsRemoved', { ids: [input.id] });
+        if (!run.signal.aborted) await tempFiles.remove(input.item);
+    }
+
+    /** Decrypts one input whole or not at all. A piece is only checked: joining.js writes it. */
+    async function openInput(input, { reader, ledger, provisional }, run) {
+        const expectedId = input.container?.id;
+        const refills = expectedId && ledger.refillsOf(expectedId);
+        // Of a container that is all shown already, only the items to bring back are written.
+        const positions = refills?.length && new Set(refills.map(({ position }) => position));
+        const isWritten = (meta, position) =>
+            !meta.piece && (!positions || positions.has(position));
+
+        const { container, originAt } = await reader.readAny(input, {
+            async onListed({ size, metas }) {
+                const shortage = (await measureRoom(files))(totalSize(metas.filter(isWritten)));
                 if (shortage) throw shortage;
-                meter.resize({ size, files: count });
+                run.meter.resize(size);
             },
-            sinkFor(meta, index) {
-                started = index;
-                return provisional.sinkFor(meta, index);
-            },
-            onProgress: (done) => meter.advance(done, started),
+            sinkFor: (meta, position) =>
+                isWritten(meta, position) ? provisional.sinkFor(meta, position) : NOWHERE,
+            onProgress: run.meter.advance,
         });
-        const origin = { group: `${input.id}`, sender: { senderFingerprint, senderKnown } };
-        return { originAt: () => origin };
-    }
-
-    async function readMessages(text) {
-        const cards = app.cards.newIn(text);
-        if (cards && !repeats) app.inbox.receive({ items: [], texts: [cards] });
-        const outcomes = await openMessages(core, { ...keys, text, signal });
-        const failures = outcomes.filter(({ error }) => error);
-        if (failures.length === outcomes.length) throw failures[0].error;
-        for (const [index, { error, text: message }] of outcomes.entries()) {
-            if (error) continue;
-            const { bytes, ...meta } = messageFile(message);
-            await (await provisional.sinkFor({ ...meta, kind: 'text' }, index)).append(bytes);
+        if (expectedId && container.id !== expectedId) throw new CodedError('source_changed');
+        run.meter.finish();
+        if (ledger.isSuperseded(container)) {
+            await provisional.discard();
+            return dropRepeat(input, run);
         }
-        function originAt(index) {
-            const { senderFingerprint, senderKnown } = outcomes[index];
-            return { group: `${input.id}/${index}`, sender: { senderFingerprint, senderKnown } };
-        }
-        return {
-            originAt,
-            unopened: [...failures.map(({ error }) => error), ...blocksIn(text, 'card').lost],
-        };
+
+        const formerNames = new Map(
+            ledger.refillsOf(container.id).map(({ id, name }) => [id, name]),
+        );
+        const made = await provisional.keep((position) => {
+            const origin = originAt(position);
+            const id = origin.place ? outputIdOf(origin.place) : `${container.id}/${position}`;
+            const isNeeded = formerNames.has(id) || !ledger.isShown(id);
+            return isNeeded
+                ? { ...origin, id, name: formerNames.get(id), containerIds: [container.id] }
+                : null;
+        }, run);
+        const earlier = ledger.add(input, container, made);
+        run.report('containerOpened', { id: input.id, container });
+        await run.keep('itemsDecrypted', { made });
+        // The newer copy is the one that is known to be readable.
+        if (earlier) await dropRepeat(earlier, run);
     }
 
-    async function read(source) {
-        const found = input.item.content ?? (await identify(source));
-        if (found.type === 'container') return readContainer(source);
-        if (found.type === 'message') return readMessages(found.text);
-        throw misfit(found, 'encrypted');
-    }
+    async function openAll(keys, repeating, run) {
+        const reader = createInputReader({ core, files, inbox, messages }, keys, run.signal);
+        await recheckParts({ tempFiles }, reader, keys, run);
 
-    try {
-        await refuseUncopied(files, input.item);
-        const { originAt, unopened } = await withSource(files, input.item, read, signal);
-        const entries = await provisional.keep((entry) => run.numbered(entry.name, idOf(entry)));
-        const outputs = entries.map((entry) => {
-            const { index, file, isMessage } = entry;
-            const { name, mime, size } = file;
-            return { id: idOf(entry), name, mime, size, file, isMessage, ...originAt(index) };
-        });
-        return { outputs, unopened };
-    } catch (error) {
-        await provisional.discard();
-        throw error;
-    }
-}
-
-/** Spares a large file that is not encrypted the copy, for which there may be no room. */
-async function refuseUncopied(files, item) {
-    const head =
-        item.needsCopy && item.size > MAX_ARMOR_LENGTH && (await files.peek(item, HEAD_BYTES));
-    if (!head) return;
-    const found = await identify({
-        size: item.size,
-        read: (offset, length) => head.subarray(offset, offset + length),
-    });
-    if (found.type !== 'container') throw misfit(found, 'encrypted');
-}
-
-/** Opens the inputs that are waiting, or those behind the outputs `again`. */
-export function planOpening(app, { inputs: all, outputs }, again) {
-    const asked = new Set(again);
-    const isWanted = ({ id, status }) =>
-        again.length ? asked.has(id) && status !== 'ready' : status === 'cleared';
-    const repeatsOf = new Map(outputs.map(({ inputIds: [id] }) => [id, []]));
-    for (const output of outputs.filter(isWanted)) repeatsOf.get(output.inputIds[0]).push(output);
-    const inputs = again.length
-        ? all.filter(({ id }) => repeatsOf.get(id)?.length)
-        : withStatus(all, 'waiting');
-    const { identities, contacts } = app.vault.document();
-
-    async function work(keySets, run) {
-        const keys = { identities: keySets, contacts: senderKeysOf(contacts) };
-        for (const input of inputs) {
+        const ledger = ledgerOf(run.job(), repeating);
+        for (const input of inputsDueIn(run.job(), repeating)) {
             if (run.signal.aborted) return;
+            const provisional = createProvisional({ files, tempFiles });
             run.meter.begin(input);
-            await openInput(app, { input, repeats: repeatsOf.get(input.id), keys }, run).then(
-                ({ outputs: made, unopened }) => {
-                    run.meter.finish();
-                    return run.made([input], made, unopened);
-                },
-                (error) => run.failed([input], error),
-            );
+            await openInput(input, { reader, ledger, provisional }, run).catch(async (error) => {
+                await provisional.discard();
+                run.failed([input], error);
+            });
+        }
+
+        const joins = run.signal.aborted ? [] : joinsDueIn(run.job());
+        if (joins.length) run.track(joins.map(taskOf));
+        for (const split of joins) {
+            if (!run.signal.aborted) await join({ files, tempFiles }, reader, split, run);
         }
     }
 
-    // A container says what it needs once it is known to be one.
-    return { inputs, identities, spaceNeeded: 0, work };
+    return (job, { repeating }) => {
+        const inputs = inputsDueIn(job, repeating);
+        // The names from a container that has been picked again are free for what it now holds.
+        const atHand = new Set(job.inputs.map(({ container }) => container?.id));
+        return {
+            tasks: inputs.length ? inputs : joinsDueIn(job).map(taskOf),
+            named: job.outputs.filter(
+                ({ status, containerIds }) => status === 'ready' || atHand.has(containerIds[0]),
+            ),
+            // A container says what it needs once it is known to be one.
+            spaceNeeded: 0,
+            work(run) {
+                const { identities, contacts } = vault.document();
+                return session.withKeys(identities, (keySets) =>
+                    openAll(
+                        { identities: keySets, contacts: senderKeysOf(contacts) },
+                        repeating,
+                        run,
+                    ),
+                );
+            },
+        };
+    };
 }

@@ -1,8 +1,14 @@
-import { isMediaType, kindOf, typeOf } from '../../../core/file_types.js';
+/** How items are spread over containers, so that no file is larger than its cap. */
+import { BINARY_TYPE, isMediaType, kindOf, typeOf } from '../../../core/file_types.js';
 import { MAX_FILE_BYTES, MAX_ITEMS, containerLength, itemLength } from '../../../core/index.js';
 
-/** The most bytes in a finished file, for each way of sending that has a cap. */
+/** The most bytes in a finished file, for each "Send as" that has a cap. */
 export const CAPS = { signal: 100_000_000, mail: 18_000_000 };
+
+const ORDINAL_DIGITS = 3;
+// For estimates: an item's frame and a usual meta, and a tag for each chunk.
+const USUAL_ITEM_OVERHEAD = 200;
+const TAG_SHARE = 16 / 65536;
 
 /** What a container stores about an item or its source. */
 export function metaOf({ name, mime: claimed }) {
@@ -10,23 +16,30 @@ export function metaOf({ name, mime: claimed }) {
     return { name, mime, kind: kindOf(mime) };
 }
 
-/** The tally of one container as it fills. An entry is `{ size, length }`, from `entryFor`. */
-export function createPack(sendAs, recipientCount) {
-    const cap = CAPS[sendAs] ?? Infinity;
+/** The most that the `itemLength`s in one container may add up to. Padding makes this a search. */
+export function capacityOf(sendAs, recipientCount) {
+    if (!(sendAs in CAPS)) return Infinity;
+    let [fitting, tooLong] = [0, CAPS[sendAs]];
+    while (tooLong - fitting > 1) {
+        const middle = Math.floor((fitting + tooLong) / 2);
+        if (containerLength(middle, recipientCount) <= CAPS[sendAs]) fitting = middle;
+        else tooLong = middle;
+    }
+    return fitting;
+}
+
+/** The tally of one container as it fills. An entry is an item's `{ size, length }`. */
+export function createPack(sendAs, capacity) {
     const maxItems = sendAs === 'each' ? 1 : MAX_ITEMS;
     const sum = { count: 0, size: 0, length: 0 };
-    const lengthWith = (entry) => containerLength(sum.length + entry.length, recipientCount);
 
     return {
-        lengthWith,
-        isOversized: ({ length }) => containerLength(length, recipientCount) > cap,
+        lengthWith: ({ length }) => sum.length + length,
 
-        /** An item is never split, so an empty container takes any. */
-        takes: (entry) =>
-            sum.count === 0 ||
-            (sum.count < maxItems &&
-                sum.size + entry.size <= MAX_FILE_BYTES &&
-                lengthWith(entry) <= cap),
+        takes: ({ size, length }) =>
+            sum.count < maxItems &&
+            sum.size + size <= MAX_FILE_BYTES &&
+            sum.length + length <= capacity,
 
         add({ size, length }) {
             sum.count += 1;
@@ -36,8 +49,53 @@ export function createPack(sendAs, recipientCount) {
     };
 }
 
-/** A size that is not known yet counts as nothing. */
-export function entryFor(item) {
-    const size = item.size ?? 0;
-    return { size, length: itemLength({ size, meta: metaOf(item) }) };
+/** The most bytes, up to `limit`, that an item with this meta can have within `capacity`. */
+function largestSize(meta, limit, capacity) {
+    const spareWith = (size) => capacity - itemLength({ size, meta });
+    const tooLarge = Math.min(limit, capacity);
+    // Taking off the excess can also save a chunk's tag, whose bytes are then free again.
+    let size = tooLarge + Math.min(0, spareWith(tooLarge));
+    while (size < limit && spareWith(size + 1) >= 0) size += 1;
+    return size;
+}
+
+/**
+ * The fewest pieces of an item, `{ size, meta }`, that each fit `capacity`, as
+ * `{ offset, size, meta }`. The item's `meta.part` has the number of the first piece's part.
+ */
+export function piecesOf({ size, meta: { part, ...whole } }, capacity) {
+    const pieces = [];
+    for (let offset = 0; offset < size; offset += pieces.at(-1).size) {
+        const meta = {
+            name: `${whole.name}.${`${pieces.length + 1}`.padStart(ORDINAL_DIGITS, '0')}`,
+            mime: BINARY_TYPE,
+            kind: 'file',
+            part: { ...part, number: part.number + pieces.length },
+            piece: { ...whole, size, offset },
+        };
+        pieces.push({ offset, size: largestSize(meta, size - offset, capacity), meta });
+    }
+    return pieces;
+}
+
+/** An item's size, or the best guess at it before it is opened. */
+export const likelySize = (item) => item.size ?? item.guessedSize ?? 0;
+
+/** About how many files these items come to. It follows the order in which sealing.js packs. */
+export function estimateFileCount(items, sendAs, recipientCount) {
+    const capacity = capacityOf(sendAs, recipientCount);
+    let [count, pack] = [0, null];
+    for (const size of items.map(likelySize)) {
+        const entry = { size, length: size * (1 + TAG_SHARE) + USUAL_ITEM_OVERHEAD };
+        if (entry.length > capacity) {
+            count += Math.ceil(entry.length / capacity);
+            continue;
+        }
+        if (!pack?.takes(entry)) {
+            pack = createPack(sendAs, capacity);
+            count += 1;
+        }
+        pack.add(entry);
+    }
+    return count;
 }

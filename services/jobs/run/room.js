@@ -1,9 +1,9 @@
 import { CodedError } from '../../../core/index.js';
-import { hasGone, idsOf, isHandedOut, unconfirmedIn, withStatus } from '../job_facts.js';
+import { hasGone, idsOf, withStatus } from '../job_facts.js';
 
-const isShared = ({ marks }) => marks.includes('share');
+const isShared = ({ deliveries }) => deliveries.share === 'sent';
 
-/** Measures the free space, and gives the check of a need against it: an error, or null. */
+/** Measures the free space, and returns the check of a need against it: an error, or null. */
 export async function measureRoom(files) {
     const free = await files.freeSpace().catch(() => null);
     return (needed) =>
@@ -12,8 +12,8 @@ export async function measureRoom(files) {
 
 /** Makes room for a run, from encrypted files that have gone elsewhere. */
 export function createRoom({ files, jobStore, tempFiles }) {
-    function held(isWanted) {
-        const { direction, outputs } = jobStore.current();
+    function encryptedFiles(isWanted) {
+        const { direction, outputs } = jobStore.store.getState();
         return direction === 'encrypt' ? withStatus(outputs, 'ready').filter(isWanted) : [];
     }
 
@@ -24,26 +24,28 @@ export function createRoom({ files, jobStore, tempFiles }) {
 
     return {
         /**
-         * Resolves to a question for the user, or null to go ahead. A browser reports space that
-         * it does not have, so a disk that was full counts as a shortage too.
+         * Resolves to a question for the user, or null to go ahead. `sharedArrived` and `whatFits`
+         * are the answers to earlier questions. A browser reports space that it does not have, so a
+         * disk that was full counts as a shortage too.
          */
-        async make(needed, { phase, arrived, whatFits }) {
-            const lack = async () => (await measureRoom(files))(needed);
-            const { ranOutOfSpace } = jobStore.current();
-            if (arrived) await Promise.all([free(held(isShared)), tempFiles.removeShared()]);
-            if (!ranOutOfSpace && !(await lack())) return null;
+        async make(needed, { isFirstRun, sharedArrived, whatFits }) {
+            const measureShortage = async () => (await measureRoom(files))(needed);
+            const { ranOutOfSpace } = jobStore.store.getState();
+            if (sharedArrived)
+                await Promise.all([free(encryptedFiles(isShared)), tempFiles.removeShared()]);
+            if (!ranOutOfSpace && !(await measureShortage())) return null;
 
-            const saved = held((output) => hasGone(output) && !isHandedOut(output));
+            const saved = encryptedFiles((output) => hasGone(output) && !output.isHandedOut);
             await free(saved);
-            const lacking = await lack();
-            const isStillShort = lacking || (ranOutOfSpace && !saved.length);
-            const unconfirmed = new Set(unconfirmedIn(jobStore.current()));
+            const shortage = await measureShortage();
+            const isStillShort = shortage || (ranOutOfSpace && !saved.length);
             const hasShared =
-                held((one) => isShared(one) || unconfirmed.has(one)).length > 0 ||
+                encryptedFiles((one) => isShared(one) || one.awaitsAnswer === 'share').length > 0 ||
                 tempFiles.holdsShared();
-            if (isStillShort && hasShared && arrived === undefined) return { about: 'arrival' };
-            if (!lacking || whatFits || phase !== 'choosing') return null;
-            return { about: 'space', needed, free: lacking.free };
+            if (isStillShort && hasShared && sharedArrived === undefined)
+                return { about: 'shared' };
+            if (!shortage || whatFits || !isFirstRun) return null;
+            return { about: 'space', needed, free: shortage.free };
         },
     };
 }

@@ -1,86 +1,96 @@
-import { createTurns } from '../../in_turn.js';
 import { createNumbering } from '../../files/file_names.js';
-import { idsOf, withStatus } from '../job_facts.js';
-import { planOpening } from './opening.js';
+import { createTurns } from '../../in_turn.js';
+import { idsOf, withStatus } from '../rows.js';
 import { createProgress } from './progress.js';
 import { createRoom } from './room.js';
-import { planSealing } from './sealing.js';
-
-const PLANS = { encrypt: planSealing, decrypt: planOpening };
 
 /**
- * Runs the job in either direction. A plan is `{ inputs, identities, spaceNeeded, work }`, and
- * `work(keySets, run)` reports each outcome as one of the job's events.
+ * Runs the job in either direction. `planners[direction](job, { repeating })` gives a plan,
+ * `{ tasks, named, spaceNeeded, work }`: what the progress screen counts, the outputs whose names are
+ * taken, the room to make first, and `work(run)`, which reports each outcome through `run`.
  */
-export function createRunner(app) {
-    const { jobStore, session, tempFiles } = app;
-    const { store, current, note, dispatch } = jobStore;
+export function createRunner({ files, tempFiles, jobStore, planners }) {
+    const { store, dispatch } = jobStore;
     const progress = createProgress();
-    const room = createRoom(app);
+    const room = createRoom({ files, jobStore, tempFiles });
     const inTurn = createTurns();
-    let controller = null;
-    let numbered;
+    let current = null;
 
-    store.subscribe((now, before) => {
-        if (now.phase && !before.phase) numbered = createNumbering();
-    });
+    /** What a plan's work is given. Once the run is stopped, nothing that it reports counts. */
+    function runFor({ tasks, named }, { controller: { signal }, batch }) {
+        const report = (type, facts) => signal.aborted || batch.report(type, facts);
+        const numbered = createNumbering();
+        named.forEach(({ name, id }) => numbered(name, id));
+        const run = {
+            signal,
+            report,
+            numbered,
+            meter: progress.track(tasks),
 
-    async function work(plan, meter, signal) {
-        dispatch('roomMade');
-        await session.withKeys(plan.identities, (keySets) =>
-            plan.work(keySets, {
-                meter,
-                signal,
-                numbered,
-                failed(inputs, error) {
-                    if (signal.aborted) return;
-                    inputs.forEach(meter.drop);
-                    note('inputsFailed', { ids: idsOf(inputs), error });
-                },
-                /** What is finished after a cancel or a lock is deleted instead. */
-                async made(inputs, made, unopened) {
-                    if (signal.aborted) return tempFiles.removeAll(made.map(({ file }) => file));
-                    note('outputsMade', { inputIds: idsOf(inputs), made, unopened });
-                },
-            }),
-        );
+            /** Starts the progress over, for a second stage of the work. */
+            track: (nextTasks) => (run.meter = progress.track(nextTasks)),
+
+            /** The job with all that this run has reported. */
+            job() {
+                batch.flush();
+                return store.getState();
+            },
+
+            failed(inputs, error) {
+                inputs.forEach(run.meter.drop);
+                report('inputsFailed', { ids: idsOf(inputs), error });
+            },
+
+            /** Reports the outputs in `facts.made`, or deletes them if the run was stopped meanwhile. */
+            async keep(type, facts) {
+                if (signal.aborted) await tempFiles.removeAll(facts.made.map(({ file }) => file));
+                else report(type, facts);
+            },
+        };
+        return run;
     }
 
-    /** `again` are outputs to decrypt once more; the other options answer a `question`. */
-    async function run({ again = [], ...answers } = {}) {
-        const job = current();
-        if (controller || !job.phase || job.sending) return;
-        const plan = PLANS[job.direction](app, job, again);
-        if (!plan.inputs.length) return dispatch('questionDismissed');
-        const { signal } = (controller = new AbortController());
-        const meter = progress.track(plan.inputs);
-        dispatch('runStarted', { repeating: again.length > 0 });
+    /** `repeating` only brings back wanted outputs. The other options answer a `question`. */
+    async function start({ repeating = false, ...answers } = {}) {
+        const job = store.getState();
+        const plan = job.phase && planners[job.direction](job, { repeating });
+        if (!plan?.tasks.length) return void dispatch('questionDismissed');
+        if (job.phase === 'running' || job.sending) return;
+
+        current = { controller: new AbortController(), batch: jobStore.createBatch() };
+        const run = runFor(plan, current);
+        dispatch('runStarted', { repeating });
 
         // A cancelled run may still be closing its files.
         const question = await inTurn(async () => {
-            const open = await room.make(plan.spaceNeeded, { ...answers, phase: job.phase });
-            return open ?? (signal.aborted ? null : work(plan, meter, signal));
-        }).catch((error) => {
-            if (signal.aborted) return;
-            note('inputsFailed', { ids: idsOf(withStatus(current().inputs, 'waiting')), error });
-        });
-        if (signal.aborted) return;
-        controller = null;
+            const isFirstRun = job.phase === 'choosing';
+            const open = await room.make(plan.spaceNeeded, { ...answers, isFirstRun });
+            if (open || run.signal.aborted) return open;
+            dispatch('roomMade');
+            await plan.work(run);
+        }).catch((error) => run.failed(withStatus(run.job().inputs, 'waiting'), error));
+
+        if (run.signal.aborted) return;
         if (question)
-            dispatch('questionRaised', { question: { ...question, again }, phase: job.phase });
-        else dispatch('runEnded');
+            end('questionRaised', { question: { ...question, repeating }, phase: job.phase });
+        else end('runEnded');
+    }
+
+    function end(type, facts) {
+        current.batch.flush();
+        current = null;
+        dispatch(type, facts);
     }
 
     return {
         progress: progress.store,
-        run,
+        start,
 
-        /** Answers at once. The container in progress is deleted as its work unwinds. */
-        stop() {
-            if (!controller) return;
-            controller.abort();
-            controller = null;
-            dispatch('runInterrupted');
+        /** Stops at once, `by` a 'lock' or a 'cancel'. The file in progress is deleted as its work unwinds. */
+        stop(by) {
+            if (!current) return;
+            current.controller.abort();
+            end('runInterrupted', { by });
         },
     };
 }

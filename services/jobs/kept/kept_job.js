@@ -1,0 +1,111 @@
+import { createStore } from 'zustand/vanilla';
+import { KEY_BYTES, randomBytes, toBase64Url } from '../../../core/index.js';
+import { createTurns } from '../../in_turn.js';
+import { sweepAtLaunch } from './launch_sweep.js';
+import { createRecordFile } from './record_file.js';
+import { restoredJob, snapshotOf } from './snapshot.js';
+
+const NO_SNAPSHOT = { slots: {}, job: null };
+
+/**
+ * Lets a job outlive a restart, by keeping a record of it in step with its state. The vault holds
+ * the record's key for exactly as long as there is a record, so a key with no record means that
+ * the system has emptied the cache.
+ *
+ * `isRestoring` holds back arrivals until the job is back. `notices` are what the user has yet to
+ * be told: 'cacheCleared' and 'plaintextSwept'.
+ */
+export function createKeptJob({ core, files, vault, session, tempFiles, jobStore }) {
+    const store = createStore(() => ({ isRestoring: false, notices: [] }));
+    const recordFile = createRecordFile({ core, files, tempFiles });
+    const inTurn = createTurns();
+    // Held across a lock, since a share can end behind it. It opens nothing that the job does not hold.
+    let key = null;
+    let writtenText = null;
+    let mayHaveOldRecord = false;
+    let nextSync = null;
+
+    const isUnlocked = () => session.store.getState().unlocked;
+    const notify = (notice) => store.setState(({ notices }) => ({ notices: [...notices, notice] }));
+
+    async function write({ slots, job }) {
+        const text = JSON.stringify(job);
+        if (text === writtenText) return;
+        await recordFile.write(slots, text, key);
+        writtenText = text;
+    }
+
+    async function dropRecord() {
+        if (vault.jobKey()) await vault.setJobKey(null);
+        await recordFile.remove();
+        [key, writtenText] = [null, null];
+    }
+
+    async function sync() {
+        nextSync = null;
+        const snapshot = snapshotOf(jobStore.store.getState());
+        if (snapshot) {
+            key ??= toBase64Url(randomBytes(KEY_BYTES));
+            mayHaveOldRecord = false;
+            await write(snapshot);
+            if (isUnlocked() && vault.jobKey() !== key) await vault.setJobKey(key);
+        } else if (key) {
+            // The vault cannot be changed behind the lock, so an empty record stands in until then.
+            await write(NO_SNAPSHOT).catch(() => {});
+            if (isUnlocked()) await dropRecord();
+        }
+    }
+
+    /** Resolves once the record agrees with the job. A job goes on if its record cannot be written. */
+    const flush = () => (nextSync ??= inTurn(sync).catch(() => {}));
+
+    async function restore() {
+        const storedKey = vault.jobKey();
+        const record = await recordFile.read();
+        const kept = record && storedKey ? await recordFile.open(record, storedKey) : undefined;
+        const items =
+            kept && (await files.list(kept.direction === 'encrypt' ? 'sealed' : 'incoming'));
+        if (!isUnlocked() || jobStore.store.getState().phase) return;
+
+        const { job, lostFiles } = kept ? restoredJob(kept, items) : {};
+        mayHaveOldRecord = false;
+        if (lostFiles || (storedKey && kept === undefined)) notify('cacheCleared');
+        if (!job) return dropRecord();
+        key = storedKey;
+        jobStore.dispatch('restored', { job });
+    }
+
+    jobStore.store.subscribe(() => void flush());
+
+    return {
+        store,
+        flush,
+        dismissNotice: (notice) =>
+            store.setState(({ notices }) => ({ notices: notices.filter((one) => one !== notice) })),
+
+        async sweepAtLaunch() {
+            const { hasRecord, lostPlaintext } = await sweepAtLaunch({
+                files,
+                tempFiles,
+                recordFile,
+            });
+            mayHaveOldRecord = hasRecord;
+            if (lostPlaintext) notify('plaintextSwept');
+        },
+
+        /** A restore that fails changes nothing, and is tried again at the next unlock. */
+        afterUnlock() {
+            if (key || !(mayHaveOldRecord || vault.jobKey())) return void flush();
+            store.setState({ isRestoring: true });
+            inTurn(restore)
+                .catch(() => {})
+                .finally(() => store.setState({ isRestoring: false }));
+        },
+
+        afterErase: () =>
+            inTurn(() => {
+                [key, writtenText, mayHaveOldRecord] = [null, null, false];
+                store.setState({ notices: [] });
+            }),
+    };
+}

@@ -1,0 +1,52 @@
+import { identify, withSource } from '../../files/file_reading.js';
+import { randomContainerName } from '../../files/file_names.js';
+import { isHiddenName } from '../sets/written.js';
+
+const NO_SLOTS = { sealed: [], incoming: [], encryptedCopies: [] };
+
+const slotsOf = (items) => items.map(({ slot }) => slot);
+
+/**
+ * Deletes all that an earlier launch left in the cache, but for the files that the record lists.
+ * Resolves to `{ hasRecord, lostPlaintext }`. The second says that a handed-over file, which may
+ * have been the only copy, was deleted without ever having been encrypted.
+ */
+export async function sweepAtLaunch({ files, tempFiles, recordFile }) {
+    const listed = (area) => files.list(area).catch(() => []);
+    const isPlaintext = async (item) =>
+        !(await withSource(files, item, identify).catch(() => ({}))).type;
+
+    /** A passing fault must not cost the files that the record lists, so all ciphertext is kept. */
+    async function allCiphertext(handedOver) {
+        const incoming = [];
+        for (const item of handedOver) if (!(await isPlaintext(item))) incoming.push(item.slot);
+        return { slots: { ...NO_SLOTS, incoming, sealed: slotsOf(await listed('sealed')) } };
+    }
+
+    async function holdsUnencrypted(handedOver, { incoming, encryptedCopies }) {
+        const accountedFor = new Set([...incoming, ...encryptedCopies]);
+        for (const item of handedOver) {
+            if (!accountedFor.has(item.slot) && (await isPlaintext(item))) return true;
+        }
+        return false;
+    }
+
+    const handedOver = await listed('incoming');
+    const record = await recordFile.read().catch(() => allCiphertext(handedOver));
+    const slots = record?.slots ?? NO_SLOTS;
+    const lostPlaintext = await holdsUnencrypted(handedOver, slots);
+
+    await Promise.all([
+        tempFiles.sweepPlaintext(),
+        tempFiles.sweep('incoming', slots.incoming),
+        tempFiles.sweep('sealed', slots.sealed),
+        record || recordFile.remove(),
+    ]);
+
+    // A file that was shared under its real name still has it.
+    for (const item of slots.sealed.length ? await listed('sealed') : []) {
+        if (!isHiddenName(item.name))
+            await files.rename(item, randomContainerName()).catch(() => {});
+    }
+    return { hasRecord: Boolean(record), lostPlaintext };
+}
