@@ -100,7 +100,7 @@ export function createIntake({
 
         /** Asks for files for the job. They wait in the inbox if a lock or other work came meanwhile. */
         async pickFiles(direction) {
-            const items = await picking.items();
+            const items = await picking.items(job.store.getState().inputs.map(({ item }) => item));
             if (!items.length) return;
             const hasTaker = isUnlocked() || job.store.getState().phase;
             if (hasTaker && job.accepts(direction)) await job.take(direction, items);

@@ -59,20 +59,29 @@ export function createKeptJob({ core, files, vault, session, tempFiles, jobStore
     /** Resolves once the record agrees with the job. A job goes on if its record cannot be written. */
     const flush = () => (nextSync ??= inTurn(sync).catch(() => {}));
 
+    async function filesListedIn({ slots }) {
+        const listed = new Set([...slots.sealed, ...slots.incoming]);
+        const onDisk = [...(await files.list('sealed')), ...(await files.list('incoming'))];
+        return onDisk.filter(({ slot }) => listed.has(slot));
+    }
+
     async function restore() {
         const storedKey = vault.jobKey();
         const record = await recordFile.read();
         const kept = record && storedKey ? await recordFile.open(record, storedKey) : undefined;
-        const items =
-            kept && (await files.list(kept.direction === 'encrypt' ? 'sealed' : 'incoming'));
+        const items = record ? await filesListedIn(record) : [];
         if (!isUnlocked() || jobStore.store.getState().phase) return;
 
         const { job, lostFiles } = kept ? restoredJob(kept, items) : {};
         mayHaveOldRecord = false;
         if (lostFiles || (storedKey && kept === undefined)) notify('cacheCleared');
-        if (!job) return dropRecord();
-        key = storedKey;
-        jobStore.dispatch('restored', { job });
+        if (job) {
+            key = storedKey;
+            jobStore.dispatch('restored', { job });
+        } else {
+            await dropRecord();
+            await tempFiles.removeAll(items);
+        }
     }
 
     jobStore.store.subscribe(() => void flush());
