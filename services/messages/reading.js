@@ -12,6 +12,7 @@ const offeredIn = ({ type, found }) =>
  * - `type`, 'card' or 'message', its `text`, and `busy` until it is done;
  * - `found`, the messages or what `cards.read` gives, or else an `error`;
  * - `other`, the `{ text, errors }` of what the text also holds of the other type;
+ * - for messages, `opening`, the promise from `messages.open`;
  * - or only `closedByLock`, with its type and text, until the user asks for it again.
  */
 export function createReading({ vault, session, cards, messages, inbox }) {
@@ -32,16 +33,16 @@ export function createReading({ vault, session, cards, messages, inbox }) {
     /** The failure of a text's only message is the reading's own error. */
     function messagesOutcome(opened) {
         const error = opened.messages.length === 1 ? opened.messages[0].error : undefined;
-        return { opened, error, found: error ? undefined : opened.messages, other: opened.cards };
+        return { error, found: error ? undefined : opened.messages, other: opened.cards };
     }
 
     /** Shows what `opening` resolves to, unless the reading is closed or started again first. */
     async function readMessages(id, text, opening) {
-        const started = { ...readings()[id], type: 'message', text, busy: true };
+        const started = { ...readings()[id], type: 'message', text, opening, busy: true };
         store.setState({ [id]: started });
         const outcome = await opening.then(messagesOutcome, (error) => ({ error }));
         if (readings()[id] === started) {
-            store.setState({ [id]: { type: 'message', text, ...outcome } });
+            store.setState({ [id]: { type: 'message', text, opening, ...outcome } });
         }
     }
 
@@ -95,10 +96,10 @@ export function createReading({ vault, session, cards, messages, inbox }) {
         if (!session.store.getState().unlocked) return;
         const hasSameIdentities = now.identities === before.identities;
         if (hasSameIdentities && now.contacts === before.contacts) return;
-        for (const [id, { type, text, opened, busy }] of Object.entries(readings())) {
-            if (type !== 'message' || !(opened || busy)) continue;
-            const canReuse = opened && hasSameIdentities && !busy;
-            readMessages(id, text, canReuse ? messages.reopen(opened) : messages.open(text));
+        for (const [id, { text, opening }] of Object.entries(readings())) {
+            if (!opening) continue;
+            const again = hasSameIdentities ? opening.then(messages.reopen) : messages.open(text);
+            readMessages(id, text, again);
         }
     });
 
