@@ -97,9 +97,11 @@ function NewerNamesakes({ recipients }) {
     const newer = [...new Set(recipients.map(newerOf))].filter(Boolean);
     if (!newer.length) return null;
     return (
-        <Note icon="alert-outline" tone="error">
-            {t('recipients.newerNamesake', { names: line(newer.map(nameOf)) })}
-        </Note>
+        <View className="pb-1">
+            <Note icon="alert-outline" tone="error">
+                {t('recipients.newerNamesake', { names: line(newer.map(nameOf)) })}
+            </Note>
+        </View>
     );
 }
 
@@ -108,10 +110,11 @@ export default function Chosen({ owner, itemCount, onToggle }) {
     const { t } = useWords();
     const navigation = useNavigation();
     const { sender, recipients, includesSelf } = useAudience(owner);
+    const isShort = useShortWindow();
     if (!recipients.length) return <SameAsLast owner={owner} />;
 
     return (
-        <View>
+        <View className={isShort ? '-mb-0.5 -mt-2' : ''}>
             {sender && !includesSelf && (
                 <Caution
                     icon="eye-off-outline"

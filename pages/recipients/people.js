@@ -46,10 +46,10 @@ export default function People({ owner, tickFor, onToggle, children }) {
     );
     const { query, setQuery, found } = usePeopleSearch(rest, first);
     const hasOthers = first.length + rest.length > identities.length;
-    const gap = useShortWindow() ? 4 : 8;
+    const [gap, headerGap] = useShortWindow() ? [2, 4] : [8, 12];
 
     const header = (
-        <View style={{ gap: 1.5 * gap }}>
+        <View style={{ gap: headerGap }}>
             {!query && children}
             {hasOthers ? (
                 <SearchBar value={query} onChangeText={setQuery} />

@@ -88,8 +88,10 @@ export default function Recipients({ owner, onEncrypt, beside, itemCount = 1, no
             footer={footer}
         >
             <View className="max-h-[25%]" style={wide ? WIDE_COLUMN : COLUMN}>
-                <Scroller contentContainerStyle={{ paddingHorizontal: 16, gap: 4 }}>
+                <Scroller contentContainerStyle={{ paddingHorizontal: 16, gap: 6 }}>
                     {notices}
+                    {/* Leaves a gap below the notices only when there are some. */}
+                    <View />
                 </Scroller>
             </View>
             <View className="flex-1 flex-row" style={WIDE_COLUMN}>
