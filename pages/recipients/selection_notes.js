@@ -39,6 +39,7 @@ export default memo(function SelectionNotes({ usable, skipped }) {
     const { t } = useWords();
     const codes = [...new Set(skipped.map(({ error }) => error.code))];
     const hasMedia = usable.some(isMedia);
+    const mayLackLocation = usable.some(({ item }) => item.mayLackLocation);
     if (!codes.length && !hasMedia) return null;
 
     return (
@@ -46,7 +47,11 @@ export default memo(function SelectionNotes({ usable, skipped }) {
             {codes.map((code) => (
                 <Skipped key={code} inputs={skipped.filter(({ error }) => error.code === code)} />
             ))}
-            {hasMedia && <Note icon="map-marker-outline">{t('selection.location')}</Note>}
+            {hasMedia && (
+                <Note icon="map-marker-outline">
+                    {t(mayLackLocation ? 'selection.locationRemoved' : 'selection.location')}
+                </Note>
+            )}
             {usable.some(({ item }) => item.motion) && (
                 <Note icon="motion-play-outline">{t('selection.motion')}</Note>
             )}
