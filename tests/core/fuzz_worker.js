@@ -21,6 +21,7 @@ import {
     referenceV1,
     referenceV2,
 } from './reference.js';
+import { isSoundPart, PART, PIECE } from './set_model.js';
 import {
     assertSameBytes,
     bo,
@@ -119,7 +120,8 @@ const mutatedText = (text) => mutated(text, textPiece, (parts) => parts.join('')
 
 async function openContainer(bytes, reader) {
     const { metas, plaintexts } = await decryptBytes(reader, bytes);
-    metas.forEach((meta, at) => {
+    assert.ok(isSoundPart(metas));
+    metas.forEach(({ part, piece, ...meta }, at) => {
         assert.deepEqual(Object.keys(meta), ['name', 'mime', 'size', 'kind']);
         assert.deepEqual([typeof meta.name, typeof meta.mime], ['string', 'string']);
         assert.equal(meta.size, plaintexts[at].length);
@@ -198,11 +200,28 @@ const THREAD = [MESSAGE, CARD_TEXT, MESSAGE].join('\n> ');
 
 const hostileMeta = hostileCbor({ ...META, size: 0 }, 4000);
 
+/** A container of one item of 70 bytes, whose meta ends with the key `last` and that value. */
+function endingWith(last, value, fields) {
+    const head = metaBytes(70, { ...fields, [last]: 0 }).subarray(0, -1);
+    return referenceV2([[join([head, value]), sampleBytes(70)]]);
+}
+
+const hostilePart = hostileCbor(PART, 3800).map((value) => endingWith('part', value));
+const hostilePiece = hostileCbor(PIECE, 3800).map((value) =>
+    endingWith('piece', value, { part: PART }),
+);
+const hostileSetMeta = hostileCbor({ ...META, size: 70, part: PART, piece: PIECE }, 3700).map(
+    (meta) => referenceV2([[meta, sampleBytes(70)]]),
+);
+
 const TARGETS = {
     'container 1': mutationsOf(readVector('shared_ephemeral.dfx'), openOnAnEngine),
     'container 2': mutationsOf(referenceV2(ITEMS), openOnAnEngine),
     'sealed meta 1': [hostileMeta.map((meta) => referenceV1(meta)), openOnAnEngine],
     'sealed meta 2': [hostileMeta.map((meta) => referenceV2([...ITEMS, [meta]])), openOnAnEngine],
+    'sealed part': [hostilePart, openOnAnEngine],
+    'sealed piece': [hostilePiece, openOnAnEngine],
+    'sealed set meta': [hostileSetMeta, openOnAnEngine],
     'sealed frames': [hostileFrames, openOnAnEngine],
     card: [hostileCbor(CARD, 60000).map((bytes) => armored('DFCARD1:', bytes)), openCard],
     'card armor': [
