@@ -18,7 +18,7 @@ export function visibleName(name) {
     return isBlank(line) ? '' : line;
 }
 
-/** The name that the user typed for an identity or contact, or a refusal. */
+/** The name that the user typed for an identity or contact, cleaned. Throws if it is not valid. */
 export function checkedName(typed) {
     const name = visibleName(typed);
     if (!isValidName(name)) throw new CodedError('invalid_name');

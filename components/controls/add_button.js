@@ -2,7 +2,7 @@ import { PADDED_COLUMN } from '../../theme/layout';
 import Icon from '../layout/icon';
 import Touchable from './touchable';
 
-/** For the list under the button, so that its last row can scroll clear. */
+/** The content style of a list under the button, which lets its last row scroll clear of it. */
 export const LIST_UNDER_BUTTON = { ...PADDED_COLUMN, gap: 8, paddingBottom: 104 };
 
 export default function AddButton({ label, onPress }) {

@@ -17,7 +17,7 @@ const breadthOf = (text) =>
     Math.max(6, text.length / 2.2, ...text.split(' ').map((word) => word.length));
 
 /**
- * A `compact` button has its icon over small words and a share of its row that suits them, so that
+ * A `compact` button has its icon over small words and as much of its row as they need, so that
  * four fit a narrow footer. `description` is read out in place of a terse `label`.
  */
 export default function Button(props) {

@@ -7,7 +7,7 @@ import Touchable from './touchable';
 
 const GAP = 16;
 
-/** A card that has a line to itself lies flat, with its icon beside its words. */
+/** A `flat` card fills a row, with its icon beside its words instead of above them. */
 function Card({ source: { icon, title, detail, onPress }, width, flat }) {
     return (
         <Touchable

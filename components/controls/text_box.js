@@ -1,7 +1,7 @@
 import Field from './field';
 import useLongInsertion from './use_long_insertion';
 
-// A phone cuts a paste to fit, at the end of a character. What it cut must still be over the limit.
+// A phone cuts a paste to `maxLength`. With this margin, a cut paste is still over the limit, and is refused.
 const MARGIN = 100;
 
 /** A field of many lines that survives any paste. Its owner must refuse text over `limit`. */

@@ -4,7 +4,7 @@ import { TouchableOpacity } from 'react-native';
 const SOON_MS = 500;
 const NEAR = 40;
 
-// These change where they stand, so the next touch on one of their kind is meant.
+// Pressing one of these moves nothing, so a quick second touch on the same kind is deliberate.
 const STAYING_ROLES = ['checkbox', 'switch', 'tab'];
 
 let lastPress = null;
@@ -20,7 +20,7 @@ function touchOf(event, group) {
         : { pageX, pageY, group, time: timeOf(event) };
 }
 
-function echoes(first, second, downAt) {
+function isDoubleTap(first, second, downAt) {
     if (first.group && first.group === second.group) return false;
     const began = downAt > first.time ? downAt : second.time;
     const distance = Math.hypot(second.pageX - first.pageX, second.pageY - first.pageY);
@@ -38,7 +38,7 @@ export default function Touchable({ onPress, repeatable, ...props }) {
 
     function press(event) {
         const touch = touchOf(event, group);
-        if (touch && lastPress && echoes(lastPress, touch, downAt.current)) return;
+        if (touch && lastPress && isDoubleTap(lastPress, touch, downAt.current)) return;
         lastPress = touch;
         onPress();
     }

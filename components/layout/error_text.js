@@ -7,7 +7,7 @@ import { RevealContext } from './scroller';
 // A thread usually holds the user's own messages too, so these are not shown as a fault.
 const ORDINARY = ['message_not_for_you', 'none_for_you'];
 
-/** An error's words and what to do next, announced and scrolled into view unless it is `inList`. */
+/** An error's words and what to do next. It is announced and scrolled into view unless `inList`. */
 export default function ErrorText({ error, inList }) {
     const words = useWords();
     const reveal = useContext(RevealContext);

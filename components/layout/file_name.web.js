@@ -6,7 +6,7 @@ import Label from './label';
 const END = /[^\p{sc=Arabic}\p{sc=Hebrew}\p{M}\p{So}\p{Sk}\p{Cf}]{0,7}(\.[^.]{1,16})?$/u;
 const SHORTEST_START = 4;
 
-/** A browser can only cut the end of a text, so the name is two, and the first gives way. */
+/** A browser can shorten only the end of a text, so the name is drawn as two, and the first is shortened. */
 export default function FileName({ name, className = '', ...props }) {
     const shown = visibleName(name);
     const cut = shown.search(END);

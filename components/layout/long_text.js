@@ -3,15 +3,15 @@ import { View } from 'react-native';
 import Label from './label';
 
 // A phone cannot draw one text view that is hundreds of screens tall, so long text is cut into
-// pieces, at a line's end where there is one.
-const PIECE = /[^]{1,4000}$|[^]{1,4000}\n|[^]{1,4000}/gu;
+// stretches, at a line's end where there is one.
+const STRETCH = /[^]{1,4000}$|[^]{1,4000}\n|[^]{1,4000}/gu;
 
 export default memo(function LongText({ text, ...props }) {
     return (
         <View testID="long-text" tabIndex={0}>
-            {text.match(PIECE)?.map((piece, index) => (
+            {text.match(STRETCH)?.map((stretch, index) => (
                 <Label key={index} selectable {...props}>
-                    {piece.replace(/\n$/, '')}
+                    {stretch.replace(/\n$/, '')}
                 </Label>
             ))}
         </View>

@@ -7,7 +7,7 @@ const initialOf = (name) => (name.match(/[\p{L}\p{N}]/u)?.[0] ?? [...name][0]).t
 export default function Avatar({ person: { name, fingerprint }, size = 36 }) {
     const ground = grounds[parseInt(fingerprint.slice(0, 2), 16) % grounds.length];
     const initial = initialOf(name);
-    // In a browser it is generated content, or voice control would take it for part of the name.
+    // In a browser CSS draws the initial, or voice control would take it for part of the name.
     return (
         <View
             aria-hidden

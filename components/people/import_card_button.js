@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Button from '../controls/button';
 import { useWords } from '../hooks/app_context';
 
-/** Opens the import screen. Other props go to the button. */
-export default function ImportCardButton(props) {
+/** Opens the import screen, which ticks new contacts for `tickFor` if given. Other props go to the button. */
+export default function ImportCardButton({ tickFor, ...props }) {
     const { t } = useWords();
     const navigation = useNavigation();
     return (
@@ -11,7 +11,7 @@ export default function ImportCardButton(props) {
             kind="quiet"
             icon="account-plus-outline"
             label={t('contacts.import')}
-            onPress={() => navigation.navigate('ImportCard')}
+            onPress={() => navigation.navigate('ImportCard', { tickFor })}
             {...props}
         />
     );

@@ -13,12 +13,12 @@ export default memo(function PersonRow({ person, detail, starred, checked, onPre
     const isCheckbox = checked !== undefined;
     const box = checked ? 'checkbox-marked' : 'checkbox-blank-outline';
     const facts = [shortFingerprint(person.fingerprint), detail].filter(Boolean);
-    const marks = [person.verified && t('contacts.verified'), starred && t('identities.default')];
+    const badges = [person.verified && t('contacts.verified'), starred && t('identities.default')];
 
     return (
         <Touchable
             accessibilityRole={isCheckbox ? 'checkbox' : 'button'}
-            aria-label={[person.name, ...facts, ...marks.filter(Boolean)].join(', ')}
+            aria-label={[person.name, ...facts, ...badges.filter(Boolean)].join(', ')}
             aria-checked={checked}
             onPress={() => onPress(person)}
             className={`flex-row items-center gap-3 rounded-xl bg-card px-3 ${

@@ -3,7 +3,7 @@ import Label from '../../components/layout/label';
 import Section from '../../components/layout/section';
 import SendMyCard from '../../components/people/send_my_card';
 
-/** After an import: the other person needs one's own card too. */
+/** Shown after an import, because the other person needs the user's card too. */
 export default function CardBack() {
     const { t } = useWords();
     if (!useVault('identities').length) return null;

@@ -9,6 +9,7 @@ import PersonRow from '../../components/people/person_row';
 import SendMyCard from '../../components/people/send_my_card';
 import usePeopleSearch from '../../components/people/use_people_search';
 import { withFingerprint } from '../../services/vault/records.js';
+import BackupReminder from '../identities/backup_reminder';
 import DamagedContacts from './damaged_contacts';
 
 const ICON = 'card-account-details-outline';
@@ -31,6 +32,7 @@ function ContactList({ contacts, onOpen }) {
             <DamagedContacts />
             <SearchBar value={query} onChangeText={setQuery} />
             {query === '' && <SendMyCard />}
+            {query === '' && <BackupReminder />}
         </View>
     );
 

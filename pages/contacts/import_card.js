@@ -14,7 +14,7 @@ import useReading from '../messages/use_reading';
 import CardOffers from './card_offers';
 import QrScanner from './qr_scanner';
 
-/** The ways in for a card. Their errors go in the footer, which is always in view. */
+/** Scanning, choosing or pasting a card. Errors go in the footer, which is always in view. */
 function CardSources({ reading }) {
     const { picking } = useApp();
     const { t } = useWords();

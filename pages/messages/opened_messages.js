@@ -18,7 +18,7 @@ import Sender from '../../components/people/sender';
 import { MESSAGE_FILE_NAME, messageFile } from '../../services/messages/messages.js';
 import AlsoHeld from './also_held';
 
-/** The ways out for one message's text. */
+/** Copy, Share and Save for one message's text. */
 function Actions({ text, copyKind }) {
     const { exports } = useApp();
     const { t } = useWords();

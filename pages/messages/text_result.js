@@ -41,7 +41,7 @@ export default function TextResult({ navigation }) {
     }
 
     const { question, stay, leave } = useLeaveGuard({
-        // Going back to the draft loses nothing. Done does, and so does Back once a lock has taken it.
+        // Done deletes the message. So does Back, if a lock has removed the draft to go back to.
         questionFor(move) {
             const { draft, delivery } = messages.store.getState();
             if (delivery === 'sent' || (draft && !isDone(move))) return null;

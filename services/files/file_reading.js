@@ -22,7 +22,7 @@ const MISFITS = {
     backup: { media: 'invalid_backup', binary: 'other_than_backup', text: 'invalid_backup' },
 };
 
-/** Runs `task` on an item's bytes, then closes it, which deletes any copy made to read it. */
+/** Runs `task` on an item's source, and then closes that, which deletes any copy made to read it. */
 export async function withSource(files, item, task, signal) {
     if (item.problem) throw new CodedError(item.problem);
     const source = await files.open(item, signal);
@@ -45,7 +45,7 @@ const isText = (text) =>
  * What a file is, by its content alone: `{ type: 'container' }`, `{ type: 'backup', bytes }` or
  * `{ type: 'card' | 'message', text }`. A text with both is a message. Anything else, such as an
  * archive that merely holds a card, is `{ type: null, form }`, where the form serves only to choose
- * advice: 'empty', 'media', 'binary', 'text', or 'long_text' if it has blocks but is over the limit.
+ * advice: 'empty', 'media', 'binary', 'text', or 'long_text' if it has cards or messages but is over the limit.
  */
 export async function identify(source) {
     if (!source.size) return { type: null, form: 'empty' };

@@ -1,5 +1,5 @@
 /** Finding the cards and the encrypted messages in a text. Each of them is a block. */
-import { CodedError, findBlocks, findMangled, identifyText } from '../../core/index.js';
+import { CodedError, findBlocks, identifyText } from '../../core/index.js';
 
 // One line of a mail. Two messages differ within it, and so do two cards unless the name fills it.
 const TELLING_LENGTH = 72;
@@ -17,12 +17,6 @@ export function blocksOfType(text, type) {
         throw error.code === 'too_large' ? new CodedError('text_too_long') : error;
     }
 }
-
-export const blocksIn = (text, type) => ({
-    lost: findMangled(text)
-        .filter((other) => other === type)
-        .map(changedOnTheWay),
-});
 
 /** As `blocksOfType`, but a text that has none is refused. */
 export function wantedBlocks(text, type) {

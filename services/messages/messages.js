@@ -98,7 +98,7 @@ export function createMessages({ core, vault, session, cards }) {
                 pastDelivery: afterAttempt(pastDelivery, delivery),
             })),
 
-        /** The user goes on from the draft, having seen it. Throws if it cannot be encrypted. */
+        /** For Continue on the draft's screen. Throws if the draft cannot be encrypted. */
         checkDraft() {
             set({ needsShowing: false });
             checkDraft();

@@ -121,7 +121,7 @@ export function createReading({ vault, session, cards, messages, inbox }) {
             );
         },
 
-        /** Forgets what a reading found, and keeps its place, so that it is not read again. */
+        /** Empties a reading. Its entry stays, so that its arrival is not read again. */
         reset: (id) => store.setState({ [id]: {} }),
 
         /** Sends what a reading also holds through the inbox, to the screen that deals with it. */

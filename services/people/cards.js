@@ -51,13 +51,11 @@ export function createCards({ core, vault }) {
         return { cards, errors, text: cards.map(({ block }) => block).join('\n') };
     }
 
-    const unknownIn = (text) => stillUnknown(decodeEach(blocksOfType(text, 'card')));
-
     return {
         /**
          * The cards in `text` for the user to look at, as `{ offers, failures }`: each offer is as
-         * `offerFor` gives it, and each failure an error. Beside a card with news, one's own and
-         * unchanged ones are passed over. Throws if there is nothing to offer.
+         * `offerFor` gives it, and each failure an error. The user's own cards are left out, and
+         * so are unchanged contacts' unless there is no other. Throws if there is nothing to offer.
          */
         read(text) {
             const { cards, errors: failures } = decodeEach(wantedBlocks(text, 'card'));
@@ -73,8 +71,7 @@ export function createCards({ core, vault }) {
          * The cards in `text` that belong to nobody known, as a `text` of their own, and the
          * `errors` of those that cannot be imported.
          */
-        unknownIn,
+        unknownIn: (text) => stillUnknown(decodeEach(blocksOfType(text, 'card'))),
         stillUnknown,
-        newIn: (text) => unknownIn(text).text,
     };
 }

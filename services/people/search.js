@@ -23,7 +23,7 @@ function prototypeOf(character) {
 /** Text with each character replaced by the one that it can be taken for (Unicode TS 39). */
 const skeleton = (text) => Array.from(text.normalize('NFKD'), prototypeOf).join('');
 
-/** Two readings, as case changes what a letter resembles: I is a capital i, and looks like l. */
+/** The two ways that a name can be read. Case matters to looks: I is a capital i, but looks like l. */
 export function readingsOf(name) {
     const letters = name.replace(BLANKS, '');
     return [fold(letters), fold(skeleton(letters))].map((text) => fold(skeleton(text)));

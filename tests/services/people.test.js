@@ -53,7 +53,7 @@ test('a known card updates the name only, and your own is refused', async () => 
 
 test("a name stays out of its card file's path", async () => {
     const app = await person('../Ana: <home>');
-    assert.match(app.identities.cardFile(identityOf(app)).name, /^\.*_Ana_ _home_\.dfcard$/);
+    assert.equal(app.identities.cardFile(identityOf(app)).name, '_.._Ana_ _home_.dfcard');
 });
 
 test('a new contact is not verified, whatever comes with the card', async () => {

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { shortFingerprint } from '../../../services/vault/records.js';
 import { twinKeys } from '../../services/twins.js';
 import phone from '../fakes';
@@ -66,7 +67,7 @@ test("a namesake's card keeps both keys, unless the user replaces the old one", 
         'New key',
         firstHalf(newEd),
     ]);
-    await user.tap('Cancel');
+    await user.happens(() => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose'));
     await user.tap('Add contact');
     await backFromDetail();
     await listIs([`${label(ed)}, Verified`, label(newEd)]);
