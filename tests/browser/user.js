@@ -21,8 +21,9 @@ export async function eventually(check, tries = 200) {
     }
 }
 
-/** Matches a label that is `name`, or `name` and then details. */
-const leading = (name) => new RegExp(`^${name.replace(/[^\p{L}\p{N} ]/gu, '\\$&')}(, |$)`);
+/** Matches a label that is `name`, or `name` and then details or a count. */
+const leading = (name) =>
+    new RegExp(`^${name.replace(/[^\p{L}\p{N} ]/gu, '\\$&')}(, | \\(\\d+\\)$|（\\d+）$|$)`);
 
 /**
  * Runs in the page. A deliberate person takes a second before each tap, so none is taken for half

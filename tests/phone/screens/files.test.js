@@ -93,7 +93,7 @@ test('a failed item is listed with its reason, and can be done again', async () 
     await user.sees(/^1 of 2 done/);
     await user.tap('Retry');
     await user.sees(/^2 items · /);
-    await user.sees('a.dfx');
+    await user.sees(/^Part 2 of 2 · /);
 });
 
 test('a nearly full phone names what is needed and what is free', async () => {
