@@ -28,13 +28,7 @@ export { isValidName, shortenName } from './names.js';
 export { KEY_BYTES, openSecret, sealSecret } from './primitives.js';
 export { readRange } from './streams.js';
 export { fromBase64Url, toBase64Url } from './text/base64url.js';
-export {
-    CARD_PREFIX,
-    findBlocks,
-    findMangled,
-    identifyText,
-    MESSAGE_PREFIX,
-} from './text/blocks.js';
+export { CARD_PREFIX, findBlocks, identifyText, MESSAGE_PREFIX } from './text/blocks.js';
 
 /** 'container', 'backup' or null, by the magic at a file's start. */
 export function identifyBytes(firstBytes) {

@@ -1,13 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { FlatList, View } from 'react-native';
-import Button from '../../components/controls/button';
 import ButtonRow from '../../components/controls/button_row';
 import SearchBar from '../../components/controls/search_bar';
 import { useVault, useWords } from '../../components/hooks/app_context';
 import useShortWindow from '../../components/hooks/use_short_window';
 import Label from '../../components/layout/label';
 import Section from '../../components/layout/section';
+import ImportCardButton from '../../components/people/import_card_button';
 import PersonRow from '../../components/people/person_row';
 import SendMyCard from '../../components/people/send_my_card';
 import usePeopleSearch from '../../components/people/use_people_search';
@@ -17,18 +16,10 @@ import useAudience from './use_audience';
 
 /** Buttons to send the user's card and to import someone else's. */
 function Exchange({ sender, tickFor, kind }) {
-    const { t } = useWords();
-    const navigation = useNavigation();
     return (
         <ButtonRow>
             {sender && <SendMyCard grow kind={kind} identity={sender} />}
-            <Button
-                grow
-                kind={kind}
-                icon="account-plus-outline"
-                label={t('contacts.import')}
-                onPress={() => navigation.navigate('ImportCard', { tickFor })}
-            />
+            <ImportCardButton grow kind={kind} tickFor={tickFor} />
         </ButtonRow>
     );
 }

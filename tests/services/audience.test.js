@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { NOBODY, candidatesOf } from '../../services/people/audience.js';
 import {
     PASSWORD,
+    addFiles,
     identityOf,
     importCard,
     person,
@@ -17,8 +18,14 @@ const named = (app, name) => {
     return [...identities, ...contacts].find((record) => record.name === name);
 };
 
+/** A job has an audience only once it has a selection. */
+async function selecting(app) {
+    await app.job.take('encrypt', addFiles(app, { 'a.txt': 'a' }));
+    return app;
+}
+
 async function knowing(...names) {
-    const app = await person();
+    const app = await selecting(await person());
     for (const name of names) await importCard(app, strangerCard(name));
     return app;
 }
@@ -55,7 +62,7 @@ test('last time’s people and sender come back on request, also after a restart
     await before.identities.create('Work');
     await confirmFor(before, ['Dan', 'Bo'], 'Work');
 
-    const { job } = await unlocked(before.disk);
+    const { job } = await selecting(await unlocked(before.disk));
     assert.deepEqual(job.store.getState().audience, NOBODY);
     job.audience.repeatLast();
     const { sender, recipients } = job.audience.confirm();
@@ -63,7 +70,7 @@ test('last time’s people and sender come back on request, also after a restart
 });
 
 test('the sender is remembered as who it was, not as whoever is the default', async () => {
-    const app = await person();
+    const app = await knowing();
     app.job.audience.toggle(identityOf(app).fingerprint);
     app.job.audience.confirm();
     await app.identities.create('Work');
