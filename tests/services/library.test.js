@@ -264,3 +264,70 @@ test('Discard also drops a select-all that is still waiting', async () => {
     await refuses(() => ticking, 'cancelled');
     assert.deepEqual(app.ticked(), []);
 });
+
+test('a Continue that was waiting when the ticks were discarded takes no later ticks', async () => {
+    const app = await browsing(many(300, at(9)));
+    const release = hold(app.hooks, 'beforePage', 2);
+    await app.open();
+    const waiting = [app.library.toggleDay(app.listing, midnight(9)), app.library.confirm()];
+    app.library.discard();
+    app.library.toggle({ id: 'later' });
+    release();
+    await Promise.all(waiting.map((task) => refuses(() => task, 'cancelled')));
+    assert.deepEqual([app.ticked(), app.inJob(), app.calls.toItems], [['later'], [], 0]);
+});
+
+test('select-all takes the day that was tapped, under its filter also after a change', async () => {
+    const assets = [9, 8].flatMap((day) =>
+        ['trip', 'home'].map((albumId) => ({ id: `${albumId} ${day}`, albumId, time: at(day) })),
+    );
+    const app = await browsing(assets, { albumId: 'trip', type: 'all' });
+    await app.open();
+    await app.hooks.change();
+    await app.library.toggleDay(app.listing, midnight(8));
+    assert.deepEqual(app.ticked(), ['trip 8']);
+});
+
+test('a photo of the job that is unticked and ticked again stays in it', async () => {
+    const app = await browsing([]);
+    many(2).forEach(app.library.toggle);
+    await app.library.confirm();
+    [{ id: 'a0' }, { id: 'a0' }].forEach(app.library.toggle);
+    await app.library.confirm();
+    assert.deepEqual(app.inJob(), ['a0', 'a1']);
+});
+
+test('the ticks follow a photo that enters or leaves the job by another way', async () => {
+    const app = await browsing([]);
+    const [photo, other] = many(2);
+    const pickAsFile = async (asset) =>
+        app.job.take('encrypt', await app.device.photos.toItems(asset));
+    [photo, other].forEach(app.library.toggle);
+    await pickAsFile(photo);
+    app.library.toggle(photo);
+    assert.deepEqual(app.ticked(), ['a1']);
+
+    await app.job.close();
+    await pickAsFile(photo);
+    await app.library.confirm();
+    assert.deepEqual(app.inJob(), ['a0', 'a1']);
+});
+
+test('a running job’s photos are not ticked, and new ticks wait until it can take them', async () => {
+    const app = await browsing([]);
+    app.library.toggle({ id: 'first' });
+    await app.library.confirm();
+    app.job.audience.toggle(identityOf(app).fingerprint);
+    let release;
+    const released = new Promise((resolve) => (release = resolve));
+    app.device.intercept = (_, perform) => released.then(perform);
+    const running = app.job.start();
+    await settle();
+
+    app.library.toggle({ id: 'later' });
+    await refuses(app.library.confirm, 'cancelled');
+    assert.deepEqual([app.ticked(), app.inJob()], [['later'], ['first']]);
+    assert.equal(app.library.store.getState().preparing, null);
+    release();
+    await running;
+});
