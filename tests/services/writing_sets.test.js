@@ -3,7 +3,13 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { CodedError, containerLength, itemLength } from '../../core/index.js';
 import { nextToSend } from '../../services/jobs/job_facts.js';
-import { capacityOf, estimateFileCount, piecesOf } from '../../services/jobs/run/packing.js';
+import {
+    CAPS,
+    capacityOf,
+    estimateFileCount,
+    isPackingAChoice,
+    piecesOf,
+} from '../../services/jobs/run/packing.js';
 import { namedOutputs } from '../../services/jobs/sets/written.js';
 import { bytesOfOutput, choosing, contentsOf, lettered, readAs } from './jobs.js';
 import { cached } from './memory_device.js';
@@ -255,3 +261,27 @@ for (const [fault, fails] of Object.entries({
         assert.equal(contents.length === 1, !fault.startsWith('only'));
     });
 }
+
+test('"Send as" is offered for several items, or for one that is or may be over a cap', () => {
+    CAPS.mail = 18_000_000;
+    const isOffered = (sendAs, ...items) =>
+        isPackingAChoice(
+            items.map((item) => ({ item })),
+            sendAs,
+        );
+    const photo = (size) => ({ name: 'a.jpg', size });
+    assert.deepEqual(
+        [isOffered('mail'), isOffered('mail', photo(17e6)), isOffered('one', photo(null))],
+        [false, false, false],
+    );
+    assert.deepEqual(
+        [
+            isOffered('one', photo(1), photo(1)),
+            isOffered('one', photo(18e6)),
+            isOffered('mail', photo(null)),
+            isOffered('one', { name: 'a.mov', size: null }),
+        ],
+        [true, true, true, true],
+    );
+    shrinkMailCap();
+});

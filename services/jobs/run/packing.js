@@ -1,6 +1,12 @@
 /** How items are spread over containers, so that no file is larger than its cap. */
 import { BINARY_TYPE, isMediaType, kindOf, typeOf } from '../../../core/file_types.js';
-import { MAX_FILE_BYTES, MAX_ITEMS, containerLength, itemLength } from '../../../core/index.js';
+import {
+    MAX_FILE_BYTES,
+    MAX_ITEMS,
+    MAX_RECIPIENTS,
+    containerLength,
+    itemLength,
+} from '../../../core/index.js';
 
 /** The most bytes in a finished file, for each "Send as" that has a cap. */
 export const CAPS = { signal: 100_000_000, mail: 18_000_000 };
@@ -98,4 +104,15 @@ export function estimateFileCount(items, sendAs, recipientCount) {
         pack.add(entry);
     }
     return count;
+}
+
+/**
+ * Whether "Send as" can make a difference: to several inputs, or to one that may be over a cap. A
+ * size that is not known yet may be, if it is a video's or if a remembered cap would split it unasked.
+ */
+export function isPackingAChoice(inputs, sendAs) {
+    if (inputs.length !== 1) return inputs.length > 1;
+    const [{ item }] = inputs;
+    const mayBeOver = item.size === null && (sendAs in CAPS || metaOf(item).kind === 'video');
+    return mayBeOver || estimateFileCount([item], 'mail', MAX_RECIPIENTS) > 1;
 }
