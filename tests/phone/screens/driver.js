@@ -39,7 +39,7 @@ async function press(role, name) {
     await happens(() => fireEvent.press(target, touch()));
 }
 
-const starting = (name) => new RegExp(`^${name}(, |$)`);
+const starting = (name) => new RegExp(`^${name}(, | \\(\\d+\\)$|$)`);
 
 export const tap = (name) => press('button', starting(name));
 export const tab = (name) => press('tab', name);
