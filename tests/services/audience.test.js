@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { NOBODY, candidatesOf } from '../../services/people/audience.js';
+import { NOBODY, candidatesOf, resolveAudience } from '../../services/people/audience.js';
 import {
     PASSWORD,
     addFiles,
@@ -128,3 +128,61 @@ for (const owner of ['job', 'messages']) {
         assert.equal(audience.confirm().sender.name, 'Ana');
     });
 }
+
+test('until one is chosen, the sender is the default identity and not the first', async () => {
+    const app = await knowing('Bo');
+    await app.identities.makeDefault(await app.identities.create('Work'));
+    app.job.audience.toggle(named(app, 'Bo').fingerprint);
+    assert.equal(app.job.audience.confirm().sender.name, 'Work');
+});
+
+test('a recipient is found by the whole fingerprint, and as an identity if it is both', () => {
+    const record = (name, end) => ({ name, fingerprint: end.padStart(64, 'a') });
+    const identities = [record('Ana', '1'), record('Work', '2')];
+    const contacts = [record('Twin', '3'), record('Bo', '4'), record('Work’s card', '2')];
+    function resolved(...people) {
+        const audience = { ...NOBODY, chosen: people.map(({ fingerprint }) => fingerprint) };
+        const { recipients, includesSelf } = resolveAudience(audience, { identities, contacts });
+        return [namesOf(recipients), includesSelf];
+    }
+    assert.deepEqual(resolved(contacts[1]), [['Bo'], false]);
+    assert.deepEqual(resolved(contacts[2]), [['Work'], true]);
+    const { rest } = candidatesOf({ identities, contacts, recentRecipients: [] });
+    assert.deepEqual(namesOf(rest), ['Twin', 'Bo']);
+});
+
+test('a ticked contact who is deleted is no recipient, and stays out if imported again', async () => {
+    const app = await knowing('Bo', 'Chie');
+    const { audience } = app.job;
+    const edsCard = strangerCard('Ed');
+    async function tickAndDeleteEd() {
+        await importCard(app, edsCard);
+        audience.include(named(app, 'Ed').fingerprint);
+        await app.contacts.remove(named(app, 'Ed').id);
+    }
+
+    await tickAndDeleteEd();
+    await refuses(audience.confirm, 'no_recipients');
+    audience.toggle(named(app, 'Bo').fingerprint);
+    await importCard(app, edsCard);
+    assert.deepEqual(namesOf(audience.confirm().recipients), ['Bo']);
+
+    await tickAndDeleteEd();
+    audience.confirm();
+    await app.vault.update((document) => document);
+    assert.deepEqual(app.vault.document().preferences.lastAudience, {
+        chosen: [named(app, 'Bo').fingerprint],
+        senderId: named(app, 'Ana').id,
+    });
+});
+
+test('"Same as last time" gives exactly those people, and without a last time does nothing', async () => {
+    const app = await knowing('Bo', 'Chie');
+    const { audience, store } = app.job;
+    audience.toggle(named(app, 'Chie').fingerprint);
+    audience.repeatLast();
+    assert.deepEqual(store.getState().audience.chosen, [named(app, 'Chie').fingerprint]);
+    await confirmFor(app, ['Bo']);
+    audience.repeatLast();
+    assert.deepEqual(namesOf(audience.confirm().recipients), ['Bo']);
+});
