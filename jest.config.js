@@ -21,11 +21,11 @@ function project(platform) {
         testMatch: ['<rootDir>/tests/phone/**/*.test.js'],
         modulePathIgnorePatterns: ['<rootDir>/(dist|build|ios|android)/'],
         setupFilesAfterEnv: ['<rootDir>/tests/phone/fakes/setup.js'],
-        moduleNameMapper: {
-            '\\.css$': '<rootDir>/tests/phone/fakes/nothing.js',
-            ...preset.moduleNameMapper,
+        transform: {
+            '\\.css$': ['<rootDir>/tests/phone/fakes/compile_styles.cjs', { platform }],
+            ...preset.transform,
+            '\\.mjs$': ['babel-jest', babel],
         },
-        transform: { ...preset.transform, '\\.mjs$': ['babel-jest', babel] },
         transformIgnorePatterns: [
             untransformed.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),
             ...neverTransformed,

@@ -67,7 +67,7 @@ onAndroid(() => {
     test.each([
         ['shared', share],
         ['opened', phone.openIn],
-    ])('a %s photo is copied at once, so it warns and does not ask', async (_, send) => {
+    ])('a photo that is %s is copied at once, so it warns and does not ask', async (_, send) => {
         expect([await received(send, PHOTO), phone.prompts]).toEqual([ZEROED, []]);
     });
 

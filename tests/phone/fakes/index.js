@@ -2,7 +2,8 @@
  * The fake phone: iOS or Android, by the Jest project. setup.js installs it under the real
  * adapters and resets it before each test. It keeps the libraries' quirks, uses no timers, and
  * moves AppState as pickers and prompts do. Wrap what reaches a rendered app in `act`.
- * A test fails if a sheet, picker or system prompt is opened while a Modal is on screen.
+ * A test fails if a sheet, picker or system prompt is opened while a Modal is on screen, or if
+ * a class that it draws gives no style on a phone.
  *
  *     import phone from '../fakes';
  *     phone.answer('pick', [phone.addDocument({ name: 'a.txt', bytes: 'hello' })]);

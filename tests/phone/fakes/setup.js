@@ -80,3 +80,5 @@ beforeEach(phone.reset);
 // On iOS, a Modal that is unmounted under a system screen, as by a lock, dismisses only that screen.
 // The Modal stays, invisible, and swallows every touch.
 afterEach(() => expect({ shownOverModal: state.shownOverModal }).toEqual({ shownOverModal: [] }));
+
+afterEach(() => expect({ unstyled: [...state.unstyledClasses] }).toEqual({ unstyled: [] }));

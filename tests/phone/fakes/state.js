@@ -49,6 +49,7 @@ export function resetState() {
         calls: [],
         stalls: [],
         shownOverModal: [],
+        unstyledClasses: new Set(),
         pathsParsed: 0,
         cloudFolder: null,
         shared: [],
