@@ -6,10 +6,13 @@ function scaleFor({ width, height }, box) {
     return box.whole ? Math.min(...ratios) : Math.max(...ratios);
 }
 
-/** A JPEG is decoded in eighths of its size. There is no Blob, which could be paged to disk. */
+/**
+ * Decodes no larger than the box needs: a JPEG can be decoded at any eighth of its size. Where it
+ * can, this avoids a Blob, which the browser might write to disk.
+ */
 async function decode(data, { type, width, height }, box) {
     if (!self.ImageDecoder) return createImageBitmap(new Blob([data]));
-    // The header does not say which way up it will be.
+    // The stated size is from before the picture is turned upright, so allow for both ways.
     const turned = { width: height, height: width };
     const scale = Math.max(scaleFor({ width, height }, box), scaleFor(turned, box));
     const part = Math.min(1, Math.ceil(8 * scale) / 8);
@@ -22,32 +25,47 @@ async function decode(data, { type, width, height }, box) {
         preferAnimation: false,
     });
     try {
-        const { image } = await decoder.decode();
-        return await createImageBitmap(image).finally(() => image.close());
+        return (await decoder.decode()).image;
     } finally {
         decoder.close();
     }
 }
 
-/** The `whole` picture inside the box, or the middle of it that fills the box. Never enlarged. */
+/**
+ * The `whole` picture inside the box, or the middle of it that fills the box. Never enlarged.
+ * It is drawn, which turns its pixels upright. `createImageBitmap` would keep the camera's
+ * orientation as a tag that `bitmaprenderer` ignores, or would give a frame its unturned size.
+ */
 function shrink(picture, box) {
-    const scale = scaleFor(picture, box);
-    const atLeastOne = (length) => Math.max(1, Math.round(length));
-    const width = atLeastOne(Math.min(picture.width, box.width / scale));
-    const height = atLeastOne(Math.min(picture.height, box.height / scale));
-    const [left, top] = [(picture.width - width) / 2, (picture.height - height) / 2];
-    return createImageBitmap(picture, left, top, width, height, {
-        resizeWidth: atLeastOne(width * Math.min(scale, 1)),
-        resizeHeight: atLeastOne(height * Math.min(scale, 1)),
-        resizeQuality: 'medium',
-    });
+    const upright = {
+        width: picture.displayWidth ?? picture.width,
+        height: picture.displayHeight ?? picture.height,
+    };
+    const scale = scaleFor(upright, box);
+    const kept = Math.min(scale, 1);
+    const sideOf = (side) =>
+        Math.max(1, Math.round(kept * Math.min(upright[side], box[side] / scale)));
+    const canvas = new OffscreenCanvas(sideOf('width'), sideOf('height'));
+    const [width, height] = [upright.width, upright.height].map((side) => Math.ceil(side * kept));
+    const centred = (outer, inner) => Math.round((outer - inner) / 2);
+    // A canvas in ordinary memory can be of any size, whatever the graphics card allows.
+    const context = canvas.getContext('2d', { willReadFrequently: true });
+    context.imageSmoothingQuality = 'medium';
+    context.drawImage(
+        picture,
+        centred(canvas.width, width),
+        centred(canvas.height, height),
+        width,
+        height,
+    );
+    return canvas.transferToImageBitmap();
 }
 
 self.onmessage = async ({ data: { bytes, stated, box }, ports: [reply] }) => {
     let picture;
     try {
         picture = await decode(bytes, stated, box);
-        const bitmap = await shrink(picture, box);
+        const bitmap = shrink(picture, box);
         reply.postMessage(bitmap, [bitmap]);
     } catch {
         reply.postMessage(null);

@@ -1,5 +1,12 @@
 /** One table of colours a theme. Every text colour keeps 4.5:1 on `page`, `card` and `quiet`. */
-const shared = { danger: '#D32F2F', onFill: '#FFFFFF', glow: '#00B0FF', onGlow: '#0a0a0a' };
+const shared = {
+    danger: '#D32F2F',
+    onFill: '#FFFFFF',
+    glow: '#00B0FF',
+    onGlow: '#0a0a0a',
+    // Both black ink and white ink show on this grey, where a picture is transparent.
+    behindPicture: '#767676',
+};
 
 module.exports = {
     dark: {

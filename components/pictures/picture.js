@@ -3,14 +3,14 @@ import { Image } from 'react-native';
 import usePicture, { previewError } from './use_picture';
 
 // Android loads nothing for a view that a list has clipped, and drops a load when it clips one,
-// with no event either way. Such a picture must not keep the others waiting.
+// with no event either way. So a picture gives up its turn after these times.
 const START_PATIENCE_MS = 250;
 const LOAD_PATIENCE_MS = 5000;
 
 /**
  * An item's picture in a box of `width` by `height`: cropped to fill it or, if `large`, whole.
  * It is decoded `detail` times as large as it is shown, which phones take from the layout.
- * `onOutcome` hears `{ shape }`, its upright width and height, or `{ error }`.
+ * `onOutcome` is given `{ shape }`, its upright width and height, or `{ error }`.
  */
 export default function Picture({ width, height, detail = 1, item, large, onOutcome }) {
     const [turn, setTurn] = useState(null);

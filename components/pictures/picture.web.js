@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 import usePicture from './use_picture';
 
-// Started with the page, so that it is there without a network.
+// The worker is started with the page, so that it still works once the network is gone.
 const decoder = new Worker('picture_decoder.js');
 
-/** A browser decodes an <img> at full size while the frame waits, which freezes a grid. */
+/** Decodes in the worker. A browser would decode an <img> at full size, and freeze the grid. */
 function decode(request) {
     const { port1, port2 } = new MessageChannel();
     decoder.postMessage(request, [port2, request.bytes.buffer]);
@@ -16,11 +16,11 @@ function decode(request) {
     });
 }
 
-/** As on phones, but a list's pictures wait until they are in view. */
+/** The browser's twin of picture.js. A thumbnail is decoded only once it is nearly in view. */
 export default function Picture({ width, height, detail = 1, item, large, onOutcome }) {
     const canvas = useRef(null);
     const [inView, setInView] = useState(false);
-    const [isOver, setOver] = useState(false);
+    const [isSettled, setSettled] = useState(false);
 
     useEffect(() => {
         const context = canvas.current.getContext('bitmaprenderer');
@@ -36,7 +36,7 @@ export default function Picture({ width, height, detail = 1, item, large, onOutc
     }, []);
 
     function end(outcome) {
-        setOver(true);
+        setSettled(true);
         onOutcome(outcome);
     }
 
@@ -52,7 +52,7 @@ export default function Picture({ width, height, detail = 1, item, large, onOutc
     }
 
     const onError = (error) => end({ error });
-    usePicture({ item, large, onError }, draw, !isOver && (large || inView));
+    usePicture({ item, large, onError }, draw, !isSettled && (large || inView));
 
     const style = { position: 'absolute', width, height, objectFit: 'contain' };
     return <canvas ref={canvas} data-testid="picture" style={style} />;

@@ -8,24 +8,26 @@ import { pictureKey } from './use_picture';
 
 const ICONS = { photo: 'image-outline', video: 'video-outline', file: 'file-outline' };
 
-function Square({ item, size }) {
+function Square({ item, size, fallback }) {
     const kind = item.type ?? kindOf(typeOf(item.name, item.mime));
-    const [{ shape }, setOutcome] = useState({});
+    const [{ shape, error }, setOutcome] = useState({});
+    const isDrawable = hasPicture(item) && !error;
+    const icon = <Icon name={ICONS[kind]} size={Math.min(32, size / 2)} tone="hint" />;
     return (
         <View
             aria-hidden
-            className="items-center justify-center overflow-hidden bg-line"
+            className={`items-center justify-center overflow-hidden ${shape ? 'bg-behindPicture' : 'bg-line'}`}
             style={{ width: size, height: size }}
         >
-            {!shape && <Icon name={ICONS[kind]} size={Math.min(32, size / 2)} tone="hint" />}
-            {hasPicture(item) && (
+            {!shape && ((!isDrawable && fallback) || icon)}
+            {isDrawable && (
                 <Picture item={item} width={size} height={size} onOutcome={setOutcome} />
             )}
         </View>
     );
 }
 
-/** An item's picture as a square, or an icon of its kind if it has none that can be shown. */
-export default function Thumbnail({ item, size }) {
-    return <Square key={pictureKey(item)} item={item} size={size} />;
+/** An item's picture as a square. If it has none that can be shown: `fallback`, or an icon of its kind. */
+export default function Thumbnail(props) {
+    return <Square key={pictureKey(props.item)} {...props} />;
 }

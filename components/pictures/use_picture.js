@@ -2,13 +2,13 @@ import { useEffect, useEffectEvent } from 'react';
 import { CodedError } from '../../core/index.js';
 import { useApp } from '../hooks/app_context';
 
-/** Whatever else went wrong, the file's own troubles are told where it is encrypted or saved. */
+/** Any other error becomes 'preview_failed'. A read fault is reported by the encrypt or the save. */
 export const previewError = (error) =>
     error?.code?.startsWith?.('preview_') ? error : new CodedError('preview_failed');
 
 /**
- * Takes `item` through the gate for pictures, once it is `wanted`. `draw(picture, signal)` holds
- * its turn until it settles. A refusal or a failure goes to `onError`.
+ * Once `item` is `wanted`, has it checked and queued by `previews.drawPicture`, and then calls
+ * `draw(picture, signal)`, which must settle when decoding ends. Failures go to `onError`.
  */
 export default function usePicture({ item, large, onError }, draw, wanted = true) {
     const { previews } = useApp();
@@ -26,5 +26,5 @@ export default function usePicture({ item, large, onError }, draw, wanted = true
     }, [wanted]);
 }
 
-/** The same for the same file, however often its item is rebuilt. A picture's React key. */
+/** A picture's React key. It stays the same for a file, however often its item is rebuilt. */
 export const pictureKey = ({ key, uri, id, name }) => key ?? uri ?? id ?? name;

@@ -1,8 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/controls/button';
-import IconButton from '../../components/controls/icon_button';
-import Touchable from '../../components/controls/touchable';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import FileName from '../../components/layout/file_name';
 import Icon from '../../components/layout/icon';
@@ -10,8 +8,11 @@ import Label from '../../components/layout/label';
 import Note from '../../components/layout/note';
 import Section from '../../components/layout/section';
 import Thumbnail from '../../components/pictures/thumbnail';
+import TickRing from '../../components/pictures/tick_ring';
 import { previewKindOf } from '../../services/files/previews.js';
+import { hasGone } from '../../services/jobs/job_facts.js';
 import Marks from '../job/marks';
+import { DecryptAgainButton, ShowButton, TickButton } from './output_buttons';
 import Preview from './preview';
 
 const THUMBNAIL = 64;
@@ -30,45 +31,21 @@ function Facts({ output }) {
 }
 
 function Tick({ output }) {
-    const { job } = useApp();
-    const { size } = useWords();
-    const { id, name, ticked } = output;
+    const { ticked } = output;
     return (
-        <Touchable
-            accessibilityRole="checkbox"
-            aria-label={`${name}, ${size(output.size)}`}
-            aria-checked={ticked}
-            onPress={() => job.tick([id], !ticked)}
+        <TickButton
+            output={output}
             className="min-h-[44px] flex-1 flex-row items-center gap-3 self-stretch"
         >
             <Facts output={output} />
-            <Icon
-                name={ticked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-                tone={ticked ? 'accent' : 'hint'}
-            />
-        </Touchable>
+            <TickRing filled={ticked} />
+        </TickButton>
     );
 }
 
-/** Makes `children` a button that shows the output large. */
-function Showing({ output, onShow, children }) {
-    const { t } = useWords();
-    return (
-        <Touchable
-            accessibilityRole="button"
-            aria-label={t('decrypt.show', { name: output.name })}
-            onPress={() => onShow(output.id)}
-        >
-            {children}
-        </Touchable>
-    );
-}
-
-/** One of several decrypted files. */
+/** One of several decrypted files that are neither photos nor videos. */
 export const OpenedRow = memo(function OpenedRow({ output, onShow }) {
-    const { job } = useApp();
-    const { t } = useWords();
-    const { id, name, file, status } = output;
+    const { file, status } = output;
     const picture = (
         <View className="overflow-hidden rounded-lg">
             {file ? (
@@ -78,7 +55,11 @@ export const OpenedRow = memo(function OpenedRow({ output, onShow }) {
                     className="items-center justify-center bg-line"
                     style={{ width: THUMBNAIL, height: THUMBNAIL }}
                 >
-                    <Icon name="file-lock-outline" size={32} tone="hint" />
+                    <Icon
+                        name={hasGone(output) ? 'file-check-outline' : 'file-lock-outline'}
+                        size={32}
+                        tone="hint"
+                    />
                 </View>
             )}
         </View>
@@ -90,21 +71,14 @@ export const OpenedRow = memo(function OpenedRow({ output, onShow }) {
             className="grow flex-row items-center gap-3 rounded-xl bg-card py-2 pl-2 pr-3"
         >
             {file && previewKindOf(file) ? (
-                <Showing output={output} onShow={onShow}>
+                <ShowButton output={output} onShow={onShow}>
                     {picture}
-                </Showing>
+                </ShowButton>
             ) : (
                 picture
             )}
             {file ? <Tick output={output} /> : <Facts output={output} />}
-            {status === 'freed' && (
-                <IconButton
-                    icon="restore"
-                    tone="accent"
-                    label={`${t('decrypt.again')}, ${name}`}
-                    onPress={() => job.decryptAgain([id])}
-                />
-            )}
+            {status === 'freed' && <DecryptAgainButton output={output} />}
         </View>
     );
 });
@@ -123,9 +97,9 @@ export function OpenedCard({ output, alone, onShow }) {
                 {file && !alone ? <Tick output={output} /> : <Facts output={output} />}
             </View>
             {kind === 'image' ? (
-                <Showing output={output} onShow={onShow}>
+                <ShowButton output={output} onShow={onShow}>
                     {preview}
-                </Showing>
+                </ShowButton>
             ) : (
                 preview
             )}

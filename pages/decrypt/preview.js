@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
+import { fitContainer } from 'react-native-zoom-toolkit';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import useLoaded from '../../components/hooks/use_loaded';
 import LongText from '../../components/layout/long_text';
@@ -30,7 +31,14 @@ function PicturePreview({ item }) {
             style={{ height }}
             onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}
         >
-            {!shape && <Spinner />}
+            {shape ? (
+                <View
+                    className="bg-behindPicture"
+                    style={fitContainer(shape.width / shape.height, { width, height })}
+                />
+            ) : (
+                <Spinner />
+            )}
             {width > 0 && (
                 <Picture large item={item} width={width} height={height} onOutcome={setOutcome} />
             )}

@@ -6,14 +6,11 @@ import { useWords } from '../../components/hooks/app_context';
 import EmptyState from '../../components/layout/empty_state';
 import ErrorText from '../../components/layout/error_text';
 import Spinner from '../../components/layout/spinner';
+import { tileColumns } from '../../components/pictures/tile';
 import AssetTile from './asset_tile';
 import DayHeading, { headingHeight } from './day_heading';
 import { rowsOf } from './grid_rows';
 import { useListing, useToday } from './use_library';
-
-const TILE_WIDTH = 120;
-const MIN_COLUMNS = 3;
-const MAX_COLUMNS = 6;
 
 // Drawing more tiles than this in one go holds up a frame.
 const TILES_AT_ONCE = 12;
@@ -38,7 +35,7 @@ function useRows(days) {
     const { left, right } = useSafeAreaInsets();
     const room = width - left - right;
     return useMemo(() => {
-        const columns = Math.min(Math.max(Math.floor(room / TILE_WIDTH), MIN_COLUMNS), MAX_COLUMNS);
+        const columns = tileColumns(room);
         const sizes = { columns, tileSize: room / columns, headingSize: headingHeight(fontScale) };
         const { rows, headings } = rowsOf(days, sizes);
         // The list counts its header as a row.
@@ -54,7 +51,7 @@ export default function AssetList({ filter, limited, onEnlarge, children }) {
     const [top, setTop] = useState(0);
     const today = useToday();
 
-    const readOn = isLast || error ? undefined : listing.more;
+    const loadMore = isLast || error ? undefined : listing.more;
 
     const renderRow = useCallback(
         ({ item: { day, from, length } }) =>
@@ -103,10 +100,10 @@ export default function AssetList({ filter, limited, onEnlarge, children }) {
             maxToRenderPerBatch={Math.ceil(TILES_AT_ONCE / columns)}
             updateCellsBatchingPeriod={16}
             windowSize={3}
-            onEndReached={readOn}
+            onEndReached={loadMore}
             onEndReachedThreshold={SCREENS_AHEAD}
             // After a jump, a browser's list misses its end if the last rows are slow to draw.
-            onScroll={({ nativeEvent }) => isNearEnd(nativeEvent) && readOn?.()}
+            onScroll={({ nativeEvent }) => isNearEnd(nativeEvent) && loadMore?.()}
             ListHeaderComponent={
                 <View onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.height)}>
                     {children}

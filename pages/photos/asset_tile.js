@@ -6,14 +6,12 @@ import { useApp, useWords } from '../../components/hooks/app_context';
 import Icon from '../../components/layout/icon';
 import Label from '../../components/layout/label';
 import Thumbnail from '../../components/pictures/thumbnail';
+import { BADGE, TileTick } from '../../components/pictures/tile';
 import { hasPicture } from '../../services/files/previews.js';
 import { visibleName } from '../../services/names.js';
-import TickMark from './tick_mark';
 import { useDetailed } from './use_library';
 
-const BADGE = 'absolute bottom-1.5 flex-row items-center gap-1 rounded-md bg-black/70 px-1';
-
-/** 0:07, 12:30 or 1:02:03. */
+/** A video's length, as 0:07, 12:30 or 1:02:03. */
 const clock = (seconds) =>
     new Date(Math.max(1, Math.round(seconds)) * 1000)
         .toISOString()
@@ -49,21 +47,7 @@ export default memo(function AssetTile({ asset, size, onEnlarge }) {
                     {name}
                 </Label>
             )}
-            {number && <View className="absolute inset-px border-4 border-action bg-black/20" />}
-            <View className="absolute right-2 top-2">
-                <TickMark onPicture filled={Boolean(number)}>
-                    {number && (
-                        <Label
-                            kind="small"
-                            tone="onFill"
-                            allowFontScaling={false}
-                            className="font-bold"
-                        >
-                            {number}
-                        </Label>
-                    )}
-                </TickMark>
-            </View>
+            <TileTick ticked={Boolean(number)} number={number} />
             {(asset.type === 'video' || live) && (
                 <View className={`${BADGE} right-1.5 min-h-[20px]`}>
                     <Icon name={live ? 'motion-play-outline' : 'play'} size={16} tone="onFill" />

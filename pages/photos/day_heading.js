@@ -1,24 +1,15 @@
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import Touchable from '../../components/controls/touchable';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
-import Icon from '../../components/layout/icon';
 import Label from '../../components/layout/label';
-import Spinner from '../../components/layout/spinner';
+import SelectAll, { LARGEST_TEXT } from '../../components/pictures/select_all';
 import { dayOf } from '../../services/jobs/library/days.js';
-import TickMark from './tick_mark';
 
 const HEIGHT = 56;
-const LARGEST_TEXT = 1.4;
 
-const MARKS = {
-    true: { name: 'check-bold', tone: 'onFill' },
-    mixed: { name: 'minus-thick', tone: 'accent' },
-};
-
-/** Fixed, so that the list knows where any row lies without drawing it. */
+/** A heading's height is fixed, so that the list knows where any row lies without drawing it. */
 export const headingHeight = (fontScale) =>
     Math.ceil(HEIGHT * Math.min(Math.max(fontScale, 1), LARGEST_TEXT));
 
@@ -72,21 +63,12 @@ export default memo(function DayHeading({ day, listing, today, height }) {
                     </Label>
                 )}
             </View>
-            <Touchable
-                accessibilityRole="checkbox"
-                aria-label={`${title}, ${t('photos.selectAll')}`}
-                aria-checked={ticked}
-                aria-busy={busy}
+            <SelectAll
+                description={`${title}, ${t('photos.selectAll')}`}
+                ticked={ticked}
+                busy={busy}
                 onPress={() => action.run(() => library.toggleDay(listing, day.start))}
-                className="h-full max-w-[55%] flex-row items-center gap-2 px-2"
-            >
-                <Label kind="strong" tone="accent" className="shrink" {...text}>
-                    {t('photos.selectAll')}
-                </Label>
-                <TickMark filled={ticked === true}>
-                    {busy ? <Spinner size={16} /> : ticked && <Icon size={16} {...MARKS[ticked]} />}
-                </TickMark>
-            </Touchable>
+            />
         </View>
     );
 });

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Platform, ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import Button from '../../components/controls/button';
@@ -7,6 +7,7 @@ import EmptyState from '../../components/layout/empty_state';
 import ErrorText from '../../components/layout/error_text';
 import Page from '../../components/layout/page';
 import Spinner from '../../components/layout/spinner';
+import BehindViewer from '../../components/pictures/behind_viewer';
 import Viewer from '../../components/pictures/viewer';
 import useAction from '../../components/hooks/use_action';
 import useClose from '../../components/hooks/use_close';
@@ -16,7 +17,7 @@ import LeaveGuard from './leave_guard';
 import LibraryFilters from './library_filters';
 import { isGranted, useLibraryAccess } from './use_library';
 
-/** With nothing ticked it still serves to take the last of the job's photos out. */
+/** It stays enabled when the last tick has been removed, to take those photos out of the job. */
 function ContinueButton({ busy, onPress }) {
     const { library } = useApp();
     const { t } = useWords();
@@ -34,7 +35,7 @@ function ContinueButton({ busy, onPress }) {
     );
 }
 
-export default function PhotoGrid() {
+export default function PhotoGrid({ navigation }) {
     const { library, job, intake } = useApp();
     const { t } = useWords();
     const action = useAction();
@@ -43,7 +44,13 @@ export default function PhotoGrid() {
     const [filter, setFilter] = useState(library.firstFilter);
     const [large, setLarge] = useState(null);
 
-    /** A new job takes this screen's place; one that was open is underneath it. */
+    // On iOS, a drag from the viewer's edge would otherwise close this screen.
+    useEffect(
+        () => navigation.setOptions({ gestureEnabled: large ? false : Platform.OS === 'ios' }),
+        [navigation, large],
+    );
+
+    /** A new job replaces this screen by itself. An open job lies under it, so the screen closes. */
     const addToJob = (add) =>
         action.run(async () => {
             const wasOpen = job.store.getState().phase;
@@ -90,16 +97,20 @@ export default function PhotoGrid() {
     );
 
     return (
-        <Page list wide title={t('encrypt.photos')} footer={footer}>
-            <AssetList filter={filter} limited={access === 'limited'} onEnlarge={setLarge}>
-                <LibraryFilters
-                    filter={filter}
-                    onChange={setFilter}
-                    onSelectMore={access === 'limited' && selectMore}
-                />
-            </AssetList>
-            {large && <Viewer item={large} onClose={() => setLarge(null)} />}
-            <LeaveGuard />
-        </Page>
+        <>
+            <BehindViewer isCovered={Boolean(large)}>
+                <Page list wide title={t('encrypt.photos')} footer={footer}>
+                    <AssetList filter={filter} limited={access === 'limited'} onEnlarge={setLarge}>
+                        <LibraryFilters
+                            filter={filter}
+                            onChange={setFilter}
+                            onSelectMore={access === 'limited' && selectMore}
+                        />
+                    </AssetList>
+                    <LeaveGuard />
+                </Page>
+            </BehindViewer>
+            {large && <Viewer items={[large]} onClose={() => setLarge(null)} />}
+        </>
     );
 }

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useApp, useIsActive } from '../../components/hooks/app_context';
 import { dayOf } from '../../services/jobs/library/days.js';
 
-// A tile that only flies past is not worth the library's time.
+// A tile asks for its details only after this long, so that fast scrolling asks for none.
 const LINGER_MS = 120;
 
 export const isGranted = (access) => access === 'full' || access === 'limited';

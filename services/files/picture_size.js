@@ -2,9 +2,9 @@ import { imageDimensionsFromData } from 'image-dimensions';
 import { CodedError } from '../../core/index.js';
 import { startOf } from './file_reading.js';
 
-// Past a phone's largest still, 16,384 x 12,288. Its formats can be decoded at a fraction of that.
+// Just over a phone's largest photo, 16,384 x 12,288. JPEG and HEIC can be decoded at a smaller size.
 const CAMERA_PIXELS = 210e6;
-// The others may be held whole, at four bytes a pixel, and phones keep a GIF's frames so.
+// Other formats may be decoded at full size, four bytes a pixel. Phones do so for each frame of a GIF.
 const OTHER_PIXELS = 52e6;
 const MAX_PIXELS = { jpeg: CAMERA_PIXELS, heic: CAMERA_PIXELS, gif: 10e6 };
 
@@ -19,8 +19,8 @@ const hasNoLength = (marker) => marker < 0xc0 || marker === 0xff || (marker & 0x
 const isMetadata = (marker) => marker >= 0xe0 || [0xc4, 0xcc, 0xdb, 0xdd].includes(marker);
 
 /**
- * The library is shown only the frame header that a decoder will find. It reads a length after
- * markers that have none, so a file could steer it past that header to a smaller one.
+ * Finds the frame header as a decoder would, and gives `image-dimensions` only that. Left to itself,
+ * it reads a length after markers that have none, so a file could lead it to a false, smaller size.
  */
 function jpegDimensions(head) {
     let at = 2;

@@ -8,11 +8,11 @@ const TEXT_EXCERPT_BYTES = 4096;
 const MAX_PICTURE_BYTES = 100_000_000;
 const DECODES_AT_ONCE = 3;
 const PIXELS_AT_ONCE = 40e6;
-// No SVG: it is a program as much as a picture.
+// SVG is left out, because it can hold scripts.
 const IMAGE_TYPE = /^image\/(jpeg|png|gif|webp|avif|hei[cf])$/;
 const LIBRARY_ADDRESS = /^(ph:\/\/|content:\/\/media\/)/;
 
-/** 'image', 'text' or null. */
+/** How an item can be previewed: 'image', 'text' or null. */
 export function previewKindOf({ name, mime, size }) {
     const type = typeOf(name, mime);
     if (IMAGE_TYPE.test(type)) return 'image';
@@ -32,7 +32,7 @@ async function textOf(source, limit) {
     const isCut = source.size > limit;
     const bytes = await startOf(source, limit);
     try {
-        // As a stream, it holds back a character that the cut divides.
+        // In stream mode, the decoder leaves out a last character that the limit cut in two.
         const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: isCut });
         return isCut ? `${text}…` : text;
     } catch {
@@ -40,7 +40,7 @@ async function textOf(source, limit) {
     }
 }
 
-/** Bounded looks at files. No picture is decoded but through `drawPicture`. */
+/** Previews of files, within limits on size and memory. Every picture is decoded by `drawPicture`. */
 export function createPreviews({ files }) {
     const inTurn = { small: createTurns(), large: createTurns() };
     const decoding = new Set();
@@ -49,7 +49,7 @@ export function createPreviews({ files }) {
         decoding.size < DECODES_AT_ONCE &&
         [...decoding].reduce((sum, other) => sum + other.pixels, pixels) <= PIXELS_AT_ONCE;
 
-    /** A look is not worth a copy, which may be a download: the system draws from the original. */
+    /** Reads the start of an item without copying it, since a copy may mean a download. */
     async function peek(item, length) {
         const head = item.size && (await files.peek(item, length));
         if (!head) throw new CodedError('preview_failed');
@@ -65,8 +65,8 @@ export function createPreviews({ files }) {
         });
     }
 
-    /** Starts `draw` once there is room, and resolves then, to the `{ drawn }` promise. */
-    async function admit(item, signal, draw) {
+    /** Resolves as soon as `draw` has started, to `{ drawn }`, which holds the promise of its end. */
+    async function startWhenRoom(item, signal, draw) {
         const stopIfUnwanted = () => {
             if (signal.aborted) throw new CodedError('cancelled');
         };
@@ -95,14 +95,14 @@ export function createPreviews({ files }) {
             if (isInLibrary(item)) return draw({ uri: item.thumbnail });
             if (!hasPicture(item)) throw new CodedError('preview_failed');
             const turn = large ? inTurn.large : inTurn.small;
-            return (await turn(() => admit(item, signal, draw))).drawn;
+            return (await turn(() => startWhenRoom(item, signal, draw))).drawn;
         },
 
         /** The start of a text file, or the `whole` of a saved message. */
         async text(item, { whole } = {}) {
             const limit = whole ? MAX_TEXT_BYTES : TEXT_EXCERPT_BYTES;
             const text = await withSource(files, item, (source) => textOf(source, limit));
-            // UTF-16 with no mark at its start can pass for UTF-8, but for its zeros.
+            // UTF-16 with no byte order mark can be valid UTF-8. Its zero bytes give it away.
             if (!whole && text.includes('\0')) throw new CodedError('preview_not_text');
             return text;
         },

@@ -196,7 +196,7 @@ onIos(() =>
         expect(phone.appHolds(MARKER)).toBe(false);
 
         await user.decrypt(...phone.shared[0].files);
-        await user.tap('Save to Photos');
+        await user.tap('Save to Photos \\(2\\)');
         await user.until(() =>
             expect(contents(phone.savedPhotos())).toEqual([
                 ['IMG_1.heic', 'one'],
