@@ -1,19 +1,26 @@
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { useApp, useWords } from '../../components/hooks/app_context';
+import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import useColumns from '../../components/hooks/use_columns';
 import ArrivalOffer from '../../components/layout/arrival_offer';
 import Dialog from '../../components/layout/dialog';
+import Note from '../../components/layout/note';
 import { withStatus } from '../../services/jobs/job_facts.js';
+import { isPackingAChoice } from '../../services/jobs/run/packing.js';
 import Recipients from './recipients';
 import Selection, { summaryOf } from './selection';
 import SelectionList from './selection_list';
 import SendAs from './send_as';
 
+const STOPPED_WORDS = { lock: 'recipients.stoppedByLock', cancel: 'recipients.stoppedByCancel' };
+
 export default function FileRecipients() {
     const { job } = useApp();
     const inputs = useStore(job.store, (state) => state.inputs);
+    const stoppedBy = useStore(job.store, (state) => state.stoppedBy);
+    const { sendAs } = useVault('preferences');
     const words = useWords();
+    const { t } = words;
     const [isListOpen, setListOpen] = useState(false);
     const wide = useColumns(330, 16).columns > 1;
     const { usable, skipped, listed } = useMemo(() => {
@@ -28,7 +35,16 @@ export default function FileRecipients() {
             <Recipients
                 owner={job}
                 onEncrypt={job.start}
-                notices={<ArrivalOffer type="encrypt" />}
+                notices={
+                    <>
+                        {stoppedBy && (
+                            <Note icon="stop-circle-outline" tone="ink">
+                                {t(STOPPED_WORDS[stoppedBy])}
+                            </Note>
+                        )}
+                        <ArrivalOffer type="encrypt" />
+                    </>
+                }
                 itemCount={usable.length}
                 selection={
                     <Selection
@@ -37,7 +53,7 @@ export default function FileRecipients() {
                         onOpen={!wide && (() => setListOpen(true))}
                     />
                 }
-                sendAs={usable.length > 1 && <SendAs />}
+                sendAs={isPackingAChoice(usable, sendAs) && <SendAs inputs={usable} />}
                 beside={wide && ((envelope) => <SelectionList inputs={listed} header={envelope} />)}
             />
             {/* Outside the people's list, because a browser cannot scroll a list inside another. */}
@@ -45,7 +61,7 @@ export default function FileRecipients() {
                 <Dialog
                     list
                     title={summaryOf(usable, words)}
-                    closeLabel={words.t('common.done')}
+                    closeLabel={t('common.done')}
                     onClose={() => setListOpen(false)}
                 >
                     <SelectionList inputs={listed} />

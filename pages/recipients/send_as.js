@@ -1,24 +1,45 @@
+import { useMemo } from 'react';
 import ChoiceRow from '../../components/controls/choice_row';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
 import ErrorText from '../../components/layout/error_text';
+import Label from '../../components/layout/label';
+import { estimateFileCount } from '../../services/jobs/run/packing.js';
+import useAudience from './use_audience';
 
-const WAYS = ['one', 'signal', 'mail', 'each'];
+const CHOICES = ['one', 'signal', 'mail', 'each'];
 
-/** How several items are packed. The choice is remembered. */
-export default function SendAs() {
-    const { vault } = useApp();
+/** How the inputs are packed, and about how many files that comes to. The choice is remembered. */
+export default function SendAs({ inputs }) {
+    const { job, vault } = useApp();
     const { t } = useWords();
     const action = useAction();
+    const { sendAs } = useVault('preferences');
+    const recipientCount = Math.max(1, useAudience(job).recipients.length);
+    const count = useMemo(
+        () =>
+            estimateFileCount(
+                inputs.map(({ item }) => item),
+                sendAs,
+                recipientCount,
+            ),
+        [inputs, sendAs, recipientCount],
+    );
+
     return (
         <>
             <ChoiceRow
                 compact
                 label={t('sendAs.title')}
-                options={WAYS.map((value) => ({ value, label: t(`sendAs.${value}`) }))}
-                value={useVault('preferences').sendAs}
-                onChange={(sendAs) => action.run(() => vault.prefer({ sendAs }))}
+                options={CHOICES.map((value) => ({ value, label: t(`sendAs.${value}`) }))}
+                value={sendAs}
+                onChange={(chosen) => action.run(() => vault.prefer({ sendAs: chosen }))}
             />
+            {(count > 1 || sendAs !== 'one') && (
+                <Label kind="small" tone="accent" className="pb-1">
+                    {t('sendAs.comesTo', { count })}
+                </Label>
+            )}
             <ErrorText error={action.error} />
         </>
     );
