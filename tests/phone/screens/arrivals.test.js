@@ -148,3 +148,57 @@ test('leaving a draft that was shared drops it, on Android once the user says th
     await user.tap('Text');
     await user.until(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue(''));
 });
+
+describe('a container that arrives during a passing read fault', () => {
+    beforeEach(async () => {
+        await user.startAsAna();
+        phone.fail('read');
+        await share(document('holiday.dfx', user.fixture('container.dfx')));
+        await user.sees('Could not be read');
+        await user.sees('holiday.dfx');
+        expect(screen.queryByText('Recipients')).toBeNull();
+        expect(user.cachedFiles()).toHaveLength(1);
+    });
+
+    test('is opened by Retry', async () => {
+        await user.tap('Retry');
+        await user.sees('From Богдан');
+    });
+
+    test('is listed again if Retry fails too', async () => {
+        phone.fail('read');
+        await user.tap('Retry');
+        await user.until(() =>
+            expect(phone.calls.filter((name) => name === 'read')).toHaveLength(2),
+        );
+        await user.tap('Retry');
+        await user.sees('From Богдан');
+    });
+
+    test('is still listed after a lock', async () => {
+        await user.happens(() => phone.setAppState('background'));
+        const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+        await user.happens(() => phone.setAppState('active'));
+        later.mockRestore();
+        await user.unlock();
+        await user.tap('Retry');
+        await user.sees('From Богдан');
+    });
+
+    test('has its copy deleted by Remove', async () => {
+        await user.tap('Remove');
+        await user.until(() => expect(user.cachedFiles()).toEqual([]));
+        await user.find('tab', 'Encrypt');
+    });
+});
+
+test('a file that arrives once someone is ticked joins the selection only if it is added', async () => {
+    await user.startAsAna();
+    await user.pick('Files', { name: 'a', bytes: 'a' });
+    await user.tick('Богдан');
+    await share(document('for my doctor.pdf', 'private'));
+    await user.sees('for my doctor.pdf');
+    await user.find('button', /^Selection, 1 item/);
+    await user.tap('Add it');
+    await user.find('button', /^Selection, 2 items/);
+});
