@@ -3,7 +3,7 @@ import { TurboModuleRegistry } from 'react-native';
 import { nodeStyleEngine, trustedEngine } from '../core/index.js';
 import { directCalls } from './engine_direct';
 
-// Both are asked for with `getEnforcing` as quick-crypto loads.
+// quick-crypto throws as it loads if either of these is missing.
 const NATIVE_MODULES = ['NitroModules', 'QuickBase64'];
 
 function requireLibraries() {

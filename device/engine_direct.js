@@ -5,13 +5,14 @@
 // the public calls if these fail the engine check.
 import { X25519_BYTES } from '../core/index.js';
 
-// Enough for a key, a nonce, a tag and chunks to stay while odd lengths come and go.
+// Enough to keep the buffers for a key, a nonce, a tag and a chunk while other lengths pass
+// through.
 const IDLE_BUFFERS = 12;
 
 /**
- * Native code takes whole buffers only. The function from here calls `work` with one that holds
- * `bytes`, wipes it after, and keeps it for the next of that length. The buffers are Nitro's own,
- * since it keeps a record for good of each JavaScript one that it is given.
+ * Native code takes whole buffers only. The returned `lend(bytes, work)` copies `bytes` into a
+ * buffer, calls `work` with it, wipes it, and keeps it for the next call of that length. Nitro
+ * makes the buffers, because it never frees its record of a buffer that JavaScript made.
  */
 function createLender(nitro) {
     const idle = new Map();
@@ -33,7 +34,7 @@ function assertTaken(taken) {
     if (!taken) throw new Error('The cipher refused a setting');
 }
 
-// An X25519 key is the end of its DER.
+// The last 32 bytes of an X25519 key's DER encoding are the raw key.
 const rawKey = ({ key }) => key.subarray(-X25519_BYTES);
 
 /** As much of Node's ciphers, hashes and X25519 as the core calls. */

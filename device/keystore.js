@@ -25,7 +25,9 @@ let reading = null;
 export default {
     isAvailable: async () => Boolean(await quietly(isUsable)),
 
-    /** The read shows the prompt itself. Calls made while it is up share it. */
+    /**
+     * Reading shows the biometric prompt. A call made while the prompt is up gets the same answer.
+     */
     get(words) {
         reading ??= failingAs('biometric_failed', () => getItemAsync(KEY, guarded(words))).finally(
             () => (reading = null),

@@ -16,7 +16,7 @@ const blockCapture = () => quietly(() => preventScreenCaptureAsync(`request ${++
 export default {
     async protect() {
         if (Platform.OS === 'ios') return quietly(enableAppSwitcherProtectionAsync);
-        // The block belongs to the activity, which Android can replace while the app runs on.
+        // Screenshots are blocked for one activity, and Android can replace it while the app runs.
         stopRenewing ??= lifecycle.subscribe((state) => state === 'active' && blockCapture());
         return blockCapture();
     },

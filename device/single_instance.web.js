@@ -1,6 +1,6 @@
 import { CodedError } from '../core/index.js';
 
-// Long enough for the page that a reload replaces to let go.
+// After a reload, the old page needs a moment to release its lock.
 const PATIENCE_MS = 1500;
 
 export default {

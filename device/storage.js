@@ -10,8 +10,9 @@ const KEY = 'vault';
 const ANDROID_MAX_BYTES = 2_000_000;
 
 /**
- * iOS replaces a value this long in one step. A shorter one lives elsewhere, and a kill while it
- * moves from one place to the other loses it. The padding is white space to JSON.
+ * On iOS, AsyncStorage gives a value of this length a file of its own, which it replaces in one
+ * step. Shorter values share one file, and a kill while a value moves between the two loses it. So
+ * the vault is padded with spaces, which JSON ignores.
  */
 const IOS_OWN_FILE_LENGTH = 1025;
 
@@ -21,7 +22,7 @@ async function read() {
     const failedBefore = lastReadFailed;
     lastReadFailed = true;
     const text = await AsyncStorage.getItem(KEY);
-    // Until the app is restarted, iOS answers for a file it once failed to read that there is none.
+    // After failing to read a value, iOS reports it as absent until the app is restarted.
     if (text === null && failedBefore && Platform.OS === 'ios') {
         throw new CodedError('storage_needs_restart');
     }

@@ -1,4 +1,7 @@
-/** IndexedDB, which can say that a write is on the disk. localStorage gets there a minute later. */
+/**
+ * Keeps the vault in IndexedDB, which confirms that a write is on the disk. localStorage may take a
+ * minute to write.
+ */
 import { openDB } from 'idb';
 
 import { failingAs, quietly } from './failure';

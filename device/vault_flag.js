@@ -1,4 +1,7 @@
-/** An empty file that says a vault was made, so that a vanished one is not a first launch. */
+/**
+ * An empty file that records that a vault was made, so that a lost vault is not taken for a first
+ * launch.
+ */
 import { File, Paths } from 'expo-file-system';
 
 import { deleteIfPresent, writeFailure } from './files/areas';

@@ -14,7 +14,7 @@ const PLIST_KEYS = {
 const systemSection = (tag) =>
     JSON.parse(fs.readFileSync(path.join(CATALOGS, `${tag}.json`), 'utf8')).system;
 
-/** Prebuild writes each value between quotes as it is. */
+/** Prebuild puts each value between quotes without escaping it. */
 const escaped = (text) => JSON.stringify(text).slice(1, -1);
 
 function plistStrings(tag) {

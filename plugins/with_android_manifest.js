@@ -5,7 +5,10 @@ const CAMERA_FEATURES = ['android.hardware.camera', 'android.hardware.camera.aut
 
 const nameOf = (element) => element.$['android:name'];
 
-/** expo-screen-capture caps it at Android 13, and the merged manifest would inherit the cap. */
+/**
+ * expo-screen-capture limits READ_MEDIA_IMAGES to Android 13, and the merged manifest would inherit
+ * that limit.
+ */
 function keepImageAccess(manifest) {
     const permission = manifest['uses-permission'].find((entry) => nameOf(entry) === READ_IMAGES);
     permission.$['tools:node'] = 'replace';

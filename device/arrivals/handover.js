@@ -1,4 +1,7 @@
-/** The folders where pickers and other apps leave copies for the app, and their sweeping. */
+/**
+ * A handover is a pick or an intake in which the system or a library makes copies for the app. This
+ * file moves those copies into the app's own area, and deletes any that are left behind.
+ */
 import { Directory, File, Paths } from 'expo-file-system';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -8,11 +11,11 @@ import { fillSlot, requireReadable, requireSize } from '../files/copies';
 import { attemptAll, quietly } from '../failure';
 import { withKey } from '../files/sameness';
 
-/** The last is the disk cache of Android's Image, which is meant for network pictures only. */
+/** Folders that libraries fill in the cache. React Native's Image uses image_cache on Android. */
 const LIBRARY_CACHES = ['DocumentPicker', 'expo-sharing', 'image_cache'];
 const APPLE_INBOX = /^Documents\/Inbox\/[^/]/;
 
-let underWay = 0;
+let handoversUnderWay = 0;
 
 const appleHome = () => Paths.document.parentDirectory;
 
@@ -41,7 +44,9 @@ export async function incomingItem(described, fill) {
     }
 }
 
-/** Moves a copy that was made for the app into 'incoming'. Never for an original. */
+/**
+ * Moves a copy that was made for the app into 'incoming'. It must not be given a user's original.
+ */
 export const adoptCopy = (uri, described) =>
     incomingItem(described, async (target) => {
         const copy = new File(uri);
@@ -50,7 +55,7 @@ export const adoptCopy = (uri, described) =>
         await copy.move(target);
     });
 
-/** What other apps have opened in this one on iOS. It is taken in, and never swept. */
+/** The files that "Open in" has left for the app on iOS. A sweep must not delete them. */
 export const appleInbox = () => entriesOf(new Directory(Paths.document, 'Inbox'));
 
 const applePickerCopies = () =>
@@ -59,27 +64,27 @@ const applePickerCopies = () =>
         .flatMap(entriesOf);
 
 /**
- * Deletes what nobody is waiting for. While a handover is under way it does nothing, and the
- * end of that handover sweeps instead. One stubborn file does not keep the others.
+ * Deletes the copies that libraries and pickers have left. During a handover it does nothing, since
+ * the handover needs its copies and sweeps when it ends.
  */
 export function sweepHandovers() {
-    if (underWay > 0) return;
+    if (handoversUnderWay > 0) return;
     const deleteAll = (entries) => attemptAll(entries.map((entry) => () => deleteIfPresent(entry)));
     attemptAll([
         () => deleteAll(LIBRARY_CACHES.map((name) => new Directory(Paths.cache, name))),
         () => Platform.OS === 'ios' && deleteAll(applePickerCopies()),
-        // This also empties the share extension's folder.
+        // Clearing the payloads also deletes the files that iOS's share extension copied.
         () => getSharedPayloads().length === 0 && clearSharedPayloads(),
     ]);
 }
 
 /** Runs a pick or an intake, safe from sweeps, and sweeps after it. */
 export async function duringHandover(work) {
-    underWay += 1;
+    handoversUnderWay += 1;
     try {
         return await work();
     } finally {
-        underWay -= 1;
+        handoversUnderWay -= 1;
         await quietly(sweepHandovers);
     }
 }

@@ -12,7 +12,7 @@ const SHARE_SIGNAL = /^[^:]+:\/\/expo-sharing\/?$/;
 
 const onIos = Platform.OS === 'ios';
 
-function orElse(fallback, ask) {
+function valueOr(fallback, ask) {
     try {
         return ask();
     } catch {
@@ -20,13 +20,18 @@ function orElse(fallback, ask) {
     }
 }
 
-const waitingPayloads = () => orElse([], getSharedPayloads);
+const waitingPayloads = () => valueOr([], getSharedPayloads);
 
 const keyOf = (payloads) => JSON.stringify(payloads.map(({ value }) => value));
 
-/** `onReceiving` hears true as an intake starts, and false once all have reached `listener`. */
+/**
+ * Calls `listener({ items, texts })` with what other apps send, and returns a function that
+ * unsubscribes. `onReceiving` is given true when copying starts, and false once `listener` has
+ * everything.
+ */
 function subscribe(listener, onReceiving) {
-    // One arrival is announced in several ways, so each is remembered until it has been taken in.
+    // The system can announce the same thing by a link and by the app's return, so its key is
+    // remembered until it has been copied.
     const pending = new Set();
     let queue = Promise.resolve();
     let undelivered = 0;
@@ -48,20 +53,22 @@ function subscribe(listener, onReceiving) {
         }
     }
 
-    /** Of the files that start the app, iOS names one, so all that wait in its inbox are taken. */
+    /**
+     * When several opened files start the app, iOS announces only one, so the whole inbox is taken.
+     */
     function takeInbox() {
-        if (orElse([], appleInbox).length === 0) return;
+        if (valueOr([], appleInbox).length === 0) return;
         takeIn(Symbol('inbox'), async () => ({ items: await inboxItems(), texts: [] }));
     }
 
     function takeOpened(url) {
         if (!isFileUri(url ?? '')) return;
         if (getLinkingURL() === url) clearInitialURL();
-        if (onIos && orElse(false, () => isInAppleInbox(url))) takeInbox();
+        if (onIos && valueOr(false, () => isInAppleInbox(url))) takeInbox();
         else takeIn(url, async () => ({ items: [await copiedItem(url)], texts: [] }));
     }
 
-    /** Returns whether the library held anything. */
+    /** Takes what expo-sharing holds, and returns whether it held anything. */
     function takeShared() {
         const payloads = waitingPayloads();
         if (payloads.length === 0) return false;

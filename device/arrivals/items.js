@@ -16,7 +16,7 @@ const FILE_URI = /^(content|file):\/\/.+$/;
 
 export const isFileUri = (text) => FILE_URI.test(text);
 
-/** Stands for something that was shared in a form that the library could not take. */
+/** An unusable item that reports a share which expo-sharing could not read. */
 export const droppedItem = () => unusableItem({ name: UNNAMED }, 'not_handed_over');
 
 /**
@@ -69,7 +69,10 @@ export async function inboxItems() {
     return items;
 }
 
-/** Android calls a text/* file "text" too, with its URI as the value. */
+/**
+ * Tells a shared text from a file. On Android a text/* file is "text" too, with its URI as the
+ * value.
+ */
 function isText({ shareType, mimeType, value }) {
     if (shareType === 'url') return true;
     if (Platform.OS === 'ios') return shareType === 'text';
@@ -80,11 +83,13 @@ function isText({ shareType, mimeType, value }) {
 const appleItem = async (uri, mime) =>
     uri ? adoptCopy(uri, await describe(uri, mime)) : droppedItem();
 
-/** The items and texts of one share; `isLatest()` while the library still holds that share. */
+/**
+ * The items and texts of one share. `isLatest()` tells whether expo-sharing still holds that share.
+ */
 export async function sharedContent(payloads, isLatest) {
     let sizes;
     async function sizeOf(uri) {
-        // For a later share the resolver might fetch a web address.
+        // The resolver works on the latest share, and would fetch a web address if that is one.
         if (!sizes && isLatest()) sizes = quietly(statedSizes);
         return (await sizes)?.get(uri);
     }

@@ -20,12 +20,16 @@ export function isForeignProvider(uri) {
     return !provider.toLowerCase().startsWith(own.toLowerCase());
 }
 
-/** An `Asset` puts this question to any provider, on an I/O thread and with no permission. */
+/**
+ * A file's name, as its provider shows it. expo-media-library asks any provider for this, on an I/O
+ * thread and with no permission.
+ */
 export const displayName = (uri) => quietly(() => new Asset(uri).getFilename());
 
 /**
- * The sizes of the latest share's files, by URI. `File.size` reads a whole stream that states none,
- * so the resolver is asked, with a file in the place of its folder: it then copies nothing.
+ * The sizes of the latest share's files, by URI. `File.size` would read a whole stream whose
+ * provider states no size, so expo-sharing's resolver is asked. To keep it from copying the files,
+ * an empty file is put where it would make its folder.
  */
 export async function statedSizes() {
     const obstacle = new File(Paths.cache, 'expo-sharing');

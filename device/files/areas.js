@@ -25,7 +25,10 @@ function areaUri(area) {
 export const entriesOf = (folder) =>
     folder instanceof Directory && folder.exists ? folder.list() : [];
 
-/** The files in an area, as items. iOS lists them under another spelling of the area's path. */
+/**
+ * The files in an area, as items. Each URI is rebuilt, because iOS lists /var as /private/var and
+ * `slotOf` would not know it.
+ */
 export function listArea(area) {
     return entriesOf(new Directory(areaUri(area))).flatMap((slot) => {
         const [entry] = entriesOf(slot);
@@ -35,7 +38,7 @@ export function listArea(area) {
     });
 }
 
-/** One slot that cannot be deleted does not keep the others. */
+/** Deletes an area's slots but `keptSlots`, and goes on past one that cannot be deleted. */
 export function clearArea(area, keptSlots) {
     const folder = new Directory(areaUri(area));
     if (keptSlots.length === 0) return deleteIfPresent(folder);
@@ -56,7 +59,10 @@ export function slotOf(item) {
     return [...AREA_URIS.values()].includes(area) ? new Directory(area + slot) : null;
 }
 
-/** The library's own joining resolves `..` and leaves brackets in a form that Android rejects. */
+/**
+ * The file `name` in `folder`. `new File(folder, name)` would resolve `..`, and leave brackets in a
+ * form that Android rejects.
+ */
 export function fileIn(folder, name) {
     if (/^\.{0,2}$|\//.test(name)) throw new RangeError('Not a file name');
     return new File(folder.uri + encodeURIComponent(name));
@@ -69,7 +75,10 @@ export async function moveWithinSlot(item, name) {
     return file;
 }
 
-/** Lends each file its item's name for the length of `work(uris)`, which spares a second copy. */
+/**
+ * Renames each file to its item's name while `work(uris)` runs. Libraries take the name from the
+ * disk, and renaming avoids a copy.
+ */
 export async function underOwnNames(items, work) {
     const files = [];
     try {

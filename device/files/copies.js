@@ -29,12 +29,18 @@ export function requireReadable(file) {
     if (!file.exists) throw new CodedError('source_unreadable');
 }
 
-/** A provider that does not know a size reports none, or 0. */
+/**
+ * Throws if a copy lacks the size that its provider reported. No size, or 0, means that it is
+ * unknown.
+ */
 export function requireSize(file, reported) {
     if (reported && file.size !== reported) throw new CodedError('source_unreadable');
 }
 
-/** Null where `File` would tidy the URI as if it were a path: a grant is for the exact one. */
+/**
+ * The `File` for a content:// URI, or null if `File` would normalise the URI: Android grants access
+ * to the exact URI only.
+ */
 export function providedFile(uri) {
     const file = new File(uri);
     return file.uri === uri ? file : null;
@@ -52,7 +58,8 @@ export async function copyWhole(uri, target) {
         if (target.size > 0) return false;
         target.delete();
     }
-    // This leaves its streams open and holds up Android's other modules, so it comes second.
+    // The older `copyAsync` reads streams, but leaves them open and holds up Android's other
+    // modules.
     await copyAsync({ from: uri, to: target.uri });
     return true;
 }

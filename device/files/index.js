@@ -24,7 +24,10 @@ import { sweepMotion } from '../photos/live_photos';
 
 const deleteStaged = (file) => deleteIfPresent(file.parentDirectory);
 
-/** A copy cannot be stopped, so a cancel walks away from it and deletes it when it lands. */
+/**
+ * Copies an item into 'staging' to be read. A copy cannot be stopped, so a cancel rejects at once
+ * and the copy is deleted when it is complete.
+ */
 function stage(item, signal) {
     const copy = (target) =>
         isAppleAsset(item.uri) ? copyAppleAsset(item, target) : copyOriginal(item, target);
@@ -50,7 +53,7 @@ async function open(item, signal) {
             return handle.readBytes(length);
         });
 
-    // Nothing is lost if this fails: the bytes have been read, and a sweep takes the copy.
+    // A failure to close is ignored: the bytes have been read, and the next sweep deletes the copy.
     async function close() {
         await quietly(() => handle?.close());
         if (staged) await quietly(() => deleteStaged(staged));
@@ -122,7 +125,7 @@ export default {
     open,
     create,
 
-    /** The start of a `needsCopy` item without the copy, or null if it cannot be had so. */
+    /** The first bytes of a `needsCopy` item, or null if reading them would take a copy. */
     peek: async (item, length) => (await quietly(() => firstBytes(item, length))) ?? null,
 
     rename: (item, name) =>

@@ -8,14 +8,20 @@ import { copyWhole, providedFile } from './copies';
 const ON_DEVICE =
     /^content:\/\/com\.android\.(externalstorage|providers\.(downloads|media))\.documents\//;
 
-/** Returns whether the time vouches for the file. A provider that keeps none answers 0 or null. */
+/**
+ * Throws if the file has been modified since it was picked. Returns whether that could be checked:
+ * a provider that keeps no time answers 0 or null.
+ */
 function requireSameTime({ modified }, file) {
     const now = modified && file?.lastModified;
     if (now && now !== modified) throw new CodedError('source_changed');
     return Boolean(now);
 }
 
-/** For an original that is read where it lies, and now has `size` bytes. */
+/**
+ * Throws if an original that is read in place, and now has `size` bytes, has changed since the
+ * pick.
+ */
 export function requireUnchanged(item, file, size) {
     requireSameTime(item, file);
     if (size !== (item.size ?? size)) throw new CodedError('source_changed');
@@ -30,7 +36,10 @@ export async function copyOriginal(item, target) {
     }
 }
 
-/** A handle on a document lasts only until garbage collection, which is enough for one read. */
+/**
+ * The first bytes of a document on the device, or null. Garbage collection soon closes a handle on
+ * a document, so it serves for one read only.
+ */
 export function firstBytes({ uri }, length) {
     if (!ON_DEVICE.test(uri)) return null;
     const handle = new File(uri).open(FileMode.ReadOnly);

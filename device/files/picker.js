@@ -14,7 +14,8 @@ function pickedItem({ uri, name, mimeType, size, lastModified: modified }) {
 }
 
 async function pickDocuments(multiple) {
-    // The library's own cache copy blocks Android's UI thread, and is a second one on iOS.
+    // The library's copy into the cache would block Android's UI thread, and iOS has made one
+    // already.
     const options = { type: '*/*', multiple, copyToCacheDirectory: false };
     const { canceled, assets } = await getDocumentAsync(options);
     const items = [];

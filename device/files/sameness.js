@@ -1,6 +1,7 @@
 /**
- * Each pick on iOS, and each arrival, is a new copy that says nothing of its original. Two are
- * the same file only if their names and all their bytes agree.
+ * Tells when the same file has come twice. Each pick on iOS, and each arrival, is a new copy that
+ * says nothing of its original, so two copies get the same `key` if their names and all their bytes
+ * agree.
  */
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { File, FileMode } from 'expo-file-system';
@@ -11,7 +12,9 @@ import { quietly } from '../failure';
 /** A read blocks the JavaScript thread, so long files are compared in blocks. */
 const BLOCK_BYTES = 4 * 1024 * 1024;
 
-/** The app's copies by slot. One from an earlier launch has lost its name, and has null. */
+/**
+ * The app's copies, by slot. A copy from an earlier launch has a null `name`, which matches any.
+ */
 const copies = new Map();
 
 const looksLike = (copy, { size, name }) => size === copy.size && (name ?? copy.name) === copy.name;

@@ -23,7 +23,7 @@ export async function askToRead() {
     return allowsReading(level) ? level : 'denied';
 }
 
-/** Asks for the least that saving needs. */
+/** Makes sure that the app may add to the library. If it must ask, it asks only for adding. */
 export async function requireSaving() {
     if (Platform.OS === 'android' && Platform.Version >= FREE_SAVING_API) return;
     if (allowsReading(await readingLevel())) return;

@@ -23,12 +23,12 @@ const unmeasured = (seconds) => ({
     guessedSize: Math.round(seconds * TYPICAL_BYTES_A_SECOND),
 });
 
-/** Every call for an iOS asset's bytes would download it. */
+/** Throws for an asset that is only in iCloud, since every way to read it would download it. */
 async function requireOnDevice(asset) {
     if (await asset.getIsInCloud()) throw new CodedError('in_cloud');
 }
 
-/** A video's URI is of no use for its size: it is the untrimmed one, perhaps from iCloud. */
+/** A video's size stays unknown: its URI gives the untrimmed video, and may download it. */
 async function appleItems({ id, type, seconds }, described) {
     const asset = new Asset(id);
     await requireOnDevice(asset);
@@ -41,7 +41,10 @@ async function appleItems({ id, type, seconds }, described) {
     return [still, { ...motionOf(still), ...unmeasured(MOTION_SECONDS) }];
 }
 
-/** The path is the user's original. Where it is closed to the app, the provider still serves it. */
+/**
+ * An Android asset is read in place, by its path. If the app may not open that, it is copied from
+ * its provider.
+ */
 async function androidItems({ id }, described) {
     const original = new File(await new Asset(id).getUri());
     if (original.exists) {
@@ -75,7 +78,8 @@ export async function copyAppleAsset({ uri, size, guessedSize, motion }, target)
     try {
         await (motion ? extractMotion(uri, target) : copyAsync({ from: uri, to: target.uri }));
     } catch (error) {
-        // The asset is on the device and the library drops the cause: blame the disk if it can be.
+        // The library hides the cause. The asset is on the device, so a disk with too little room
+        // is reported as full.
         const bytes = motion ? guessedSize : (size ?? LARGEST_VIDEO_BYTES);
         const failure = writeFailure(error, 'source_unreadable', bytes);
         if (motion) await quietly(sweepMotion);

@@ -93,7 +93,7 @@ export default {
         };
     },
 
-    /** A phone's library is the system's, and the app keeps none of it. */
+    /** Only a browser's adapter keeps photos that an erase must forget. */
     forget() {},
 
     openSettings: () => quietly(openSettings),
@@ -122,7 +122,10 @@ export default {
             return rows.map(gridAsset);
         }),
 
-    /** What a page leaves out, if anything. Slow, so it is asked only for the assets in view. */
+    /**
+     * On iOS, whether an asset is a Live Photo and whether it is only in iCloud. This is slow, so
+     * it is asked only for the assets in view.
+     */
     async details({ id, type }) {
         if (!isAppleAsset(id)) return undefined;
         return quietly(async () => {

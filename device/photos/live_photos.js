@@ -36,8 +36,8 @@ export function sweepMotion() {
 }
 
 /**
- * Writes the video to `target`. The library would download it, so ask iCloud first. Its older
- * call can be told not to, but crashes when Photos answers twice.
+ * Writes a Live Photo's video to `target`. Check first that it is not only in iCloud, or this
+ * downloads it. The library's older call can forbid that, but crashes when Photos answers twice.
  */
 export async function extractMotion(id, target) {
     const uri = await new Asset(id).getLivePhotoVideoUri();

@@ -22,7 +22,10 @@ const isAtRisk = ({ name, mime }) =>
     Platform.Version >= FIRST_ZEROING_API &&
     isPhotoOrVideo(typeOf(name, mime));
 
-/** Asks once a launch, and never someone who has refused the library. Android words both alike. */
+/**
+ * Asks for the permission if `items` need it, at most once a launch. Android words it as access to
+ * photos, so someone who has already answered that question is not asked again.
+ */
 export async function askForLocation(items) {
     if (hasAsked || !items.some(isAtRisk)) return;
     hasAsked = true;

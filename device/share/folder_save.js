@@ -77,7 +77,7 @@ function numbered(name, count) {
     return `${stem} (${count})${short.slice(stem.length)}`;
 }
 
-/** `File.copy` does not say which document it made. Ours is a new one with our name. */
+/** Finds the document that `File.copy` made, which it does not report: a new one called `name`. */
 async function newDocument(folder, oldUris, name) {
     for (const entry of folder.list()) {
         if (!oldUris.has(entry.uri) && (await displayName(entry.uri)) === name) return entry;
@@ -103,7 +103,10 @@ async function copyAsOneStream(item, folder, clashes = 0) {
     }
 }
 
-/** One stream comes second because it cannot be stopped, and lists the whole folder. */
+/**
+ * Saves an item and resolves to its delivery. One stream is only the fallback, because it cannot be
+ * stopped and must list the whole folder.
+ */
 async function saveOne(item, folder, pacing) {
     try {
         await writeInBlocks(item, folder, pacing);

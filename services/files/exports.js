@@ -11,7 +11,10 @@ const PROMPT_MS = 3000;
  * resolves to its delivery (see delivery.js), and a save calls `onSaved(item, delivery)`.
  */
 export function createExports({ share, photos, tempFiles, autoLock }) {
-    /** For a save that begins with the system's prompt, if any, and then goes on in the app. */
+    /**
+     * Runs a save that may open with a system prompt and then goes on inside the app. Only its
+     * first seconds are excused from auto-lock.
+     */
     async function afterPrompt(save) {
         if (!share.opensSheetToSave) return save();
         let saving, timer;
@@ -24,8 +27,8 @@ export function createExports({ share, photos, tempFiles, autoLock }) {
 
     function saveToFiles(items, onSaved, signal) {
         const save = () => share.saveToFiles(items, onSaved, signal);
-        const isAllSheet = share.opensSheetToSave && !share.asksForFolder;
-        return isAllSheet ? autoLock.excuse(save) : afterPrompt(save);
+        const endsWithItsSheet = share.opensSheetToSave && !share.asksForFolder;
+        return endsWithItsSheet ? autoLock.excuse(save) : afterPrompt(save);
     }
 
     /** One file that the library refuses does not hold up the others. */
