@@ -5,6 +5,7 @@ import { memorySink, memorySource } from '../../../core/streams.js';
 import { shortFingerprint } from '../../../services/vault/records.js';
 import { seededDocument } from '../../services/seeding.js';
 import phone from '../fakes';
+import { isIos } from '../helpers';
 import * as user from './driver';
 import { finishShare } from './results';
 
@@ -88,6 +89,7 @@ test('several people are told that each can open all of several items', async ()
     await start();
     await pickFiles('a.pdf', 'b.pdf');
     await user.choose('Send as', 'A separate file per item');
+    await user.find('button', 'Send as, A separate file per item');
     await user.tick('Bo');
     expect(screen.queryByText(EACH_OPENS_ALL)).toBeNull();
     await user.tick('Chie');
@@ -220,4 +222,62 @@ describe('a file that arrives once someone is ticked', () => {
         expect(screen.queryByTestId('arrival-offer')).toBeNull();
         expect((await send()).names).toEqual(['beach.jpg', 'for my doctor.pdf']);
     });
+});
+
+test('the user’s own identities are marked, and their card goes from the chosen sender', async () => {
+    const contacts = [...VAULT.contacts.slice(1), { ...VAULT.contacts[0], name: 'Work' }];
+    await user.startAsAna({}, { ...VAULT, contacts });
+    await sendTo([chie], work);
+    await pickFiles('a.pdf');
+    await user.sees(`From ${tagged(work)}`);
+    expect(labelsOf(screen.getAllByRole('checkbox', { name: /, You$/ }))).toEqual(
+        [ana, work].map((identity) => `${rowOf(identity)}, You`),
+    );
+
+    await user.tap('Same as last time');
+    await user.tap('Include me');
+    expect(screen.queryByText('You will not be able to open the result.')).toBeNull();
+    await user.tap('Send my card');
+    await user.until(() => expect(phone.shared).toHaveLength(2));
+    const { name, fingerprint } = core.decodeCard(phone.shared[1].text);
+    expect([name, fingerprint]).toEqual(['Work', work.fingerprint]);
+});
+
+test('an imported card is ticked only for the files or the message that asked for it', async () => {
+    async function importCard(name) {
+        await user.tap('Import card');
+        await user.type('Card text', core.encodeCard({ name, ...core.generateKeys() }));
+        await user.tap('Continue');
+        await user.tap('Add contact');
+        await user.tap('Done');
+        await user.until(() => expect(chips()).toEqual([`Remove ${name}`]));
+    }
+    await start();
+    await writeMessage();
+    await importCard('Dan');
+    await user.tap('Back');
+    await user.tap('Back');
+    await pickFiles('a.pdf');
+    await importCard('Eve');
+});
+
+test('the selection lists all that was added, and counts only what will go', async () => {
+    await start();
+    const unusable = isIos ? { unreadable: true } : { reportedSize: 2 ** 32 + 1 };
+    await user.pick('Files', { name: 'a.pdf', bytes: 'a' }, { name: 'bad.pdf', ...unusable });
+    await user.tick('Bo');
+    await user.tick('Chie');
+    await user.sees(/^1 item/);
+    expect(screen.queryByText(EACH_OPENS_ALL)).toBeNull();
+
+    await user.pick('Add files', { name: 'b.pdf', bytes: 'b' }, { name: 'c.pdf', bytes: 'c' });
+    await user.sees(/^3 items/);
+    await user.tap('Selection');
+    expect(labelsOf(screen.getAllByRole('button', { name: /^Remove .*pdf$/ }))).toEqual(
+        ['bad', 'a', 'b', 'c'].map((stem) => `Remove ${stem}.pdf`),
+    );
+    await user.tap('Remove bad.pdf');
+    await user.tap('Remove b.pdf');
+    await user.tap('Done');
+    expect((await send()).names).toEqual(['a.pdf', 'c.pdf']);
 });
