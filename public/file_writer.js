@@ -2,34 +2,42 @@
  * A worker that writes files in private storage. Only a worker may have a sync access handle,
  * which writes in place and is much faster than a page's writable stream.
  */
-const handles = new Map();
+
+/** By slot: the `handle`, the `last` call in line, and the `failure` that ended the writing. */
+const files = new Map();
 
 const calls = {
-    async open({ slot, place }) {
-        const file = await place.getFileHandle(slot, { create: true });
-        handles.set(slot, await file.createSyncAccessHandle());
+    async open(file, { area, slot }) {
+        const root = await navigator.storage.getDirectory();
+        const folder = await root.getDirectoryHandle(area, { create: true });
+        const entry = await folder.getFileHandle(slot, { create: true });
+        file.handle = await entry.createSyncAccessHandle();
     },
 
-    async write({ slot, bytes, cipher, secret }) {
+    async write({ handle, failure }, { bytes, cipher, secret }) {
+        if (failure) return;
         const stored = secret ? await crypto.subtle.encrypt(cipher, secret, bytes) : bytes;
-        if (handles.get(slot).write(stored) < stored.byteLength) {
+        if (handle.write(stored) < stored.byteLength) {
             throw new DOMException('A write was cut short', 'QuotaExceededError');
         }
     },
 
-    close({ slot }) {
-        handles.get(slot)?.close();
-        handles.delete(slot);
+    close({ handle }, { slot }) {
+        files.delete(slot);
+        handle?.close();
     },
 };
 
-/** The reply hands `bytes` back, so that the page can fill the same memory again. */
-self.onmessage = async ({ data: { id, call, ...request } }) => {
-    const { bytes } = request;
-    try {
-        await calls[call](request);
-        self.postMessage({ id, bytes }, bytes ? [bytes.buffer] : []);
-    } catch (error) {
-        self.postMessage({ id, error });
-    }
+/** A file's calls run in order. Each reply has its first failure, and hands `bytes` back wiped. */
+self.onmessage = ({ data: request }) => {
+    const { id, call, slot, bytes } = request;
+    const file = files.get(slot) ?? { last: Promise.resolve() };
+    files.set(slot, file);
+    file.last = file.last
+        .then(() => calls[call](file, request))
+        .catch((error) => (file.failure ??= error))
+        .then(() => {
+            const buffer = bytes?.fill(0).buffer;
+            self.postMessage({ id, failure: file.failure, buffer }, buffer ? [buffer] : []);
+        });
 };

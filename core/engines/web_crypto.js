@@ -19,8 +19,8 @@ export function webCryptoEngine(subtle) {
     return {
         ...nobleEngine,
         name: 'webcrypto',
-        // 4 MiB, which a browser's private storage writes three times faster than 64 KiB.
-        chunksPerBlock: 64,
+        // 1 MiB: a browser reads 2 MiB ahead into a file's stream, so the next block is waiting.
+        chunksPerBlock: 16,
         nextTask: messageTask,
         async aesGcm(keyBytes) {
             const uses = ['encrypt', 'decrypt'];

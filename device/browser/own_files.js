@@ -4,10 +4,12 @@
  */
 import { BINARY_TYPE } from '../../core/file_types.js';
 import { CodedError } from '../../core/index.js';
-import { createStored, removeStored, storedFile, storedSlots } from './stored_files';
+import { memorySource, readRange } from '../../core/streams.js';
+import { sourceOf } from './file_source';
+import { removeStored, storedFile, storedSlots, unlessMissing } from './private_storage';
+import { BLOCK_BYTES, createStored, emptyBlock, giveBack } from './writer';
 
 const STORED_AS_THEY_ARE = ['sealed', 'record'];
-const BLOCK_BYTES = 4 * 1024 * 1024;
 const TAG_BYTES = 16;
 const CIPHER = { name: 'AES-GCM', length: 256 };
 // A stored file costs several round trips to the browser, so small plaintext stays in memory.
@@ -17,6 +19,9 @@ const MOST_HELD_BYTES = 64 * 1024 * 1024;
 /** By slot: `{ area, size }`, with the `held` bytes, or the `secret` that seals the stored ones. */
 const records = new Map();
 let heldBytes = 0;
+
+const slotsIn = (area) => [...records.keys()].filter((slot) => records.get(slot).area === area);
+const newSecret = () => crypto.subtle.generateKey(CIPHER, false, ['encrypt', 'decrypt']);
 
 /** A key seals each block number once. */
 const cipherFor = (block) => ({ ...CIPHER, iv: Uint32Array.of(block, 0, 0) });
@@ -35,25 +40,27 @@ export async function removeOwn(slot) {
     const record = records.get(slot);
     if (!records.delete(slot)) return;
     if (record.held) return void (heldBytes -= record.held.fill(0).length);
-    await record.writer?.abandon();
+    await record.writer?.close().catch(() => {});
     await removeStored(record.area, slot);
 }
 
 export async function clearOwn(area, keptSlots = []) {
     const kept = new Set(keptSlots);
-    const known = [...records.keys()].filter((slot) => records.get(slot).area === area);
-    await Promise.allSettled(known.filter((slot) => !kept.has(slot)).map(removeOwn));
+    await Promise.allSettled(
+        slotsIn(area)
+            .filter((slot) => !kept.has(slot))
+            .map(removeOwn),
+    );
     const strays = (await storedSlots(area)).filter((slot) => !kept.has(slot));
     await Promise.allSettled(strays.map((slot) => removeStored(area, slot)));
 }
 
 export async function listOwn(area) {
     for (const slot of STORED_AS_THEY_ARE.includes(area) ? await storedSlots(area) : []) {
-        if (!records.has(slot))
-            records.set(slot, { area, size: (await storedFile(area, slot)).size });
+        const file = !records.has(slot) && (await storedFile(area, slot).catch(unlessMissing));
+        if (file) records.set(slot, { area, size: file.size });
     }
-    const slots = [...records.keys()].filter((slot) => records.get(slot).area === area);
-    return slots.map((slot) => ownItem(slot, slot, null));
+    return slotsIn(area).map((slot) => ownItem(slot, slot, null));
 }
 
 export function createOwn(area) {
@@ -61,44 +68,26 @@ export function createOwn(area) {
     const isPlaintext = !STORED_AS_THEY_ARE.includes(area);
     const record = { area, size: 0, writer: isPlaintext ? null : createStored(area, slot) };
     records.set(slot, record);
-    let buffer = new Uint8Array();
-    let [filled, block, writing] = [0, 0, null];
+    let [block, filled, written] = [null, 0, 0];
 
-    function take(bytes) {
-        if (filled + bytes.length > buffer.length) {
-            const larger = new Uint8Array(Math.min(BLOCK_BYTES, 2 * filled + bytes.length));
-            larger.set(buffer.subarray(0, filled));
-            buffer = larger;
-        }
-        buffer.set(bytes, filled);
-        filled += bytes.length;
-        record.size += bytes.length;
-    }
-
-    /** One block is written while the next is filled, so a later call tells of its failure. */
     async function writeBlock() {
-        if (isPlaintext)
-            record.secret ??= await crypto.subtle.generateKey(CIPHER, false, [
-                'encrypt',
-                'decrypt',
-            ]);
+        if (isPlaintext) record.secret ??= await newSecret();
         const { secret } = recordOf(slot, 'write_failed');
-        const earlier = writing;
+        const bytes = block.subarray(0, filled);
+        [block, filled] = [null, 0];
         record.writer ??= createStored(area, slot);
-        writing = record.writer.write({
-            bytes: buffer.subarray(0, filled),
-            cipher: cipherFor(block++),
-            secret,
-        });
-        [buffer, filled] = [(await earlier) ?? new Uint8Array(), 0];
+        await record.writer.write({ bytes, secret, cipher: cipherFor(written++) });
     }
 
     return {
         async append(bytes) {
-            for (let rest = bytes; rest.length > 0;) {
-                const room = BLOCK_BYTES - filled;
-                take(rest.subarray(0, room));
-                rest = rest.subarray(room);
+            for (let at = 0; at < bytes.length;) {
+                const taken = bytes.subarray(at, at + BLOCK_BYTES - filled);
+                block ??= emptyBlock();
+                block.set(taken, filled);
+                at += taken.length;
+                filled += taken.length;
+                record.size += taken.length;
                 if (filled === BLOCK_BYTES) await writeBlock();
             }
         },
@@ -106,10 +95,11 @@ export function createOwn(area) {
         async finish(name, mime) {
             const { size } = recordOf(slot, 'write_failed');
             if (isPlaintext && size <= SMALL_BYTES && heldBytes + size <= MOST_HELD_BYTES) {
-                record.held = buffer.subarray(0, size);
+                record.held = block?.slice(0, size) ?? new Uint8Array();
                 heldBytes += size;
+                if (block) giveBack(block.fill(0, 0, size).buffer);
             } else {
-                if (filled > 0) await writeBlock();
+                if (block) await writeBlock();
                 await record.writer.close();
             }
             record.writer = null;
@@ -120,36 +110,41 @@ export function createOwn(area) {
     };
 }
 
-/** Resolves to `read(offset, length)`, which stops at a block's end and fails after a removal. */
-export async function readerOfOwn(slot) {
-    const { area, size, held, secret } = recordOf(slot, 'source_unreadable');
-    const file = !held && (await storedFile(area, slot));
-    const storedBlockBytes = BLOCK_BYTES + (secret ? TAG_BYTES : 0);
+/** The plaintext of a sealed file's source. A read stops at its block's end. */
+function unsealed(stored, secret) {
+    const sealedBytes = BLOCK_BYTES + TAG_BYTES;
     let last = null;
 
-    async function openBlock(block) {
-        if (held) return held.slice();
-        const start = block * storedBlockBytes;
-        const stored = await file.slice(start, start + storedBlockBytes).arrayBuffer();
-        return new Uint8Array(
-            secret ? await crypto.subtle.decrypt(cipherFor(block), secret, stored) : stored,
-        );
-    }
-
-    return async (offset, length) => {
-        recordOf(slot, 'source_unreadable');
-        if (offset >= size) return new Uint8Array();
+    async function read(offset, length) {
         const block = Math.floor(offset / BLOCK_BYTES);
-        if (last?.block !== block) last = { block, bytes: await openBlock(block) };
-        const start = offset % BLOCK_BYTES;
-        return last.bytes.subarray(start, start + length);
-    };
+        if (last?.block !== block) {
+            const sealed = await readRange(stored, block * sealedBytes, sealedBytes);
+            last = { block, bytes: await crypto.subtle.decrypt(cipherFor(block), secret, sealed) };
+        }
+        return new Uint8Array(last.bytes, offset % BLOCK_BYTES).subarray(0, length);
+    }
+    return { ...stored, read };
 }
 
-/** An owned item's bytes, in order. */
+/** Resolves to `{ read(offset, length), close() }`. Reads fail once the file is removed. */
+export async function sourceOfOwn(slot) {
+    const { area, size, held, secret } = recordOf(slot, 'source_unreadable');
+    const stored = held ? memorySource(held) : await sourceOf(await storedFile(area, slot));
+    const source = secret ? unsealed(stored, secret) : stored;
+
+    async function read(offset, length) {
+        recordOf(slot, 'source_unreadable');
+        return offset < size ? source.read(offset, length) : new Uint8Array();
+    }
+    return { read, close: () => source.close?.() };
+}
+
+/** An owned item's bytes in order, in arrays that the caller may keep. */
 export async function* blocksOf({ slot, size }) {
-    const read = await readerOfOwn(slot);
-    for (let offset = 0; offset < size; offset += BLOCK_BYTES) yield read(offset, BLOCK_BYTES);
+    const source = await sourceOfOwn(slot);
+    for (let offset = 0; offset < size; offset += BLOCK_BYTES) {
+        yield readRange(source, offset, Math.min(BLOCK_BYTES, size - offset));
+    }
 }
 
 /** An owned item as a File, made of bytes: Chromium puts one from a stream on disk at 5 MB. */

@@ -1,11 +1,13 @@
-import { clearOwn, createOwn, listOwn, readerOfOwn, removeOwn } from '../browser/own_files';
-import { readerOfPicked } from '../browser/picked_files';
+import { sourceOf } from '../browser/file_source';
+import { clearOwn, createOwn, listOwn, removeOwn, sourceOfOwn } from '../browser/own_files';
 import { failingAs } from '../failure';
 
-const writing =
-    (work) =>
+const failing =
+    (code, work) =>
     (...args) =>
-        failingAs('write_failed', () => work(...args));
+        failingAs(code, () => work(...args));
+const reading = (work) => failing('source_unreadable', work);
+const writing = (work) => failing('write_failed', work);
 
 export default {
     create: writing(async (area) => {
@@ -13,17 +15,14 @@ export default {
         return { append: writing(append), finish: writing(finish), discard: writing(discard) };
     }),
 
-    async open({ name, mime, size, owned, slot, file }) {
-        const reader = await failingAs('source_unreadable', () =>
-            owned ? readerOfOwn(slot) : readerOfPicked(file),
-        );
-        const read = (...range) => failingAs('source_unreadable', () => reader(...range));
-        return { name, mime, size, read, close() {} };
-    },
+    open: reading(async ({ name, mime, size, owned, slot, file }) => {
+        const { read, close } = await (owned ? sourceOfOwn(slot) : sourceOf(file));
+        return { name, mime, size, read: reading(read), close };
+    }),
 
     rename: async (item, name) => ({ ...item, name }),
     remove: writing(({ owned, slot }) => owned && removeOwn(slot)),
-    list: (area) => failingAs('source_unreadable', () => listOwn(area)),
+    list: reading(listOwn),
     clear: writing(clearOwn),
     async clearLeftovers() {},
 

@@ -12,6 +12,8 @@ const lengths = new WeakMap();
 const listeners = new Set();
 let newestFirst = [];
 
+export const libraryItems = () => newestFirst;
+
 /** A video's length, or null if the browser cannot play it. */
 async function secondsOf(file) {
     const src = URL.createObjectURL(file);

@@ -1,4 +1,4 @@
-/* global files, share, picker, sample, write, holds, outcomeOf, choose, tap, save */
+/* global files, share, picker, sample, write, holds, outcomeOf, choose, tap, save, readRange */
 import assert from 'node:assert/strict';
 import { readFile, rm, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -47,17 +47,21 @@ const streamerIsUp = (tab = page) =>
     );
 
 test('what is written is read back from any offset, at every edge of a block', async () => {
-    const sizes = [0, 1, 128 * 1024, 128 * 1024 + 1, 4 * MIB - 1, 4 * MIB, 8 * MIB + 1];
+    const sizes = [0, 1, 128 * 1024, 128 * 1024 + 1, MIB / 2 - 1, MIB / 2, MIB, 9 * MIB + 1];
     const wrong = await page.evaluate(async (all) => {
         const found = [];
-        for (const size of all) {
+        for (const [area, size] of all.flatMap((one) => [
+            ['plain', one],
+            ['record', one],
+        ])) {
             const bytes = sample(size);
-            const item = await write('plain', bytes);
+            const item = await write(area, bytes);
             for (const at of [0, size >> 1, Math.max(0, size - 2), size]) {
                 if (!(await holds(item, bytes.subarray(at), at))) found.push([size, at]);
             }
             const beyond = await (await files.open(item)).read(size, 1);
             if (item.size !== size || beyond.length) found.push([size]);
+            await files.remove(item);
         }
         return found;
     }, sizes);
@@ -83,7 +87,7 @@ test('equal blocks and equal files are stored differently, under keys that canno
             found.push(...[0, block + 16].map((at) => stored.subarray(at, at + 16).join()));
         }
         return { starts: found, extractable: keys.map((key) => key.extractable) };
-    }, 4 * MIB);
+    }, MIB / 2);
     assert.equal(new Set(starts).size, 4);
     assert.deepEqual(extractable, [false, false]);
 });
@@ -264,30 +268,51 @@ test('the picker remembers nothing, and lists a very large file twice rather tha
     assert.notEqual(await keyOf(await pick(large, first)), await keyOf(first));
 });
 
-test('many small reads of a picked file cost few of the browser', async () => {
+test('reads that go forward share one stream, and reads in any order give the right bytes', async () => {
     const outcome = await page.evaluate(async (size) => {
         const bytes = sample(size);
         const file = new File([bytes], 'a.dfx');
         let slices = 0;
         file.slice = (...range) => ++slices && Blob.prototype.slice.apply(file, range);
-        const { read } = await files.open({ size, file });
-        let same = true;
-        for (let at = 0; at < size; at += 7000) {
-            same &&= indexedDB.cmp(await read(at, 7000), bytes.slice(at, at + 7000)) === 0;
+        const source = await files.open({ size, file });
+        const wrong = [];
+        async function check(at, length) {
+            const found = await readRange(source, at, length);
+            if (indexedDB.cmp(found, bytes.slice(at, at + length))) wrong.push(at);
         }
-        return { same, slices };
+        for (let at = 0; at < size - 100_000; at += 7100) await check(at, 7000);
+        const forward = slices;
+        for (let turn = 1; turn < 60; turn += 1) {
+            await check((turn ** 3 * 7919) % size, turn % 4 ? 9 * turn : 1_500_000);
+        }
+        return { wrong, forward };
     }, 5_000_000);
-    assert.deepEqual(outcome, { same: true, slices: 10 });
+    assert.deepEqual(outcome, { wrong: [], forward: 1 });
 });
 
-test('a file edited while it is being read is told as edited', async () => {
+test('a read that waits for the browser outlives a garbage collection', async () => {
+    const { page: tab } = await withAdapters(
+        await browsers.newUser({ args: ['--js-flags=--expose-gc'] }),
+    );
+    await tab.evaluate(async () => {
+        const file = new File([new Uint8Array(3_000_000)], 'a.dfx');
+        globalThis.opened = 0;
+        for (let turn = 0; turn < 10; turn += 1) {
+            files.open({ file }).then(() => (globalThis.opened += 1));
+            await globalThis.gc({ type: 'major', execution: 'async' });
+        }
+    });
+    await eventually(async () => assert.equal(await tab.evaluate(() => globalThis.opened), 10));
+});
+
+test('a file edited while it is being read is told as edited before its end is given', async () => {
     const path = join(browsers.folder, 'growing.bin');
     await writeFile(path, expected(5 * MIB));
     await utimes(path, 1000, 1000);
     const source = await (await pick(path)).evaluateHandle((item) => files.open(item));
-    await writeFile(path, expected(5 * MIB, 1));
+    await writeFile(path, expected(5 * MIB, 1), { flag: 'r+' });
     assert.equal(
-        await source.evaluate(({ read }) => outcomeOf(read(900_000, 9))),
+        await source.evaluate((one) => outcomeOf(readRange(one, 0, one.size))),
         'source_changed',
     );
 });
@@ -347,13 +372,16 @@ for (const [cause, outcome] of [
     test(`a large download that the ${cause} stops is not called saved, and leaves no file`, async () => {
         await streamerIsUp();
         const starting = page.waitForEvent('download');
-        // The third block waits, so that the download is stopped in its middle.
+        // A block far into the file waits, so that the download is stopped in its middle.
         const save = await page.evaluateHandle(async (size) => {
             const item = await write('plain', sample(size));
             const { promise: held, resolve: proceed } = Promise.withResolvers();
             const { subtle } = crypto;
             subtle.decrypt = async (...args) => {
-                if (args[0].iv[0] === 2) await held;
+                if (args[0].iv[0] === 16) {
+                    state.isHeld = true;
+                    await held;
+                }
                 return SubtleCrypto.prototype.decrypt.apply(subtle, args);
             };
             const state = { stop: new AbortController(), proceed, saved: false };
@@ -362,6 +390,7 @@ for (const [cause, outcome] of [
             return state;
         }, 24 * MIB);
         const download = await starting;
+        await page.waitForFunction(({ isHeld }) => isHeld, save);
 
         if (cause === 'signal') await save.evaluate(({ stop }) => stop.abort());
         if (cause === 'lock') await page.evaluate(() => files.clear('plain'));
