@@ -22,7 +22,7 @@ export default function SharePart({ state, action }) {
             kind={kind}
             icon={kind !== 'link' && 'share-variant'}
             label={label}
-            disabled={Boolean(state.sending)}
+            disabled={Boolean(state.sending || action.busy)}
             onPress={() => action.run(task, 'share')}
         />
     );

@@ -215,3 +215,14 @@ test('the same container under two names is listed once, and its spare copy is d
         [['a'], ['done'], 1, 1],
     );
 });
+
+test('a text that was swapped during a lock does not refill the rows of its messages', async () => {
+    const app = await person();
+    const ed = correspondent('Ed');
+    const item = addFile(app.disk, 'mail.txt', await ed.write(app, 'true'));
+    await app.job.take('decrypt', [item]);
+    await lockAndUnlock(app);
+    app.disk.originals.get(item.uri).chunks = [Buffer.from(await ed.write(app, 'false'))];
+    await app.job.decryptAgain();
+    assert.deepEqual([outcomes(app), cached(app.disk, 'plain')], [['source_changed'], []]);
+});

@@ -5,7 +5,8 @@ import { test } from 'node:test';
 import { countLeftIn, lossOnLeaving, nextStep } from '../../services/jobs/job_facts.js';
 import { incompleteSetsIn, setsIn } from '../../services/jobs/sets/received.js';
 import { identityRecord, withIdentity } from '../../services/people/identities.js';
-import { bytesOfOutput } from './jobs.js';
+import { FRIENDS, bytesOfOutput } from './jobs.js';
+import { correspondent } from './texts.js';
 import { addFile, cached, holds } from './memory_device.js';
 import { ALBUM, decryptedIn, handOver, mailed, takeParts, shrinkMailCap } from './sets.js';
 import * as world from './world.js';
@@ -237,4 +238,94 @@ test('a join that is cancelled or cannot be written blames no part, and can be t
     await app.sending.send('files');
     await app.job.decryptAgain([jobOf(app).outputs[0].id]);
     assert.deepEqual(decryptedIn(app), { 'clip.mp4': ALBUM['clip.mp4'] });
+});
+
+/** A part with one item from `sender`, as a picked file. With an `offset`, it is a piece of a 4-byte item. */
+async function partFrom(
+    sender,
+    app,
+    text,
+    { set = 1, number, count = 2, index = 0, offset, name = 'item' },
+) {
+    const whole = { name, mime: 'text/plain', kind: 'file' };
+    const meta = {
+        ...whole,
+        part: { set: new Uint8Array(16).fill(set), number, index, count },
+        ...(offset !== undefined && { piece: { ...whole, size: 4, offset } }),
+    };
+    const chunks = [];
+    await app.core.encrypt({
+        sender,
+        recipients: [world.identityOf(app)],
+        sink: { append: (bytes) => chunks.push(Buffer.from(bytes)) },
+        items: [
+            {
+                meta,
+                source: {
+                    size: text.length,
+                    read: (at, length) => Buffer.from(text).subarray(at, at + length),
+                },
+            },
+        ],
+    });
+    return addFile(app.disk, 'part.dfx', Buffer.concat(chunks));
+}
+
+test('pieces of another set, of another count, or of another item are never joined', async () => {
+    for (const [difference, coverages] of [
+        [{}, []],
+        [{ set: 2 }, ['waiting', 'waiting']],
+        [{ count: 3 }, ['waiting', 'waiting']],
+        [{ name: 'other' }, ['damaged']],
+    ]) {
+        const app = await world.person();
+        await app.job.take('decrypt', [
+            await partFrom(FRIENDS.Bo, app, 'ab', { number: 1, offset: 0 }),
+            await partFrom(FRIENDS.Bo, app, 'cd', { number: 2, offset: 2, ...difference }),
+        ]);
+        assert.deepEqual(
+            [
+                setsIn(jobOf(app)).flatMap(({ split }) => split.map(({ coverage }) => coverage)),
+                decryptedIn(app),
+            ],
+            [coverages, coverages.length ? {} : { item: 'abcd' }],
+        );
+    }
+});
+
+test('a new contact proves only their own parts, and only if those are still the same files', async () => {
+    const app = await world.person();
+    const [ed, stranger] = [correspondent('Ed'), correspondent('Stranger')];
+    const items = [
+        await partFrom(stranger.keys, app, 'a', { number: 1, name: 'stranger' }),
+        await partFrom(ed.keys, app, 'b', { number: 1, name: 'kept' }),
+        await partFrom(ed.keys, app, 'c', { set: 2, number: 1, name: 'swapped' }),
+    ];
+    await app.job.take('decrypt', items);
+    await world.importCard(app, ed.card);
+    app.disk.originals.set(items[2].uri, app.disk.originals.get(items[1].uri));
+    await app.job.take('decrypt', [
+        await partFrom(ed.keys, app, 'd', { number: 2, index: 1, name: 'new' }),
+    ]);
+    assert.deepEqual(
+        jobOf(app).outputs.map(({ name, sender }) => [name, sender.senderKnown]),
+        [
+            ['stranger', false],
+            ['kept', true],
+            ['new', true],
+        ],
+    );
+});
+
+test('an index that came whole is not refilled from pieces that claim it too', async () => {
+    const app = await world.person();
+    await app.job.take('decrypt', [
+        await partFrom(FRIENDS.Bo, app, 'abcd', { number: 1, offset: 0 }),
+        await partFrom(FRIENDS.Bo, app, 'whole', { number: 2 }),
+    ]);
+    assert.deepEqual(decryptedIn(app), { item: 'whole' });
+    await app.sending.send('files');
+    failAt(app, 'files.open');
+    await app.job.decryptAgain([jobOf(app).outputs[0].id]);
+    assert.deepEqual(decryptedIn(app), {});
 });

@@ -126,3 +126,35 @@ test('the reducer refuses events that do not fit the phase, and those that came 
         );
     }
 });
+
+test('the people of the last job are not among those of the next', async () => {
+    const app = await personWithFriends();
+    for (const friend of [Bo, Chie]) {
+        await app.job.take('encrypt', addFiles(app, lettered('a')));
+        app.job.audience.toggle(friend.fingerprint);
+        await app.job.start();
+        assert.equal((await readEach([friend.name], app)).length, 1);
+        await app.job.close();
+    }
+});
+
+test('with no question open, its answers start nothing for those who were ticked before', async () => {
+    const app = await choosing(lettered('a'));
+    await app.job.start();
+    await app.job.goBack();
+    await app.job.doWhatFits();
+    assert.deepEqual([phaseOf(app), app.disk.cache.size], ['choosing', 0]);
+});
+
+test('Continue leaves out an item that failed, which only Retry takes', async () => {
+    const app = await choosing(lettered('abcd'), { sendAs: 'each' });
+    let opens = 0;
+    app.device.intercept = (name, perform, failure) => {
+        if (name === 'files.open' && ++opens === 1) throw failure;
+        if (name === 'files.open' && opens === 3) app.job.cancel();
+        return perform();
+    };
+    await app.job.start();
+    await app.job.resume();
+    assert.deepEqual(outcomes(app), ['write_failed', 'done', 'done', 'done']);
+});
