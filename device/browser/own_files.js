@@ -51,7 +51,9 @@ export async function clearOwn(area, keptSlots = []) {
             .filter((slot) => !kept.has(slot))
             .map(removeOwn),
     );
-    const strays = (await storedSlots(area)).filter((slot) => !kept.has(slot));
+    const strays = (await storedSlots(area)).filter(
+        (slot) => !kept.has(slot) && !records.has(slot),
+    );
     await Promise.allSettled(strays.map((slot) => removeStored(area, slot)));
 }
 
