@@ -27,16 +27,3 @@ export async function quietly(work) {
         return undefined;
     }
 }
-
-/** Runs every step, even after one has thrown, and then throws the first error. */
-export function attemptAll(steps) {
-    const errors = [];
-    for (const step of steps) {
-        try {
-            step();
-        } catch (error) {
-            errors.push(error);
-        }
-    }
-    if (errors.length > 0) throw errors[0];
-}

@@ -6,9 +6,10 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { runAll } from '../../core/run_all.js';
 import { deleteIfPresent, entriesOf, ownedItem, unusableItem } from '../files/areas';
 import { fillSlot, requireReadable, requireSize } from '../files/copies';
-import { attemptAll, quietly } from '../failure';
+import { quietly } from '../failure';
 import { withKey } from '../files/sameness';
 
 /** Folders that libraries fill in the cache. React Native's Image uses image_cache on Android. */
@@ -69,8 +70,8 @@ const applePickerCopies = () =>
  */
 export function sweepHandovers() {
     if (handoversUnderWay > 0) return;
-    const deleteAll = (entries) => attemptAll(entries.map((entry) => () => deleteIfPresent(entry)));
-    attemptAll([
+    const deleteAll = (entries) => runAll(entries.map((entry) => () => deleteIfPresent(entry)));
+    runAll([
         () => deleteAll(LIBRARY_CACHES.map((name) => new Directory(Paths.cache, name))),
         () => Platform.OS === 'ios' && deleteAll(applePickerCopies()),
         // Clearing the payloads also deletes the files that iOS's share extension copied.

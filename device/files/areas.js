@@ -7,7 +7,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { AREAS } from '../../core/areas.js';
 import { CodedError } from '../../core/index.js';
-import { attemptAll, coded } from '../failure';
+import { runAll } from '../../core/run_all.js';
+import { coded } from '../failure';
 
 /** File systems start refusing writes a little before they report no space at all. */
 const RESERVE_BYTES = 4 * 1024 * 1024;
@@ -44,7 +45,7 @@ export function clearArea(area, keptSlots) {
     if (keptSlots.length === 0) return deleteIfPresent(folder);
     const kept = new Set(keptSlots);
     const unwanted = entriesOf(folder).filter(({ name }) => !kept.has(name));
-    return attemptAll(unwanted.map((slot) => () => slot.delete()));
+    return runAll(unwanted.map((slot) => () => slot.delete()));
 }
 
 export function newSlot(area) {
