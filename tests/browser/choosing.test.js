@@ -95,7 +95,11 @@ test('ticked names stand above Encrypt, and a tap takes one out', async () => {
 test('the next selection offers the same people and packing, with nobody ticked', async () => {
     await ana.choose('Send as', 'Files of up to 18 MB, for mail');
     await ana.tap('Encrypt');
-    await ana.find('button', 'Done').waitFor();
+    await ana.save('Save to Files');
+    await ana.tap('Done');
+    await ana.sees('Not everything is encrypted');
+    await ana.tap('Discard');
+    await ana.reaches('Offline File Encryption');
     await ana.restart();
 
     await ana.selectFiles([picture('one.jpg'), picture('two.jpg')]);
