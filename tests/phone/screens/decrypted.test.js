@@ -2,26 +2,17 @@
 import { screen, within } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { typeOf } from '../../../core/file_types.js';
-import { createCore, fromBase64Url, toBase64Url } from '../../../core/index.js';
 import { memorySink, memorySource } from '../../../core/streams.js';
 import words from '../../../locales/en.json';
 import { rankNames, sectionsOf } from '../../../pages/decrypt/sections';
 import phone from '../fakes';
 import { contents, isIos } from '../helpers';
+import { ana, core, someone, startKnowing, write } from './correspondents';
 import * as user from './driver';
 
 const HIDDEN = { includeHiddenElements: true };
 
-const core = createCore();
-const [chie, dan, stranger] = ['Chie', 'Dan', ''].map((name) => ({ name, ...core.generateKeys() }));
-const [stored] = JSON.parse(user.fixture('vault.json')).identities;
-const recipients = [
-    {
-        fingerprint: stored.fingerprint,
-        kemPublic: fromBase64Url(stored.kemPublic),
-        x25519Public: fromBase64Url(stored.x25519Public),
-    },
-];
+const [chie, dan, stranger] = ['Chie', 'Dan', ''].map((name) => someone(name));
 
 /** A container for Ana in which each file holds its own name. With a `set`, its files are one. */
 async function sentBy(sender, names, set) {
@@ -35,21 +26,12 @@ async function sentBy(sender, names, set) {
         },
     }));
     const sink = memorySink();
-    await core.encrypt({ items, sink, sender, recipients });
+    await core.encrypt({ items, sink, sender, recipients: [ana] });
     return { name: `${names[0]}.dfx`, bytes: sink.bytes() };
 }
 
 async function open(...documents) {
-    const contacts = [chie, dan].map(({ name, fingerprint, kemPublic, x25519Public }) => ({
-        id: name,
-        name,
-        fingerprint,
-        kemPublic: toBase64Url(kemPublic),
-        x25519Public: toBase64Url(x25519Public),
-        verified: false,
-        addedAt: '2027-01-01T00:00:00.000Z',
-    }));
-    await user.startAsAna({}, { contacts });
+    await startKnowing(chie, dan);
     await user.decrypt(...(await Promise.all(documents)));
     await user.sees('Decrypted');
 }
@@ -63,6 +45,7 @@ const listed = () =>
 const lists = (...lines) => user.until(() => expect(listed()).toEqual(lines));
 const shared = () => phone.shared.map(({ files }) => contents(files).map(([, text]) => text));
 const inViewer = () => within(screen.getByTestId('viewer'));
+const showsCheck = (place) => place.UNSAFE_queryAllByProps({ name: 'check-bold' }).length > 0;
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -99,7 +82,7 @@ test('the messages of a thread keep their order, under their own senders', async
         [dan, 'hello a'],
         [chie, 'hello m'],
     ];
-    const blocks = said.map(([sender, text]) => core.encryptText({ text, sender, recipients }));
+    const blocks = said.map(([sender, text]) => write(sender, text));
     const thread = { name: 'thread.txt', bytes: (await Promise.all(blocks)).join('\n\n') };
     await open(thread, sentBy(chie, ['c.pdf']));
     await lists('From Dan', 'hello z', 'hello a', 'From Chie', 'hello m', 'c.pdf');
@@ -128,6 +111,7 @@ test('a file that only claims a fingerprint is never put with those that proved 
 
 test('a tick on a row, a tile or in the viewer sends that file and no other', async () => {
     await open(sentBy(chie, ['1.jpg', '2.jpg', '3.jpg', '4.mp4', '5.pdf', '6.pdf']));
+    await user.tick('2.jpg');
     await user.tick('Select all');
     await user.sees(/^6 of 6 selected/);
     await user.tick('Select all');
@@ -136,6 +120,7 @@ test('a tick on a row, a tile or in the viewer sends that file and no other', as
     await user.tap('Next picture');
     await user.tick('3.jpg');
     expect(inViewer().getByRole('checkbox')).toBeChecked();
+    expect(showsCheck(inViewer())).toBe(true);
     await user.tap('Close');
 
     await user.sees('4 of 6 selected · 20 B');
@@ -143,6 +128,8 @@ test('a tick on a row, a tile or in the viewer sends that file and no other', as
     expect(states.map(({ props }) => props.accessibilityLabel)).toEqual(
         ['1.jpg', '3.jpg', '4.mp4', '6.pdf'].map((name) => `${name}, 5 B`),
     );
+    const drawn = screen.getAllByTestId('opened').map((one) => showsCheck(within(one)));
+    expect(drawn).toEqual([true, false, true, true, false, true]);
     await user.tap('Share \\(4\\)');
     await user.until(() => expect(shared()).toEqual([['1.jpg', '3.jpg', '4.mp4', '6.pdf']]));
 });
@@ -175,6 +162,20 @@ test('a saved photo reads as saved, and only it is decrypted again', async () =>
     await user.tap('Decrypt again, 2.jpg');
     await user.find('button', 'Show 2.jpg');
     expect(screen.queryByRole('button', { name: 'Show 1.jpg' })).toBeNull();
+});
+
+test('a tap shows the file that was tapped, also after others have been saved', async () => {
+    await open(sentBy(chie, ['1.jpg', '2.jpg', '3.jpg', 'a.txt', 'b.txt']));
+    await user.tick('1.jpg');
+    await user.tap('Save to Photos \\(1\\)');
+    await user.sees('In Photos');
+    await user.tap('Show 2.jpg');
+    await user.sees('1 of 2');
+    expect(inViewer().getByText('2.jpg')).toBeOnTheScreen();
+    await user.tap('Close');
+
+    await user.tap('Show b.txt');
+    await user.until(() => expect(screen.getByTestId('long-text')).toHaveTextContent('b.txt'));
 });
 
 test('Back closes the viewer, and leaves the files open', async () => {

@@ -69,6 +69,15 @@ test('the grid is newest first, with durations, a filter and albums', async () =
     await user.sees('2 items · 2 B');
 });
 
+test("a day's tiles go on over several lines, and its Select all ticks no other day", async () => {
+    const names = Array.from({ length: 8 }, (_, index) => `${index}.jpg`);
+    names.forEach((name, index) => phone.addAsset({ name, bytes: 'a', time: noon(1) - index }));
+    phone.addAsset({ name: 'today.jpg', bytes: 'b', time: noon(0) });
+    await openGrid();
+    await user.tick('Yesterday');
+    await ticked('Yesterday, Select all', ...names);
+});
+
 test('of 20,000 items one page is read at a time, and a screenful drawn', async () => {
     for (let index = 0; index < 20_000; index += 1)
         phone.addAsset({ name: `${index}.jpg`, time: noon(400 - Math.floor(index / 50)) + index });

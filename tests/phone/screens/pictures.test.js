@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { jpeg, png } from '../../services/picture_samples';
 import phone from '../fakes';
@@ -58,4 +58,14 @@ test('the viewer draws the decrypted file where it is, under the cover and in no
     await user.happens(() => phone.setAppState('active'));
     await user.tap('Close');
     expect(pictures()).toEqual([]);
+});
+
+test('of the neighbours that the viewer has drawn, only the one in view is read out', async () => {
+    const names = ['a.jpg', 'b.jpg', 'c.jpg', 'd.jpg', 'e.jpg'];
+    await open(Object.fromEntries(names.map((name) => [name, jpeg(40, 30)])));
+    await user.tap('Show c.jpg');
+    const slides = () => within(screen.getByTestId('slides')).queryAllByTestId('picture', HIDDEN);
+    await user.until(() => expect(slides()).toHaveLength(3));
+    for (const picture of slides()) await finishLoading(picture);
+    expect(screen.getAllByRole('img').map(({ props }) => props['aria-label'])).toEqual(['c.jpg']);
 });
