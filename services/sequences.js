@@ -3,18 +3,7 @@
  * sequence is written here once, in its order. No service listens for these by itself.
  */
 
-/** Runs every step in order, whatever the others throw, and then throws the first failure. */
-function runAll(steps) {
-    const failures = [];
-    for (const step of steps) {
-        try {
-            step();
-        } catch (error) {
-            failures.push(error);
-        }
-    }
-    if (failures.length) throw failures[0];
-}
+import { runAll } from '../core/run_all.js';
 
 export function connectSequences(services) {
     const { lifecycle, session, vault, autoLock, outcomes, biometrics } = services;

@@ -60,8 +60,9 @@ async function encrypt(documents, way, estimate) {
     await user.startAsAna({}, { contacts });
     await user.pick('Files', ...documents);
     if (way !== 'one') await user.choose(words.sendAs.title, words.sendAs[way]);
-    if (estimate) await user.sees(new RegExp(`About ${estimate} files`));
-    await user.encryptFor('Ana', 'Chie');
+    for (const name of ['Ana', 'Chie']) await user.tick(name);
+    if (estimate) await user.sees(`About ${estimate} files`);
+    await user.tap('Encrypt');
 }
 
 /** One tap a part. */
