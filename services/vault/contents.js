@@ -21,8 +21,8 @@ import { labelOf, nonceTagOf, openIndex, openIndexCopy, sealIndex } from './seal
 import { KINDS, openRecord, openSecretKeys, sealRecord } from './sealed_records.js';
 import { DEFAULT_SETTINGS, STRICT_SETTINGS } from './settings.js';
 
-/** What a record loses when nothing shows that it is the user's latest word on that person. */
-const DISTRUSTED = { identities: { isDefault: false }, contacts: { verified: false } };
+/** For a contact whose record may not be the user's latest word on them. */
+const unverified = (contact) => ({ ...contact, verified: false });
 
 // Trying every record would make a wrong password slow.
 const RECORDS_TO_TRY = 3;
@@ -125,7 +125,7 @@ async function openList(box, kind, texts, entries) {
     const records = entries.flatMap(({ nonceTag, wasDamaged }) => {
         const record = byTag.get(nonceTag);
         if (!record) return [];
-        return wasDamaged ? { ...record, ...DISTRUSTED[kind] } : record;
+        return wasDamaged && kind === 'contacts' ? unverified(record) : record;
     });
     return { sealings, damaged, records };
 }
@@ -151,9 +151,7 @@ export async function openContents(box, stored) {
             jobKey: index?.jobKey ?? null,
             unreadRepair: unreadRepairIn(index),
             identities: withOneDefault(identities.records),
-            contacts: index
-                ? contacts.records
-                : contacts.records.map((contact) => ({ ...contact, ...DISTRUSTED.contacts })),
+            contacts: index ? contacts.records : contacts.records.map(unverified),
             damaged: [...identities.damaged, ...contacts.damaged],
         },
         sealings: { identities: identities.sealings, contacts: contacts.sealings },
