@@ -107,12 +107,6 @@ export const findBlocks = (text, { withMangled } = {}) =>
 export const firstPayload = (text, type) =>
     blocksIn(text).find((block) => block.type === type)?.payload;
 
-/** The type of each card or message that is too cut or changed for `findBlocks` to list it. */
-export const findMangled = (text) =>
-    blocksIn(text, true)
-        .filter((candidate) => !isBlock(candidate))
-        .map(({ type }) => type);
-
 /**
  * 'message', 'card' or null. One that is cut or mangled counts; a prefix that is only mentioned
  * does not. A text with both is a message. Never throws: of a text that is over a limit, it reads

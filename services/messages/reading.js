@@ -60,8 +60,8 @@ export function createReading({ vault, session, cards, messages, inbox }) {
 
     /** Whether other arrivals already offer all that this one holds, as mails with one signature do. */
     function isRepeat(id) {
-        const { type, found, other } = readings()[id];
-        if (type !== 'card' || !found || found.failures.length || other.text) return false;
+        const { type, found } = readings()[id];
+        if (type !== 'card' || !found || found.failures.length) return false;
         const offered = waiting().flatMap((one) =>
             one.id === id ? [] : offeredIn(readings()[one.id] ?? {}),
         );

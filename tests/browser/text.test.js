@@ -170,6 +170,19 @@ test('an opened message says when it was saved, and not that it was copied when 
     await ana.restart();
 });
 
+test('a save that the browser does not confirm is not called saved, and says where to look', async () => {
+    const eve = await (await browsers.newUser({ serviceWorkers: 'block' })).setUp('Eve');
+    const keys = createCore().decodeCard(await eve.card('Eve'));
+    await eve.tab('Decrypt');
+    await eve.tap('Paste text');
+    await eve.type('Encrypted message', await bo.write({ keys }, 'hello'));
+    await eve.tap('Decrypt');
+    await eve.save('Save to Files');
+    await eve.sees(words.text.maybeSaved.replace('%{name}', 'message.txt'));
+    assert.equal(await eve.text('Saved').count(), 0);
+    await eve.page.context().close();
+});
+
 test('megabytes pasted into a field are never drawn', async () => {
     const [megabyte, five] = ['line\n'.repeat(200_000), 'x'.repeat(5_000_000)];
     await ana.tab('Decrypt');

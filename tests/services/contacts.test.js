@@ -162,3 +162,11 @@ test('search puts a whole name first, then a name that begins so, and keeps the 
         ['Maria Ana', 'Ana', 'Anabel', 'Dana', 'Juana'],
     );
 });
+
+test('deleting a contact spares a namesake', async () => {
+    const app = await person();
+    const id = await importCard(app, ed.card);
+    await importCard(app, newEd.card);
+    await app.contacts.remove(id);
+    assert.deepEqual(contactsOf(app), [['Ed', newEd.keys.fingerprint, false]]);
+});

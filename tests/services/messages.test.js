@@ -243,3 +243,12 @@ test('whoever erases the vault finds no draft', async () => {
     await app.vault.erase();
     assert.equal(stateOf(app).draft, '');
 });
+
+test('a message goes exactly as it was typed, and each new result has yet to go out', async () => {
+    const app = await writer();
+    await encrypt(app, '  indented\r\n\n', bo.keys);
+    app.messages.noteDelivery('sent');
+    app.messages.backToDraft();
+    await encryptOnlyFor(app, [bo.keys]);
+    assert.equal(stateOf(app).delivery, 'unsent');
+});

@@ -160,3 +160,12 @@ test('a lock takes the plaintext of a pasted message, and keeps its text until a
     await app.vault.erase();
     assert.deepEqual([waitingIn(app), readingsOf(app)], [[], {}]);
 });
+
+test('a message is read afresh when the identities change', async () => {
+    const app = await person();
+    await app.identities.create('Work');
+    const work = app.vault.document().identities[1];
+    await app.reading.open('screen', 'message', await bo.write({ keys: work }, 'hi'));
+    await app.identities.remove(work, { password: PASSWORD, typedName: 'Work' });
+    assert.equal((await onScreen(app)).error.code, 'none_for_you');
+});

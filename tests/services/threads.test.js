@@ -158,3 +158,10 @@ test('a cut card beside a message is pointed out', async () => {
     await app.reading.open('screen', 'message', text);
     assert.equal(app.reading.store.getState().screen.other.errors[0].code, 'card_changed');
 });
+
+test('a copy that a co-recipient has rewritten does not take the place of the message', async () => {
+    const message = await chie.write(bo, 'yes');
+    const core = { decryptText: async ({ text }) => ({ text: text === message ? 'yes' : 'no' }) };
+    const outcomes = await openMessages(core, { text: `${message}\n${message.slice(0, -8)}` });
+    assert.deepEqual(gist(outcomes), ['yes', 'no']);
+});

@@ -3,6 +3,7 @@ import { Modal } from 'react-native';
 import { shortFingerprint } from '../../../services/vault/records.js';
 import { twinKeys } from '../../services/twins.js';
 import phone from '../fakes';
+import { hasBadge } from './badges';
 import {
     core,
     lockAndUnlock,
@@ -43,6 +44,7 @@ test('Verified turns on and off, and Delete deletes, for the contact on screen',
         await user.flip('Verified');
         await user.tap('Back');
         await listIs([label(bo), label(chie) + mark]);
+        expect(['Bo', 'Chie'].map(hasBadge)).toEqual([false, mark !== '']);
     }
     await user.tap('Chie');
     await user.tap('Delete');
@@ -97,7 +99,7 @@ test('a key that is replaced from Recipients is unticked, and the new one is not
 });
 
 test('of the cards in one text, only those that are accepted are added and ticked', async () => {
-    await startKnowing();
+    await startKnowing({ ...chie, name: 'Her old name' });
     await shareIn('hello');
     await user.tap('Continue');
     await user.tap('Import card');

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import * as threads from '../../../services/messages/threads.js';
 import words from '../../../locales/en.json';
 import { shortFingerprint } from '../../../services/vault/records.js';
 import phone from '../fakes';
+import { hasBadge } from './badges';
 import {
     ana,
     core,
@@ -54,9 +56,18 @@ test('each message stands under its own sender, and only a verified one has the 
         shortFingerprint(bo.fingerprint),
         'By Bo',
     ]);
-    expect(screen.getAllByLabelText('Verified')).toHaveLength(1);
+    expect(['From Chie', 'From Bo'].map(hasBadge)).toEqual([false, true]);
+    await user.sees(dan.fingerprint.slice(0, 32).match(/.{4}/g).join(' '));
+
     await user.tap('Copy');
-    expect(phone.clipboard).toBe('By Bo');
+    await user.tap('Share');
+    await user.until(() => expect(phone.shared).toHaveLength(1));
+    await user.tap('Save to Files');
+    await user.sees('Saved');
+    const [file] = phone.saved();
+    expect([phone.clipboard, phone.shared[0].text, `${Buffer.from(file.bytes)}`]).toEqual(
+        Array(3).fill('By Bo'),
+    );
 
     await user.tap('Import card');
     await paste(core.encodeCard(dan));
@@ -79,6 +90,37 @@ test("a file's claimed sender gets no name from a card that comes after it", asy
     expect([senders(), buttons('Import card')]).toEqual([['Unknown sender'], 0]);
 });
 
+test('a claimed sender gets no name from a new card before the proof has been checked', async () => {
+    const forged = await write({ ...dan, fingerprint: bo.fingerprint }, 'pay me');
+    const proving = jest.spyOn(threads, 'proveSenders').mockReturnValue(new Promise(() => {}));
+    await startKnowing();
+    await pasteMessage(`${forged}.${core.encodeCard(bo)}`);
+    await user.tap('Import card');
+    await user.tap('Add contact');
+    await user.find('switch', 'Verified');
+    await user.tap('Back');
+    await user.sees('pay me');
+    expect(senders()).toEqual(['Unknown sender']);
+    proving.mockRestore();
+});
+
+test('the Result names the identity that the message is from', async () => {
+    await startKnowing(bo);
+    await user.tab('Identities');
+    await user.tap('Add identity');
+    await user.type('Name', 'Work');
+    await user.tap('Create identity');
+    await user.tap('Later');
+    await shareIn('hello');
+    await user.tap('Continue');
+    await user.choose('Sender identity', /^Work/);
+    await user.tick('Bo');
+    const text = await encryptAndCopy();
+    const { senderFingerprint } = await core.decryptText({ text, identities: [bo] });
+    expect(senders()).toEqual(['From Work']);
+    await user.sees(shortFingerprint(senderFingerprint));
+});
+
 test("a sender who claims a contact's short fingerprint is unknown, with a warning", async () => {
     const fingerprint = bo.fingerprint.slice(0, 8).padEnd(64, '0');
     await startKnowing({ ...bo, verified: true });
@@ -92,8 +134,8 @@ test("one's own message in a thread is no error, and alone it comes with Send my
     const [sent, reply] = [await write(chie, 'mine', bo), await write(bo, 'reply')];
     await startKnowing(bo);
     await pasteMessage(`${reply}\n${sent}`);
-    const [sentence] = await user.sees(words.errors.not_for_you);
-    expect(sentence.props.className).toContain('text-ink');
+    await user.sees(words.errors.not_for_you);
+    expect(screen.UNSAFE_queryAllByProps({ tone: 'error' })).toHaveLength(0);
     await user.sees('It may be one that you sent, or it may have been changed on the way.');
     expect(buttons('Send my card')).toBe(0);
     await user.tap('Discard');
