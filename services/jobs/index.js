@@ -12,7 +12,7 @@ export function createJobServices(earlier) {
     const { core, files, photos, screen, share, vault, session, autoLock } = earlier;
     const { tempFiles, exports, inbox, picking, restoring, messages } = earlier;
     const jobStore = createJobStore();
-    const keptJob = createKeptJob({ core, files, vault, session, tempFiles, jobStore });
+    const keptJob = createKeptJob({ core, files, vault, session, tempFiles, inbox, jobStore });
     const planners = {
         encrypt: createSealing({ core, files, vault, session, tempFiles }),
         decrypt: createOpening({ core, files, vault, session, tempFiles, inbox, messages }),

@@ -245,3 +245,18 @@ test('a handed-over container that is a whole set by itself is not kept', async 
     const app = await restarted(first);
     assert.deepEqual([phaseOf(app), app.disk.cache.size, noticesOf(app)], [null, 0, []]);
 });
+
+test('parts that arrive behind the lock outlive a kill that comes before the unlock', async () => {
+    let app = await mailed();
+    const parts = await takeParts(app);
+    await handOver(app, '0.dfx', parts.shift());
+    for (const part of parts) {
+        app = await relaunched(app);
+        await handOver(app, 'part.dfx', part);
+    }
+    app = await restarted(app);
+    await app.job.decryptAgain();
+    assert.deepEqual([decryptedIn(app), noticesOf(app)], [ALBUM, []]);
+    await app.job.close();
+    assert.deepEqual([app.disk.cache.size, app.disk.records.size], [0, 0]);
+});

@@ -15,7 +15,7 @@ const NO_SNAPSHOT = { slots: {}, job: null };
  * `isRestoring` holds back arrivals until the job is back. `notices` are what the user has yet to
  * be told: 'cacheCleared' and 'plaintextSwept'.
  */
-export function createKeptJob({ core, files, vault, session, tempFiles, jobStore }) {
+export function createKeptJob({ core, files, vault, session, tempFiles, inbox, jobStore }) {
     const store = createStore(() => ({ isRestoring: false, notices: [] }));
     const recordFile = createRecordFile({ core, files, tempFiles });
     const inTurn = createTurns();
@@ -31,18 +31,17 @@ export function createKeptJob({ core, files, vault, session, tempFiles, jobStore
     async function write({ slots, job }) {
         const text = JSON.stringify(job);
         if (text === writtenText) return;
-        await recordFile.write(slots, text, key);
+        await recordFile.writeJob(slots, text, key);
         writtenText = text;
     }
 
     async function dropRecord() {
         if (vault.jobKey()) await vault.setJobKey(null);
-        await recordFile.remove();
+        await recordFile.removeJob();
         [key, writtenText] = [null, null];
     }
 
-    async function sync() {
-        nextSync = null;
+    async function syncJob() {
         const snapshot = snapshotOf(jobStore.store.getState());
         if (snapshot) {
             key ??= toBase64Url(randomBytes(KEY_BYTES));
@@ -54,6 +53,16 @@ export function createKeptJob({ core, files, vault, session, tempFiles, jobStore
             await write(NO_SNAPSHOT).catch(() => {});
             if (isUnlocked()) await dropRecord();
         }
+    }
+
+    async function sync() {
+        nextSync = null;
+        // The job first, so that an arrival that it has just taken is listed throughout.
+        await syncJob();
+        const encrypted = inbox.store.getState().waiting.filter(({ type }) => type === 'decrypt');
+        await recordFile.writeWaiting(
+            encrypted.flatMap(({ items }) => items.flatMap(({ slot }) => slot ?? [])),
+        );
     }
 
     /** Resolves once the record agrees with the job. A job goes on if its record cannot be written. */
@@ -84,7 +93,7 @@ export function createKeptJob({ core, files, vault, session, tempFiles, jobStore
         }
     }
 
-    jobStore.store.subscribe(() => void flush());
+    for (const source of [jobStore, inbox]) source.store.subscribe(() => void flush());
 
     return {
         store,
@@ -93,12 +102,13 @@ export function createKeptJob({ core, files, vault, session, tempFiles, jobStore
             store.setState(({ notices }) => ({ notices: notices.filter((one) => one !== notice) })),
 
         async sweepAtLaunch() {
-            const { hasRecord, lostPlaintext } = await sweepAtLaunch({
+            const { hasRecord, waiting, lostPlaintext } = await sweepAtLaunch({
                 files,
                 tempFiles,
                 recordFile,
             });
             mayHaveOldRecord = hasRecord;
+            if (waiting.length) inbox.add([{ type: 'decrypt', items: waiting }]);
             if (lostPlaintext) notify('plaintextSwept');
         },
 
@@ -115,6 +125,7 @@ export function createKeptJob({ core, files, vault, session, tempFiles, jobStore
             inTurn(() => {
                 [key, writtenText, mayHaveOldRecord] = [null, null, false];
                 store.setState({ notices: [] });
+                return recordFile.removeJob();
             }),
     };
 }

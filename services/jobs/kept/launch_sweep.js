@@ -2,14 +2,15 @@ import { identify, withSource } from '../../files/file_reading.js';
 import { randomContainerName } from '../../files/file_names.js';
 import { isHiddenName } from '../sets/written.js';
 
-const NO_SLOTS = { sealed: [], incoming: [], encryptedCopies: [] };
+const NO_SLOTS = { sealed: [], incoming: [], encryptedCopies: [], waiting: [] };
 
 const slotsOf = (items) => items.map(({ slot }) => slot);
 
 /**
  * Deletes all that an earlier launch left in the cache, but for the files that the record lists.
- * Resolves to `{ hasRecord, lostPlaintext }`. The second says that a handed-over file, which may
- * have been the only copy, was deleted without ever having been encrypted.
+ * Resolves to `{ hasRecord, waiting, lostPlaintext }`. `waiting` are the encrypted arrivals that
+ * had not been opened. The last says that a handed-over file, which may have been the only copy, was
+ * deleted without ever having been encrypted.
  */
 export async function sweepAtLaunch({ files, tempFiles, recordFile }) {
     const listed = (area) => files.list(area).catch(() => []);
@@ -38,9 +39,9 @@ export async function sweepAtLaunch({ files, tempFiles, recordFile }) {
 
     await Promise.all([
         tempFiles.sweepPlaintext(),
-        tempFiles.sweep('incoming', slots.incoming),
+        tempFiles.sweep('incoming', [...slots.incoming, ...slots.waiting]),
         tempFiles.sweep('sealed', slots.sealed),
-        record || recordFile.remove(),
+        record || tempFiles.sweep('record'),
     ]);
 
     // A file that was shared under its real name still has it.
@@ -48,5 +49,6 @@ export async function sweepAtLaunch({ files, tempFiles, recordFile }) {
         if (!isHiddenName(item.name))
             await files.rename(item, randomContainerName()).catch(() => {});
     }
-    return { hasRecord: Boolean(record), lostPlaintext };
+    const isWaiting = ({ slot }) => slots.waiting.includes(slot) && !slots.incoming.includes(slot);
+    return { hasRecord: Boolean(record), waiting: handedOver.filter(isWaiting), lostPlaintext };
 }
