@@ -137,6 +137,7 @@ test('a kill behind the mail app leaves the rest to send, and the parts can arri
     await user.tap(isIos ? 'Share part 2 of 5' : 'It went: share part 2');
     await user.until(() => expect(user.promptsOf('share').length).toBeGreaterThan(sheetsBefore));
     await user.relaunch();
+    await user.sees('Locked');
     expect(['beach', 'sunset', 'Chie'].filter(phone.appHolds)).toEqual([]);
     await user.unlock();
     await user.sees('For Ana, Chie');
