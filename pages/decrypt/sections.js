@@ -1,5 +1,6 @@
 import { isPhotoOrVideo } from '../../core/file_types.js';
 import { previewKindOf } from '../../services/files/previews.js';
+import { groupedBy } from '../../services/jobs/rows.js';
 
 /** A Map from each name to its place in the language's order, where 2 comes before 10. */
 export function rankNames(names, language) {
@@ -7,21 +8,10 @@ export function rankNames(names, language) {
     return new Map([...names].sort(compare).map((name, rank) => [name, rank]));
 }
 
-/** `rows` in groups of equal `keyOf(row)`, in the order of each group's first row. */
-function groupBy(rows, keyOf) {
-    const groups = new Map();
-    for (const row of rows) {
-        const key = keyOf(row);
-        if (!groups.has(key)) groups.set(key, []);
-        groups.get(key).push(row);
-    }
-    return groups;
-}
-
 /** Each set in the order that it was sent, and then the items that are in no set, by name. */
 function inOrder(files, ranks) {
     const inSets = files.filter(({ place }) => place);
-    const sets = [...groupBy(inSets, ({ place }) => place.set).values()];
+    const sets = [...groupedBy(inSets, ({ place }) => place.set).values()];
     const loose = files.filter(({ place }) => !place);
     return [
         ...sets.flatMap((set) => set.sort((a, b) => a.place.index - b.place.index)),
@@ -37,7 +27,7 @@ const senderKey = ({ sender }) => `${sender.senderFingerprint} ${sender.senderKn
  * Messages keep the order in which they were read. `ranks` comes from `rankNames`.
  */
 export function sectionsOf(outputs, ranks) {
-    return [...groupBy(outputs, senderKey)].map(([key, rows]) => {
+    return [...groupedBy(outputs, senderKey)].map(([key, rows]) => {
         const files = inOrder(
             rows.filter(({ isMessage }) => !isMessage),
             ranks,
