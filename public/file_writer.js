@@ -5,12 +5,16 @@
 
 /** By slot: the `handle`, the `last` call in line, and the `failure` that ended the writing. */
 const files = new Map();
+const folders = {};
+
+async function folderOf(area) {
+    const root = !folders[area] && (await navigator.storage.getDirectory());
+    return (folders[area] ??= await root.getDirectoryHandle(area, { create: true }));
+}
 
 const calls = {
     async open(file, { area, slot }) {
-        const root = await navigator.storage.getDirectory();
-        const folder = await root.getDirectoryHandle(area, { create: true });
-        const entry = await folder.getFileHandle(slot, { create: true });
+        const entry = await (await folderOf(area)).getFileHandle(slot, { create: true });
         file.handle = await entry.createSyncAccessHandle();
     },
 

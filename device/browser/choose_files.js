@@ -1,9 +1,8 @@
 import { inSlices } from '../../core/slices.js';
 import { failingAs } from '../failure';
 
-// Comparing shows no progress, so a larger file that is chosen twice is listed twice.
-const MOST_COMPARED_BYTES = 64 * 1024 * 1024;
-const COMPARED_AT_ONCE = 4 * 1024 * 1024;
+// Comparing a larger file would hold up the screen, so if it is chosen twice it is listed twice.
+const MOST_COMPARED_BYTES = 24 * 1024 * 1024;
 
 /** expo-document-picker is not used: it blocks a frame to make an address for every file. */
 function askForFiles({ type, multiple }) {
@@ -22,11 +21,7 @@ function askForFiles({ type, multiple }) {
 const factsOf = (file) => [file.name, file.size, file.lastModified].join('/');
 
 async function haveSameBytes(one, other) {
-    for (let at = 0; at <= one.size; at += COMPARED_AT_ONCE) {
-        const read = (file) => file.slice(at, at + COMPARED_AT_ONCE).arrayBuffer();
-        if (indexedDB.cmp(...(await Promise.all([one, other].map(read)))) !== 0) return false;
-    }
-    return true;
+    return indexedDB.cmp(...(await Promise.all([one.arrayBuffer(), other.arrayBuffer()]))) === 0;
 }
 
 /** Takes the item with this file's bytes out of `lookAlikes`, and gives its key. */

@@ -8,6 +8,8 @@ const FIRST_READ_BYTES = 1024 * 1024;
 const LEAST_READ_BYTES = 64 * 1024;
 // Reading past this much is quicker than starting a stream after it.
 const MOST_SKIPPED_BYTES = 256 * 1024;
+// A file this small is read in a moment, so it is checked for edits only at its start.
+const CHECKED_ONCE_BYTES = 4 * 1024 * 1024;
 
 /** A browser refuses to start on a file that is no longer as it was when picked. */
 async function bytesOf(blob) {
@@ -42,12 +44,13 @@ export async function sourceOf(file) {
     }
 
     async function readOn(start, end) {
-        stream ??= file.slice(start).stream().getReader({ mode: 'byob' });
+        stream ??= (start ? file.slice(start) : file).stream().getReader({ mode: 'byob' });
         const bytes = await take(stream, end - start, last.bytes.buffer);
         const isShort = bytes.length < end - start;
         if (isShort) close();
         // A stream neither says why it failed nor notices an edit, but a new read does.
-        if (isShort || end === file.size) await bytesOf(file.slice(0, 1));
+        const endsLongFile = end === file.size && end > CHECKED_ONCE_BYTES;
+        if (isShort || endsLongFile) await bytesOf(file.slice(0, 1));
         if (isShort) throw new CodedError('source_unreadable');
         return { start, bytes };
     }

@@ -1,7 +1,9 @@
-/** A folder in the origin's private file system. */
+const folders = {};
+
+/** A folder in the origin's private file system. Finding one takes two round trips. */
 export async function folder(name) {
-    const root = await navigator.storage.getDirectory();
-    return root.getDirectoryHandle(name, { create: true });
+    const root = !folders[name] && (await navigator.storage.getDirectory());
+    return (folders[name] ??= await root.getDirectoryHandle(name, { create: true }));
 }
 
 export function unlessMissing(error) {

@@ -287,7 +287,7 @@ test('reads that go forward share one stream, and reads in any order give the ri
         }
         return { wrong, forward };
     }, 5_000_000);
-    assert.deepEqual(outcome, { wrong: [], forward: 1 });
+    assert.deepEqual(outcome, { wrong: [], forward: 0 });
 });
 
 test('a read that waits for the browser outlives a garbage collection', async () => {
