@@ -53,7 +53,7 @@ export function createBackups({ core, vault, session, passwords, outcomes, expor
         if (unrecorded === sent) unrecorded = null;
     }
 
-    /** Moves the delivery on by one of the rules in delivery.js. */
+    /** Updates the delivery by one of the rules in delivery.js. */
     function advance(rule, news) {
         const { id, delivery } = store.getState();
         if (id) store.setState({ delivery: rule(delivery, news) });

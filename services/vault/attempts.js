@@ -48,7 +48,7 @@ export function createAttempts({ vault }) {
             });
         },
 
-        /** Undoes `count` for an attempt that was never checked. Any delay before it had run out. */
+        /** Undoes `count` for a password that was never checked. `count` passed, so no delay was due. */
         takeBack: () =>
             vault.amend(({ failedAttempts }) => ({
                 failedAttempts: Math.max(0, failedAttempts - 1),

@@ -16,7 +16,7 @@ export function createBiometrics({
         prompt: translate(vault.document().config.language, 'lock.biometricPrompt'),
     });
 
-    // An entry that cannot be deleted now is refused while the toggle is off, and goes at launch.
+    // If the key cannot be deleted now, it is refused while the toggle is off, and deleted at launch.
     const forgetKey = () => keystore.delete().catch(() => {});
 
     async function storeKey() {
@@ -72,14 +72,14 @@ export function createBiometrics({
             await attempts.forgive();
         },
 
-        /** Takes the old key out before `change`, and puts the one then in force back after it. */
+        /** Deletes the keystore's key before `change`, and stores the vault's current key after it. */
         async aroundKeyChange(change) {
             const wasEnabled = isEnabled();
             if (wasEnabled) await keystore.delete();
             try {
                 await change();
             } finally {
-                // With no entry, the next unlock turns the toggle off if this cannot.
+                // If turning the toggle off fails too, the next unlock finds no key and turns it off.
                 if (wasEnabled) await storeKey().catch(() => disable().catch(() => {}));
             }
             return { biometricsOff: wasEnabled && !isEnabled() };

@@ -16,7 +16,7 @@ export function createOutcomes({ session, lifecycle }) {
         afterLock: () => add(unseen.splice(0)),
         afterErase: () => store.setState({ waiting: [] }),
 
-        /** A return with no lock finds the task's own screen, which shows how it ended. */
+        /** If the user returns and the app has not locked, the task's own screen shows how it ended. */
         afterAppState(state) {
             if (state === 'active') unseen = [];
         },

@@ -64,10 +64,10 @@ export function createSession({ core }) {
             unlockSequence(() => store.setState({ unlocked: true }));
         },
 
-        /** Keeps up with a write, and with a new key if there is one, unless a lock came first. */
+        /** Takes the contents after a write, and the new key if there is one. Does nothing if locked. */
         follow: (nowOpened, newKey) => vaultKey && hold(nowOpened, newKey),
 
-        /** Also voids any unlock that is under way. */
+        /** Locks, and cancels any unlock that is under way. */
         lock({ byHand = false } = {}) {
             locks += 1;
             if (!vaultKey) return;
@@ -78,7 +78,7 @@ export function createSession({ core }) {
             lockSequence(() => store.setState({ unlocked: false, lockedByHand: byHand }));
         },
 
-        /** Each takes its one sequence from sequences.js. */
+        /** sequences.js sets what the other services do on a lock and on an unlock. */
         onLock: (sequence) => (lockSequence = sequence),
         onUnlock: (sequence) => (unlockSequence = sequence),
 

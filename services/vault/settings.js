@@ -9,7 +9,7 @@ export const DEFAULT_SETTINGS = {
     language: null,
 };
 
-/** What holds while the user's own choices cannot be read: the safest of each. */
+/** The safest settings, which apply while the user's own cannot be read. */
 export const STRICT_SETTINGS = { ...DEFAULT_SETTINGS, autoLockSeconds: 0 };
 
 export const AutoLockSeconds = v.picklist(AUTO_LOCK_CHOICES);

@@ -104,7 +104,7 @@ export const withConfig = (stored, changes) => ({
     config: { ...stored.config, ...changes },
 });
 
-/** `stored`, if there is one, under a new salt. The old one is kept for its damaged records. */
+/** The config and former salts of `stored`, which may be null, once it has a new salt. */
 export const withSalt = (stored, salt) => ({
     config: {
         failedAttempts: 0,

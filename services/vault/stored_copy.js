@@ -57,7 +57,7 @@ export function createStoredCopy({ storage, vaultFlag }) {
             if (isFirst) await raiseFlag();
         },
 
-        /** The flag goes first, so that a kill in between leaves the vault whole. */
+        /** The flag is removed before the vault, so that a kill in between leaves the vault whole. */
         async erase(language) {
             try {
                 await vaultFlag.remove();

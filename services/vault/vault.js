@@ -204,7 +204,7 @@ export function createVault({ core, storage, vaultFlag, session }) {
                 show({ status: 'empty', error: null });
             }),
 
-        /** Takes the one sequence, from sequences.js, that follows an erase. */
+        /** sequences.js sets what the other services do after an erase. */
         onErase: (sequence) => (eraseSequence = sequence),
 
         /** Shows or hides the contents, as the session now holds them. */
