@@ -59,6 +59,7 @@ export async function recovery(trip) {
     await user.pick(common.chooseFile, [fixture('container.dfx')]);
     await look('restore_wrong_file');
     await user.pick(common.chooseFile, backup);
+    await user.type(w.backup.password, 'not this one');
     await user.tap(w.identities.restoreSubmit);
     await user.sees(w.errors.wrong_password);
     await look('restore_wrong_password');
