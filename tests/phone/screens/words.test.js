@@ -64,3 +64,13 @@ test("an error's own text is never shown", () => {
         });
     }
 });
+
+test('advice names the causes that fit', () => {
+    const advice = (code) => english.error({ code }).advice;
+    expect(advice('not_for_you')).toMatch(/for another identity, or changed on the way/);
+    expect(advice('not_encrypted')).toMatch(/sign-in page .* encoded it/);
+    expect(advice('not_encrypted')).not.toMatch(/DFMSG1/);
+    expect(advice('no_message')).toMatch(/starts with DFMSG1:/);
+    expect(advice('other_than_backup')).toMatch(/\.dfbak.* archive/);
+    expect(advice('too_large_to_scan')).toMatch(/smaller/);
+});
