@@ -1,20 +1,12 @@
 import { fingerprintGroups } from '../vault/records.js';
-import { readingsOf } from './search.js';
+import { readingsOfRecord } from './search.js';
 
 const SHORT_GROUPS = 2;
-
-// Kept for as long as each record, because several components ask about the same contacts.
-const knownReadings = new WeakMap();
-
-function readingsFor(person) {
-    if (!knownReadings.has(person)) knownReadings.set(person, readingsOf(person.name));
-    return knownReadings.get(person);
-}
 
 function groupedByReading(people) {
     const groups = new Map();
     for (const person of people) {
-        for (const reading of readingsFor(person)) {
+        for (const reading of readingsOfRecord(person)) {
             if (!groups.has(reading)) groups.set(reading, new Set());
             groups.get(reading).add(person);
         }
@@ -28,7 +20,7 @@ export function createNamesakes({ identities, contacts }) {
 
     function namesakesOf(person) {
         byReading ??= groupedByReading([...identities, ...contacts]);
-        return readingsFor(person)
+        return readingsOfRecord(person)
             .flatMap((reading) => [...(byReading.get(reading) ?? [])])
             .filter(({ fingerprint }) => fingerprint !== person.fingerprint);
     }

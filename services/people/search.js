@@ -24,7 +24,7 @@ function prototypeOf(character) {
 const skeleton = (text) => Array.from(text.normalize('NFKD'), prototypeOf).join('');
 
 /** The two ways that a name can be read. Case matters to looks: I is a capital i, but looks like l. */
-export function readingsOf(name) {
+function readingsOf(name) {
     const letters = name.replace(BLANKS, '');
     return [fold(letters), fold(skeleton(letters))].map((text) => fold(skeleton(text)));
 }
@@ -32,7 +32,7 @@ export function readingsOf(name) {
 // Records never change, and a restore compares hundreds of them with hundreds of others.
 const readingsByRecord = new WeakMap();
 
-function readingsOfRecord(record) {
+export function readingsOfRecord(record) {
     if (!readingsByRecord.has(record)) readingsByRecord.set(record, readingsOf(record.name));
     return readingsByRecord.get(record);
 }
