@@ -12,9 +12,14 @@ const KINDS = {
     link: { box: '', tone: 'accent' },
 };
 
+const longestWordOf = (text) => Math.max(...text.split(' ').map((word) => word.length));
+
 /** About how many letters wide `text` must be to fit two lines with no word broken. */
-const breadthOf = (text) =>
-    Math.max(6, text.length / 2.2, ...text.split(' ').map((word) => word.length));
+const breadthOf = (text) => Math.max(6, text.length / 2.2, longestWordOf(text));
+
+/** Short words wrap before they reach the edge. A long one needs a narrow phone's whole button. */
+const paddingFor = (text) =>
+    longestWordOf(text) < breadthOf(text) ? 'px-1.5' : 'min-[390px]:px-1';
 
 /**
  * A `compact` button has its icon over small words and as much of its row as they need, so that
@@ -34,7 +39,7 @@ export default function Button(props) {
     } = props;
     const { box, tone } = KINDS[kind];
     const full = `flex-row gap-2 py-2 ${kind === 'link' ? 'px-2' : 'px-4'} ${grow ? 'grow' : ''}`;
-    const layout = compact ? 'basis-0 gap-0.5 py-1 min-[390px]:px-1' : full;
+    const layout = compact ? `basis-0 gap-0.5 py-1 ${paddingFor(label)}` : full;
     return (
         <Touchable
             accessibilityRole="button"

@@ -7,8 +7,8 @@ import Label from '../layout/label';
 import Row from './row';
 import Touchable from './touchable';
 
-/** A row that opens a dialog to pick one of `options`, each `{ value, label }`. */
-export default function ChoiceRow({ label, options, value, compact, onChange }) {
+/** A row that opens a dialog to pick one of `options`, each `{ value, label }`. It shows the chosen label, or `summary`. */
+export default function ChoiceRow({ label, options, value, summary, compact, onChange }) {
     const { t } = useWords();
     const [open, setOpen] = useState(false);
 
@@ -22,7 +22,7 @@ export default function ChoiceRow({ label, options, value, compact, onChange }) 
             <Row
                 compact={compact}
                 label={label}
-                value={options.find((option) => option.value === value)?.label}
+                value={summary || options.find((option) => option.value === value)?.label}
                 onPress={() => setOpen(true)}
             />
             {open && (

@@ -11,7 +11,7 @@ import Thumbnail from '../../components/pictures/thumbnail';
 import TickRing from '../../components/pictures/tick_ring';
 import { previewKindOf } from '../../services/files/previews.js';
 import { hasGone } from '../../services/jobs/job_facts.js';
-import Marks from '../job/marks';
+import WhereItWent from '../job/where_it_went';
 import { DecryptAgainButton, ShowButton, TickButton } from './output_buttons';
 import Preview from './preview';
 
@@ -25,7 +25,7 @@ function Facts({ output }) {
             <Label kind="small" tone="hint">
                 {size(output.size)}
             </Label>
-            <Marks output={output} />
+            <WhereItWent output={output} />
         </View>
     );
 }

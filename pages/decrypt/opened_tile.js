@@ -8,7 +8,7 @@ import Thumbnail from '../../components/pictures/thumbnail';
 import { BADGE, TileTick } from '../../components/pictures/tile';
 import { kindOf } from '../../core/file_types.js';
 import { hasPicture } from '../../services/files/previews.js';
-import { whereItWent } from '../job/marks';
+import { whereItWent } from '../job/where_it_went';
 import { DecryptAgainButton, ShowButton, TickButton } from './output_buttons';
 
 const TILE_TEXT = { kind: 'caption', maxFontSizeMultiplier: 1.3 };

@@ -5,7 +5,7 @@ import ErrorText from '../../components/layout/error_text';
 import TickRing from '../../components/pictures/tick_ring';
 import Viewer from '../../components/pictures/viewer';
 import { visibleName } from '../../services/names.js';
-import Marks from '../job/marks';
+import WhereItWent from '../job/where_it_went';
 import { TickButton } from './output_buttons';
 
 /** The viewer on `pictures[index]`, a decrypted output, with a tick and Share for that one. */
@@ -45,7 +45,7 @@ export default function OpenedViewer({ pictures, index, canTick, onShow }) {
             actions={actions}
             notice={
                 <>
-                    <Marks output={output} />
+                    <WhereItWent output={output} />
                     <ErrorText error={action.error} />
                 </>
             }

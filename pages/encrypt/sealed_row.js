@@ -4,7 +4,7 @@ import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import FileName from '../../components/layout/file_name';
 import Label from '../../components/layout/label';
 import Note from '../../components/layout/note';
-import Marks from '../job/marks';
+import WhereItWent from '../job/where_it_went';
 
 const Detail = ({ children }) => (
     <Label kind="small" tone="hint">
@@ -51,7 +51,7 @@ export default function SealedRow({ output, action, alone }) {
                             {t('restart.lost')}
                         </Note>
                     ) : (
-                        <Marks output={output} otherwise={t('result.notSent')} />
+                        <WhereItWent output={output} otherwise={t('result.notSent')} />
                     )}
                 </View>
                 {!alone && status === 'ready' && (

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import ChoiceRow from '../../components/controls/choice_row';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
+import useShortWindow from '../../components/hooks/use_short_window';
 import ErrorText from '../../components/layout/error_text';
 import Label from '../../components/layout/label';
 import { estimateFileCount } from '../../services/jobs/run/packing.js';
@@ -25,6 +26,9 @@ export default function SendAs({ inputs }) {
             ),
         [inputs, sendAs, recipientCount],
     );
+    const comesTo = (count > 1 || sendAs !== 'one') && t('sendAs.comesTo', { count });
+    // A small phone has no line to spare, and would cut the choice's own words short anyway.
+    const isShort = useShortWindow();
 
     return (
         <>
@@ -33,11 +37,12 @@ export default function SendAs({ inputs }) {
                 label={t('sendAs.title')}
                 options={CHOICES.map((value) => ({ value, label: t(`sendAs.${value}`) }))}
                 value={sendAs}
+                summary={isShort && comesTo}
                 onChange={(chosen) => action.run(() => vault.prefer({ sendAs: chosen }))}
             />
-            {(count > 1 || sendAs !== 'one') && (
+            {!isShort && comesTo && (
                 <Label kind="small" tone="accent" className="pb-1">
-                    {t('sendAs.comesTo', { count })}
+                    {comesTo}
                 </Label>
             )}
             <ErrorText error={action.error} />

@@ -5,8 +5,8 @@ import {
     MAX_BACKUP_BYTES,
     identifyBytes,
     identifyText,
-    readRange,
 } from '../../core/index.js';
+import { startOf } from './item.js';
 
 const HEAD_BYTES = 1024;
 
@@ -21,20 +21,6 @@ const MISFITS = {
     card: { media: 'no_code', binary: 'other_than_card', text: 'invalid_card' },
     backup: { media: 'invalid_backup', binary: 'other_than_backup', text: 'invalid_backup' },
 };
-
-/** Runs `task` on an item's source, and then closes that, which deletes any copy made to read it. */
-export async function withSource(files, item, task, signal) {
-    if (item.problem) throw new CodedError(item.problem);
-    const source = await files.open(item, signal);
-    try {
-        return await task(source);
-    } finally {
-        await source.close();
-    }
-}
-
-/** A source's first `length` bytes, or all of them if it has fewer. */
-export const startOf = (source, length) => readRange(source, 0, Math.min(length, source.size));
 
 const decode = (bytes) => new TextDecoder().decode(bytes);
 

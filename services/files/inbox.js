@@ -1,13 +1,15 @@
 import { createStore } from 'zustand/vanilla';
 import { MAX_ARMOR_LENGTH, identifyText } from '../../core/index.js';
 import { createTurns } from '../in_turn.js';
-import { identify, withSource } from './file_reading.js';
+import { identify } from './file_reading.js';
+import { withSource } from './item.js';
 
 /**
  * The arrivals that are `waiting`, oldest first. Each has an `id` and is one of
  * - `{ type: 'encrypt' | 'decrypt', items }`: ordinary files, or encrypted ones;
  * - `{ type: 'unreadable', items }`: files that could not be told to be either, each with an `error`;
- * - `{ type: 'text' | 'card' | 'message', text }`;
+ * - `{ type: 'text' | 'card' | 'message', text }`. One that messages/reading.js put here says why:
+ *   `closedByLock`, or `isAskedFor` by a tap;
  * - `{ type: 'backup', name, bytes }`.
  *
  * `receiving` is true while another app's files are being copied in. jobs/intake.js decides when

@@ -1,5 +1,6 @@
 import { CodedError } from '../../core/index.js';
-import { identify, misfit, withSource } from './file_reading.js';
+import { identify, misfit } from './file_reading.js';
+import { withSource } from './item.js';
 import { measureSource } from './picture_size.js';
 
 // A scan decodes the whole picture, at four bytes a pixel. This is over a phone's usual photo.

@@ -1,6 +1,6 @@
 import { imageDimensionsFromData } from 'image-dimensions';
 import { CodedError } from '../../core/index.js';
-import { startOf } from './file_reading.js';
+import { startOf } from './item.js';
 
 // Just over a phone's largest photo, 16,384 x 12,288. JPEG and HEIC can be decoded at a smaller size.
 const CAMERA_PIXELS = 210e6;

@@ -1,7 +1,7 @@
 import { typeOf } from '../../core/file_types.js';
 import { CodedError, MAX_TEXT_BYTES } from '../../core/index.js';
 import { createTurns } from '../in_turn.js';
-import { startOf, withSource } from './file_reading.js';
+import { startOf, withSource } from './item.js';
 import { measurePicture, measureSource } from './picture_size.js';
 
 const TEXT_EXCERPT_BYTES = 4096;

@@ -14,14 +14,18 @@ writeFileSync(small, MARKER.padEnd(200_000));
 // Long enough to act while it is being encrypted, on any machine.
 const large = onDisk(folder, 'large.mov', 2 ** 32);
 
+/** Unsent files also have a record, which goes with the last of them. */
 const filesKept = (count) =>
-    eventually(async () => assert.equal((await ana.storedFiles()).length, count));
+    eventually(async () => {
+        const stored = await ana.storedFiles();
+        assert.equal(stored.filter((path) => !count || !path.startsWith('record/')).length, count);
+    });
 const nothingLeaks = () => eventually(async () => assert.equal(await ana.stores(MARKER), false));
 
 const oneOfTwoDone = () => ana.page.getByText(/^1 of 2 done · /).waitFor();
 
 async function discard() {
-    await ana.tap('Back');
+    await ana.tap('Done');
     await ana.tap('Discard');
     await filesKept(0);
 }
@@ -84,7 +88,7 @@ test('41 files with awkward names go out at once, and come back at once', async 
     );
 
     await ana.decrypt(containers);
-    await ana.find('checkbox', /41 of 41 selected/).waitFor();
+    await ana.find('checkbox', /0 of 41 selected/).waitFor();
     const [saved] = await Promise.all([
         ana.save('Save to Files', files.length),
         ana.page.getByText(/^Saving \d+ of 41$/).waitFor(),
@@ -131,7 +135,7 @@ test('after a lock the user sees what is done and what is left', async () => {
     await ana.reaches('Locked');
     await filesKept(1);
     await ana.unlock();
-    await ana.sees('small.txt.dfx');
+    await ana.page.getByText(/^Part 1 · /).waitFor();
     await ana.sees('Not done yet');
 });
 
@@ -158,7 +162,8 @@ test('a file that cannot be read fails alone, and Retry finishes it', async () =
     renameSync(`${moved}.away`, moved);
     await ana.tap('Retry');
     await ana.page.getByText(/^2 items · /).waitFor();
-    assert.equal((await ana.save('Save moved.txt.dfx to Files'))[0].name, 'moved.txt.dfx');
+    const [{ name }] = await ana.save('Save Part 2 of 2 to Files');
+    assert.equal(name, 'moved.txt +1-02of02.dfx');
     assert.equal(readFileSync(moved, 'utf8'), MARKER);
     await discard();
 });
@@ -190,7 +195,7 @@ test('an edited file is named as such, and can be picked again', async () => {
     await ana.tap('Encrypt');
     await ana.sees('The file was edited or replaced after it was picked.');
     await ana.pick('Pick again', [draft]);
-    await ana.sees('draft.txt.dfx');
+    await ana.page.getByText(/^Part 2 of 2 · /).waitFor();
     await ana.page.getByText(/^2 items · /).waitFor();
     await discard();
 });
@@ -200,28 +205,28 @@ test('the switch shares under the real name, and is remembered', async () => {
     await ana.encryptFor('Ana');
     await ana.find('switch', 'Share under the real name').click();
     await ana.page.getByRole('switch', { checked: true }).waitFor();
+    await eventually(async () => assert.equal((await ana.storedFiles()).length, 2));
     await ana.restart();
-    await ana.selectFiles([small]);
-    await ana.encryptFor('Ana');
     assert.equal((await ana.save('Share'))[0].name, 'small.txt.dfx');
+    await ana.tap('Done');
+    await eventually(async () => assert.equal((await ana.storedFiles()).length, 1));
     await ana.restart();
 });
 
 test('a picture opens full screen, and decrypting one again keeps the place', async () => {
-    const names = Array.from({ length: 20 }, (_, index) => `${index}.jpg`);
+    const names = Array.from({ length: 30 }, (_, index) => `${index}.jpg`);
     await ana.decrypt(await ana.send(names.map(picture), 'Ana'));
-    await ana.tick('Select all');
-    await ana.tap('Show 9.jpg');
-    await ana.find('img', '9.jpg').waitFor();
+    await ana.tap('Show 29.jpg');
+    await ana.find('img', '29.jpg').waitFor();
     await ana.tap('Close');
-    await ana.tick('9.jpg');
+    await ana.tick('29.jpg');
     await ana.save('Save to Photos');
-    const again = ana.find('button', 'Decrypt again, 9.jpg');
+    const again = ana.find('button', 'Decrypt again, 29.jpg');
     await again.scrollIntoViewIfNeeded();
     const place = () => ana.page.getByTestId('outcome').evaluate((list) => list.scrollTop);
     const before = await place();
     await again.click();
-    await ana.find('checkbox', /^9\.jpg/).waitFor();
+    await ana.find('checkbox', /^29\.jpg/).waitFor();
     await ana.sees('In Photos');
     assert.deepEqual([before > 0, await place()], [true, before]);
     await ana.tap('Discard');
@@ -245,7 +250,7 @@ test('too little space is named first, and on a real quota each save makes room 
     await ana.tap('Do what fits');
     for (const [done, name] of [
         [2, 'a +1.dfx'],
-        [4, 'c +1.dfx'],
+        [4, 'a +4-02.dfx'],
     ]) {
         await ana.page.getByText(`${done} of 5 done`).waitFor();
         await ana.sees('The device is out of space. Free some and try again.');
@@ -253,5 +258,5 @@ test('too little space is named first, and on a real quota each save makes room 
         await ana.tap('Retry');
     }
     await ana.page.getByText(/^5 items · /).waitFor();
-    assert.equal((await ana.save('Save to Files'))[0].name, 'e.dfx');
+    assert.equal((await ana.save('Save to Files'))[0].name, 'a +4-03of03.dfx');
 });

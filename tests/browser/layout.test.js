@@ -5,7 +5,7 @@ import { createCore } from '../../core/index.js';
 import grounds from '../../theme/person_colors.js';
 import { browsersForTests } from './browser.js';
 import { picture } from './samples.js';
-import { eventually } from './user.js';
+import { eventually, file } from './user.js';
 
 const browsers = await browsersForTests();
 const ana = await browsers.newUser({ viewport: { width: 320, height: 568 } });
@@ -64,15 +64,45 @@ test('a person’s initial stands on the colour of their fingerprint', async () 
     }
 });
 
-test('Decrypted’s four buttons take under a fifth of the screen', async () => {
-    await ana.decrypt(await ana.send(['1.jpg', '2.jpg', '3.jpg'].map(picture), 'Ana'));
-    for (const name of ['Save to Files', 'Save to Photos', 'Share', 'Discard']) {
-        const { y } = await ana.find('button', name).boundingBox();
-        assert.ok(568 - y < 568 / 5, name);
+const EXITS = ['Save to Files', 'Save to Photos', 'Share', 'Discard'];
+const exitNamed = (name) => ana.find('button', new RegExp(`^${name}( \\(|$)`));
+
+/** Runs in the page: the least space between a button's words and its sides. */
+function marginOf(button) {
+    const range = new Range();
+    range.selectNodeContents(button.lastElementChild);
+    const [words, box] = [range.getBoundingClientRect(), button.getBoundingClientRect()];
+    return Math.min(words.left - box.left, box.right - words.right);
+}
+
+test('Decrypted’s four buttons take under a fifth of the screen, and their words keep off the edges', async () => {
+    for (const names of [['1.jpg'], ['1.jpg', '2.jpg', '3.jpg']]) {
+        await ana.decrypt(await ana.send(names.map(picture), 'Ana'));
+        for (const width of [390, 320]) {
+            await page.setViewportSize({ width, height: 568 });
+            for (const name of EXITS) {
+                await eventually(async () => {
+                    const { y } = await exitNamed(name).boundingBox();
+                    assert.ok(568 - y < 568 / 5, name);
+                    assert.ok(
+                        (await exitNamed(name).evaluate(marginOf)) >= 6,
+                        `${name} at ${width}`,
+                    );
+                }, 20);
+            }
+        }
+        await ana.tap('Discard');
     }
 });
 
-test('results stand in one column on a phone, and in two on a tablet', async () => {
+test('files stand in one column on a phone, and in two on a tablet', async () => {
+    await ana.decrypt(
+        await ana.send(
+            [...'abc'].map((name) => file(`${name}.pdf`, name)),
+            'Ana',
+        ),
+    );
+    await page.getByTestId('opened').first().waitFor();
     const columns = async () =>
         new Set((await boxesOf(page.getByTestId('opened'))).map(({ left }) => left)).size;
     assert.equal(await columns(), 1);

@@ -1,4 +1,5 @@
-import { identify, withSource } from '../../files/file_reading.js';
+import { identify } from '../../files/file_reading.js';
+import { withSource } from '../../files/item.js';
 import { randomContainerName } from '../../files/file_names.js';
 import { isHiddenName } from '../sets/written.js';
 

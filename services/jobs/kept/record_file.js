@@ -2,7 +2,7 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 import * as v from 'valibot';
 import { BINARY_TYPE } from '../../../core/file_types.js';
 import { decodeCbor, encodeCbor, fromBase64Url } from '../../../core/index.js';
-import { startOf, withSource } from '../../files/file_reading.js';
+import { startOf, withSource } from '../../files/item.js';
 
 const VERSION = 1;
 const KEY_LABEL = 'DFX job record';

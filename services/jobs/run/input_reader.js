@@ -1,7 +1,8 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { MAX_ARMOR_LENGTH } from '../../../core/index.js';
-import { identify, misfit, withSource } from '../../files/file_reading.js';
+import { identify, misfit } from '../../files/file_reading.js';
+import { withSource } from '../../files/item.js';
 import { messageFile } from '../../messages/messages.js';
 
 const HEAD_BYTES = 64;

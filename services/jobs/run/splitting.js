@@ -1,5 +1,5 @@
 import { CodedError, MAX_FILE_BYTES, itemLength } from '../../../core/index.js';
-import { withSource } from '../../files/file_reading.js';
+import { withSource } from '../../files/item.js';
 import { piecesOf } from './packing.js';
 import { measureRoom } from './room.js';
 

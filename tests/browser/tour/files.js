@@ -67,8 +67,12 @@ export async function encrypting(trip) {
     await look('progress');
     await user.tap(common.cancel);
     await look('result_cancelled');
-    await back();
+    await user.tap(common.done);
     await look('leave');
+    await user.tap(common.cancel);
+    await back();
+    await user.reaches(w.recipients.title);
+    await back();
     await user.tap(common.discard);
 
     await user.pick(w.encrypt.files, [picture(LONG_FILE)]);
@@ -87,7 +91,19 @@ export async function encrypting(trip) {
     const [several] = await user.save(common.share);
     await look('result_shared');
     await user.tap(common.done);
-    trip.containers = { one, several };
+
+    await user.pick(w.encrypt.files, [picture(LONG_FILE), onDisk(trip.folder, 'clip.mov', 20e6)]);
+    await user.choose(w.sendAs.title, w.sendAs.mail);
+    await user.tap(w.recipients.sameAsLast);
+    await user.tap(w.recipients.encrypt);
+    const sharePart = (number) =>
+        w.parts.shareOf.replace('%{number}', number).replace('%{total}', 3);
+    await user.find('button', sharePart(1)).waitFor();
+    await look('result_parts');
+    const parts = [];
+    for (const number of [1, 2, 3]) parts.push(...(await user.save(sharePart(number))));
+    await user.tap(common.done);
+    trip.containers = { one, several, parts };
 }
 
 export async function decrypting({ user, w, common, look, containers }) {
@@ -105,7 +121,15 @@ export async function decrypting({ user, w, common, look, containers }) {
     await user.reaches(w.result.decrypted);
     await user.tick('IMG_2.jpg');
     await look('decrypted_many');
-    await user.save(common.saveToFiles, 2);
+    await user.save(common.saveToFiles);
     await look('decrypted_saved');
+    await user.tap(common.discard);
+
+    await user.pick(w.decrypt.files, containers.parts.toSpliced(1, 1));
+    await user.sees(w.parts.itemWaiting);
+    await look('parts_missing');
+    await user.tap(common.discard);
+    await user.sees(w.leave.parts);
+    await look('leave_parts');
     await user.tap(common.discard);
 }

@@ -16,7 +16,7 @@ export function whereItWent({ deliveries }, t) {
 }
 
 /** Says where an output has gone, or `otherwise`. */
-export default function Marks({ output, otherwise }) {
+export default function WhereItWent({ output, otherwise }) {
     const { text, ...look } = whereItWent(output, useWords().t) ?? {
         icon: 'circle-outline',
         text: otherwise,
