@@ -139,15 +139,13 @@ test('after a lock the user sees what is done and what is left', async () => {
     await ana.sees('Not done yet');
 });
 
-test('output can be shared twice, and then stays until the next launch', async () => {
+test('output can be shared twice, and goes on leaving, since its downloads have ended', async () => {
     const [[first], [second]] = [await ana.save('Share'), await ana.save('Share')];
     assert.ok(first.buffer.equals(second.buffer));
     await ana.tap('Done');
     await ana.sees('Not everything is encrypted');
     await ana.tap('Discard');
     await ana.tab('Encrypt');
-    await filesKept(1);
-    await ana.restart();
     await filesKept(0);
 });
 
@@ -209,8 +207,7 @@ test('the switch shares under the real name, and is remembered', async () => {
     await ana.restart();
     assert.equal((await ana.save('Share'))[0].name, 'small.txt.dfx');
     await ana.tap('Done');
-    await eventually(async () => assert.equal((await ana.storedFiles()).length, 1));
-    await ana.restart();
+    await filesKept(0);
 });
 
 test('a picture opens full screen, and decrypting one again keeps the place', async () => {
@@ -227,7 +224,7 @@ test('a picture opens full screen, and decrypting one again keeps the place', as
     const before = await place();
     await again.click();
     await ana.find('checkbox', /^29\.jpg/).waitFor();
-    await ana.sees('In Photos');
+    await ana.find('img', 'In Photos').waitFor();
     assert.deepEqual([before > 0, await place()], [true, before]);
     await ana.tap('Discard');
     await filesKept(0);

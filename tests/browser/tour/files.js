@@ -1,4 +1,5 @@
 import { cardFor, onDisk, picture, vector } from '../samples.js';
+import { file } from '../user.js';
 import { LONG_NAME, LONG_WORD } from './people.js';
 
 const LONG_FILE = 'Scan of the signed contract, with both appendices (final).jpg';
@@ -51,7 +52,7 @@ export async function selecting({ user, w, common, look, folder }) {
     await user.tap(w.sendAs.title);
     await look('send_as');
     await user.press(user.find('radio', w.sendAs.signal));
-    await user.sees(w.sendAs.signal);
+    await user.find('radio', w.sendAs.signal).waitFor({ state: 'detached' });
     // A tablet has the list in view already.
     if (await user.find('button', naming(w.selection.remove, 'film.mov')).count()) return;
     await user.tap(w.selection.title);
@@ -92,7 +93,7 @@ export async function encrypting(trip) {
     await look('result_shared');
     await user.tap(common.done);
 
-    await user.pick(w.encrypt.files, [picture(LONG_FILE), onDisk(trip.folder, 'clip.mov', 20e6)]);
+    await user.pick(w.encrypt.files, [picture(LONG_FILE), file('clip.mov', Buffer.alloc(20e6))]);
     await user.choose(w.sendAs.title, w.sendAs.mail);
     await user.tap(w.recipients.sameAsLast);
     await user.tap(w.recipients.encrypt);
