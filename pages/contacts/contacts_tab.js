@@ -57,19 +57,20 @@ export default function ContactsTab({ navigation }) {
     const contacts = useVault('contacts');
     const open = ({ id }) => navigation.navigate('ContactDetail', { id });
 
+    if (!contacts.length) {
+        return (
+            <Scroller contentContainerStyle={LIST_UNDER_BUTTON}>
+                <DamagedContacts />
+                <EmptyState icon={ICON} message={t('contacts.empty')}>
+                    <ImportCardButton kind="main" />
+                    <SendMyCard />
+                </EmptyState>
+            </Scroller>
+        );
+    }
     return (
         <>
-            {contacts.length ? (
-                <ContactList contacts={contacts} onOpen={open} />
-            ) : (
-                <Scroller contentContainerStyle={LIST_UNDER_BUTTON}>
-                    <DamagedContacts />
-                    <EmptyState icon={ICON} message={t('contacts.empty')}>
-                        <ImportCardButton kind="main" />
-                        <SendMyCard />
-                    </EmptyState>
-                </Scroller>
-            )}
+            <ContactList contacts={contacts} onOpen={open} />
             <AddButton
                 label={t('contacts.import')}
                 onPress={() => navigation.navigate('ImportCard')}
