@@ -14,8 +14,9 @@ async function folderOf(area) {
 
 const calls = {
     async open(file, { area, slot }) {
-        const entry = await (await folderOf(area)).getFileHandle(slot, { create: true });
-        file.handle = await entry.createSyncAccessHandle();
+        // Chromium never answers if the entry is collected meanwhile, so `file` holds on to it.
+        file.entry = await (await folderOf(area)).getFileHandle(slot, { create: true });
+        file.handle = await file.entry.createSyncAccessHandle();
     },
 
     async write({ handle, failure }, { bytes, cipher, secret }) {

@@ -290,19 +290,38 @@ test('reads that go forward share one stream, and reads in any order give the ri
     assert.deepEqual(outcome, { wrong: [], forward: 0 });
 });
 
-test('a read that waits for the browser outlives a garbage collection', async () => {
-    const { page: tab } = await withAdapters(
-        await browsers.newUser({ args: ['--js-flags=--expose-gc'] }),
-    );
-    await tab.evaluate(async () => {
-        const file = new File([new Uint8Array(3_000_000)], 'a.dfx');
-        globalThis.opened = 0;
-        for (let turn = 0; turn < 10; turn += 1) {
-            files.open({ file }).then(() => (globalThis.opened += 1));
-            await globalThis.gc({ type: 'major', execution: 'async' });
+test('writes, reads and saves that wait for the browser outlive garbage collections', async () => {
+    const collecting = await browsers.newUser({ args: ['--js-flags=--expose-gc'] });
+    const { page: tab } = await withAdapters(collecting);
+    await streamerIsUp(tab);
+    await eventually(() => assert.equal(tab.workers().length, 1));
+    for (const thread of [tab, ...tab.workers(), ...tab.context().serviceWorkers()]) {
+        await thread.evaluate(() => {
+            const collect = () => globalThis.gc({ type: 'major', execution: 'async' });
+            setInterval(collect, 10);
+            const { prototype } = FileSystemFileHandle;
+            const { createSyncAccessHandle } = prototype;
+            prototype.createSyncAccessHandle = function collectingMeanwhile() {
+                collect();
+                return createSyncAccessHandle.call(this);
+            };
+        });
+    }
+    await tab.evaluate(() => {
+        const bytes = new Uint8Array(3_000_000);
+        globalThis.finished = 0;
+        async function roundTrip(area) {
+            const item = await write(area, bytes);
+            await readRange(await files.open(item), 0, item.size);
+            await share.saveToFiles([item], () => (globalThis.finished += 1));
         }
+        for (let turn = 0; turn < 10; turn += 1) roundTrip(turn % 2 ? 'plain' : 'sealed');
     });
-    await eventually(async () => assert.equal(await tab.evaluate(() => globalThis.opened), 10));
+    await eventually(
+        async () => assert.equal(await tab.evaluate(() => globalThis.finished), 10),
+        600,
+    );
+    await tab.context().close();
 });
 
 test('a file edited while it is being read is told as edited before its end is given', async () => {
