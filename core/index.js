@@ -14,7 +14,7 @@ import { decryptText, encryptText } from './text/message.js';
 
 export { randomBytes } from './bytes.js';
 export { decodeCbor, encodeCbor } from './cbor.js';
-export { containerLength, containerSize, itemLength } from './container/layout.js';
+export { containerLength, itemLength } from './container/layout.js';
 export { SET_BYTES } from './container/sets.js';
 export { trustedEngine } from './engines/check.js';
 export { nodeStyleEngine } from './engines/node_style.js';
@@ -25,7 +25,7 @@ export { SALT_BYTES, SCRYPT_PARAMS } from './keys/password.js';
 export { canEncryptFor, fingerprintOf, X25519_BYTES } from './keys/public_keys.js';
 export * from './limits.js';
 export { isValidName, shortenName } from './names.js';
-export { KEY_BYTES, openSecret, sealSecret } from './primitives.js';
+export { KEY_BYTES, openSecret } from './primitives.js';
 export { readRange } from './streams.js';
 export { fromBase64Url, toBase64Url } from './text/base64url.js';
 export { CARD_PREFIX, findBlocks, identifyText, MESSAGE_PREFIX } from './text/blocks.js';

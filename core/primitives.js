@@ -5,7 +5,7 @@ import { hkdf } from '@noble/hashes/hkdf.js';
 import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 
-import { concatBytes, randomBytes, toUtf8 } from './bytes.js';
+import { toUtf8 } from './bytes.js';
 
 export const KEY_BYTES = 32;
 export const HASH_BYTES = 32;
@@ -31,13 +31,7 @@ export function open(key, nonce, sealed, associatedData) {
     }
 }
 
-/** Seals `bytes` under a 32-byte key, with a random nonce in front. */
-export function sealSecret(key, bytes, associatedData) {
-    const nonce = randomBytes(NONCE_BYTES);
-    return concatBytes(nonce, seal(key, nonce, bytes, associatedData));
-}
-
-/** The reverse of `sealSecret`, or null when `sealed` does not open. */
+/** Opens what a version 1 vault sealed: a nonce, then the ciphertext. Null when it does not open. */
 export function openSecret(key, sealed, associatedData) {
     if (sealed.length < NONCE_BYTES + TAG_BYTES) return null;
     return open(key, sealed.subarray(0, NONCE_BYTES), sealed.subarray(NONCE_BYTES), associatedData);

@@ -67,10 +67,3 @@ export function containerLength(itemsLength, recipientCount) {
         sealedProofsLength(recipientCount);
     return length + paddingFor(length);
 }
-
-/** The exact length of the container of these items. */
-export const containerSize = (items, recipientCount) =>
-    containerLength(
-        items.reduce((sum, item) => sum + itemLength(item), 0),
-        recipientCount,
-    );

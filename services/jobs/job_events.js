@@ -1,11 +1,10 @@
 /**
- * The job's reducer: the only code that changes its state. Each event changes the tables `inputs`
- * and `outputs`, and returns any changes to the job's other fields.
+ * What each event does to a job. It changes the tables `inputs` and `outputs` (see row_table.js),
+ * and returns any changes to the job's other fields.
  */
 import { afterAnswer, afterAttempt } from '../delivery.js';
 import { isSpaceError } from './job_facts.js';
 import { NO_JOB } from './job_state.js';
-import { tableOf } from './row_table.js';
 
 // Any other code is a verdict on the item itself, and would be given again.
 const PASSING_CODES = [
@@ -50,7 +49,7 @@ function backToChoosing({ inputs, outputs }) {
     return { phase: 'choosing' };
 }
 
-const EVENTS = {
+export const EVENTS = {
     opened: (_, { direction }) => ({
         direction,
         phase: direction === 'encrypt' ? 'choosing' : 'stopped',
@@ -232,72 +231,3 @@ const EVENTS = {
             outputs.change(id, { status: 'freed', file: null, awaitsAnswer: null });
     },
 };
-
-const ANY_TIME = ['closed', 'locked'];
-const BETWEEN_RUNS = [
-    ...ANY_TIME,
-    'inputAdded',
-    'inputsRemoved',
-    'inputsFailed',
-    'setBegun',
-    'runStarted',
-    'questionDismissed',
-];
-
-/** The events that fit each phase. A stopped job whose outputs are leaving counts as 'sending'. */
-const EVENTS_THAT_FIT = {
-    none: ['opened', 'restored'],
-    choosing: [...BETWEEN_RUNS, 'audienceChosen', 'encryptPressed'],
-    running: [
-        ...ANY_TIME,
-        'roomMade',
-        'outputsFreed',
-        'questionRaised',
-        'inputsFailed',
-        'inputsRemoved',
-        'containersSealed',
-        'containerOpened',
-        'itemsDecrypted',
-        'senderProven',
-        'outputsWithdrawn',
-        'joinFailed',
-        'runEnded',
-        'runInterrupted',
-    ],
-    stopped: [
-        ...BETWEEN_RUNS,
-        'retryAsked',
-        'outputsWanted',
-        'wentBack',
-        'outputsTicked',
-        'sendingStarted',
-        'deliveryAnswered',
-        'outputsFreed',
-    ],
-    sending: [
-        ...ANY_TIME,
-        'outputsTicked',
-        'outputRenamed',
-        'outputsLeft',
-        'outputsFreed',
-        'sendingEnded',
-    ],
-};
-
-const fits = ({ phase, sending }, { type }) =>
-    EVENTS_THAT_FIT[sending ? 'sending' : (phase ?? 'none')].includes(type);
-
-/**
- * The job after `events`, each `{ type, ...facts }`. If any of them does not fit the phase that it
- * finds, all are refused, and the result is `before` itself.
- */
-export function reduce(before, events) {
-    const inputs = tableOf(before.inputs);
-    const outputs = tableOf(before.outputs);
-    let job = before;
-    for (const event of events) {
-        if (!fits(job, event)) return before;
-        job = { ...job, ...EVENTS[event.type]({ job, inputs, outputs }, event) };
-    }
-    return events.length ? { ...job, inputs: inputs.rows(), outputs: outputs.rows() } : before;
-}

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { reduce } from './job_events.js';
+import { reduce } from './job_reducer.js';
 import { NO_JOB } from './job_state.js';
 
 const BATCH_MS = 1000;

@@ -9,10 +9,10 @@ import {
     identifyBytes,
     isValidName,
     openSecret,
-    sealSecret,
     shortenName,
     toBase64Url,
 } from '../../core/index.js';
+import { sealSecret } from './version_1_secrets.js';
 import { readVector, sampleBytes, seeded } from './support.js';
 
 test('a coded error is an Error with its code and details', () => {

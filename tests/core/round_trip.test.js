@@ -3,7 +3,8 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { containerSize, createCore } from '../../core/index.js';
+import { createCore } from '../../core/index.js';
+import { containerSize } from './container_size.js';
 import {
     ana,
     assertSameBytes,

@@ -3,7 +3,8 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { containerSize, createCore, MAX_SET_COUNT } from '../../core/index.js';
+import { createCore, MAX_SET_COUNT } from '../../core/index.js';
+import { containerSize } from './container_size.js';
 import { armored, referenceKeys, referenceV1, referenceV2 } from './reference.js';
 import { isSoundPart, PART, PIECE } from './set_model.js';
 import {

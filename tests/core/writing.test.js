@@ -4,12 +4,12 @@ import { test } from 'node:test';
 import { decodeMeta, encodeMeta } from '../../core/container/meta.js';
 import {
     containerLength,
-    containerSize,
     createCore,
     itemLength,
     MAX_FILE_BYTES,
     MAX_ITEMS,
 } from '../../core/index.js';
+import { containerSize } from './container_size.js';
 import { referenceKeys, referenceV2 } from './reference.js';
 import {
     ana,

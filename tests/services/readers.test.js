@@ -1,7 +1,7 @@
 /** Who can open a job's files, and whom they are from. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { reduce } from '../../services/jobs/job_events.js';
+import { reduce } from '../../services/jobs/job_reducer.js';
 import { canGoBack } from '../../services/jobs/job_facts.js';
 import { FRIENDS, bytesOfOutput, choosing, lettered, personWithFriends, readAs } from './jobs.js';
 import { cached } from './memory_device.js';

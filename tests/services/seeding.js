@@ -1,6 +1,7 @@
 /** Vaults for tests and benchmarks, in version 1, which the app migrates at the first unlock. */
 import { randomBytes, randomUUID, scryptSync } from 'node:crypto';
-import { SCRYPT_PARAMS, createCore, fingerprintOf, sealSecret } from '../../core/index.js';
+import { SCRYPT_PARAMS, createCore, fingerprintOf } from '../../core/index.js';
+import { sealSecret } from '../core/version_1_secrets.js';
 
 const PASSWORD = 'correct horse battery';
 const DATE = '2027-01-01T00:00:00.000Z';
