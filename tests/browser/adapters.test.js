@@ -291,7 +291,8 @@ test('reads that go forward share one stream, and reads in any order give the ri
 });
 
 test('writes, reads and saves that wait for the browser outlive garbage collections', async () => {
-    const collecting = await browsers.newUser({ args: ['--js-flags=--expose-gc'] });
+    // Only optimised code lets go of a variable early, and --jit-fuzzing optimises at once.
+    const collecting = await browsers.newUser({ args: ['--js-flags=--expose-gc --jit-fuzzing'] });
     const { page: tab } = await withAdapters(collecting);
     await streamerIsUp(tab);
     await eventually(() => assert.equal(tab.workers().length, 1));
@@ -311,6 +312,7 @@ test('writes, reads and saves that wait for the browser outlive garbage collecti
         const bytes = new Uint8Array(3_000_000);
         globalThis.finished = 0;
         async function roundTrip(area) {
+            for (let made = 0; made < 10; made += 1) await write('sealed', sample(1));
             const item = await write(area, bytes);
             await readRange(await files.open(item), 0, item.size);
             await share.saveToFiles([item], () => (globalThis.finished += 1));
