@@ -34,7 +34,7 @@ function wantedRoutes(routes, { job, inbox, intake, messages, restoring }) {
 
     if (shows('Job') && !hasJob) return without('Job');
     if (isUndisturbed(top)) return null;
-    // One list of recipients at a time is enough to keep track of.
+    // A message's Recipients is closed, so that it cannot be taken for the job's.
     if (hasJob && !shows('Job'))
         return [...without('PhotoGrid', 'TextRecipients'), { name: 'Job' }];
     if (restoring.store.getState().underWay && !shows('AddIdentity')) {
@@ -63,7 +63,9 @@ export default function useRouting(navigation) {
     const app = useApp();
     const phase = useStore(app.job.store, (state) => state.phase);
     const waiting = useStore(app.inbox.store, (state) => state.waiting);
-    const isRestoring = useStore(app.restoring.store, (state) => state.underWay);
+    const isJobBusy = useStore(app.job.store, (state) => Boolean(state.sending || state.question));
+    const isJobComingBack = useStore(app.keptJob.store, (state) => state.isRestoring);
+    const isRestoringBackup = useStore(app.restoring.store, (state) => state.underWay);
     const needsDraft = useStore(app.messages.store, (state) => state.needsShowing);
 
     const route = useCallback(() => {
@@ -74,6 +76,14 @@ export default function useRouting(navigation) {
         navigation.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
     }, [navigation, app]);
 
-    useEffect(route, [route, phase, waiting, isRestoring, needsDraft]);
+    useEffect(route, [
+        route,
+        phase,
+        waiting,
+        isJobBusy,
+        isJobComingBack,
+        isRestoringBackup,
+        needsDraft,
+    ]);
     return route;
 }

@@ -45,7 +45,7 @@ export default function Exits({ state, action }) {
     const { sending, library } = useApp();
     const { t } = useWords();
     const navigation = useNavigation();
-    // A share that has got part of the way is a browser's downloads.
+    // A share shows no progress, unless a browser is downloading its files one by one.
     const isLong = useStore(
         sending.progress,
         (now) => now.isLong && (state.sending !== 'share' || now.done > 0),

@@ -2,7 +2,12 @@ import { useApp, useWords } from '../../components/hooks/app_context';
 import useLeaveGuard from '../../components/hooks/use_leave_guard';
 import Dialog from '../../components/layout/dialog';
 import Label from '../../components/layout/label';
-import { canGoBack, losesOnlyCopy, lossOnLeaving } from '../../services/jobs/job_facts.js';
+import {
+    canGoBack,
+    holdsUnsavedParts,
+    losesOnlyCopy,
+    lossOnLeaving,
+} from '../../services/jobs/job_facts.js';
 
 const isDone = (move) => move.type === 'POP_TO_TOP';
 
@@ -24,7 +29,10 @@ export default function LeaveGuard() {
         stay,
         leave,
     } = useLeaveGuard({
-        questionFor: (move) => actionFor(move) === job.close && lossOnLeaving(state()),
+        questionFor: (move) =>
+            actionFor(move) === job.close &&
+            (lossOnLeaving(state()) ??
+                (!isDone(move) && holdsUnsavedParts(state()) && 'collected')),
         onLeave(move) {
             actionFor(move)?.();
             return false;

@@ -1,6 +1,6 @@
 import Button from '../../components/controls/button';
 import { useApp, useWords } from '../../components/hooks/app_context';
-import { nextStep, nextToSend, toConfirmIn, unsentIn } from '../../services/jobs/job_facts.js';
+import { nextStep, nextToSend, partAfter, toConfirmIn } from '../../services/jobs/job_facts.js';
 import { useConfirming } from './delivery_question';
 
 /** The one numbered part that the user is asked about after its share, if that is what is asked. */
@@ -35,7 +35,7 @@ export default function SharePart({ state, action }) {
         return button(nextStep(state) === 'share' ? 'main' : 'quiet', label, () => share(next));
     }
 
-    const next = unsentIn(state).find(({ id }) => id !== asked.id);
+    const next = partAfter(state, asked);
     const goesOn = Boolean(next?.numbering);
     const kind = nextStep(state) === 'resume' ? 'quiet' : 'main';
     return (

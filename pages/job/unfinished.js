@@ -59,17 +59,14 @@ export function Remedies({ state, action }) {
     const navigation = useNavigation();
     const { inputs, direction } = state;
     const left = countLeftIn(state);
-    const toRepick = inputs.find(wantsRepicking);
-
-    const pickAgain = () =>
-        toRepick.item.fromLibrary
-            ? navigation.navigate('PhotoGrid')
-            : action.run(() => intake.pickFiles(direction), 'pick');
+    const toRepick = inputs.filter(wantsRepicking);
+    const hasFile = toRepick.some(({ item }) => !item.fromLibrary);
+    const hasPhoto = toRepick.some(({ item }) => item.fromLibrary);
 
     return (
         <>
             <JobError state={state} />
-            {(left > 0 || canRetry(state) || toRepick) && (
+            {(left > 0 || canRetry(state) || toRepick.length > 0) && (
                 <ButtonRow>
                     {left > 0 && (
                         <Button
@@ -87,12 +84,20 @@ export function Remedies({ state, action }) {
                             onPress={job.retry}
                         />
                     )}
-                    {toRepick && (
+                    {hasFile && (
                         <Button
                             grow
                             kind="quiet"
                             label={t('result.pickAgain')}
-                            onPress={pickAgain}
+                            onPress={() => action.run(() => intake.pickFiles(direction), 'pick')}
+                        />
+                    )}
+                    {hasPhoto && (
+                        <Button
+                            grow
+                            kind="quiet"
+                            label={t(hasFile ? 'selection.addPhotos' : 'result.pickAgain')}
+                            onPress={() => navigation.navigate('PhotoGrid')}
                         />
                     )}
                 </ButtonRow>

@@ -100,10 +100,13 @@ export function createIntake({
 
         /** Asks for files for the job. They wait in the inbox if a lock or other work came meanwhile. */
         async pickFiles(direction) {
-            const items = await picking.items(job.store.getState().inputs.map(({ item }) => item));
+            const asker = job.store.getState();
+            const items = await picking.items(asker.inputs.map(({ item }) => item));
             if (!items.length) return;
-            const hasTaker = isUnlocked() || job.store.getState().phase;
-            if (hasTaker && job.accepts(direction)) await job.take(direction, items);
+            // A job that an arrival has opened meanwhile is not the one that these were picked for.
+            const isOpen = Boolean(job.store.getState().phase);
+            const isSameWork = asker.phase ? isOpen : !isOpen && isUnlocked();
+            if (isSameWork && job.accepts(direction)) await job.take(direction, items);
             else inbox.add([{ type: direction, items }]);
         },
     };

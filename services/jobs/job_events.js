@@ -32,13 +32,16 @@ function statusAfter({ code }, item) {
     return typeof code !== 'string' || PASSING_CODES.includes(code) ? 'failed' : 'refused';
 }
 
-/** Drops the rows of deleted files whose container is gone, unless an input may yet prove to be it. */
+/**
+ * Drops the rows of deleted files that no input can bring back. It waits while an input has not been
+ * opened, since that may be the missing container, picked again.
+ */
 function dropUnrecoverable({ inputs, outputs }) {
     const usable = inputs.rows().filter(({ status }) => status !== 'refused');
     if (usable.some(({ container }) => !container)) return;
     const atHand = new Set(usable.map(({ container }) => container.id));
     for (const { id, status, containerIds } of outputs.rows()) {
-        if (status !== 'ready' && !containerIds.some((one) => atHand.has(one))) outputs.remove(id);
+        if (status !== 'ready' && !containerIds.every((one) => atHand.has(one))) outputs.remove(id);
     }
 }
 
@@ -152,7 +155,9 @@ export const EVENTS = {
             }));
         }
         const containers = inputs.rows().flatMap(({ container }) => container ?? []);
-        const proven = new Set(containers.flatMap((one) => (one.sender.senderKnown ? one.id : [])));
+        const proven = new Set(
+            containers.flatMap((one) => (one.sender?.senderKnown ? one.id : [])),
+        );
         outputs.changeWhere(
             ({ containerIds }) => containerIds.every((id) => proven.has(id)),
             ({ sender }) => ({ sender: known(sender) }),

@@ -1,7 +1,8 @@
 /** What follows from a job's state, which is described in job_state.js. */
+import { wantsRepicking } from './repicking.js';
 import { withStatus } from './rows.js';
 import { CAPS } from './run/packing.js';
-import { incompleteSetsIn, unjoinedIn } from './sets/received.js';
+import { hasSetOfSeveralParts, incompleteSetsIn, unjoinedIn } from './sets/received.js';
 
 export { idsOf, totalSize, withStatus } from './rows.js';
 
@@ -36,19 +37,29 @@ export function itemCountsOf({ inputs, beforeRestart }) {
     };
 }
 
-/** Whether a yes to "Did it go?" leaves nothing to do or to lose. */
-export function endsOnConfirming(job) {
-    const asked = new Set(toConfirmIn(job)?.outputs);
-    return (
-        job.direction === 'encrypt' &&
-        job.inputs.every(({ status }) => status === 'done') &&
-        unsentIn(job).every((output) => asked.has(output))
-    );
-}
-
 /** Whether files go to the share sheet one at a time: a carrier with a cap takes one a message. */
 export const sharesOneByOne = ({ direction, sendAs, outputs }) =>
     direction === 'encrypt' && sendAs in CAPS && outputs.length > 1;
+
+/** The part to share after `part`: the first that has not gone, or else the next that was only saved. */
+export function partAfter(job, { id }) {
+    const ready = withStatus(job.outputs, 'ready');
+    const later = ready.slice(ready.findIndex((one) => one.id === id) + 1);
+    const unshared = later.filter(({ deliveries }) => deliveries.share !== 'sent');
+    return [...unsentIn(job), ...unshared].find((one) => one.id !== id);
+}
+
+/** Whether a yes to "Did it go?" leaves nothing to do or to lose. */
+export function endsOnConfirming(job) {
+    const { way, outputs: asked = [] } = toConfirmIn(job) ?? {};
+    const isAsked = new Set(asked);
+    return (
+        job.direction === 'encrypt' &&
+        job.inputs.every(({ status }) => status === 'done') &&
+        unsentIn(job).every((output) => isAsked.has(output)) &&
+        !(way === 'share' && sharesOneByOne(job) && partAfter(job, asked.at(-1)))
+    );
+}
 
 function decryptedToSend({ outputs, hasTicked }, way) {
     const takesAll = outputs.length === 1 || (way !== 'share' && !hasTicked);
@@ -94,8 +105,24 @@ export function nextStep(job) {
 }
 
 /** Whether Back may return from Result to Recipients, which throws the encrypted files away. */
-export const canGoBack = ({ direction, phase, sending, hasOffered, beforeRestart }) =>
-    direction === 'encrypt' && phase === 'stopped' && !sending && !hasOffered && !beforeRestart;
+export const canGoBack = ({ direction, phase, sending, hasOffered, beforeRestart, inputs }) =>
+    direction === 'encrypt' &&
+    phase === 'stopped' &&
+    !sending &&
+    !hasOffered &&
+    !beforeRestart &&
+    // An input that has gone missing or changed since Encrypt is no longer there to be encrypted again.
+    !inputs.some((input) => wantsRepicking(input) && !input.item.problem);
+
+/** Whether a handed-over encrypted file has yet to be opened. */
+export const holdsUnopened = ({ inputs }) =>
+    withStatus(inputs, 'waiting', 'failed').some(({ item }) => item.owned);
+
+/** Whether parts that were collected from another app hold items that have not been saved. */
+export const holdsUnsavedParts = (job) =>
+    hasSetOfSeveralParts(job) &&
+    job.inputs.some(({ item }) => item.owned) &&
+    !job.outputs.every(hasGone);
 
 /** Whether leaving deletes a handed-over copy, which may be the only one, of something unencrypted. */
 export const losesOnlyCopy = ({ direction, inputs }) =>
@@ -106,7 +133,10 @@ export const losesOnlyCopy = ({ direction, inputs }) =>
  * worth a question.
  */
 export function lossOnLeaving(job) {
-    if (job.direction === 'decrypt') return incompleteSetsIn(job).length ? 'parts' : null;
+    if (job.direction === 'decrypt') {
+        const mayBeParts = job.inputs.length > 1 && holdsUnopened(job);
+        return mayBeParts || incompleteSetsIn(job).length ? 'parts' : null;
+    }
     if (job.phase === 'choosing') {
         const isWorthAsking = withStatus(job.inputs, 'waiting').length > 1 || losesOnlyCopy(job);
         return isWorthAsking ? 'selection' : null;

@@ -10,7 +10,8 @@
  * - `container`, when decrypting, is what the input proved to be when it last opened:
  *   `{ id, sender, part, piece, unopened }`. `part` is `{ set, number, count }`, where `set` also
  *   names the sender and the count. `piece` is `{ index, offset, length, meta }`, with the whole
- *   item's meta. `unopened` holds an error for each message or card in a text that did not open.
+ *   item's meta. A text file has only `id` and `unopened`, an error for each of its messages or
+ *   cards that did not open; each message has its own sender.
  *
  * An **output** is a file that the job made: `{ id, name, size, file, status, deliveries }`.
  * - `status` is 'ready', with the item in `file`; 'freed' once it has gone elsewhere and was
@@ -20,7 +21,7 @@
  * - `isLeaving` holds while it is being saved or shared, and `isHandedOut` once another app may be
  *   reading its file. `awaitsAnswer` is the way about which the user is asked "Did it go?".
  *
- * An encrypted output also has `inputIds`, the `hiddenName` under which it is shared and, in a
+ * An encrypted output also has `inputIds`, its `itemCount`, the `hiddenName` under which it is shared and, in a
  * set, `part: { set, number }`.
  *
  * A decrypted output also has `mime`, `isMessage`, `ticked`, its `sender` as

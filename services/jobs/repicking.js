@@ -8,6 +8,9 @@ const keyOf = (item) => item.key ?? item.uri ?? item;
 export const wantsRepicking = ({ status, error }) =>
     status === 'stale' || error?.code === 'source_unreadable';
 
+/** The app's own copy may still be read on Retry, and another file can have come under its name. */
+const isRetriableCopy = ({ status, item }) => status === 'failed' && item.owned;
+
 /** Why an item cannot be worked on, if that is known before it is opened. */
 function problemWith(item, direction) {
     if (item.problem) return item.problem;
@@ -22,7 +25,8 @@ function problemWith(item, direction) {
 function withPredecessors(picked, { inputs, direction }) {
     const byKey = new Map(inputs.map((input) => [keyOf(input.item), input]));
     const isReplaceable = (input) =>
-        wantsRepicking(input) || (direction === 'decrypt' && input.status === 'refused');
+        (wantsRepicking(input) && !isRetriableCopy(input)) ||
+        (direction === 'decrypt' && input.status === 'refused');
     const vacant = inputs.filter(
         (input) =>
             isReplaceable(input) && !input.item.fromLibrary && !picked.has(keyOf(input.item)),

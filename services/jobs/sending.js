@@ -25,25 +25,35 @@ export function createSending({ files, share, vault, tempFiles, exports, jobStor
             task,
         );
 
-    /** A file's name is all that a carrier learns from it, so by default that is the hidden one. */
-    async function underShareName({ id, name, hiddenName = name, file }, batch) {
-        const wanted = vault.document().preferences.shareRealNames ? name : hiddenName;
-        if (file.name === wanted) return file;
-        const renamed = await files.rename(file, wanted);
-        batch.report('outputRenamed', { id, file: renamed });
-        return renamed;
+    async function renamed({ id, file }, name, batch) {
+        if (file.name === name) return file;
+        const newFile = await files.rename(file, name);
+        batch.report('outputRenamed', { id, file: newFile });
+        return newFile;
     }
+
+    /** A file's name is all that a carrier learns from it, so by default that is the hidden one. */
+    const shareNameOf = ({ name, hiddenName = name }) =>
+        vault.document().preferences.shareRealNames ? name : hiddenName;
 
     async function shareAll(task) {
         const { outputs, title, isPlaintext, onLeft, batch } = task;
         const items = [];
-        await inSlices(outputs, async (output) => items.push(await underShareName(output, batch)));
+        await inSlices(outputs, async (output) =>
+            items.push(await renamed(output, shareNameOf(output), batch)),
+        );
         // The app may be killed behind the sheet, and must then know that these were offered.
         await keptJob.flush();
         // A browser with no sheet for them downloads them, for the user to attach.
         if (!share.hasSheetFor(items)) return saveWith(exports.saveToFiles, items, task);
         const delivery = await exports.sharing(items, { title, isPlaintext });
-        if (delivery !== 'unsent') onLeft(outputs, delivery, { throughSheet: true });
+        if (delivery !== 'unsent') return onLeft(outputs, delivery, { throughSheet: true });
+        // No other app is reading these, so an encrypted file need not keep a real name on disk.
+        await inSlices(
+            [...outputs.entries()],
+            ([at, { id, hiddenName, isHandedOut }]) =>
+                hiddenName && !isHandedOut && renamed({ id, file: items[at] }, hiddenName, batch),
+        );
     }
 
     const WAYS = {
@@ -59,10 +69,10 @@ export function createSending({ files, share, vault, tempFiles, exports, jobStor
         return remove(outputs.map(({ file }) => file));
     }
 
-    /** Deletes the handed-over copies behind `sent` outputs, once all that holds them has gone. */
-    function removeSpentCopies(sent) {
+    /** Deletes each handed-over copy that was encrypted into `tried`, if all of its outputs have gone. */
+    function removeSpentCopies(tried) {
         const { inputs, outputs } = store.getState();
-        const spent = new Set(sent.flatMap(({ inputIds }) => inputIds));
+        const spent = new Set(tried.flatMap(({ inputIds }) => inputIds));
         for (const output of outputs.filter((one) => !hasGone(one))) {
             output.inputIds.forEach((id) => spent.delete(id));
         }
@@ -127,7 +137,7 @@ export function createSending({ files, share, vault, tempFiles, exports, jobStor
         send,
         cancel: () => controller?.abort(),
 
-        /** A lock deletes the decrypted files that a save is reading. */
+        /** Stops a save of decrypted files, since the lock deletes them. */
         afterLock: () => store.getState().direction === 'decrypt' && controller?.abort(),
 
         /** The user's word on files that left by `way`, if the system could not confirm it. */

@@ -331,3 +331,14 @@ test('a running job’s photos are not ticked, and new ticks wait until it can t
     release();
     await running;
 });
+
+test('photos that are still being prepared do not join a job that has taken the grid’s place', async () => {
+    const app = await browsing([]);
+    app.library.toggle({ id: 'private' });
+    app.hooks.beforeItems = async () => {
+        await app.job.take('encrypt', [addFile(app.disk, 'for my doctor.pdf', 'pdf')]);
+        app.library.setAside();
+    };
+    await refuses(app.library.confirm, 'cancelled');
+    assert.deepEqual([app.inJob(), app.ticked()], [['for my doctor.pdf'], ['private']]);
+});

@@ -329,3 +329,39 @@ test('an index that came whole is not refilled from pieces that claim it too', a
     await app.job.decryptAgain([jobOf(app).outputs[0].id]);
     assert.deepEqual(decryptedIn(app), {});
 });
+
+test('a joined item whose part fails on "Decrypt again" waits for that part, and takes it', async () => {
+    const { app, parts } = await withParts();
+    const items = addFiles(app, { ...parts });
+    await app.job.take('decrypt', items);
+    app.session.lock();
+    await app.passwords.unlock(PASSWORD);
+    app.disk.originals.get(items[3].uri).chunks[0][9000] ^= 1;
+    await app.job.decryptAgain();
+    assert.deepEqual(
+        incompleteSetsIn(jobOf(app)).map(({ have, missing }) => [have, missing]),
+        [[3, [[4, 4]]]],
+    );
+    await handOver(app, 'good.dfx', parts[3]);
+    assert.deepEqual(decryptedIn(app), ALBUM);
+});
+
+test('parts are checked again in a result that also has a message', async () => {
+    const app = await recipientsApp();
+    await pickVectors(app, ['part_1.dfx']);
+    await handOver(app, 'message.txt', await correspondent('Ed').write(app, 'hello'));
+    await world.importCard(app, ana.card);
+    await pickVectors(app, ['part_5.dfx']);
+    assert.deepEqual(sendersKnownIn(app), [true, true, false, true, true]);
+});
+
+test('a part that could not be read is not pushed out by another part of the same name', async () => {
+    const { app, parts } = await withParts();
+    app.device.intercept = (name, perform, failure) =>
+        name === 'source.read' ? Promise.reject(failure) : perform();
+    await app.job.take('decrypt', addFiles(app, { 'attachment.dfx': parts[0] }, { owned: true }));
+    app.device.intercept = (name, perform) => perform();
+    await app.job.take('decrypt', addFiles(app, { 'attachment.dfx': parts[1] }, { owned: true }));
+    await app.job.retry();
+    assert.deepEqual(Object.keys(decryptedIn(app)).sort(), ['a.jpg', 'b.jpg', 'c.jpg']);
+});

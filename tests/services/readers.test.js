@@ -158,3 +158,21 @@ test('Continue leaves out an item that failed, which only Retry takes', async ()
     await app.job.resume();
     assert.deepEqual(outcomes(app), ['write_failed', 'done', 'done', 'done']);
 });
+
+test('Back is not offered once an input has gone missing', async () => {
+    const app = await choosing(lettered('ab'));
+    app.disk.originals.delete(jobOf(app).inputs[1].item.uri);
+    await app.job.start();
+    assert.equal(canGoBack(jobOf(app)), false);
+});
+
+test('a slow pick does not join a selection that arrived meanwhile and was addressed', async () => {
+    const app = await personWithFriends();
+    app.picker.pick = async () => {
+        await app.job.take('encrypt', addFiles(app, { 'for Bo': 'b' }));
+        app.job.audience.toggle(Bo.fingerprint);
+        return addFiles(app, { private: 'p' });
+    };
+    await app.intake.pickFiles('encrypt');
+    assert.deepEqual([jobOf(app).inputs.length, app.inbox.store.getState().waiting.length], [1, 1]);
+});

@@ -1,7 +1,14 @@
 /** What outlives the app's process: unsent files, and parts that another app handed over. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { canGoBack, itemCountsOf, nextToSend, toConfirmIn } from '../../services/jobs/job_facts.js';
+import {
+    canGoBack,
+    holdsUnsavedParts,
+    itemCountsOf,
+    lossOnLeaving,
+    nextToSend,
+    toConfirmIn,
+} from '../../services/jobs/job_facts.js';
 import { setsIn } from '../../services/jobs/sets/received.js';
 import { namedOutputs } from '../../services/jobs/sets/written.js';
 import { FRIENDS, choosing, deliveriesOf, lettered } from './jobs.js';
@@ -189,18 +196,26 @@ test('what arrives at launch waits behind the restored Result', async () => {
     );
 });
 
-test('a record that cannot be read at one unlock is still there at the next', async () => {
+test('one failed read of the record costs nothing, and more are reported until an unlock reads it', async () => {
     const first = await mailed();
     await atRest(first);
-    const app = await relaunched(first);
-    failAt(app, 'record.read');
+    const once = await relaunched(first);
+    failAt(once, 'record.read');
+    await once.passwords.unlock(PASSWORD);
+    await atRest(once);
+    assert.deepEqual([jobOf(once).outputs.length, noticesOf(once)], [5, []]);
+
+    const app = await relaunched(once);
+    app.device.intercept = (name, perform, failure) =>
+        name === 'record.read' ? Promise.reject(failure) : perform();
     await app.passwords.unlock(PASSWORD);
     await atRest(app);
-    assert.deepEqual([phaseOf(app), noticesOf(app)], [null, []]);
+    assert.deepEqual([phaseOf(app), noticesOf(app)], [null, ['recordUnreadable']]);
+    app.device.intercept = (name, perform) => perform();
     app.session.lock();
     await app.passwords.unlock(PASSWORD);
     await atRest(app);
-    assert.equal(jobOf(app).outputs.length, 5);
+    assert.deepEqual([jobOf(app).outputs.length, noticesOf(app)], [5, []]);
 });
 
 test('handed-over parts wait through restarts, with what was saved, until Discard', async () => {
@@ -234,6 +249,7 @@ test('picked parts are not the app’s to keep, so they are missing after a rest
     const parts = await takeParts(first);
     await first.job.take('decrypt', [addFile(first.disk, '1.dfx', parts[0])]);
     await handOver(first, '2.dfx', parts[1]);
+    await first.sending.send('files');
     const app = await restarted(first);
     const [{ have, missing }] = setsIn(jobOf(app));
     assert.deepEqual([have, missing, noticesOf(app)], [1, [[1, 1]], []]);
@@ -259,4 +275,35 @@ test('parts that arrive behind the lock outlive a kill that comes before the unl
     assert.deepEqual([decryptedIn(app), noticesOf(app)], [ALBUM, []]);
     await app.job.close();
     assert.deepEqual([app.disk.cache.size, app.disk.records.size], [0, 0]);
+});
+
+test('handed-over parts outlive a restart that comes before any of them has been opened', async () => {
+    const first = await mailed();
+    const parts = await takeParts(first);
+    before(first, 'source.read', 1, first.job.cancel);
+    await first.job.take('decrypt', world.addFiles(first, { ...parts }, { owned: true }));
+    assert.equal(lossOnLeaving(jobOf(first)), 'parts');
+    const app = await restarted(first);
+    await app.job.resume();
+    assert.deepEqual([decryptedIn(app), holdsUnsavedParts(jobOf(app))], [ALBUM, true]);
+    await app.sending.send('files');
+    assert.equal(holdsUnsavedParts(jobOf(app)), false);
+});
+
+test('items that were left are counted after a restart, though all finished files had gone', async () => {
+    const first = await choosing(lettered('abc'), { sendAs: 'each' });
+    before(first, 'files.create', 2, first.job.cancel);
+    await first.job.start();
+    await first.sending.send('share');
+    const app = await restarted(first);
+    assert.deepEqual(itemCountsOf(jobOf(app)), { encrypted: 1, unencrypted: 2 });
+    assert.equal(phaseOf(await restarted(app)), null);
+});
+
+test('a dismissed sheet leaves no real name on disk', async () => {
+    const app = await mailed({ 'tax return.pdf': MARKER });
+    await app.vault.prefer({ shareRealNames: true });
+    app.device.shareOutcome = 'unsent';
+    await app.sending.send('share');
+    assert.deepEqual(namesOf(cached(app.disk, 'sealed')), [jobOf(app).outputs[0].hiddenName]);
 });

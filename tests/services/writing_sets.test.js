@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { CodedError, containerLength, itemLength } from '../../core/index.js';
-import { nextToSend } from '../../services/jobs/job_facts.js';
+import { endsOnConfirming, nextToSend, partAfter } from '../../services/jobs/job_facts.js';
 import {
     CAPS,
     capacityOf,
@@ -284,4 +284,30 @@ test('"Send as" is offered for several items, or for one that is or may be over 
         [true, true, true, true],
     );
     shrinkMailCap();
+});
+
+test('parts that were saved first are still mailed one after another, to the last', async () => {
+    const app = await mailed();
+    await app.sending.send('files');
+    app.device.shareOutcome = 'unconfirmed';
+    const steps = [];
+    for (const output of jobOf(app).outputs) {
+        await app.sending.send('share', output);
+        steps.push(
+            endsOnConfirming(jobOf(app)) ? 'end' : partAfter(jobOf(app), output).part.number,
+        );
+        await app.sending.answer(true);
+    }
+    assert.deepEqual(steps, [2, 3, 4, 5, 'end']);
+});
+
+test('a file that was shared alone has the stem of the part that Retry adds', async () => {
+    const app = await choosing(lettered('ab'));
+    failAt(app, 'files.open', 2);
+    await app.job.start();
+    await app.sending.send('share');
+    await app.job.retry();
+    await app.sending.send('share');
+    const [first, second] = namesOf(app.disk.shared.flat());
+    assert.equal(second, first.replace('.dfx', '-02of02.dfx'));
 });

@@ -13,13 +13,13 @@ const NO_SNAPSHOT = { slots: {}, job: null };
  * the system has emptied the cache.
  *
  * `isRestoring` holds back arrivals until the job is back. `notices` are what the user has yet to
- * be told: 'cacheCleared' and 'plaintextSwept'.
+ * be told: 'cacheCleared', 'recordUnreadable' and 'plaintextSwept'.
  */
 export function createKeptJob({ core, files, vault, session, tempFiles, inbox, jobStore }) {
     const store = createStore(() => ({ isRestoring: false, notices: [] }));
     const recordFile = createRecordFile({ core, files, tempFiles });
     const inTurn = createTurns();
-    // Held across a lock, since a share can end behind it. It opens nothing that the job does not hold.
+    // Kept through a lock, since a share can end behind it. The record has only what is in memory anyway.
     let key = null;
     let writtenText = null;
     let mayHaveOldRecord = false;
@@ -27,6 +27,9 @@ export function createKeptJob({ core, files, vault, session, tempFiles, inbox, j
 
     const isUnlocked = () => session.store.getState().unlocked;
     const notify = (notice) => store.setState(({ notices }) => ({ notices: [...notices, notice] }));
+
+    const dismissNotice = (notice) =>
+        store.setState(({ notices }) => ({ notices: notices.filter((one) => one !== notice) }));
 
     async function write({ slots, job }) {
         const text = JSON.stringify(job);
@@ -98,8 +101,7 @@ export function createKeptJob({ core, files, vault, session, tempFiles, inbox, j
     return {
         store,
         flush,
-        dismissNotice: (notice) =>
-            store.setState(({ notices }) => ({ notices: notices.filter((one) => one !== notice) })),
+        dismissNotice,
 
         async sweepAtLaunch() {
             const { hasRecord, waiting, lostPlaintext } = await sweepAtLaunch({
@@ -112,12 +114,13 @@ export function createKeptJob({ core, files, vault, session, tempFiles, inbox, j
             if (lostPlaintext) notify('plaintextSwept');
         },
 
-        /** A restore that fails changes nothing, and is tried again at the next unlock. */
+        /** A restore that fails twice changes nothing, is reported, and is tried again at the next unlock. */
         afterUnlock() {
             if (key || !(mayHaveOldRecord || vault.jobKey())) return void flush();
             store.setState({ isRestoring: true });
-            inTurn(restore)
-                .catch(() => {})
+            dismissNotice('recordUnreadable');
+            inTurn(() => restore().catch(restore))
+                .catch(() => notify('recordUnreadable'))
                 .finally(() => store.setState({ isRestoring: false }));
         },
 

@@ -10,7 +10,7 @@ const slotsOf = (items) => items.map(({ slot }) => slot);
 /**
  * Deletes all that an earlier launch left in the cache, but for the files that the record lists.
  * Resolves to `{ hasRecord, waiting, lostPlaintext }`. `waiting` are the encrypted arrivals that
- * had not been opened. The last says that a handed-over file, which may have been the only copy, was
+ * had not been opened. `lostPlaintext` says that a handed-over file, which may have been the only copy, was
  * deleted without ever having been encrypted.
  */
 export async function sweepAtLaunch({ files, tempFiles, recordFile }) {
@@ -18,7 +18,7 @@ export async function sweepAtLaunch({ files, tempFiles, recordFile }) {
     const isPlaintext = async (item) =>
         !(await withSource(files, item, identify).catch(() => ({}))).type;
 
-    /** A passing fault must not cost the files that the record lists, so all ciphertext is kept. */
+    /** Stands in for a record that cannot be read now, so that none of its files is deleted. */
     async function allCiphertext(handedOver) {
         const incoming = [];
         for (const item of handedOver) if (!(await isPlaintext(item))) incoming.push(item.slot);
@@ -34,7 +34,10 @@ export async function sweepAtLaunch({ files, tempFiles, recordFile }) {
     }
 
     const handedOver = await listed('incoming');
-    const record = await recordFile.read().catch(() => allCiphertext(handedOver));
+    const record = await recordFile
+        .read()
+        .catch(recordFile.read)
+        .catch(() => allCiphertext(handedOver));
     const slots = record?.slots ?? NO_SLOTS;
     const lostPlaintext = await holdsUnencrypted(handedOver, slots);
 

@@ -3,9 +3,9 @@
  * `{ slots, job }`: the files to keep, and plain data in which each file is named by its slot.
  */
 import { afterAttempt } from '../../delivery.js';
-import { hasGone, isDealtWith, itemCountsOf, unsentIn } from '../job_facts.js';
-import { groupedBy, withStatus } from '../rows.js';
-import { incompleteSetsIn, partsIn } from '../sets/received.js';
+import { hasGone, holdsUnopened, isDealtWith, itemCountsOf, unsentIn } from '../job_facts.js';
+import { withStatus } from '../rows.js';
+import { hasSetOfSeveralParts, incompleteSetsIn } from '../sets/received.js';
 
 const slotsOf = (rows) => rows.flatMap(({ slot }) => slot ?? []);
 
@@ -23,9 +23,11 @@ function asIfKilled({ file, inputIds, isLeaving, ...output }, sending) {
     };
 }
 
-/** Encrypted files are kept for as long as any has not gone. */
+/** Encrypted files are kept while any has not gone, or while the job has items left that they lack. */
 function snapshotOfSealed(job) {
-    if (!unsentIn(job).length) return null;
+    const hasItemsLeft =
+        job.outputs.length > 0 && withStatus(job.inputs, 'waiting', 'failed').length > 0;
+    if (!unsentIn(job).length && !hasItemsLeft) return null;
     const { direction, sealedFor, sendAs, sets } = job;
     const outputs = job.outputs.map((output) => asIfKilled(output, job.sending));
     const encryptedCopies = slotsOf(withStatus(job.inputs, 'done').map(({ item }) => item));
@@ -35,16 +37,13 @@ function snapshotOfSealed(job) {
     };
 }
 
-/** Whether the job has a set that takes, or took, more than one part. */
-function collectsParts(job) {
-    const sets = groupedBy(partsIn(job), ({ container }) => container.part.set);
-    return [...sets.values()].some(({ length }) => length > 1) || incompleteSetsIn(job).length > 0;
-}
-
 /** Parts that another app handed over are kept, with the rows of their items, as after a lock. */
 function snapshotOfParts(job) {
     const handedOver = job.inputs.filter(({ item, status }) => item.owned && status !== 'refused');
-    if (!handedOver.length || !collectsParts(job) || isDealtWith(job)) return null;
+    // A file that has not been opened yet may be a part.
+    const collectsParts =
+        holdsUnopened(job) || hasSetOfSeveralParts(job) || incompleteSetsIn(job).length > 0;
+    if (!handedOver.length || !collectsParts || isDealtWith(job)) return null;
     const inputs = handedOver.map(({ id, name, size, item, status, container }) => ({
         id,
         name,
@@ -87,7 +86,7 @@ function restoredParts(job, onDisk) {
         }));
     const atHand = new Set(inputs.map(({ container }) => container?.id));
     const outputs = job.outputs
-        .filter((output) => hasGone(output) || output.containerIds.every((id) => atHand.has(id)))
+        .filter((output) => output.containerIds.every((id) => atHand.has(id)))
         .map((output) => ({ ...output, file: null, ticked: false }));
     return {
         job: inputs.length ? { ...job, inputs, outputs } : null,

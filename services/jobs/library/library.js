@@ -22,16 +22,20 @@ export function createLibrary({ photos, autoLock, job }) {
 
     const isUnfinished = () => lastFilter !== null && ticks.store.getState().isChanged;
 
-    function reset() {
+    function endVisit() {
         visit.abort();
         visit = new AbortController();
-        ticks.reset();
         store.setState({ preparing: null });
+    }
+
+    function reset() {
+        endVisit();
+        ticks.reset();
     }
 
     /**
      * Runs `task` once earlier tasks have ended. It is given a function that throws `cancelled` if
-     * the ticks have been discarded since.
+     * the user has left the grid since.
      */
     function duringVisit(task) {
         const { signal } = visit;
@@ -92,6 +96,7 @@ export function createLibrary({ photos, autoLock, job }) {
 
         /** Keeps the ticks for the next visit, when other work takes the grid off the screen. */
         setAside() {
+            endVisit();
             lastFilter = null;
         },
 
@@ -116,7 +121,7 @@ export function createLibrary({ photos, autoLock, job }) {
                 const unticked = ticks.droppedInputIds();
                 // Another app's file may have started other work. The ticks then stay for later.
                 if (!job.accepts('encrypt')) {
-                    store.setState({ preparing: null });
+                    endVisit();
                     throw new CodedError('cancelled');
                 }
                 // Not awaited: a job that is past its recipients encrypts them at once.

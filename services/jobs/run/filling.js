@@ -6,6 +6,9 @@ const TRIAL_READ_BYTES = 1024 * 1024;
 // After this many fresh starts, a container ends before the item that failed.
 const MAX_FRESH_STARTS = 3;
 
+// A failed write can end far past the free space, so dropping one item a try could take thousands.
+const SHRINK_WHEN_STILL_FULL = 0.75;
+
 /** The room that opening an item takes. */
 export const copyBytes = ({ needsCopy }, size) => (needsCopy ? size : 0);
 
@@ -120,8 +123,7 @@ export async function sealWhole({ core, files }, writer, inputs, run) {
             freshStarts += 1;
             if (freshStarts > MAX_FRESH_STARTS) maxItems = container.taken.length || Infinity;
         } else if (error.code === 'disk_full' && container.taken.length) {
-            // The write that failed may reach far past the room, so small steps could be many.
-            tooLong = container.length * (wasFull ? 0.75 : 1);
+            tooLong = container.length * (wasFull ? SHRINK_WHEN_STILL_FULL : 1);
             wasFull = true;
         } else if (error.code !== 'nothing_to_encrypt') {
             throw error;

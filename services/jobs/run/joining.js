@@ -27,7 +27,7 @@ export const taskOf = ({ id, meta }) => ({ id, name: safeFileName(meta.name), it
 export async function join({ files, tempFiles }, reader, split, run) {
     const { id, place, meta, inputs } = split;
     const provisional = createProvisional({ files, tempFiles });
-    // Null while a failure would be the file's that is being written, and not a part's.
+    // The part to blame for a failure. It is null when the output file is to blame.
     let partAtFault = null;
 
     async function appendPart(input, sink) {

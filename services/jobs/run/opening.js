@@ -62,7 +62,7 @@ export function createOpening({ core, files, vault, session, tempFiles, inbox, m
     async function openInput(input, { reader, ledger, provisional }, run) {
         const expectedId = input.container?.id;
         const refills = expectedId && ledger.refillsOf(expectedId);
-        // Of a container that is all shown already, only the items to bring back are written.
+        // When a container is opened to bring deleted items back, only those items are written.
         const positions = refills?.length && new Set(refills.map(({ position }) => position));
         const isWritten = (meta, position) =>
             !meta.piece && (!positions || positions.has(position));
@@ -126,7 +126,7 @@ export function createOpening({ core, files, vault, session, tempFiles, inbox, m
 
     return (job, { repeating }) => {
         const inputs = inputsDueIn(job, repeating);
-        // The names from a container that has been picked again are free for what it now holds.
+        // A file that was picked again has no `container` yet, so its items get their old names back.
         const atHand = new Set(job.inputs.map(({ container }) => container?.id));
         return {
             tasks: inputs.length ? inputs : joinsDueIn(job).map(taskOf),

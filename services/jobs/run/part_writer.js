@@ -45,7 +45,9 @@ export function createPartWriter({ core, tempFiles }, task, run) {
                     signal,
                     onProgress,
                 });
-                return { name: randomContainerName(), mime: BINARY_TYPE };
+                // A lone first part may be shared before Retry adds a second, and has their stem.
+                const name = set && number === 1 ? set.hiddenName : randomContainerName();
+                return { name, mime: BINARY_TYPE };
             }),
 
         /** Gives the job the finished `files` that hold `inputs`. Only now can they leave the app. */

@@ -13,6 +13,11 @@ export const outputIdOf = ({ set, index }) => `${set}/${index}`;
 export const partsIn = ({ inputs }) =>
     withStatus(inputs, 'done').filter(({ container }) => container?.part);
 
+export function hasSetOfSeveralParts(job) {
+    const parts = partsIn(job);
+    return new Set(parts.map(({ container }) => container.part.set)).size < parts.length;
+}
+
 /** The ranges `[first, last]` of the numbers below the highest that are not among `numbers`. */
 function gapsIn(numbers) {
     const sorted = [0, ...numbers].sort((a, b) => a - b);
