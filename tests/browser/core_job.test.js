@@ -233,8 +233,9 @@ test('a picture opens full screen, and decrypting one again keeps the place', as
 test('too little space is named first, and on a real quota each save makes room for more', async () => {
     const session = await ana.page.context().newCDPSession(ana.page);
     const { origin } = new URL(ana.page.url());
+    const { usage } = await ana.page.evaluate(() => navigator.storage.estimate());
     // Chromium reserves a growing file's quota in doubling steps, so 6 MB takes 8 MiB.
-    await session.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 8.5e6 });
+    await session.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: usage + 8.7e6 });
     const report = (quota) =>
         ana.page.evaluate((bytes) => {
             navigator.storage.estimate = async () => ({ quota: bytes, usage: 0 });

@@ -171,7 +171,7 @@ function webCoreWith(method, around) {
     return createCore(webCryptoEngine(Object.fromEntries(methods)));
 }
 
-test('WebCrypto imports the key once a container, and has many chunks in flight', async () => {
+test('WebCrypto imports the key once a container, and has a whole block of chunks in flight', async () => {
     const plaintext = sampleBytes(70 * CHUNK);
     let [imports, inFlight, most] = [0, 0, 0];
     const countImports = (call) => {
@@ -186,7 +186,7 @@ test('WebCrypto imports the key once a container, and has many chunks in flight'
     await encryptBytes(webCoreWith('importKey', countImports), plaintext);
     await encryptBytes(webCoreWith('encrypt', countInFlight), plaintext);
     assert.equal(imports, 1);
-    assert.ok(most >= 64);
+    assert.ok(most >= webCryptoEngine(crypto.subtle).chunksPerBlock);
 });
 
 test('WebCrypto holds a key that cannot be exported', async () => {
