@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import Button from '../../components/controls/button';
 import ButtonRow from '../../components/controls/button_row';
 import CopyButton from '../../components/controls/copy_button';
@@ -16,6 +16,7 @@ import Section from '../../components/layout/section';
 import CardAdvice from '../../components/people/card_advice';
 import Sender from '../../components/people/sender';
 import { MESSAGE_FILE_NAME, messageFile } from '../../services/messages/messages.js';
+import { PADDED_COLUMN } from '../../theme/layout';
 import AlsoHeld from './also_held';
 
 /** Copy, Share and Save for one message's text. */
@@ -77,35 +78,50 @@ export default function OpenedMessages({ reading }) {
         </>
     );
 
+    const renderMessage = ({ item: { text, error, senderFingerprint, senderKnown }, index }) => (
+        <Section>
+            {!isAlone && (
+                <Label kind="small" tone="hint">
+                    {t('common.countOf', { count: index + 1, total: messages.length })}
+                </Label>
+            )}
+            {error ? (
+                <ErrorText inList error={error} />
+            ) : (
+                <>
+                    <Sender
+                        senderFingerprint={senderFingerprint}
+                        senderKnown={senderKnown}
+                        offersCard={reading.other.text !== ''}
+                    />
+                    <View className="border-t border-line py-2">
+                        <LongText text={text} />
+                    </View>
+                    {!isAlone && <Actions text={text} copyKind="quiet" />}
+                </>
+            )}
+        </Section>
+    );
+
     return (
-        <Page title={t(anyOpened ? 'result.decrypted' : 'result.notDecrypted')} footer={footer}>
-            <AlsoHeld reading={reading} />
-            {messages.map(({ text, error, senderFingerprint, senderKnown }, index) => (
-                <Section key={index}>
-                    {!isAlone && (
-                        <Label kind="small" tone="hint">
-                            {t('common.countOf', { count: index + 1, total: messages.length })}
-                        </Label>
-                    )}
-                    {error ? (
-                        <ErrorText inList error={error} />
-                    ) : (
-                        <>
-                            <Sender
-                                senderFingerprint={senderFingerprint}
-                                senderKnown={senderKnown}
-                                offersCard={reading.other.text !== ''}
-                            />
-                            <View className="border-t border-line py-2">
-                                <LongText text={text} />
-                            </View>
-                            {!isAlone && <Actions text={text} copyKind="quiet" />}
-                        </>
-                    )}
-                </Section>
-            ))}
-            <CardAdvice errors={messages.map(({ error }) => error)} />
-            {anyOpened && <FolderNote />}
+        <Page
+            list
+            title={t(anyOpened ? 'result.decrypted' : 'result.notDecrypted')}
+            footer={footer}
+        >
+            <FlatList
+                data={messages}
+                renderItem={renderMessage}
+                maxToRenderPerBatch={4}
+                contentContainerStyle={{ ...PADDED_COLUMN, paddingTop: 0 }}
+                ListHeaderComponent={<AlsoHeld reading={reading} />}
+                ListFooterComponent={
+                    <View className="gap-4">
+                        <CardAdvice errors={messages.map(({ error }) => error)} />
+                        {anyOpened && <FolderNote />}
+                    </View>
+                }
+            />
         </Page>
     );
 }
