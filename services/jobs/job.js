@@ -101,6 +101,7 @@ export function createJob({
 
         /** Encrypts the selection for those who are ticked. */
         async start() {
+            const { sendAs } = await vault.settledPreferences();
             const { phase, inputs } = state();
             if (phase !== 'choosing') return;
             if (!withStatus(inputs, 'waiting').length) throw new CodedError('nothing_to_encrypt');
@@ -109,7 +110,7 @@ export function createJob({
                 sender: sender.fingerprint,
                 recipients: recipients.map(({ fingerprint }) => fingerprint),
             };
-            dispatch('encryptPressed', { sealedFor, sendAs: vault.document().preferences.sendAs });
+            dispatch('encryptPressed', { sealedFor, sendAs });
             dispatchAll(newSetEvents(state()));
             await runner.start();
         },

@@ -32,12 +32,11 @@ export function createSending({ files, share, vault, tempFiles, exports, jobStor
         return newFile;
     }
 
-    /** A file's name is all that a carrier learns from it, so by default that is the hidden one. */
-    const shareNameOf = ({ name, hiddenName = name }) =>
-        vault.document().preferences.shareRealNames ? name : hiddenName;
-
     async function shareAll(task) {
         const { outputs, title, isPlaintext, onLeft, batch } = task;
+        const { shareRealNames } = await vault.settledPreferences();
+        // A file's name is all that a carrier learns from it, so by default that is the hidden one.
+        const shareNameOf = ({ name, hiddenName = name }) => (shareRealNames ? name : hiddenName);
         const items = [];
         await inSlices(outputs, async (output) =>
             items.push(await renamed(output, shareNameOf(output), batch)),

@@ -135,6 +135,9 @@ export function createVault({ core, storage, vaultFlag, session }) {
         configure: (changes) =>
             update((contents) => withSettings(contents, v.parse(SettingChanges, changes))),
 
+        /** Resolves to the preferences once every change that was asked for has been stored. */
+        settledPreferences: () => inTurn(() => store.getState().document.preferences),
+
         prefer: (changes) =>
             update((contents) => ({
                 ...contents,

@@ -277,3 +277,16 @@ test('decrypted files whose share is unconfirmed stay until the user says that i
     await app.sending.answer(true);
     assert.deepEqual([jobOf(app).outputs[0].status, holds(app.disk, MARKER)], ['freed', false]);
 });
+
+test('a choice that is still being stored counts for the very next tap', async () => {
+    const app = await choosing(lettered('ab'));
+    await app.vault.prefer({ shareRealNames: true });
+    app.vault.prefer({ sendAs: 'each' });
+    await app.job.start();
+    app.vault.prefer({ shareRealNames: false });
+    await app.sending.send('share');
+    assert.deepEqual(
+        namesOf(app.disk.shared.flat()).map((name) => /^[0-9a-f]{8}\.dfx$/.test(name)),
+        [true, true],
+    );
+});
