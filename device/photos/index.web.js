@@ -5,7 +5,7 @@ import { failingAs } from '../failure';
 
 // Browsers leave the type empty for formats that they cannot play.
 const UNTYPED = ['.heic', '.heif', '.dng', '.mov'];
-const PATIENCE_MS = 2000;
+const METADATA_TIMEOUT_MS = 2000;
 
 const library = new Map();
 const lengths = new WeakMap();
@@ -20,7 +20,7 @@ async function secondsOf(file) {
     const video = Object.assign(document.createElement('video'), { preload: 'metadata', src });
     await new Promise((resolve) => {
         video.onloadedmetadata = video.onerror = resolve;
-        setTimeout(resolve, PATIENCE_MS);
+        setTimeout(resolve, METADATA_TIMEOUT_MS);
     });
     const seconds = Number.isFinite(video.duration) ? video.duration : null;
     video.removeAttribute('src');
