@@ -105,7 +105,7 @@ test('a piece is as large as the cap allows, to the byte, so there are as few as
     const part = { set: new Uint8Array(16), number: 20, index: 0, count: 1 };
     const property = (size, recipientCount, name) => {
         const meta = { name, mime: 'video/mp4', kind: 'video', part };
-        const pieces = piecesOf({ size, meta }, capacityOf('signal', recipientCount));
+        const pieces = [...piecesOf({ size, meta }, capacityOf('signal', recipientCount))];
         const lengthOf = (piece) => containerLength(itemLength(piece), recipientCount);
         assert.equal(
             pieces.reduce((sum, piece) => sum + piece.size, 0),

@@ -69,19 +69,19 @@ function largestSize(meta, limit, capacity) {
  * The fewest pieces of an item, `{ size, meta }`, that each fit `capacity`, as
  * `{ offset, size, meta }`. The item's `meta.part` has the number of the first piece's part.
  */
-export function piecesOf({ size, meta: { part, ...whole } }, capacity) {
-    const pieces = [];
-    for (let offset = 0; offset < size; offset += pieces.at(-1).size) {
+export function* piecesOf({ size, meta: { part, ...whole } }, capacity) {
+    for (let [offset, ordinal] = [0, 1]; offset < size; ordinal += 1) {
         const meta = {
-            name: `${whole.name}.${`${pieces.length + 1}`.padStart(ORDINAL_DIGITS, '0')}`,
+            name: `${whole.name}.${`${ordinal}`.padStart(ORDINAL_DIGITS, '0')}`,
             mime: BINARY_TYPE,
             kind: 'file',
-            part: { ...part, number: part.number + pieces.length },
+            part: { ...part, number: part.number + ordinal - 1 },
             piece: { ...whole, size, offset },
         };
-        pieces.push({ offset, size: largestSize(meta, size - offset, capacity), meta });
+        const piece = { offset, size: largestSize(meta, size - offset, capacity), meta };
+        offset += piece.size;
+        yield piece;
     }
-    return pieces;
 }
 
 /** An item's size, or the best guess at it before it is opened. */

@@ -1,4 +1,5 @@
 import { CodedError, MAX_FILE_BYTES, itemLength } from '../../../core/index.js';
+import { inSlices } from '../../../core/slices.js';
 import { withSource } from '../../files/item.js';
 import { piecesOf } from './packing.js';
 import { measureRoom } from './room.js';
@@ -32,8 +33,12 @@ export async function sealInPieces({ files, tempFiles }, writer, input, run) {
     async function writePieces(source) {
         if (source.size > MAX_FILE_BYTES) throw new CodedError('too_large');
         meter.resize(source.size);
-        const pieces = piecesIn(source);
-        const needed = pieces.reduce((sum, piece) => sum + writer.fileLength(itemLength(piece)), 0);
+        const pieces = [];
+        let needed = 0;
+        await inSlices(piecesIn(source), (piece) => {
+            pieces.push(piece);
+            needed += writer.fileLength(itemLength(piece));
+        });
         const shortage = (await measureRoom(files))(needed);
         if (shortage) throw shortage;
 
