@@ -42,9 +42,11 @@ export default function Navigator() {
         [page],
     );
 
-    // An arrival waits until its screen is closed, so a lock does not lose it.
-    const listeners = ({ route: { params } }) => ({
-        beforeRemove: () => params?.arrivalId && app.inbox.discard(params.arrivalId),
+    // An arrival waits until its screen is closed, so a lock does not lose it. Unreadable asks first.
+    const listeners = ({ route: { name, params } }) => ({
+        beforeRemove() {
+            if (params?.arrivalId && name !== 'Unreadable') app.inbox.discard(params.arrivalId);
+        },
     });
 
     return (

@@ -4,6 +4,8 @@ import Button from '../../components/controls/button';
 import ButtonRow from '../../components/controls/button_row';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import useClose from '../../components/hooks/use_close';
+import useLeaveGuard from '../../components/hooks/use_leave_guard';
+import Dialog from '../../components/layout/dialog';
 import ErrorText from '../../components/layout/error_text';
 import FileName from '../../components/layout/file_name';
 import Page from '../../components/layout/page';
@@ -22,21 +24,37 @@ export default function Unreadable({ route: { params } }) {
     const { inbox } = useApp();
     const { t } = useWords();
     const close = useClose();
+    const { arrivalId } = params;
+    const arrival = () => inbox.store.getState().waiting.find(({ id }) => id === arrivalId);
     // Kept here, so that the list stays while the screen slides away.
-    const [{ items }] = useState(() =>
-        inbox.store.getState().waiting.find(({ id }) => id === params.arrivalId),
-    );
+    const [{ items }] = useState(arrival);
 
-    function retry() {
-        inbox.retry(params.arrivalId);
+    // Retry and Remove take the arrival out of the inbox before they close, so only Back asks.
+    const { question, stay, leave } = useLeaveGuard({
+        questionFor: () => arrival()?.items.some(({ owned }) => owned),
+        onLeave: () => inbox.discard(arrivalId),
+    });
+
+    const closeAfter = (action) => () => {
+        action(arrivalId);
         close();
-    }
+    };
 
     const footer = (
         <ButtonRow>
-            <Button grow kind="quiet" label={t('arrival.remove')} onPress={close} />
+            <Button
+                grow
+                kind="quiet"
+                label={t('arrival.remove')}
+                onPress={closeAfter(inbox.discard)}
+            />
             {items.some(({ problem }) => !problem) && (
-                <Button grow icon="refresh" label={t('common.retry')} onPress={retry} />
+                <Button
+                    grow
+                    icon="refresh"
+                    label={t('common.retry')}
+                    onPress={closeAfter(inbox.retry)}
+                />
             )}
         </ButtonRow>
     );
@@ -49,6 +67,14 @@ export default function Unreadable({ route: { params } }) {
                 contentContainerStyle={PADDED_COLUMN}
                 renderItem={renderItem}
             />
+            {question && (
+                <Dialog
+                    title={t('arrival.unreadable')}
+                    message={t('leave.unreadable')}
+                    onClose={stay}
+                    confirm={{ kind: 'danger', label: t('common.discard'), onPress: leave }}
+                />
+            )}
         </Page>
     );
 }

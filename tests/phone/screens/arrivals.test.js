@@ -185,6 +185,17 @@ describe('a container that arrives during a passing read fault', () => {
         await user.sees('From Богдан');
     });
 
+    test('keeps its copy on Back, until the user agrees to lose it', async () => {
+        await user.tap('Back');
+        await user.sees(/^The app will delete its copies of these files/);
+        await user.tap('Cancel');
+        expect(user.cachedFiles()).toHaveLength(1);
+        await user.tap('Back');
+        await user.tap('Discard');
+        await user.until(() => expect(user.cachedFiles()).toEqual([]));
+        await user.find('tab', 'Encrypt');
+    });
+
     test('has its copy deleted by Remove', async () => {
         await user.tap('Remove');
         await user.until(() => expect(user.cachedFiles()).toEqual([]));
