@@ -18,22 +18,20 @@ export const someone = (name, keys = core.generateKeys()) => ({ name, ...keys })
 export const write = (sender, text, recipient = ana) =>
     core.encryptText({ text, sender, recipients: [recipient] });
 
-/** Starts as Ana with these contacts, each verified if it says so. */
+/** A person as a contact in a version 1 vault, verified if it says so. */
+export const storedContact = ({ name, fingerprint, kemPublic, x25519Public, verified }) => ({
+    id: fingerprint,
+    name,
+    fingerprint,
+    kemPublic: toBase64Url(kemPublic),
+    x25519Public: toBase64Url(x25519Public),
+    verified: Boolean(verified),
+    addedAt: '2027-01-01T00:00:00.000Z',
+});
+
+/** Starts as Ana with these contacts. */
 export const startKnowing = (...people) =>
-    user.startAsAna(
-        { autoLockSeconds: 0 },
-        {
-            contacts: people.map(({ name, fingerprint, kemPublic, x25519Public, verified }) => ({
-                id: fingerprint,
-                name,
-                fingerprint,
-                kemPublic: toBase64Url(kemPublic),
-                x25519Public: toBase64Url(x25519Public),
-                verified: Boolean(verified),
-                addedAt: '2027-01-01T00:00:00.000Z',
-            })),
-        },
-    );
+    user.startAsAna({ autoLockSeconds: 0 }, { contacts: people.map(storedContact) });
 
 export const shareIn = (text) => user.happens(() => phone.share({ text }));
 

@@ -54,6 +54,7 @@ test('Cancel deletes what it made, and lets the screen sleep', async () => {
     await user.sees('Encrypting');
     expect(phone.screen.awake).toBe(true);
     await user.tap('Cancel');
+    await user.sees('Cancelled. Nothing has been encrypted yet.');
     await user.sees('Recipients');
     await release();
     await user.until(() => expect(madeByApp()).toEqual([]));
@@ -67,6 +68,7 @@ test('a lock stops the job, and keeps what was picked; the job is finished after
     await release();
     await user.until(() => expect(madeByApp()).toEqual([]));
     await user.unlock();
+    await user.sees(/^The app locked before any file was finished/);
     await user.tap('Encrypt');
     await user.sees('For Богдан');
     await user.tap('Save to Files');

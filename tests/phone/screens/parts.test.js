@@ -1,10 +1,11 @@
 /** Eighty photos and a long video for two people, by each way of sending, on the fake phone. */
 import { screen } from '@testing-library/react-native';
-import { createCore, toBase64Url } from '../../../core/index.js';
+import { createCore } from '../../../core/index.js';
 import words from '../../../locales/en.json';
 import { CAPS } from '../../../services/jobs/run/packing.js';
 import phone from '../fakes';
 import { contents, isIos } from '../helpers';
+import { storedContact } from './correspondents';
 import * as user from './driver';
 import { finishShare } from './results';
 
@@ -28,15 +29,7 @@ afterAll(() => Object.assign(CAPS, REAL_CAPS));
 
 const core = createCore();
 const [chie, dan] = ['Chie', 'Dan'].map((name) => ({ name, ...core.generateKeys() }));
-const contacts = [chie, dan].map(({ name, fingerprint, kemPublic, x25519Public }) => ({
-    id: name,
-    name,
-    fingerprint,
-    kemPublic: toBase64Url(kemPublic),
-    x25519Public: toBase64Url(x25519Public),
-    verified: false,
-    addedAt: '2027-01-01T00:00:00.000Z',
-}));
+const contacts = [chie, dan].map(storedContact);
 
 const opens = (keys, { bytes }) =>
     core
@@ -172,6 +165,10 @@ test('a kill behind the mail app leaves the rest to send, and the parts can arri
     await user.sees('Part 3 is missing.');
     await user.pick('Add parts', parts[2], parts[4]);
     await user.tap('Decrypt again');
+    await user.find('button', 'Save to Photos (4)');
+    await user.tap('Back');
+    await user.sees(words.leave.collected);
+    await user.tap('Cancel');
     await user.tap('Save to Photos \\(4\\)');
     expect([screen.queryByTestId('incomplete-set'), screen.queryByText(/damaged/)]).toEqual([
         null,

@@ -1,11 +1,12 @@
 /** Who something is for and from, as Recipients shows it and as the shared bytes prove it. */
 import { screen, within } from '@testing-library/react-native';
-import { createCore, toBase64Url } from '../../../core/index.js';
+import { createCore } from '../../../core/index.js';
 import { memorySink, memorySource } from '../../../core/streams.js';
 import { shortFingerprint } from '../../../services/vault/records.js';
 import { seededDocument } from '../../services/seeding.js';
 import phone from '../fakes';
 import { isIos } from '../helpers';
+import { storedContact } from './correspondents';
 import * as user from './driver';
 import { finishShare } from './results';
 
@@ -23,15 +24,7 @@ const rowOf = ({ name, fingerprint }) => `${name}, ${shortFingerprint(fingerprin
 
 const VAULT = {
     ...JSON.parse(seededDocument({ identities: ['Ana', 'Work'], realScrypt: true })),
-    contacts: PEOPLE.map(({ name, fingerprint, kemPublic, x25519Public }) => ({
-        id: fingerprint,
-        name,
-        fingerprint,
-        kemPublic: toBase64Url(kemPublic),
-        x25519Public: toBase64Url(x25519Public),
-        verified: false,
-        addedAt: '2027-01-01T00:00:00.000Z',
-    })),
+    contacts: PEOPLE.map(storedContact),
 };
 const [ana, work] = VAULT.identities;
 
