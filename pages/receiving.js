@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useApp, useWords } from '../components/hooks/app_context';
-import Label from '../components/layout/label';
-import Spinner from '../components/layout/spinner';
+import Label from '../components/display/label';
+import Spinner from '../components/display/spinner';
 
 /** Says, over whatever screen is up, that another app's files are being copied in. */
 export default function Receiving() {

@@ -1,5 +1,5 @@
 import { PADDED_COLUMN } from '../../theme/layout';
-import Icon from '../layout/icon';
+import Icon from '../display/icon';
 import Touchable from './touchable';
 
 /** The content style of a list under the button, which lets its last row scroll clear of it. */

@@ -1,7 +1,7 @@
 import { GLOW } from '../../theme/layout';
-import Icon from '../layout/icon';
-import Label from '../layout/label';
-import Spinner from '../layout/spinner';
+import Icon from '../display/icon';
+import Label from '../display/label';
+import Spinner from '../display/spinner';
 import Touchable from './touchable';
 
 const KINDS = {

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { Platform, TextInput, View } from 'react-native';
 import { useColors } from '../../theme/palette';
 import { useWords } from '../hooks/app_context';
-import ErrorText from '../layout/error_text';
+import ErrorText from '../display/error_text';
 import IconButton from './icon_button';
-import Label from '../layout/label';
+import Label from '../display/label';
 
 // Only in a secure input does a phone's keyboard leave quotes and dashes as they are typed, and
 // learn nothing. So there a revealed password is shown under its dots.

@@ -1,4 +1,4 @@
-import Icon from '../layout/icon';
+import Icon from '../display/icon';
 import Touchable from './touchable';
 
 export default function IconButton({ icon, label, tone, size, ...props }) {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useApp, useVault, useWords } from '../hooks/app_context';
 import Field from './field';
-import Label from '../layout/label';
+import Label from '../display/label';
 
 export const PASSWORD_ERRORS = ['password_required', 'wrong_app_password', 'too_many_attempts'];
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import Icon from '../layout/icon';
-import Label from '../layout/label';
+import Icon from '../display/icon';
+import Label from '../display/label';
 import Touchable from './touchable';
 
 /** A line in a section that leads somewhere, with its current `value` below. A `compact` one never wraps. */

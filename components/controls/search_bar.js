@@ -1,7 +1,7 @@
 import { TextInput, View } from 'react-native';
 import { useColors } from '../../theme/palette';
 import { useWords } from '../hooks/app_context';
-import Icon from '../layout/icon';
+import Icon from '../display/icon';
 import { LONGEST_LINE } from './field';
 import IconButton from './icon_button';
 

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Label from '../layout/label';
+import Label from '../display/label';
 import Touchable from './touchable';
 
 /** A few exclusive `options`, each `{ value, label }`, all in view. */

@@ -1,8 +1,8 @@
 import { View, useWindowDimensions } from 'react-native';
 import { PADDED_COLUMN } from '../../theme/layout';
-import Icon from '../layout/icon';
-import Label from '../layout/label';
-import Scroller from '../layout/scroller';
+import Icon from '../display/icon';
+import Label from '../display/label';
+import Scroller from '../display/scroller';
 import Touchable from './touchable';
 
 const GAP = 16;

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Label from '../layout/label';
+import Label from '../display/label';
 import Touchable from './touchable';
 
 /** The whole row is the switch, which makes it a full-size target with one label. */

@@ -3,9 +3,9 @@ import { useStore } from 'zustand';
 import { visibleName } from '../../services/names.js';
 import Button from '../controls/button';
 import { useApp, useWords } from '../hooks/app_context';
-import FileName from './file_name';
-import Icon from './icon';
-import Label from './label';
+import FileName from '../display/file_name';
+import Icon from '../display/icon';
+import Label from '../display/label';
 
 const EXCERPT_LENGTH = 200;
 

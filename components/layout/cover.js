@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useApp, useIsActive } from '../hooks/app_context';
 import Backdrop from './backdrop';
-import Icon from './icon';
+import Icon from '../display/icon';
 
 /** Hides the screen from the app switcher whenever the app is not in front. */
 export default function Cover() {

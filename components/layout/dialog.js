@@ -6,9 +6,9 @@ import useMoreBelow from '../hooks/use_more_below';
 import Button from '../controls/button';
 import ButtonRow from '../controls/button_row';
 import Cover from './cover';
-import Icon from './icon';
-import Label from './label';
-import Scroller from './scroller';
+import Icon from '../display/icon';
+import Label from '../display/label';
+import Scroller from '../display/scroller';
 
 /** A rule and an arrow in the gap under content that is cut off. Scroll bars show only while moving. */
 function MoreBelow() {

@@ -1,5 +1,5 @@
 import { useApp, useWords } from '../hooks/app_context';
-import Note from './note';
+import Note from '../display/note';
 
 /** Goes with Save to Files where the system asks for a folder, and refuses the obvious ones. */
 export default function FolderNote() {

@@ -1,9 +1,9 @@
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Backdrop from './backdrop';
-import Icon from './icon';
-import SettlingText from './settling_text';
-import Scroller from './scroller';
+import Icon from '../display/icon';
+import SettlingText from '../display/settling_text';
+import Scroller from '../display/scroller';
 
 /** The frame of the screens that stand in for the app: welcome, lock and start-up errors. */
 export default function Gate({ title, children }) {

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import IconButton from '../controls/icon_button';
 import { useApp, useWords } from '../hooks/app_context';
-import Note from './note';
+import Note from '../display/note';
 
 /** What was lost while the app was closed. Each notice stays until it is closed. */
 export default function LaunchNotices() {

@@ -5,8 +5,8 @@ import { COLUMN, PADDED_COLUMN, WIDE_COLUMN } from '../../theme/layout';
 import { useWords } from '../hooks/app_context';
 import useShortWindow from '../hooks/use_short_window';
 import IconButton from '../controls/icon_button';
-import Label from './label';
-import Scroller from './scroller';
+import Label from '../display/label';
+import Scroller from '../display/scroller';
 
 // In a browser, lists wait for an idle callback to draw more rows, and Chromium can withhold it for
 // good. With a deadline they use a timer.

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Label from './label';
+import Label from '../display/label';
 
 export default function Section({ title, children }) {
     return (

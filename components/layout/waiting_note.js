@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import { useApp, useWords } from '../hooks/app_context';
-import Note from './note';
+import Note from '../display/note';
 
 /** On a result that is holding up something sent by another app. */
 export default function WaitingNote() {

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { fingerprintGroups } from '../../services/vault/records.js';
 import { useWords } from '../hooks/app_context';
-import Label from '../layout/label';
-import Note from '../layout/note';
+import Label from '../display/label';
+import Note from '../display/note';
 
 /** The 8 groups that people compare, with the other 8 more quietly below. */
 export default function Fingerprint({ value, explained }) {

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { shortFingerprint } from '../../services/vault/records.js';
 import Touchable from '../controls/touchable';
 import { useWords } from '../hooks/app_context';
-import Icon from '../layout/icon';
-import Label from '../layout/label';
+import Icon from '../display/icon';
+import Label from '../display/label';
 import Avatar from './avatar';
 
 /** A contact or identity in a list. Given `checked` it is a checkbox, and otherwise a link. */

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import Button from '../controls/button';
 import { useVault, useWords } from '../hooks/app_context';
 import useAction from '../hooks/use_action';
-import ErrorText from '../layout/error_text';
-import Label from '../layout/label';
+import ErrorText from '../display/error_text';
+import Label from '../display/label';
 import PersonRow from './person_row';
 import useCardSharing from './use_card_sharing';
 

@@ -3,9 +3,9 @@ import { shortFingerprint, twinOf, withFingerprint } from '../../services/vault/
 import { useVault, useWords } from '../hooks/app_context';
 import Fingerprint from './fingerprint';
 import ImportCardButton from './import_card_button';
-import Icon from '../layout/icon';
-import Label from '../layout/label';
-import Note from '../layout/note';
+import Icon from '../display/icon';
+import Label from '../display/label';
+import Note from '../display/note';
 
 /**
  * Who a file or message is from. A name appears only if the sender's proof was checked. An unknown

@@ -1,8 +1,8 @@
 import Touchable from '../controls/touchable';
 import { useWords } from '../hooks/app_context';
-import Icon from '../layout/icon';
-import Label from '../layout/label';
-import Spinner from '../layout/spinner';
+import Icon from '../display/icon';
+import Label from '../display/label';
+import Spinner from '../display/spinner';
 import TickRing from './tick_ring';
 
 /** How far the system's text size may enlarge the one-line words above a grid. */

@@ -3,8 +3,8 @@ import { PixelRatio, View } from 'react-native';
 import { ResumableZoom, fitContainer } from 'react-native-zoom-toolkit';
 import { visibleName } from '../../services/names.js';
 import { useWords } from '../hooks/app_context';
-import EmptyState from '../layout/empty_state';
-import Spinner from '../layout/spinner';
+import EmptyState from '../display/empty_state';
+import Spinner from '../display/spinner';
 import Picture from './picture';
 
 const USUAL_MAX_ZOOM = 4;

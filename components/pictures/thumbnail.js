@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { kindOf, typeOf } from '../../core/file_types.js';
 import { hasPicture } from '../../services/files/previews.js';
-import Icon from '../layout/icon';
+import Icon from '../display/icon';
 import Picture from './picture';
 import { pictureKey } from './use_picture';
 

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Icon from '../layout/icon';
+import Icon from '../display/icon';
 
 const ROUND = 'h-7 min-w-[28px] items-center justify-center rounded-full border-2 px-1';
 

@@ -1,6 +1,6 @@
 /** The parts that the photo library's grid and the grid of decrypted photos share. */
 import { View } from 'react-native';
-import Label from '../layout/label';
+import Label from '../display/label';
 import TickRing from './tick_ring';
 
 const TILE_WIDTH = 120;

@@ -7,8 +7,8 @@ import { COLUMN } from '../../theme/layout';
 import Palette from '../../theme/palette';
 import IconButton from '../controls/icon_button';
 import { useWords } from '../hooks/app_context';
-import FileName from '../layout/file_name';
-import Label from '../layout/label';
+import FileName from '../display/file_name';
+import Label from '../display/label';
 import Slides from './slides';
 import useViewerKeys from './use_viewer_keys';
 

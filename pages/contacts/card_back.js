@@ -1,5 +1,5 @@
 import { useVault, useWords } from '../../components/hooks/app_context';
-import Label from '../../components/layout/label';
+import Label from '../../components/display/label';
 import Section from '../../components/layout/section';
 import SendMyCard from '../../components/people/send_my_card';
 

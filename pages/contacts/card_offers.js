@@ -1,9 +1,9 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
-import ErrorText from '../../components/layout/error_text';
-import Label from '../../components/layout/label';
-import Note from '../../components/layout/note';
+import ErrorText from '../../components/display/error_text';
+import Label from '../../components/display/label';
+import Note from '../../components/display/note';
 import Section from '../../components/layout/section';
 import { offerFor } from '../../services/people/cards.js';
 import AlsoHeld from '../messages/also_held';

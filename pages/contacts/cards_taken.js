@@ -1,7 +1,7 @@
 import Button from '../../components/controls/button';
 import { useWords } from '../../components/hooks/app_context';
 import useClose from '../../components/hooks/use_close';
-import Label from '../../components/layout/label';
+import Label from '../../components/display/label';
 import Page from '../../components/layout/page';
 import CardBack from './card_back';
 

@@ -3,8 +3,8 @@ import Row from '../../components/controls/row';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
 import Dialog from '../../components/layout/dialog';
-import ErrorText from '../../components/layout/error_text';
-import Label from '../../components/layout/label';
+import ErrorText from '../../components/display/error_text';
+import Label from '../../components/display/label';
 import Section from '../../components/layout/section';
 import { damagedOf } from '../../services/vault/records.js';
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useVault, useWords } from '../../components/hooks/app_context';
-import Note from '../../components/layout/note';
+import Note from '../../components/display/note';
 import { shortFingerprint } from '../../services/vault/records.js';
 import { namesakeOf } from '../../services/people/search.js';
 

@@ -3,9 +3,9 @@ import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useApp, useIsActive, useWords } from '../../components/hooks/app_context';
 import Button from '../../components/controls/button';
-import Label from '../../components/layout/label';
+import Label from '../../components/display/label';
 import Section from '../../components/layout/section';
-import Spinner from '../../components/layout/spinner';
+import Spinner from '../../components/display/spinner';
 import useLoaded from '../../components/hooks/use_loaded';
 
 const QR_ONLY = { barcodeTypes: ['qr'] };

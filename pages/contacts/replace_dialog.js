@@ -1,8 +1,8 @@
 import { useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
 import Dialog from '../../components/layout/dialog';
-import ErrorText from '../../components/layout/error_text';
-import Label from '../../components/layout/label';
+import ErrorText from '../../components/display/error_text';
+import Label from '../../components/display/label';
 import Fingerprint from '../../components/people/fingerprint';
 
 /** Asks before `card` takes the place of the `contact` who has its name. */

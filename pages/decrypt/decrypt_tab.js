@@ -1,6 +1,6 @@
 import { useApp, useWords } from '../../components/hooks/app_context';
-import ErrorText from '../../components/layout/error_text';
-import Note from '../../components/layout/note';
+import ErrorText from '../../components/display/error_text';
+import Note from '../../components/display/note';
 import SourceCards from '../../components/controls/source_cards';
 import useAction from '../../components/hooks/use_action';
 

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useWords } from '../../components/hooks/app_context';
-import FileName from '../../components/layout/file_name';
-import Icon from '../../components/layout/icon';
-import Label from '../../components/layout/label';
+import FileName from '../../components/display/file_name';
+import Icon from '../../components/display/icon';
+import Label from '../../components/display/label';
 import Thumbnail from '../../components/pictures/thumbnail';
 import { BADGE, TileTick } from '../../components/pictures/tile';
 import { kindOf } from '../../core/file_types.js';

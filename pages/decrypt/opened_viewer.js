@@ -1,7 +1,7 @@
 import IconButton from '../../components/controls/icon_button';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
-import ErrorText from '../../components/layout/error_text';
+import ErrorText from '../../components/display/error_text';
 import TickRing from '../../components/pictures/tick_ring';
 import Viewer from '../../components/pictures/viewer';
 import { visibleName } from '../../services/names.js';

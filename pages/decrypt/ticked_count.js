@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useApp, useWords } from '../../components/hooks/app_context';
-import Label from '../../components/layout/label';
+import Label from '../../components/display/label';
 import SelectAll, { LARGEST_TEXT } from '../../components/pictures/select_all';
 import { idsOf, totalSize } from '../../services/jobs/job_facts.js';
 

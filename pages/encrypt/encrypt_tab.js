@@ -1,5 +1,5 @@
 import { useApp, useWords } from '../../components/hooks/app_context';
-import ErrorText from '../../components/layout/error_text';
+import ErrorText from '../../components/display/error_text';
 import SourceCards from '../../components/controls/source_cards';
 import useAction from '../../components/hooks/use_action';
 

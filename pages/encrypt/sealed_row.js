@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import IconButton from '../../components/controls/icon_button';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
-import FileName from '../../components/layout/file_name';
-import Label from '../../components/layout/label';
-import Note from '../../components/layout/note';
+import FileName from '../../components/display/file_name';
+import Label from '../../components/display/label';
+import Note from '../../components/display/note';
 import WhereItWent from '../job/where_it_went';
 
 const Detail = ({ children }) => (

@@ -1,7 +1,7 @@
 import { View, useWindowDimensions } from 'react-native';
 import { useWords } from '../../components/hooks/app_context';
-import Icon from '../../components/layout/icon';
-import Label from '../../components/layout/label';
+import Icon from '../../components/display/icon';
+import Label from '../../components/display/label';
 import Touchable from '../../components/controls/touchable';
 
 const ROOMY_WIDTH = 600;

@@ -3,7 +3,7 @@ import { useApp, useWords } from '../../components/hooks/app_context';
 import Button from '../../components/controls/button';
 import Dialog from '../../components/layout/dialog';
 import Field from '../../components/controls/field';
-import Label from '../../components/layout/label';
+import Label from '../../components/display/label';
 import Page from '../../components/layout/page';
 import useAction from '../../components/hooks/use_action';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import Row from '../../components/controls/row';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
-import Label from '../../components/layout/label';
+import Label from '../../components/display/label';
 import Section from '../../components/layout/section';
 import { damagedOf } from '../../services/vault/records.js';
 import { DeleteWithPassword } from './delete_identity';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import Dialog from '../../components/layout/dialog';
-import ErrorText from '../../components/layout/error_text';
+import ErrorText from '../../components/display/error_text';
 import Field from '../../components/controls/field';
 import Fingerprint from '../../components/people/fingerprint';
-import Note from '../../components/layout/note';
+import Note from '../../components/display/note';
 import PasswordField, { PASSWORD_ERRORS } from '../../components/controls/password_field';
 import useAction from '../../components/hooks/use_action';
 

@@ -3,12 +3,12 @@ import { useStore } from 'zustand';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import Button from '../../components/controls/button';
 import Dialog from '../../components/layout/dialog';
-import EmptyState from '../../components/layout/empty_state';
-import ErrorText from '../../components/layout/error_text';
+import EmptyState from '../../components/display/empty_state';
+import ErrorText from '../../components/display/error_text';
 import FolderNote from '../../components/layout/folder_note';
-import Label from '../../components/layout/label';
+import Label from '../../components/display/label';
 import Page from '../../components/layout/page';
-import PasswordForm from '../../components/controls/password_form';
+import PasswordForm from '../../components/forms/password_form';
 import useAction from '../../components/hooks/use_action';
 import useLeaveGuard from '../../components/hooks/use_leave_guard';
 

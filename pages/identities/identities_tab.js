@@ -1,8 +1,8 @@
 import { FlatList, View } from 'react-native';
 import AddButton, { LIST_UNDER_BUTTON } from '../../components/controls/add_button';
 import { useVault, useWords } from '../../components/hooks/app_context';
-import EmptyState from '../../components/layout/empty_state';
-import Note from '../../components/layout/note';
+import EmptyState from '../../components/display/empty_state';
+import Note from '../../components/display/note';
 import PersonRow from '../../components/people/person_row';
 import BackupReminder from './backup_reminder';
 import DamagedIdentities from './damaged_identities';

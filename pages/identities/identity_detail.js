@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
-import ErrorText from '../../components/layout/error_text';
-import Note from '../../components/layout/note';
+import ErrorText from '../../components/display/error_text';
+import Note from '../../components/display/note';
 import Page from '../../components/layout/page';
-import RenameRow from '../../components/controls/rename_row';
+import RenameRow from '../../components/forms/rename_row';
 import Row from '../../components/controls/row';
 import Section from '../../components/layout/section';
 import useAction from '../../components/hooks/use_action';

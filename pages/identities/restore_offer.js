@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import ToggleRow from '../../components/controls/toggle_row';
 import { useWords } from '../../components/hooks/app_context';
 import Dialog from '../../components/layout/dialog';
-import Label from '../../components/layout/label';
+import Label from '../../components/display/label';
 import { MAX_CONTACTS } from '../../core/index.js';
 
 const LEFT_OUT_WORDS = {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import Button from '../../components/controls/button';
 import { useApp, useWords } from '../../components/hooks/app_context';
-import Label from '../../components/layout/label';
+import Label from '../../components/display/label';
 import { endsOnConfirming, toConfirmIn } from '../../services/jobs/job_facts.js';
 
 /** Returns the function that says yes to "Did it go?". With nothing left to do, that ends the job. */

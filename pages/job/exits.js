@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import Button from '../../components/controls/button';
 import { useApp, useWords } from '../../components/hooks/app_context';
-import ErrorText from '../../components/layout/error_text';
+import ErrorText from '../../components/display/error_text';
 import FolderNote from '../../components/layout/folder_note';
-import Label from '../../components/layout/label';
-import Spinner from '../../components/layout/spinner';
+import Label from '../../components/display/label';
+import Spinner from '../../components/display/spinner';
 import {
     nextStep,
     nextToSend,

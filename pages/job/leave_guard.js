@@ -1,7 +1,7 @@
 import { useApp, useWords } from '../../components/hooks/app_context';
 import useLeaveGuard from '../../components/hooks/use_leave_guard';
 import Dialog from '../../components/layout/dialog';
-import Label from '../../components/layout/label';
+import Label from '../../components/display/label';
 import {
     canGoBack,
     holdsUnsavedParts,

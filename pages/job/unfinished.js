@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import Button from '../../components/controls/button';
 import ButtonRow from '../../components/controls/button_row';
 import { useApp, useWords } from '../../components/hooks/app_context';
-import ErrorText from '../../components/layout/error_text';
-import FileName from '../../components/layout/file_name';
-import Label from '../../components/layout/label';
+import ErrorText from '../../components/display/error_text';
+import FileName from '../../components/display/file_name';
+import Label from '../../components/display/label';
 import Section from '../../components/layout/section';
 import CardAdvice from '../../components/people/card_advice';
 import {

@@ -1,5 +1,5 @@
 import { useWords } from '../../components/hooks/app_context';
-import Note from '../../components/layout/note';
+import Note from '../../components/display/note';
 
 const SENT_WORDS = { files: 'result.saved', photos: 'result.inPhotos', share: 'result.shared' };
 

@@ -3,7 +3,7 @@ import Field from '../../components/controls/field';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
 import Dialog from '../../components/layout/dialog';
-import ErrorText from '../../components/layout/error_text';
+import ErrorText from '../../components/display/error_text';
 import { CodedError } from '../../core/index.js';
 
 /** The way out of a forgotten password or a corrupt vault. */

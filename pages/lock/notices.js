@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import Dialog from '../../components/layout/dialog';
-import Label from '../../components/layout/label';
+import Label from '../../components/display/label';
 import { defaultOf } from '../../services/people/identities.js';
 import OutcomeDialog from './outcome_dialog';
 

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import Dialog from '../../components/layout/dialog';
-import ErrorText from '../../components/layout/error_text';
-import Note from '../../components/layout/note';
+import ErrorText from '../../components/display/error_text';
+import Note from '../../components/display/note';
 
 const WORDS = {
     backup: { title: 'backup.export' },

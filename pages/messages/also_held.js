@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 import Button from '../../components/controls/button';
 import { useApp, useWords } from '../../components/hooks/app_context';
-import Label from '../../components/layout/label';
-import Note from '../../components/layout/note';
+import Label from '../../components/display/label';
+import Note from '../../components/display/note';
 import Section from '../../components/layout/section';
 import CardErrors from '../contacts/card_errors';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
-import Label from '../../components/layout/label';
+import Label from '../../components/display/label';
 import SelectAll, { LARGEST_TEXT } from '../../components/pictures/select_all';
 import { dayOf } from '../../services/jobs/library/days.js';
 

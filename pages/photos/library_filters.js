@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import Button from '../../components/controls/button';
-import ChoiceRow from '../../components/controls/choice_row';
-import Label from '../../components/layout/label';
+import ChoiceRow from '../../components/forms/choice_row';
+import Label from '../../components/display/label';
 import Segments from '../../components/controls/segments';
 import useLoaded from '../../components/hooks/use_loaded';
 import { visibleName } from '../../services/names.js';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { View, useWindowDimensions } from 'react-native';
 import Button from '../../components/controls/button';
-import ChoiceRow from '../../components/controls/choice_row';
+import ChoiceRow from '../../components/forms/choice_row';
 import { useVault, useWords } from '../../components/hooks/app_context';
 import useShortWindow from '../../components/hooks/use_short_window';
-import Label from '../../components/layout/label';
-import Note from '../../components/layout/note';
+import Label from '../../components/display/label';
+import Note from '../../components/display/note';
 import { shortFingerprint } from '../../services/vault/records.js';
 import useAudience from './use_audience';
 

@@ -4,7 +4,7 @@ import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import useColumns from '../../components/hooks/use_columns';
 import ArrivalOffer from '../../components/layout/arrival_offer';
 import Dialog from '../../components/layout/dialog';
-import Note from '../../components/layout/note';
+import Note from '../../components/display/note';
 import { withStatus } from '../../services/jobs/job_facts.js';
 import { isPackingAChoice } from '../../services/jobs/run/packing.js';
 import Recipients from './recipients';

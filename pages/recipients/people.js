@@ -4,7 +4,7 @@ import ButtonRow from '../../components/controls/button_row';
 import SearchBar from '../../components/controls/search_bar';
 import { useVault, useWords } from '../../components/hooks/app_context';
 import useShortWindow from '../../components/hooks/use_short_window';
-import Label from '../../components/layout/label';
+import Label from '../../components/display/label';
 import Section from '../../components/layout/section';
 import ImportCardButton from '../../components/people/import_card_button';
 import PersonRow from '../../components/people/person_row';

@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 import Touchable from '../../components/controls/touchable';
 import { useVault, useWords } from '../../components/hooks/app_context';
 import useShortWindow from '../../components/hooks/use_short_window';
-import Icon from '../../components/layout/icon';
-import Label from '../../components/layout/label';
+import Icon from '../../components/display/icon';
+import Label from '../../components/display/label';
 import { NOBODY, repeated, resolveAudience } from '../../services/people/audience.js';
 import useDistinctName from './use_distinct_name';
 

@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { FlatList, View } from 'react-native';
 import IconButton from '../../components/controls/icon_button';
 import { useApp, useWords } from '../../components/hooks/app_context';
-import FileName from '../../components/layout/file_name';
-import Label from '../../components/layout/label';
+import FileName from '../../components/display/file_name';
+import Label from '../../components/display/label';
 import Thumbnail from '../../components/pictures/thumbnail';
 
 const InputRow = memo(function InputRow({ input: { id, name, size, item, error } }) {

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useWords } from '../../components/hooks/app_context';
-import FileName from '../../components/layout/file_name';
-import Icon from '../../components/layout/icon';
-import Label from '../../components/layout/label';
-import Note from '../../components/layout/note';
+import FileName from '../../components/display/file_name';
+import Icon from '../../components/display/icon';
+import Label from '../../components/display/label';
+import Note from '../../components/display/note';
 import { kindOf, typeOf } from '../../core/file_types.js';
 
 const isMedia = ({ name, item }) => kindOf(typeOf(name, item.mime)) !== 'file';

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import ChoiceRow from '../../components/controls/choice_row';
+import ChoiceRow from '../../components/forms/choice_row';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
 import useShortWindow from '../../components/hooks/use_short_window';
-import ErrorText from '../../components/layout/error_text';
-import Label from '../../components/layout/label';
+import ErrorText from '../../components/display/error_text';
+import Label from '../../components/display/label';
 import { estimateFileCount } from '../../services/jobs/run/packing.js';
 import useAudience from './use_audience';
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useApp, useWords } from '../../components/hooks/app_context';
-import Label from '../../components/layout/label';
+import Label from '../../components/display/label';
 import Page from '../../components/layout/page';
 import Section from '../../components/layout/section';
 

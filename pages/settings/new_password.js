@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import Button from '../../components/controls/button';
-import EmptyState from '../../components/layout/empty_state';
-import Note from '../../components/layout/note';
+import EmptyState from '../../components/display/empty_state';
+import Note from '../../components/display/note';
 import Page from '../../components/layout/page';
-import PasswordForm from '../../components/controls/password_form';
+import PasswordForm from '../../components/forms/password_form';
 
 export default function NewPassword({ navigation }) {
     const { passwords } = useApp();

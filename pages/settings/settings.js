@@ -1,6 +1,6 @@
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
-import ChoiceRow from '../../components/controls/choice_row';
-import ErrorText from '../../components/layout/error_text';
+import ChoiceRow from '../../components/forms/choice_row';
+import ErrorText from '../../components/display/error_text';
 import Page from '../../components/layout/page';
 import Row from '../../components/controls/row';
 import Section from '../../components/layout/section';

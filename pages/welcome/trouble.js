@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useWords } from '../../components/hooks/app_context';
 import Button from '../../components/controls/button';
 import Dialog from '../../components/layout/dialog';
-import ErrorText from '../../components/layout/error_text';
+import ErrorText from '../../components/display/error_text';
 import Gate from '../../components/layout/gate';
 import useAction from '../../components/hooks/use_action';
 import EraseDialog from '../lock/erase_dialog';

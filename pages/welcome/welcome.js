@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import Button from '../../components/controls/button';
-import ErrorText from '../../components/layout/error_text';
+import ErrorText from '../../components/display/error_text';
 import Gate from '../../components/layout/gate';
-import Label from '../../components/layout/label';
+import Label from '../../components/display/label';
 import NewPasswordFields, {
     NEW_PASSWORD_ERRORS,
     NO_PASSWORD,

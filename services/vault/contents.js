@@ -1,7 +1,7 @@
 /**
  * The contents are what the vault key opens:
  *
- *     { settings, preferences, jobKey, unreadRepair, identities, contacts, damaged }
+ *     { settings, preferences, recordKey, unreadRepair, identities, contacts, damaged }
  *
  * `unreadRepair` is a repair that the user has yet to read about: 'index' if the index was lost,
  * 'copy' if one copy of it was, or null.
@@ -30,7 +30,7 @@ const RECORDS_TO_TRY = 3;
 export const NO_CONTENTS = {
     settings: DEFAULT_SETTINGS,
     preferences: DEFAULT_PREFERENCES,
-    jobKey: null,
+    recordKey: null,
     unreadRepair: null,
     identities: [],
     contacts: [],
@@ -148,7 +148,7 @@ export async function openContents(box, stored) {
                 biometricEnabled: settings.biometricEnabled && stored.config.biometricEnabled,
             },
             preferences: v.parse(Preferences, index?.preferences ?? {}),
-            jobKey: index?.jobKey ?? null,
+            recordKey: index?.recordKey ?? null,
             unreadRepair: unreadRepairIn(index),
             identities: withOneDefault(identities.records),
             contacts: index ? contacts.records : contacts.records.map(unverified),

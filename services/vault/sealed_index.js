@@ -35,12 +35,12 @@ const mapLists = (lists, change) =>
  */
 export async function sealIndex(box, contents, entries) {
     const seal = (value) => sealToText(box, utf8ToBytes(JSON.stringify(value)), CONTEXT);
-    const { settings, jobKey, unreadRepair, preferences } = contents;
+    const { settings, recordKey, unreadRepair, preferences } = contents;
     const inBoth = {
         settings,
-        jobKey,
         unreadRepair,
-        // The nonce tags, under the name that they have in stored vaults.
+        // The record key and the nonce tags, under the names that they have in stored vaults.
+        jobKey: recordKey,
         marks: mapLists(entries, (list) => list.map(({ nonceTag }) => nonceTag).join('')),
         soundCounts: mapLists(entries, (_, kind) => contents[kind].length),
     };
@@ -64,7 +64,7 @@ export async function openIndex(box, texts) {
     );
     if (new Set(copies.map(partInBoth)).size !== 1) return null;
 
-    const [{ marks, soundCounts, labels, ...rest }] = copies;
+    const [{ jobKey, marks, soundCounts, labels, ...rest }] = copies;
     const entries = mapLists(marks, (tags, kind) =>
         (tags.match(TAGS) ?? []).map((nonceTag, at) => ({
             nonceTag,
@@ -73,5 +73,5 @@ export async function openIndex(box, texts) {
             wasDamaged: at >= (soundCounts?.[kind] ?? Infinity),
         })),
     );
-    return { ...rest, entries, lacksCopy: copies.length < COPIES };
+    return { ...rest, recordKey: jobKey, entries, lacksCopy: copies.length < COPIES };
 }

@@ -146,9 +146,9 @@ export function createVault({ core, storage, vaultFlag, session }) {
 
         dismissRepair: () => update((contents) => ({ ...contents, unreadRepair: null })),
 
-        /** The key that seals the record of a job, as text. Null if there is none, or while locked. */
-        jobKey: () => session.contents()?.jobKey ?? null,
-        setJobKey: (jobKey) => update((contents) => ({ ...contents, jobKey })),
+        /** The key that seals the records of kept files, as text. Null if there is none, or while locked. */
+        recordKey: () => session.contents()?.recordKey ?? null,
+        setRecordKey: (recordKey) => update((contents) => ({ ...contents, recordKey })),
 
         /** Biometrics can be turned off while locked, but not on. */
         setBiometrics: (biometricEnabled) =>

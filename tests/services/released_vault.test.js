@@ -19,7 +19,7 @@ test('a vault keeps its job key, backup date, unread repair and wrapped damaged 
         sound: ['Ana', 'Богдан', 'Богдан', '千恵', 'Dov'],
         damaged: ['Olena'],
     });
-    assert.deepEqual([app.vault.jobKey(), repairOf(app)], ['k'.repeat(43), 'copy']);
+    assert.deepEqual([app.vault.recordKey(), repairOf(app)], ['k'.repeat(43), 'copy']);
     assert.deepEqual(namesOf(contactsInNoBackup(app.vault.document())), ['Dov']);
 
     const lastContactOn = (disk) => JSON.parse(disk.document).contacts.at(-1);
@@ -33,7 +33,7 @@ test('a vault keeps its job key, backup date, unread repair and wrapped damaged 
 
 test('a vault of release 1.1.0 needs no repair, and has no job key', async () => {
     const app = await unlocked(diskWith('v2/vault.json'), { realScrypt: true });
-    assert.deepEqual([repairOf(app), app.vault.jobKey()], [null, null]);
+    assert.deepEqual([repairOf(app), app.vault.recordKey()], [null, null]);
 });
 
 test('what an erase left is a first launch in its language', async () => {

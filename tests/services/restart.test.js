@@ -65,7 +65,7 @@ test('a kill behind the mail app leaves the rest to send, and asks about the par
         namesOf(shared),
         [1, 2, 3, 4, 5].map((number) => `${stem}-0${number}of05.dfx`),
     );
-    assert.deepEqual([app.disk.records.size, app.vault.jobKey()], [0, null]);
+    assert.deepEqual([app.disk.records.size, app.vault.recordKey()], [0, null]);
 
     const last = await restarted(app);
     assert.deepEqual([phaseOf(last), last.disk.cache.size, noticesOf(last)], [null, 0, []]);
@@ -88,7 +88,7 @@ test('nothing readable on disk names an item or a person, even after a share und
     await first.sending.send('share');
     const app = await restarted(first);
     assert.deepEqual(
-        ['tax return', MARKER, FRIENDS.Bo.fingerprint, app.vault.jobKey()].filter((one) =>
+        ['tax return', MARKER, FRIENDS.Bo.fingerprint, app.vault.recordKey()].filter((one) =>
             holds(app.disk, one),
         ),
         [],
@@ -159,7 +159,7 @@ test('the record goes on Done and on erase, and a launch sweeps what it does not
     const done = await restarted(await mailed());
     await done.job.close();
     assert.deepEqual(
-        [done.disk.cache.size, done.disk.records.size, done.vault.jobKey()],
+        [done.disk.cache.size, done.disk.records.size, done.vault.recordKey()],
         [0, 0, null],
     );
 
@@ -178,7 +178,7 @@ test('a last share that ends behind the lock leaves nothing to come back, and no
     await first.sending.send('share');
     const app = await restarted(first);
     assert.deepEqual(
-        [phaseOf(app), noticesOf(app), app.disk.records.size, app.vault.jobKey()],
+        [phaseOf(app), noticesOf(app), app.disk.records.size, app.vault.recordKey()],
         [null, [], 0, null],
     );
 });

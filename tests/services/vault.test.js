@@ -119,7 +119,7 @@ test('a full vault refuses more, and still fits what Android can read back', asy
         recentRecipients: chosen,
         backedUpUntil: new Date().toISOString(),
     });
-    await app.vault.setJobKey('k'.repeat(43));
+    await app.vault.setRecordKey('k'.repeat(43));
     const card = app.core.decodeCard(strangerCard('One more'));
     await refuses(() => app.contacts.accept(card), 'too_many_contacts');
     await refuses(() => app.identities.create('One more'), 'too_many_identities');

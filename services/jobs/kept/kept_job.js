@@ -39,7 +39,7 @@ export function createKeptJob({ core, files, vault, session, tempFiles, inbox, j
     }
 
     async function dropRecord() {
-        if (vault.jobKey()) await vault.setJobKey(null);
+        if (vault.recordKey()) await vault.setRecordKey(null);
         await recordFile.removeJob();
         [key, writtenText] = [null, null];
     }
@@ -50,7 +50,7 @@ export function createKeptJob({ core, files, vault, session, tempFiles, inbox, j
             key ??= toBase64Url(randomBytes(KEY_BYTES));
             mayHaveOldRecord = false;
             await write(snapshot);
-            if (isUnlocked() && vault.jobKey() !== key) await vault.setJobKey(key);
+            if (isUnlocked() && vault.recordKey() !== key) await vault.setRecordKey(key);
         } else if (key) {
             // The vault cannot be changed behind the lock, so an empty record stands in until then.
             await write(NO_SNAPSHOT).catch(() => {});
@@ -78,7 +78,7 @@ export function createKeptJob({ core, files, vault, session, tempFiles, inbox, j
     }
 
     async function restore() {
-        const storedKey = vault.jobKey();
+        const storedKey = vault.recordKey();
         const record = await recordFile.read();
         const kept = record && storedKey ? await recordFile.open(record, storedKey) : undefined;
         const items = record ? await filesListedIn(record) : [];
@@ -116,7 +116,7 @@ export function createKeptJob({ core, files, vault, session, tempFiles, inbox, j
 
         /** A restore that fails twice changes nothing, is reported, and is tried again at the next unlock. */
         afterUnlock() {
-            if (key || !(mayHaveOldRecord || vault.jobKey())) return void flush();
+            if (key || !(mayHaveOldRecord || vault.recordKey())) return void flush();
             store.setState({ isRestoring: true });
             dismissNotice('recordUnreadable');
             inTurn(() => restore().catch(restore))

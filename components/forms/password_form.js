@@ -1,10 +1,13 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import Button from './button';
-import ErrorText from '../layout/error_text';
-import NewPasswordFields, { NEW_PASSWORD_ERRORS, NO_PASSWORD } from './new_password_fields';
+import Button from '../controls/button';
+import ErrorText from '../display/error_text';
+import NewPasswordFields, {
+    NEW_PASSWORD_ERRORS,
+    NO_PASSWORD,
+} from '../controls/new_password_fields';
 import Page from '../layout/page';
-import PasswordField, { PASSWORD_ERRORS } from './password_field';
+import PasswordField, { PASSWORD_ERRORS } from '../controls/password_field';
 import useAction from '../hooks/use_action';
 
 /** A screen that takes the app's password and a new one, and calls `onSubmit(current, entry)`. */

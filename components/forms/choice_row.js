@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useWords } from '../hooks/app_context';
 import Dialog from '../layout/dialog';
-import Icon from '../layout/icon';
-import Label from '../layout/label';
-import Row from './row';
-import Touchable from './touchable';
+import Icon from '../display/icon';
+import Label from '../display/label';
+import Row from '../controls/row';
+import Touchable from '../controls/touchable';
 
 /** A row that opens a dialog to pick one of `options`, each `{ value, label }`. It shows the chosen label, or `summary`. */
 export default function ChoiceRow({ label, options, value, summary, compact, onChange }) {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useWords } from '../hooks/app_context';
 import Dialog from '../layout/dialog';
-import Field from './field';
-import Row from './row';
+import Field from '../controls/field';
+import Row from '../controls/row';
 import useAction from '../hooks/use_action';
 
 export default function RenameRow({ name, onRename }) {
