@@ -3,19 +3,23 @@
  * which writes in place and is much faster than a page's writable stream.
  */
 
-/** By slot: the `handle`, the `last` call in line, and the `failure` that ended the writing. */
+/** By path: the `handle`, the `last` call in line, and the `failure` that ended the writing. */
 const files = new Map();
 const folders = {};
 
-async function folderOf(area) {
-    const root = !folders[area] && (await navigator.storage.getDirectory());
-    return (folders[area] ??= await root.getDirectoryHandle(area, { create: true }));
+/** Finding a folder takes two round trips, so it is kept until the browser has deleted it. */
+async function newEntry(area, slot) {
+    const entry = await folders[area]?.getFileHandle(slot, { create: true }).catch(() => null);
+    if (entry) return entry;
+    const root = await navigator.storage.getDirectory();
+    folders[area] = await root.getDirectoryHandle(area, { create: true });
+    return folders[area].getFileHandle(slot, { create: true });
 }
 
 const calls = {
-    async open(file, { area, slot }) {
+    async open(file, { path }) {
         // Chromium never answers if the entry is collected meanwhile, so `file` holds on to it.
-        file.entry = await (await folderOf(area)).getFileHandle(slot, { create: true });
+        file.entry = await newEntry(...path.split('/'));
         file.handle = await file.entry.createSyncAccessHandle();
     },
 
@@ -27,17 +31,17 @@ const calls = {
         }
     },
 
-    close({ handle }, { slot }) {
-        files.delete(slot);
+    close({ handle }, { path }) {
+        files.delete(path);
         handle?.close();
     },
 };
 
 /** A file's calls run in order. Each reply has its first failure, and hands `bytes` back wiped. */
 self.onmessage = ({ data: request }) => {
-    const { id, call, slot, bytes } = request;
-    const file = files.get(slot) ?? { last: Promise.resolve() };
-    files.set(slot, file);
+    const { id, call, path, bytes } = request;
+    const file = files.get(path) ?? { last: Promise.resolve() };
+    files.set(path, file);
     file.last = file.last
         .then(() => calls[call](file, request))
         .catch((error) => (file.failure ??= error))

@@ -1,83 +1,106 @@
 /**
  * The files that the app writes. Private storage outlives the tab, so a file that may hold
- * plaintext is sealed there, block by block, under a key that never leaves memory.
+ * plaintext is sealed there, block by block, under a key that never leaves memory. A file's place
+ * is its `{ area, slot }`, which its item has too.
  */
+import { checkedSlot } from '../../core/areas.js';
 import { BINARY_TYPE } from '../../core/file_types.js';
 import { CodedError } from '../../core/index.js';
 import { memorySource, readRange } from '../../core/streams.js';
 import { sourceOf } from './file_source';
-import { removeStored, storedFile, storedSlots, unlessMissing } from './private_storage';
+import {
+    moveStored,
+    removeStored,
+    storedFile,
+    storedSlots,
+    unlessMissing,
+} from './private_storage';
 import { BLOCK_BYTES, createStored, emptyBlock, giveBack } from './writer';
 
-const STORED_AS_THEY_ARE = ['sealed', 'record'];
+const STORED_AS_THEY_ARE = ['sealed', 'record', 'outbox', 'received', 'entries'];
 const TAG_BYTES = 16;
 const CIPHER = { name: 'AES-GCM', length: 256 };
 // A stored file costs several round trips to the browser, so small plaintext stays in memory.
 const SMALL_BYTES = 128 * 1024;
 const MOST_HELD_BYTES = 64 * 1024 * 1024;
 
-/** By slot: `{ area, size }`, with the `held` bytes, or the `secret` that seals the stored ones. */
+/** By path: a place and `size`, with the `held` bytes or the `secret` that seals the stored ones. */
 const records = new Map();
 let heldBytes = 0;
 
-const slotsIn = (area) => [...records.keys()].filter((slot) => records.get(slot).area === area);
+const pathOf = ({ area, slot }) => `${area}/${checkedSlot(slot)}`;
+const recordsIn = (area) => [...records.values()].filter((record) => record.area === area);
 const newSecret = () => crypto.subtle.generateKey(CIPHER, false, ['encrypt', 'decrypt']);
 
 /** A key seals each block number once. */
 const cipherFor = (block) => ({ ...CIPHER, iv: Uint32Array.of(block, 0, 0) });
 
-function recordOf(slot, code) {
-    if (!records.has(slot)) throw new CodedError(code);
-    return records.get(slot);
+function recordOf(place, code) {
+    if (!records.has(pathOf(place))) throw new CodedError(code);
+    return records.get(pathOf(place));
 }
 
-function ownItem(slot, name, mime) {
-    const { size } = recordOf(slot, 'write_failed');
-    return { name, mime, size, owned: true, needsCopy: false, key: slot, slot };
+function ownItem(place, name, mime) {
+    const { area, slot, size } = recordOf(place, 'write_failed');
+    return { name, mime, size, owned: true, needsCopy: false, key: pathOf(place), area, slot };
 }
 
-export async function removeOwn(slot) {
-    const record = records.get(slot);
-    if (!records.delete(slot)) return;
-    if (record.held) return void (heldBytes -= record.held.fill(0).length);
-    await record.writer?.close().catch(() => {});
-    await removeStored(record.area, slot);
+export async function removeOwn(place) {
+    const record = records.get(pathOf(place));
+    records.delete(pathOf(place));
+    if (record?.held) return void (heldBytes -= record.held.fill(0).length);
+    await record?.writer?.close().catch(() => {});
+    await removeStored(place);
 }
 
 export async function clearOwn(area, keptSlots = []) {
     const kept = new Set(keptSlots);
-    await Promise.allSettled(
-        slotsIn(area)
-            .filter((slot) => !kept.has(slot))
-            .map(removeOwn),
-    );
-    const strays = (await storedSlots(area)).filter(
-        (slot) => !kept.has(slot) && !records.has(slot),
-    );
-    await Promise.allSettled(strays.map((slot) => removeStored(area, slot)));
+    const removeAll = (places) =>
+        Promise.allSettled(places.filter(({ slot }) => !kept.has(slot)).map(removeOwn));
+    await removeAll(recordsIn(area));
+    const stored = (await storedSlots(area)).map((slot) => ({ area, slot }));
+    await removeAll(stored.filter((place) => !records.has(pathOf(place))));
+}
+
+/** The item at a place, or null. Storage keeps no name but the slot's. */
+export async function findOwn(place) {
+    const path = pathOf(place);
+    if (STORED_AS_THEY_ARE.includes(place.area)) {
+        const file = await storedFile(place).catch(unlessMissing);
+        if (!file) return null;
+        if (!records.get(path)?.writer) records.set(path, { ...place, size: file.size });
+    }
+    return records.has(path) ? ownItem(place, place.slot, null) : null;
 }
 
 export async function listOwn(area) {
-    for (const slot of STORED_AS_THEY_ARE.includes(area) ? await storedSlots(area) : []) {
-        const file = !records.has(slot) && (await storedFile(area, slot).catch(unlessMissing));
-        if (file) records.set(slot, { area, size: file.size });
-    }
-    return slotsIn(area).map((slot) => ownItem(slot, slot, null));
+    for (const slot of await storedSlots(area)) await findOwn({ area, slot });
+    return recordsIn(area).map((record) => ownItem(record, record.slot, null));
 }
 
-export function createOwn(area) {
-    const slot = crypto.randomUUID();
+/** Only for files that are stored as they are. A browser would replace one that is in the way. */
+export async function moveOwn(item, place, name) {
+    if (await findOwn(place)) throw new CodedError('write_failed');
+    await moveStored(item, place);
+    records.delete(pathOf(item));
+    records.set(pathOf(place), { ...place, size: item.size });
+    return ownItem(place, name, item.mime);
+}
+
+export async function createOwn(area, slot) {
+    const place = { area, slot: slot ?? crypto.randomUUID() };
+    if (slot && (await findOwn(place))) throw new CodedError('write_failed');
     const isPlaintext = !STORED_AS_THEY_ARE.includes(area);
-    const record = { area, size: 0, writer: isPlaintext ? null : createStored(area, slot) };
-    records.set(slot, record);
+    const record = { ...place, size: 0, writer: isPlaintext ? null : createStored(pathOf(place)) };
+    records.set(pathOf(place), record);
     let [block, filled, written] = [null, 0, 0];
 
     async function writeBlock() {
         if (isPlaintext) record.secret ??= await newSecret();
-        const { secret } = recordOf(slot, 'write_failed');
+        const { secret } = recordOf(place, 'write_failed');
         const bytes = block.subarray(0, filled);
         [block, filled] = [null, 0];
-        record.writer ??= createStored(area, slot);
+        record.writer ??= createStored(pathOf(place));
         await record.writer.write({ bytes, secret, cipher: cipherFor(written++) });
     }
 
@@ -95,7 +118,7 @@ export function createOwn(area) {
         },
 
         async finish(name, mime) {
-            const { size } = recordOf(slot, 'write_failed');
+            const { size } = recordOf(place, 'write_failed');
             if (isPlaintext && size <= SMALL_BYTES && heldBytes + size <= MOST_HELD_BYTES) {
                 record.held = block?.slice(0, size) ?? new Uint8Array();
                 heldBytes += size;
@@ -105,10 +128,10 @@ export function createOwn(area) {
                 await record.writer.close();
             }
             record.writer = null;
-            return ownItem(slot, name, mime);
+            return ownItem(place, name, mime);
         },
 
-        discard: () => removeOwn(slot),
+        discard: () => removeOwn(place),
     };
 }
 
@@ -129,21 +152,21 @@ function unsealed(stored, secret) {
 }
 
 /** Resolves to `{ read(offset, length), close() }`. Reads fail once the file is removed. */
-export async function sourceOfOwn(slot) {
-    const { area, size, held, secret } = recordOf(slot, 'source_unreadable');
-    const stored = held ? memorySource(held) : await sourceOf(await storedFile(area, slot));
+export async function sourceOfOwn(place) {
+    const { size, held, secret } = recordOf(place, 'source_unreadable');
+    const stored = held ? memorySource(held) : await sourceOf(await storedFile(place));
     const source = secret ? unsealed(stored, secret) : stored;
 
     async function read(offset, length) {
-        recordOf(slot, 'source_unreadable');
+        recordOf(place, 'source_unreadable');
         return offset < size ? source.read(offset, length) : new Uint8Array();
     }
     return { read, close: () => source.close?.() };
 }
 
 /** An owned item's bytes in order, in arrays that the caller may keep. */
-export async function* blocksOf({ slot, size }) {
-    const source = await sourceOfOwn(slot);
+export async function* blocksOf({ area, slot, size }) {
+    const source = await sourceOfOwn({ area, slot });
     for (let offset = 0; offset < size; offset += BLOCK_BYTES) {
         yield readRange(source, offset, Math.min(BLOCK_BYTES, size - offset));
     }
@@ -154,7 +177,7 @@ export const fileOf = async (item, type = BINARY_TYPE) =>
     new File(await Array.fromAsync(blocksOf(item)), item.name, { type });
 
 /** Resolves to the File in storage, or to null if that is not the item's own bytes. */
-export async function storedAsItIs({ slot }) {
-    const { area } = recordOf(slot, 'source_unreadable');
-    return STORED_AS_THEY_ARE.includes(area) ? storedFile(area, slot) : null;
+export async function storedAsItIs(place) {
+    const { area } = recordOf(place, 'source_unreadable');
+    return STORED_AS_THEY_ARE.includes(area) ? storedFile(place) : null;
 }

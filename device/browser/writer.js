@@ -1,4 +1,4 @@
-/** Has public/file_writer.js write files in private storage, each named by its slot. */
+/** Has public/file_writer.js write files in private storage, each at a path `<area>/<slot>`. */
 
 // Chromium reuses freed memory for arrays up to this size, and asks the system anew for larger.
 export const BLOCK_BYTES = 512 * 1024;
@@ -37,8 +37,8 @@ function askWriter(request) {
 }
 
 /** Starts a file. Blocks are written behind the caller, so a later call tells of a failure. */
-export function createStored(area, slot) {
-    const inFlight = [askWriter({ call: 'open', area, slot })];
+export function createStored(path) {
+    const inFlight = [askWriter({ call: 'open', path })];
 
     async function settle(reply) {
         const failure = await reply;
@@ -47,9 +47,9 @@ export function createStored(area, slot) {
 
     return {
         write(block) {
-            inFlight.push(askWriter({ call: 'write', slot, ...block }));
+            inFlight.push(askWriter({ call: 'write', path, ...block }));
             return inFlight.length > BLOCKS_IN_FLIGHT && settle(inFlight.shift());
         },
-        close: () => settle(askWriter({ call: 'close', slot })),
+        close: () => settle(askWriter({ call: 'close', path })),
     };
 }

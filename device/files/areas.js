@@ -1,20 +1,24 @@
 /**
- * The app's own files. Each lives alone in a slot, cache/<area>/<random>/, so that equal names
+ * The app's own files. Each lives alone in a slot, <area>/<slot>/, so that equal names
  * never clash and deleting the slot leaves nothing of it.
  */
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
-import { AREAS } from '../../core/areas.js';
+import { AREAS, checkedSlot } from '../../core/areas.js';
 import { CodedError } from '../../core/index.js';
 import { runAll } from '../../core/run_all.js';
-import { coded } from '../failure';
+import { coded, quietly } from '../failure';
 
 /** File systems start refusing writes a little before they report no space at all. */
 const RESERVE_BYTES = 4 * 1024 * 1024;
 
+/** Records outlive the cache, so that the app can say which files the system has deleted. */
+const parentOf = (area) => (area === 'entries' ? Paths.document : Paths.cache);
+
 /** Making a `File` or `Directory` parses a URL, slowly on a phone, so the areas are kept as text. */
-const AREA_URIS = new Map(AREAS.map((area) => [area, new Directory(Paths.cache, area).uri]));
+const AREA_URIS = new Map(AREAS.map((area) => [area, new Directory(parentOf(area), area).uri]));
 
 const IN_SLOT = /^(.+\/)([\w-]+)\/[^/]+$/;
 
@@ -48,9 +52,30 @@ export function clearArea(area, keptSlots) {
     return runAll(unwanted.map((slot) => () => slot.delete()));
 }
 
-export function newSlot(area) {
-    const slot = new Directory(areaUri(area) + randomUUID());
-    slot.create({ intermediates: true });
+export const slotAt = (area, name) => new Directory(areaUri(area) + checkedSlot(name));
+
+/**
+ * The names in a folder, or none if it is gone. `Directory.list` would parse a URL for each, and
+ * on Android it calls a folder empty when it cannot read it.
+ */
+const namesIn = async (folder) => (folder.exists ? readDirectoryAsync(folder.uri) : []);
+
+export const slotsIn = (area) => namesIn(new Directory(areaUri(area)));
+
+export async function itemIn(slot) {
+    const [name] = await namesIn(slot);
+    if (!name) return null;
+    const file = fileIn(slot, name);
+    // It may have been renamed since it was listed, which does not make it gone.
+    if (!file.exists) throw new CodedError('source_unreadable');
+    return ownedItem(file, name, null);
+}
+
+/** Makes a slot, or takes one that a kill left empty. */
+export function newSlot(area, name = randomUUID()) {
+    const slot = slotAt(area, name);
+    if (entriesOf(slot).length > 0) throw new CodedError('write_failed');
+    slot.create({ intermediates: true, idempotent: true });
     return slot;
 }
 
@@ -69,11 +94,31 @@ export function fileIn(folder, name) {
     return new File(folder.uri + encodeURIComponent(name));
 }
 
+/** iOS lists names with their accents decomposed, and takes both spellings for one file. */
+const spellingOf = ({ uri }) => decodeURIComponent(uri).normalize();
+
 /** Gives an owned item's file the name `name`, and returns that file. */
 export async function moveWithinSlot(item, name) {
     const file = fileIn(slotOf(item), name);
-    if (file.uri !== item.uri) await new File(item.uri).move(file);
+    if (spellingOf(file) === spellingOf(item)) return new File(item.uri);
+    await new File(item.uri).move(file);
     return file;
+}
+
+/** Moves an owned item by one rename, so a kill leaves at worst an empty slot beside the file. */
+export async function moveToSlot(item, area, slotName, name) {
+    const [oldSlot, source] = [slotOf(item), new File(item.uri)];
+    if (!oldSlot || !source.exists) throw new CodedError('write_failed');
+    const slot = newSlot(area, slotName);
+    try {
+        const target = fileIn(slot, name);
+        await source.move(target);
+        await quietly(() => oldSlot.delete());
+        return ownedItem(target, name, item.mime);
+    } catch (error) {
+        await quietly(() => new File(item.uri).exists && slot.delete());
+        throw error;
+    }
 }
 
 /**

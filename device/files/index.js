@@ -6,11 +6,15 @@ import {
     clearArea,
     deleteIfPresent,
     fileIn,
+    itemIn,
     listArea,
+    moveToSlot,
     moveWithinSlot,
     newSlot,
     ownedItem,
+    slotAt,
     slotOf,
+    slotsIn,
     writeFailure,
 } from './areas';
 import { fillSlot } from './copies';
@@ -83,7 +87,8 @@ async function writing(work, bytes) {
     }
 }
 
-async function create(area) {
+/** Starts a file in the slot `slotName`, which must be free, or else in a random one. */
+async function create(area, slotName) {
     let slot, partial, handle;
 
     async function discard() {
@@ -93,7 +98,7 @@ async function create(area) {
 
     try {
         await writing(() => {
-            slot = newSlot(area);
+            slot = newSlot(area, slotName);
             partial = fileIn(slot, 'partial');
             partial.create();
             handle = partial.open(FileMode.WriteOnly);
@@ -131,6 +136,15 @@ export default {
     rename: (item, name) =>
         writing(async () => ownedItem(await moveWithinSlot(item, name), name, item.mime)),
     remove: (item) => failingAs('write_failed', () => remove(item)),
+    removeSlot: (area, slot) =>
+        failingAs('write_failed', () => deleteIfPresent(slotAt(area, slot))),
+    move: (item, area, slot, name) => writing(() => moveToSlot(item, area, slot, name)),
+
+    /** The names of an area's slots. A kill can leave one empty, or with an unfinished file. */
+    slots: (area) => failingAs('source_unreadable', () => slotsIn(area)),
+
+    /** The item in a slot as it is on disk now, or null if it is gone. */
+    find: (area, slot) => failingAs('source_unreadable', () => itemIn(slotAt(area, slot))),
 
     /** The items on disk in an area, an earlier launch's and unfinished ones included. */
     list: (area) =>

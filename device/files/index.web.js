@@ -1,5 +1,6 @@
 import { sourceOf } from '../browser/file_source';
-import { clearOwn, createOwn, listOwn, removeOwn, sourceOfOwn } from '../browser/own_files';
+import * as own from '../browser/own_files';
+import { storedSlots } from '../browser/private_storage';
 import { failingAs } from '../failure';
 
 const failing =
@@ -10,20 +11,24 @@ const reading = (work) => failing('source_unreadable', work);
 const writing = (work) => failing('write_failed', work);
 
 export default {
-    create: writing(async (area) => {
-        const { append, finish, discard } = createOwn(area);
+    create: writing(async (area, slot) => {
+        const { append, finish, discard } = await own.createOwn(area, slot);
         return { append: writing(append), finish: writing(finish), discard: writing(discard) };
     }),
 
-    open: reading(async ({ name, mime, size, owned, slot, file }) => {
-        const { read, close } = await (owned ? sourceOfOwn(slot) : sourceOf(file));
+    open: reading(async ({ name, mime, size, owned, area, slot, file }) => {
+        const { read, close } = await (owned ? own.sourceOfOwn({ area, slot }) : sourceOf(file));
         return { name, mime, size, read: reading(read), close };
     }),
 
     rename: async (item, name) => ({ ...item, name }),
-    remove: writing(({ owned, slot }) => owned && removeOwn(slot)),
-    list: reading(listOwn),
-    clear: writing(clearOwn),
+    remove: writing((item) => item.owned && own.removeOwn(item)),
+    removeSlot: writing((area, slot) => own.removeOwn({ area, slot })),
+    move: writing((item, area, slot, name) => own.moveOwn(item, { area, slot }, name)),
+    slots: reading(storedSlots),
+    find: reading((area, slot) => own.findOwn({ area, slot })),
+    list: reading(own.listOwn),
+    clear: writing(own.clearOwn),
     async clearLeftovers() {},
 
     async freeSpace() {

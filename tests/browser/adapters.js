@@ -39,6 +39,12 @@ function addHelpers() {
         }
     }
 
+    async function put(area, slot, bytes) {
+        const sink = await files.create(area, slot);
+        await sink.append(bytes);
+        return sink.finish('a.dfx', null);
+    }
+
     async function holds(item, expected, offset = 0) {
         const found = await readRange(await files.open(item), offset, expected.length);
         return found.length === expected.length && found.every((byte, at) => byte === expected[at]);
@@ -74,7 +80,7 @@ function addHelpers() {
         return said;
     }
 
-    Object.assign(globalThis, { sample, write, holds, outcomeOf, choose, tap, save });
+    Object.assign(globalThis, { sample, write, put, holds, outcomeOf, choose, tap, save });
 }
 
 export async function withAdapters(user) {

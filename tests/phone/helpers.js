@@ -40,8 +40,8 @@ export async function readAll(item) {
     return textOf(bytes);
 }
 
-export async function makeItem(name, content, mime = null, area = 'plain') {
-    const sink = await files.create(area);
+export async function makeItem(name, content, mime = null, area = 'plain', slot) {
+    const sink = await files.create(area, slot);
     await sink.append(new Uint8Array(Buffer.from(content)));
     return sink.finish(name, mime);
 }

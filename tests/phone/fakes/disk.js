@@ -20,7 +20,8 @@ export function pathOf(uri) {
     if (!uri.startsWith('file:')) throw nativeError(`URI scheme is not "file": ${uri}`);
     if (!isIos && /[[\]| ]/.test(uri)) throw nativeError(`Illegal character in path: ${uri}`);
     const path = posix.normalize(decodeURIComponent(uri.replace(/^file:\/*/, '/')));
-    return path.replace(/^\/private(?=\/var)/, '').replace(/\/$/, '');
+    // To iOS, a name is the same whether its accents are composed or not.
+    return (isIos ? path.normalize() : path).replace(/^\/private(?=\/var)/, '').replace(/\/$/, '');
 }
 
 export const uriOf = (path) => `file://${path.split('/').map(encodeURIComponent).join('/')}`;

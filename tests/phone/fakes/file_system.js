@@ -192,8 +192,9 @@ class FileSystemDirectory extends Entry {
     }
 
     /** Android gives no reason when it cannot make a folder. */
-    create({ intermediates = false } = {}) {
+    create({ intermediates = false, idempotent = false } = {}) {
         call('create');
+        if (this.exists && idempotent) return;
         if (this.exists || disk.freeBytes() === 0) throw nativeError('Could not be created');
         if (!intermediates) disk.requireParent(disk.pathOf(this.uri));
         disk.makeFolder(disk.pathOf(this.uri));
@@ -240,6 +241,14 @@ export const legacyFileSystem = {
         if (!isIos) state.stalls.push('queue');
         const source = isContent(from) ? readDocument(from) : storedFile(from);
         return disk.writeFile(disk.pathOf(to), servedBytes(source));
+    },
+
+    /** Unlike `Directory.list` on Android, this reports a failure. iOS decomposes accents. */
+    async readDirectoryAsync(uri) {
+        await asyncCall('list');
+        if (!state.folders.has(disk.pathOf(uri))) throw nativeError('Could not be read');
+        const names = disk.childrenOf(disk.pathOf(uri)).map((path) => posix.basename(path));
+        return isIos ? names.map((name) => name.normalize('NFD')) : names;
     },
 
     async getFreeDiskStorageAsync() {

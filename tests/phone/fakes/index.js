@@ -39,7 +39,7 @@
  *   hold(call)                     the next such call waits for the function that this returns
  *   Calls that can be held: pick folder share permission selection biometric copy move resolve name
  *   query savePhoto freeSpace storageRead storageWrite keystoreGet keystoreSet keystoreDelete
- *   clip paste protect keepAwake isInCloud subtypes assetUri extractMotion.
+ *   clip paste protect keepAwake isInCloud subtypes assetUri extractMotion list.
  *   Synchronous: create open read write delete saveCreate saveWrite saveStream.
  *
  * What happened
