@@ -4,7 +4,7 @@
  */
 import { File, Paths } from 'expo-file-system';
 
-import { deleteIfPresent, writeFailure } from './files/areas';
+import { deleteIfPresent, writeFailure } from './disk/areas';
 import { failingAs } from './failure';
 
 const flagFile = () => new File(Paths.document, 'vault_marker');

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { copiedItem, droppedItem, inboxItems, isFileUri, sharedContent } from './items';
 import { quietly } from '../failure';
-import { appleInbox, duringHandover, isInAppleInbox } from './handover';
+import { appleInbox, duringHandover, isInAppleInbox } from '../disk/handover';
 import lifecycle from '../lifecycle';
 
 /** The link with which expo-sharing announces a share. */

@@ -2,13 +2,13 @@
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { deleteIfPresent, unusableItem } from '../files/areas';
-import { copyWhole, providedFile, requireSize } from '../files/copies';
+import { deleteIfPresent, unusableItem } from '../disk/areas';
+import { copyWhole, providedFile, requireSize } from '../disk/copies';
 import { quietly } from '../failure';
 import { extensionOf, typeOf } from '../../core/file_types.js';
-import { nameFor } from '../files/file_types';
+import { nameFor } from '../disk/file_types';
 import { withLocationWarning } from '../photos/location';
-import { adoptCopy, appleInbox, incomingItem, pathInAppleHome } from './handover';
+import { adoptCopy, appleInbox, incomingItem, pathInAppleHome } from '../disk/handover';
 import { displayName, isForeignProvider, statedSizes } from './providers';
 
 const UNNAMED = 'file';

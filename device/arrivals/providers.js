@@ -7,7 +7,7 @@ import { File, Paths } from 'expo-file-system';
 import { Asset } from 'expo-media-library';
 import { getResolvedSharedPayloadsAsync } from 'expo-sharing';
 
-import { deleteIfPresent } from '../files/areas';
+import { deleteIfPresent } from '../disk/areas';
 import { quietly } from '../failure';
 
 const AUTHORITY = /^content:\/\/([^/?#]+)/;

@@ -16,13 +16,13 @@ import {
     slotOf,
     slotsIn,
     writeFailure,
-} from './areas';
-import { fillSlot } from './copies';
+} from '../disk/areas';
+import { fillSlot } from '../disk/copies';
 import { copyOriginal, firstBytes, requireUnchanged } from './originals';
-import { forgetCopy, withListedKeys } from './sameness';
+import { forgetCopy, withListedKeys } from '../disk/sameness';
 import { coded, failingAs, quietly } from '../failure';
-import { correctedType, SIGNATURE_BYTES } from './file_types';
-import { sweepHandovers } from '../arrivals/handover';
+import { correctedType, SIGNATURE_BYTES } from '../disk/file_types';
+import { sweepHandovers } from '../disk/handover';
 import { copyAppleAsset, isAppleAsset } from '../photos/asset_bytes';
 import { sweepMotion } from '../photos/live_photos';
 

@@ -2,7 +2,7 @@
 import { File, FileMode } from 'expo-file-system';
 
 import { CodedError } from '../../core/index.js';
-import { copyWhole, providedFile } from './copies';
+import { copyWhole, providedFile } from '../disk/copies';
 
 /** Android's own document providers, which open a file without fetching it. */
 const ON_DEVICE =

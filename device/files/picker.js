@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { failingAs } from '../failure';
 import { typeOf } from '../../core/file_types.js';
-import { adoptCopy, duringHandover, pathInAppleHome } from '../arrivals/handover';
+import { adoptCopy, duringHandover, pathInAppleHome } from '../disk/handover';
 import { askForLocation, withLocationWarning } from '../photos/location';
 
 /** iOS hands over a copy inside the app's container; Android, the original's content:// URI. */

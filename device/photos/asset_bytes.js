@@ -6,8 +6,8 @@ import { Asset } from 'expo-media-library';
 import { typeOf } from '../../core/file_types.js';
 import { CodedError } from '../../core/index.js';
 import { coded, failingAs, quietly } from '../failure';
-import { unusableItem, writeFailure } from '../files/areas';
-import { requireReadable } from '../files/copies';
+import { unusableItem, writeFailure } from '../disk/areas';
+import { requireReadable } from '../disk/copies';
 import { allowsReading, readingLevel } from './access';
 import { extractMotion, isLive, motionOf, MOTION_SECONDS, sweepMotion } from './live_photos';
 

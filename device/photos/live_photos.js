@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import { stemOf } from '../../core/file_types.js';
 import { CodedError } from '../../core/index.js';
-import { deleteIfPresent } from '../files/areas';
+import { deleteIfPresent } from '../disk/areas';
 
 export const MOTION_SECONDS = 3;
 

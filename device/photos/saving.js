@@ -4,8 +4,8 @@ import { Platform } from 'react-native';
 
 import { isPhotoOrVideo, stemOf, typeOf } from '../../core/file_types.js';
 import { CodedError, shortenName } from '../../core/index.js';
-import { lacksRoomFor, slotOf, underOwnNames, writeFailure } from '../files/areas';
-import { nameFor } from '../files/file_types';
+import { lacksRoomFor, slotOf, underOwnNames, writeFailure } from '../disk/areas';
+import { nameFor } from '../disk/file_types';
 import { requireSaving } from './access';
 
 /** Android finds no extension, and so no type, in a URI that holds one of these. */

@@ -3,7 +3,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import { CodedError, shortenName } from '../../core/index.js';
 import { displayName } from '../arrivals/providers';
-import { fileIn, underOwnNames } from '../files/areas';
+import { fileIn, underOwnNames } from '../disk/areas';
 import { createPause } from '../../core/slices.js';
 import { failingAs, quietly } from '../failure';
 import { BINARY_TYPE, extensionOf, stemOf } from '../../core/file_types.js';

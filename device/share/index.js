@@ -6,7 +6,7 @@ import MultiShare from 'react-native-share';
 import { CodedError } from '../../core/index.js';
 import { failingAs } from '../failure';
 import { BINARY_TYPE } from '../../core/file_types.js';
-import { underOwnNames } from '../files/areas';
+import { underOwnNames } from '../disk/areas';
 import { saveToFolder } from './folder_save';
 import lifecycle from '../lifecycle';
 

@@ -7,10 +7,10 @@ import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { runAll } from '../../core/run_all.js';
-import { deleteIfPresent, entriesOf, ownedItem, unusableItem } from '../files/areas';
-import { fillSlot, requireReadable, requireSize } from '../files/copies';
+import { deleteIfPresent, entriesOf, ownedItem, unusableItem } from './areas';
+import { fillSlot, requireReadable, requireSize } from './copies';
 import { quietly } from '../failure';
-import { withKey } from '../files/sameness';
+import { withKey } from './sameness';
 
 /** Folders that libraries fill in the cache. React Native's Image uses image_cache on Android. */
 const LIBRARY_CACHES = ['DocumentPicker', 'expo-sharing', 'image_cache'];
