@@ -30,7 +30,7 @@ const layer = (files, group) => ({
 });
 
 /** Within services/, a folder imports only from those before it. */
-const SERVICE_FOLDERS = ['vault', 'files', 'people', 'messages', 'jobs'];
+const SERVICE_FOLDERS = ['vault', 'files', 'people', 'messages', 'sending', 'receiving', 'flow'];
 const BELOW_SERVICES = [...REACT, ...EXPO, ...SCREENS, 'node:*', '**/device/**'];
 
 const serviceFolder = (folder, place) =>

@@ -7,19 +7,19 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState } from 'react';
 import { useApp } from '../components/hooks/app_context';
 import { useColors } from '../theme/palette';
-import Job from './job/job';
 import ContactDetail from './contacts/contact_detail';
 import ImportCard from './contacts/import_card';
-import OpenMessage from './messages/open_message';
-import PhotoGrid from './photos/photo_grid';
-import TextRecipients from './messages/text_recipients';
-import TextResult from './messages/text_result';
-import WriteText from './messages/write_text';
+import FileScreens from './file_screens';
 import Home from './home/home';
 import Unreadable from './home/unreadable';
 import AddIdentity from './identities/add_identity';
 import ExportBackup from './identities/export_backup';
 import IdentityDetail from './identities/identity_detail';
+import OpenMessage from './messages/open_message';
+import TextRecipients from './messages/text_recipients';
+import TextResult from './messages/text_result';
+import WriteText from './messages/write_text';
+import PhotoGrid from './photos/photo_grid';
 import Receiving from './receiving';
 import About from './settings/about';
 import NewPassword from './settings/new_password';
@@ -60,7 +60,11 @@ export default function Navigator() {
         >
             <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenListeners={listeners}>
                 <Stack.Screen name="Home" component={Home} />
-                <Stack.Screen name="Job" component={Job} options={{ gestureEnabled: false }} />
+                <Stack.Screen
+                    name="Files"
+                    component={FileScreens}
+                    options={{ gestureEnabled: false }}
+                />
                 <Stack.Screen name="Unreadable" component={Unreadable} />
                 <Stack.Screen name="PhotoGrid" component={PhotoGrid} />
                 <Stack.Screen name="WriteText" component={WriteText} />

@@ -2,6 +2,7 @@ import { CommonActions } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '../components/hooks/app_context';
+import { fileScreenOf, useFileScreen } from './file_screens';
 
 const SCREEN_FOR = { card: 'ImportCard', message: 'OpenMessage', unreadable: 'Unreadable' };
 const TEXT_SCREENS = ['WriteText', 'TextRecipients'];
@@ -10,11 +11,12 @@ const TEXT_SCREENS = ['WriteText', 'TextRecipients'];
 const isUndisturbed = ({ name }) => name === 'AddIdentity' || name === 'ExportBackup';
 
 /** Where the user lands after unlocking: the step that set-up has reached, or their unfinished work. */
-export function firstRoutes({ vault, messages, job, library, backups, restoring }) {
+export function firstRoutes(app) {
+    const { vault, messages, library, backups, restoring } = app;
     const isUnfinished = {
         WriteText: messages.store.getState().writing,
         TextResult: messages.store.getState().result,
-        Job: job.store.getState().phase,
+        Files: fileScreenOf(app),
         PhotoGrid: library.isUnfinished(),
         ExportBackup: backups.store.getState().id,
         AddIdentity: restoring.store.getState().underWay,
@@ -26,17 +28,18 @@ export function firstRoutes({ vault, messages, job, library, backups, restoring 
 }
 
 /** The stack that the state outside it calls for, or null if `routes` will do. */
-function wantedRoutes(routes, { job, inbox, intake, messages, restoring }) {
+function wantedRoutes(routes, app) {
+    const { inbox, intake, messages, restoring } = app;
     const top = routes.at(-1);
     const shows = (wanted) => routes.some(({ name }) => name === wanted);
     const without = (...names) => routes.filter(({ name }) => !names.includes(name));
-    const hasJob = Boolean(job.store.getState().phase);
+    const hasFiles = Boolean(fileScreenOf(app));
 
-    if (shows('Job') && !hasJob) return without('Job');
+    if (shows('Files') && !hasFiles) return without('Files');
     if (isUndisturbed(top)) return null;
-    // A message's Recipients is closed, so that it cannot be taken for the job's.
-    if (hasJob && !shows('Job'))
-        return [...without('PhotoGrid', 'TextRecipients'), { name: 'Job' }];
+    // A message's Recipients is closed, so that it cannot be taken for a selection's.
+    if (hasFiles && !shows('Files'))
+        return [...without('PhotoGrid', 'TextRecipients'), { name: 'Files' }];
     if (restoring.store.getState().underWay && !shows('AddIdentity')) {
         return [...routes, { name: 'AddIdentity' }];
     }
@@ -55,16 +58,15 @@ function wantedRoutes(routes, { job, inbox, intake, messages, restoring }) {
 }
 
 /**
- * Keeps the stack in step with what lives outside it: the open job and what other apps send. It
+ * Keeps the stack in step with what lives outside it: the files at hand and what other apps send. It
  * changes nothing but the stack. Returns the function that does so, for the navigator to call when
  * the stack changes.
  */
 export default function useRouting(navigation) {
     const app = useApp();
-    const phase = useStore(app.job.store, (state) => state.phase);
+    const fileScreen = useFileScreen();
     const waiting = useStore(app.inbox.store, (state) => state.waiting);
-    const isJobBusy = useStore(app.job.store, (state) => Boolean(state.sending || state.question));
-    const isJobComingBack = useStore(app.keptJob.store, (state) => state.isRestoring);
+    const runKind = useStore(app.run.store, (state) => state.kind);
     const isRestoringBackup = useStore(app.restoring.store, (state) => state.underWay);
     const needsDraft = useStore(app.messages.store, (state) => state.needsShowing);
 
@@ -76,14 +78,6 @@ export default function useRouting(navigation) {
         navigation.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
     }, [navigation, app]);
 
-    useEffect(route, [
-        route,
-        phase,
-        waiting,
-        isJobBusy,
-        isJobComingBack,
-        isRestoringBackup,
-        needsDraft,
-    ]);
+    useEffect(route, [route, fileScreen, waiting, runKind, isRestoringBackup, needsDraft]);
     return route;
 }

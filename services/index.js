@@ -1,8 +1,10 @@
 import { createCore, trustedEngine } from '../core/index.js';
 import { FILES_FACE, createFileServices } from './files/index.js';
-import { JOBS_FACE, createJobServices } from './jobs/index.js';
+import { FLOW_FACE, createFlowServices } from './flow/index.js';
 import { MESSAGES_FACE, createMessageServices } from './messages/index.js';
 import { PEOPLE_FACE, createPeopleServices } from './people/index.js';
+import { RECEIVING_FACE, createReceivingServices } from './receiving/index.js';
+import { SENDING_FACE, createSendingServices } from './sending/index.js';
 import { connectSequences } from './sequences.js';
 import { VAULT_FACE, createVaultServices } from './vault/index.js';
 
@@ -15,7 +17,9 @@ const FACE = {
     ...FILES_FACE,
     ...PEOPLE_FACE,
     ...MESSAGES_FACE,
-    ...JOBS_FACE,
+    ...SENDING_FACE,
+    ...RECEIVING_FACE,
+    ...FLOW_FACE,
     about: ['platform', 'version'],
     clipboard: ['copy', 'paste'],
     core: ['engineName'],
@@ -55,7 +59,9 @@ export async function startServices(device, translate) {
         createFileServices,
         createPeopleServices,
         createMessageServices,
-        createJobServices,
+        createSendingServices,
+        createReceivingServices,
+        createFlowServices,
     ];
     const services = folders.reduce((earlier, create) => ({ ...earlier, ...create(earlier) }), {
         ...device,
@@ -64,9 +70,9 @@ export async function startServices(device, translate) {
     });
     connectSequences(services);
 
-    const { keptJob, vault, biometrics, inbox } = services;
+    const { launchSweep, vault, biometrics, inbox } = services;
     await Promise.all([
-        keptJob.sweepAtLaunch(),
+        launchSweep.sweep(),
         vault.load().then(biometrics.dropUnusedKey),
         device.screen.protect(),
     ]);

@@ -8,7 +8,14 @@ import { runAll } from '../core/run_all.js';
 export function connectSequences(services) {
     const { lifecycle, session, vault, autoLock, outcomes, biometrics } = services;
     const { tempFiles, inbox, backups, restoring, messages, reading } = services;
-    const { job, sending, keptJob, intake, library } = services;
+    const { run, selection, outbox, result, library, received, opened } = services;
+    const { upgrade, launchSweep, intake } = services;
+
+    /** Unlocking does not wait for this. */
+    async function listKeptFiles() {
+        await upgrade.afterUnlock();
+        await Promise.allSettled([outbox.refresh(), received.refresh(), launchSweep.afterUnlock()]);
+    }
 
     // The keys are wiped by now. `announce` tells the screens, which must find the vault's document
     // in step. Work stops before the decrypted files under it are deleted.
@@ -20,8 +27,11 @@ export function connectSequences(services) {
             restoring.afterLock,
             messages.afterLock,
             reading.afterLock,
-            sending.afterLock,
-            job.afterLock,
+            run.afterLock,
+            opened.afterLock,
+            selection.afterLock,
+            outbox.afterLock,
+            received.afterLock,
             tempFiles.afterLock,
         ]),
     );
@@ -32,17 +42,23 @@ export function connectSequences(services) {
             announce,
             backups.afterUnlock,
             reading.afterUnlock,
-            keptJob.afterUnlock,
+            listKeptFiles,
             intake.afterUnlock,
             // Last, as it locks again if the user left while the password was being checked.
             autoLock.afterUnlock,
         ]),
     );
 
+    vault.store.subscribe(({ status }, before) => {
+        if (status === 'ready' && before.status === 'empty')
+            runAll([outbox.afterCreate, received.afterCreate]);
+    });
+
     // Whoever erases the vault must find nothing of its owner's. The sweep follows all writers.
     vault.onErase(async () => {
-        const forgetting = [outcomes, backups, restoring, messages, inbox, library, job, keptJob];
-        for (const service of [...forgetting, tempFiles, biometrics]) {
+        const forgetting = [outcomes, backups, restoring, messages, library, run];
+        const owners = [opened, selection, result, inbox, outbox, received];
+        for (const service of [...forgetting, ...owners, tempFiles, biometrics]) {
             await Promise.allSettled([(async () => service.afterErase())()]);
         }
     });
@@ -53,6 +69,8 @@ export function connectSequences(services) {
             () => autoLock.afterAppState(state),
             () => outcomes.afterAppState(state),
             () => tempFiles.afterAppState(state),
+            // The system may have emptied the cache meanwhile.
+            () => state === 'active' && [outbox, received].forEach((list) => list.refresh()),
         ]),
     );
 }

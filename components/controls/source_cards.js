@@ -1,11 +1,11 @@
-import { View, useWindowDimensions } from 'react-native';
+import { FlatList, View, useWindowDimensions } from 'react-native';
 import { PADDED_COLUMN } from '../../theme/layout';
 import Icon from '../display/icon';
 import Label from '../display/label';
-import Scroller from '../display/scroller';
 import Touchable from './touchable';
 
 const GAP = 16;
+const CARD_HEIGHT = 172;
 
 /** A `flat` card fills a row, with its icon beside its words instead of above them. */
 function Card({ source: { icon, title, detail, onPress }, width, flat }) {
@@ -30,28 +30,54 @@ function Card({ source: { icon, title, detail, onPress }, width, flat }) {
     );
 }
 
-/** A tab's starting points as cards, each `{ icon, title, detail, onPress }`. */
-export default function SourceCards({ sources, children }) {
+/**
+ * A tab's starting points as cards, each `{ icon, title, detail, onPress }`. Under them and
+ * `children`, its `entries` stand in the same columns, headed by `listTitle`.
+ */
+export default function SourceCards({ sources, listTitle, entries, renderEntry, children }) {
     const { width, fontScale } = useWindowDimensions();
     const room = Math.min(width, PADDED_COLUMN.maxWidth) - GAP;
     const fitting = Math.floor(room / ((width < 600 ? 170 : 190) * fontScale));
     const columns = Math.max(1, Math.min(sources.length, fitting));
     const isAlone = (index) =>
         index % columns === 0 && (columns === 1 || index === sources.length - 1);
+    const cardWidth = Math.floor(room / columns) - GAP;
 
-    return (
-        <Scroller contentContainerStyle={PADDED_COLUMN}>
+    const header = (
+        <View style={{ gap: GAP }}>
             <View className="flex-row flex-wrap" style={{ gap: GAP }}>
                 {sources.map((source, index) => (
                     <Card
                         key={source.icon}
                         source={source}
-                        width={Math.floor(room / columns) - GAP}
+                        width={cardWidth}
                         flat={isAlone(index)}
                     />
                 ))}
             </View>
             {children}
-        </Scroller>
+            {entries.length > 0 && (
+                <Label kind="heading" role="heading" aria-level={2}>
+                    {listTitle}
+                </Label>
+            )}
+        </View>
+    );
+    const shape = { width: cardWidth, minHeight: columns > 1 ? CARD_HEIGHT : 0 };
+
+    return (
+        <FlatList
+            // A list cannot change its number of columns.
+            key={columns}
+            data={entries}
+            numColumns={columns}
+            initialNumToRender={3}
+            maxToRenderPerBatch={3}
+            windowSize={5}
+            columnWrapperStyle={columns > 1 ? { gap: GAP } : undefined}
+            contentContainerStyle={PADDED_COLUMN}
+            ListHeaderComponent={header}
+            renderItem={({ item }) => <View style={shape}>{renderEntry(item)}</View>}
+        />
     );
 }

@@ -1,82 +1,61 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
-import Button from '../../components/controls/button';
+import ErrorText from '../../components/display/error_text';
+import FileName from '../../components/display/file_name';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
 import Dialog from '../../components/layout/dialog';
-import Label from '../../components/display/label';
-import LaunchNotices from '../../components/layout/launch_notices';
-import Note from '../../components/display/note';
-import Section from '../../components/layout/section';
 import Sender from '../../components/people/sender';
 import BehindViewer from '../../components/pictures/behind_viewer';
-import { nextStep, withStatus } from '../../services/jobs/job_facts.js';
-import { incompleteSetsIn } from '../../services/jobs/sets/received.js';
-import IncompleteSets from '../job/incomplete_sets';
-import Outcome from '../job/outcome';
+import Exits from '../../components/results/exits';
+import ResultPage, { PendingResult } from '../../components/results/result_page';
+import { groupedBy } from '../../services/lists.js';
+import { atHandIn, setsIn } from '../../services/receiving/opened.js';
+import { senderKeyOf, shelfOf } from '../../services/receiving/ordering.js';
+import OpenedExits from './opened_exits';
 import { OpenedCard, OpenedRow } from './opened_row';
+import OpenedSummary from './opened_summary';
 import OpenedTile from './opened_tile';
 import OpenedViewer from './opened_viewer';
 import Preview from './preview';
-import { picturesAround, rankNames, sectionsOf } from './sections';
 import TickedCount from './ticked_count';
 
-/** The list's groups: under each sender, their messages, their grid, and their other files. */
-function groupsOf(sections, alone, onShow) {
-    const card = (output) => <OpenedCard output={output} alone={alone} onShow={onShow} />;
-    const tile = (output, size) => <OpenedTile output={output} size={size} onShow={onShow} />;
-    const row = (output) => <OpenedRow output={output} onShow={onShow} />;
+const failureRow = ({ name, error }) => (
+    <View className="grow gap-1 rounded-xl bg-card px-4 py-3">
+        <FileName kind="strong" name={name} />
+        <ErrorText inList error={error} />
+    </View>
+);
 
-    return sections.flatMap(({ key, sender, messages, media, others }) => {
-        const heading = (
-            <View className="pt-1">
-                <Sender {...sender} />
-            </View>
-        );
-        const cards = { key, heading, rows: messages, renderRow: card, isWide: true };
-        if (alone) return { ...cards, rows: [...messages, ...media, ...others] };
-        return [
-            cards,
-            { key: `${key} media`, rows: media, renderRow: tile, isGrid: true },
-            { key: `${key} others`, rows: others, renderRow: row },
-        ];
-    });
-}
-
-function Summary({ state }) {
-    const { inputs, outputs } = state;
-    const { job } = useApp();
-    const { t, error } = useWords();
-    const unopened = inputs.flatMap((input) => input.container?.unopened ?? []);
-    const count = unopened.filter(({ code }) => code !== 'card_changed').length;
-    const reasons = [...new Set(unopened.map((one) => error(one).message))];
-
-    return (
-        <>
-            <IncompleteSets state={state} />
-            <LaunchNotices />
-            {outputs.some(({ status }) => status === 'cleared') && (
-                <Section>
-                    <Label>{t('decrypt.removedByLock')}</Label>
-                    <Button
-                        kind={nextStep(state) === 'again' ? 'main' : 'quiet'}
-                        icon="lock-open-variant"
-                        label={t('decrypt.again')}
-                        onPress={() => job.decryptAgain()}
-                    />
-                </Section>
-            )}
-            {unopened.length > 0 && (
-                <Note icon="alert-outline" tone="error">
-                    {[count && t('decrypt.unopened', { count }), ...reasons]
-                        .filter(Boolean)
-                        .join(' ')}
-                </Note>
-            )}
-        </>
+/** The list's groups: what failed, and then under each sender their shelves, which are in order already. */
+function groupsOf(failures, items, onShow) {
+    const alone = items.length === 1;
+    const looks = {
+        messages: {
+            isWide: true,
+            renderRow: (item) => <OpenedCard item={item} alone={alone} onShow={onShow} />,
+        },
+        media: {
+            isGrid: true,
+            renderRow: (item, size) => <OpenedTile item={item} size={size} onShow={onShow} />,
+        },
+        others: { renderRow: (item) => <OpenedRow item={item} onShow={onShow} /> },
+    };
+    const shelves = [...groupedBy(items, senderKeyOf)].flatMap(([key, ofSender]) =>
+        [...groupedBy(ofSender, shelfOf)].map(([shelf, rows], at) => ({
+            ...looks[alone ? 'messages' : shelf],
+            key: `${key} ${shelf}`,
+            heading: at === 0 && (
+                <View className="pt-1">
+                    <Sender {...rows[0].sender} />
+                </View>
+            ),
+            rows,
+        })),
     );
+    const failed = failures.map((failure, id) => ({ ...failure, id }));
+    return [{ key: 'failed', rows: failed, renderRow: failureRow }, ...shelves];
 }
 
 function TextDialog({ file, onClose }) {
@@ -88,49 +67,76 @@ function TextDialog({ file, onClose }) {
     );
 }
 
-function titleOf(state) {
-    if (state.outputs.length) return 'result.decrypted';
-    return incompleteSetsIn(state).length ? 'parts.title' : 'result.notDecrypted';
+function titleOf(sets) {
+    if (sets.some(({ have }) => have > 0)) return 'result.decrypted';
+    return sets.length ? 'parts.title' : 'result.notDecrypted';
 }
 
-function useSections(outputs) {
-    const { language } = useWords();
-    // Comparing names is slow on a phone, so it is not done again for a tick.
-    const namesOf = useShallow((state) => state.outputs.map(({ name }) => name));
-    const names = useStore(useApp().job.store, namesOf);
-    const ranks = useMemo(() => rankNames(names, language), [names, language]);
-    return useMemo(() => sectionsOf(outputs, ranks), [outputs, ranks]);
-}
+/** The viewer keeps to one sender, since it does not say whom a picture is from. */
+const picturesBeside = (shown, atHand) =>
+    atHand.filter((item) => item.isPicture && senderKeyOf(item) === senderKeyOf(shown));
 
-export default function DecryptResult() {
+function Opened({ entries }) {
+    const { opened } = useApp();
     const { t } = useWords();
     const action = useAction();
-    const state = useStore(useApp().job.store);
-    const { outputs } = state;
+    const state = useStore(opened.store);
+    const { items, failures, keys, looseParts, marks } = state;
     const [shownId, show] = useState(null);
-    const sections = useSections(outputs);
-    const alone = outputs.length === 1;
-    const groups = useMemo(() => groupsOf(sections, alone, show), [sections, alone]);
-    const ready = withStatus(outputs, 'ready');
-    const viewed = picturesAround(sections, shownId);
-    const text = !viewed && outputs.find(({ id }) => id === shownId)?.file;
-    // Once nothing is left to show, "Decrypt again" must not bring the viewer back.
-    if (shownId !== null && !viewed && !text) show(null);
+    const [scrollTarget, scrollTo] = useState(null);
+    const sets = useMemo(
+        () => setsIn({ keys, looseParts, marks }, entries),
+        [keys, looseParts, marks, entries],
+    );
+    const groups = useMemo(() => groupsOf(failures, items, show), [failures, items]);
+    const atHand = atHandIn(state);
+    const shown = atHand.find(({ id }) => id === shownId);
+    const pictures = shown?.isPicture && picturesBeside(shown, atHand);
+
+    function close() {
+        scrollTo({ id: shownId });
+        show(null);
+    }
+    // What was in view has been shared. No other picture may take its place under the same button.
+    if (shownId !== null && !shown) close();
+
+    const footer = (
+        <Exits error={action.error}>
+            <OpenedExits state={state} sets={sets} action={action} />
+        </Exits>
+    );
 
     return (
         <>
-            <BehindViewer isCovered={Boolean(viewed)}>
-                <Outcome
-                    title={t(titleOf(state))}
-                    state={state}
-                    action={action}
-                    pinned={!alone && ready.length > 0 && <TickedCount ready={ready} />}
-                    summary={<Summary state={state} />}
+            <BehindViewer isCovered={Boolean(pictures)}>
+                <ResultPage
+                    title={t(titleOf(sets))}
+                    pinned={items.length > 1 && atHand.length > 0 && <TickedCount items={atHand} />}
+                    summary={<OpenedSummary state={state} sets={sets} action={action} />}
                     groups={groups}
+                    footer={footer}
+                    scrollTarget={scrollTarget}
+                    onBack={opened.leave}
                 />
             </BehindViewer>
-            {viewed && <OpenedViewer {...viewed} canTick={!alone} onShow={show} />}
-            {text && <TextDialog file={text} onClose={() => show(null)} />}
+            {pictures && (
+                <OpenedViewer
+                    pictures={pictures}
+                    index={pictures.indexOf(shown)}
+                    canTick={items.length > 1}
+                    onShow={show}
+                    onClose={close}
+                />
+            )}
+            {shown && !pictures && <TextDialog file={shown.file} onClose={() => show(null)} />}
         </>
     );
+}
+
+export default function DecryptResult() {
+    const { opened, received } = useApp();
+    const title = useWords().t('result.decrypted');
+    const { isLoaded, entries, error } = useStore(received.store);
+    if (isLoaded) return <Opened entries={entries} />;
+    return <PendingResult title={title} error={error} onBack={opened.leave} />;
 }

@@ -1,16 +1,16 @@
 import { View } from 'react-native';
-import { useApp, useWords } from '../../components/hooks/app_context';
 import Label from '../../components/display/label';
+import { useApp, useWords } from '../../components/hooks/app_context';
 import SelectAll, { LARGEST_TEXT } from '../../components/pictures/select_all';
-import { idsOf, totalSize } from '../../services/jobs/job_facts.js';
+import { idsOf, totalSize } from '../../services/lists.js';
 
-/** How many of the `ready` outputs are ticked, and Select all. */
-export default function TickedCount({ ready }) {
-    const { job } = useApp();
+/** How many of the `items` at hand are ticked, and Select all. */
+export default function TickedCount({ items }) {
+    const { opened } = useApp();
     const { t, size } = useWords();
-    const ticked = ready.filter((output) => output.ticked);
-    const isAll = ticked.length === ready.length;
-    const count = t('decrypt.ticked', { count: ticked.length, total: ready.length });
+    const ticked = items.filter((item) => item.ticked);
+    const isAll = ticked.length === items.length;
+    const count = t('decrypt.ticked', { count: ticked.length, total: items.length });
 
     return (
         <View className="flex-row items-center pl-4 pr-2">
@@ -20,7 +20,7 @@ export default function TickedCount({ ready }) {
             <SelectAll
                 description={`${t('photos.selectAll')}, ${count}`}
                 ticked={isAll || (ticked.length > 0 && 'mixed')}
-                onPress={() => job.tick(idsOf(ready), !isAll)}
+                onPress={() => opened.tick(idsOf(items), !isAll)}
             />
         </View>
     );

@@ -1,14 +1,16 @@
-import { useMemo } from 'react';
+import { useState } from 'react';
 import { useStore } from 'zustand';
+import IconButton from '../../components/controls/icon_button';
 import ToggleRow from '../../components/controls/toggle_row';
+import Label from '../../components/display/label';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
-import FileName from '../../components/display/file_name';
-import Label from '../../components/display/label';
+import LeaveDialog from '../../components/layout/leave_dialog';
 import Section from '../../components/layout/section';
-import { groupedBy } from '../../services/jobs/rows.js';
-import { namedOutputs } from '../../services/jobs/sets/written.js';
-import Outcome from '../job/outcome';
+import Exits from '../../components/results/exits';
+import ResultPage, { PendingResult } from '../../components/results/result_page';
+import { isAllSaved, needsAccepting } from '../../services/sending/outbox.js';
+import SealedExits, { GoneKeyQuestion } from './sealed_exits';
 import SealedRow from './sealed_row';
 import SealedSummary from './sealed_summary';
 
@@ -30,38 +32,75 @@ function NameSwitch({ action }) {
     );
 }
 
-/** A group for each set. Where there are several, numbered parts stand under their set's name. */
-function groupsOf({ outputs, sets }, action) {
-    const renderRow = (output) => (
-        <SealedRow output={output} action={action} alone={outputs.length === 1} />
+function DeleteButton({ entry, action }) {
+    const { result } = useApp();
+    const { t } = useWords();
+    const [loss, setLoss] = useState(null);
+    const remove = () => action.run(result.remove);
+    return (
+        <>
+            <IconButton
+                icon="trash-can-outline"
+                label={t('common.delete')}
+                onPress={isAllSaved(entry) ? remove : () => setLoss('entry')}
+            />
+            <LeaveDialog
+                loss={loss}
+                verb="common.delete"
+                onStay={() => setLoss(null)}
+                onLeave={remove}
+            />
+        </>
     );
-    return [...groupedBy(outputs, ({ part }) => part?.set)].map(([id, rows]) => ({
-        key: `sealed ${id}`,
-        heading:
-            sets.length > 1 && rows[0].numbering ? (
-                <FileName kind="heading" name={sets.find((set) => set.id === id).name} />
-            ) : undefined,
-        rows,
-        renderRow,
-    }));
+}
+
+function Entry({ entry, ...page }) {
+    const { result, vault } = useApp();
+    const { t } = useWords();
+    const action = useAction();
+    // The save or share that waits for the user's word about a key that is gone.
+    const [held, setHeld] = useState(null);
+
+    const sendNow = ({ way, slot }) => result.send(way, { slot, title: t('common.share') });
+
+    function send(way, slot) {
+        if (needsAccepting(entry, vault.document())) setHeld({ way, slot });
+        else action.run(() => sendNow({ way, slot }), slot ? 'one' : way);
+    }
+
+    function accept() {
+        setHeld(null);
+        action.run(() => result.acceptGone().then(() => sendNow(held)));
+    }
+
+    const footer = held ? (
+        <GoneKeyQuestion onCancel={() => setHeld(null)} onAccept={accept} />
+    ) : (
+        <Exits error={action.error}>
+            <SealedExits entry={entry} action={action} onSend={send} />
+        </Exits>
+    );
+    const rows = entry.files.map((file, at) => ({ id: file.slot, file, number: at + 1 }));
+    const renderRow = (row) => <SealedRow {...row} entry={entry} onSend={send} />;
+
+    return (
+        <ResultPage
+            {...page}
+            actions={<DeleteButton entry={entry} action={action} />}
+            summary={<SealedSummary entry={entry} action={action} />}
+            groups={[{ key: 'files', rows, renderRow }]}
+            footer={footer}
+        >
+            {entry.files[0]?.name && <NameSwitch action={action} />}
+        </ResultPage>
+    );
 }
 
 export default function EncryptResult() {
-    const { t } = useWords();
-    const action = useAction();
-    const job = useStore(useApp().job.store);
-    const state = useMemo(() => ({ ...job, outputs: namedOutputs(job) }), [job]);
-    const hasFiles = state.outputs.length > 0;
-
-    return (
-        <Outcome
-            title={t(hasFiles ? 'result.encrypted' : 'result.notEncrypted')}
-            state={state}
-            action={action}
-            summary={<SealedSummary state={state} />}
-            groups={groupsOf(state, action)}
-        >
-            {hasFiles && <NameSwitch action={action} />}
-        </Outcome>
-    );
+    const { result, outbox } = useApp();
+    const entryId = useStore(result.store, (state) => state.entryId);
+    const { entries, error } = useStore(outbox.store);
+    const entry = entries.find(({ id }) => id === entryId);
+    const page = { title: useWords().t('result.encrypted'), onBack: result.leave };
+    return entry ? <Entry entry={entry} {...page} /> : <PendingResult error={error} {...page} />;
 }

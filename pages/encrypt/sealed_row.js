@@ -1,10 +1,13 @@
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import IconButton from '../../components/controls/icon_button';
-import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import FileName from '../../components/display/file_name';
 import Label from '../../components/display/label';
-import Note from '../../components/display/note';
-import WhereItWent from '../job/where_it_went';
+import { useApp, useVault, useWords } from '../../components/hooks/app_context';
+import { Warning } from '../../components/results/entry_card';
+import { WAYS } from '../../components/results/exits';
+import WhereItWent from '../../components/results/where_it_went';
+import { isInParts } from '../../services/sending/outbox.js';
 
 const Detail = ({ children }) => (
     <Label kind="small" tone="hint">
@@ -12,52 +15,53 @@ const Detail = ({ children }) => (
     </Label>
 );
 
-/** One encrypted file: a numbered part, or a file under its own name. A lone one needs no buttons. */
-export default function SealedRow({ output, action, alone }) {
-    const { sending } = useApp();
+/** One of an entry's files: a numbered part, or a file under its own name. A lone one needs no buttons. */
+export default function SealedRow({ entry, file, number, onSend }) {
     const { t, size } = useWords();
     const { shareRealNames } = useVault('preferences');
-    const { id, hiddenName, itemCount, numbering, status } = output;
-    const name = numbering
-        ? t(numbering.total ? 'parts.nameOf' : 'parts.name', numbering)
-        : output.name;
+    const { slot, hiddenName, marks, isLost } = file;
+    const isUnconfirmed = useStore(useApp().result.store, ({ unconfirmed }) =>
+        unconfirmed.has(slot),
+    );
+    const total = entry.files.length;
+    const isPart = isInParts(entry);
+    const name = isPart ? t('parts.nameOf', { number, total }) : (file.name ?? hiddenName);
 
-    const exit = (way, icon, words) => (
+    const exit = (way, words) => (
         <IconButton
-            icon={icon}
+            icon={WAYS[way].icon}
             tone="accent"
             label={t(words, { name })}
-            onPress={() =>
-                action.run(() => sending.send(way, { id, title: t('common.share') }), 'one')
-            }
+            onPress={() => onSend(way, slot)}
         />
     );
 
     return (
         <View testID="sealed" className="grow gap-1 rounded-xl bg-card px-4 py-3">
-            {!numbering && <FileName kind="strong" name={name} />}
+            {!isPart && <FileName kind="strong" name={name} />}
             <View className="flex-row items-center">
                 <View className="flex-1 gap-1">
-                    {numbering ? (
-                        <Label kind="strong">{`${name} · ${size(output.size)}`}</Label>
+                    {isPart ? (
+                        <Label kind="strong">{`${name} · ${size(file.size)}`}</Label>
                     ) : (
-                        <Detail>{`${t('common.items', { count: itemCount })} · ${size(output.size)}`}</Detail>
+                        <Detail>{size(file.size)}</Detail>
                     )}
-                    {!numbering && !shareRealNames && (
-                        <Detail>{t('result.sharedAs', { name: hiddenName })}</Detail>
+                    {(isPart || (file.name && !shareRealNames)) && (
+                        <Detail>
+                            {isPart ? hiddenName : t('result.sharedAs', { name: hiddenName })}
+                        </Detail>
                     )}
-                    {status === 'lost' ? (
-                        <Note icon="alert-outline" tone="error">
-                            {t('restart.lost')}
-                        </Note>
-                    ) : (
-                        <WhereItWent output={output} otherwise={t('result.notSent')} />
-                    )}
+                    <WhereItWent
+                        marks={marks}
+                        isUnconfirmed={isUnconfirmed}
+                        otherwise={!entry.isUnreadable && t('result.notSent')}
+                    />
+                    {isLost && <Warning>{t('errors.file_lost')}</Warning>}
                 </View>
-                {!alone && status === 'ready' && (
+                {total > 1 && !isLost && (
                     <View className="-mr-2 flex-row">
-                        {exit('share', 'share-variant', 'result.shareOne')}
-                        {exit('files', 'tray-arrow-down', 'result.saveOne')}
+                        {exit('share', 'result.shareOne')}
+                        {exit('files', 'result.saveOne')}
                     </View>
                 )}
             </View>

@@ -1,14 +1,16 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import Button from '../../components/controls/button';
-import { useVault, useWords } from '../../components/hooks/app_context';
 import Icon from '../../components/display/icon';
 import Label from '../../components/display/label';
-import LaunchNotices from '../../components/layout/launch_notices';
 import Note from '../../components/display/note';
-import { itemCountsOf, totalSize, withStatus } from '../../services/jobs/job_facts.js';
-import { shortFingerprint, withFingerprint } from '../../services/vault/records.js';
-import useDistinctName from '../recipients/use_distinct_name';
+import { useApp, useWords } from '../../components/hooks/app_context';
+import { Warning } from '../../components/results/entry_card';
+import { totalSize } from '../../services/lists.js';
+import { isFinished, isInParts, markedIn } from '../../services/sending/outbox.js';
+import { useNameOfKey } from '../recipients/use_distinct_name';
+import EntryStatus from './entry_status';
 
 const NAMES_UNFOLDED = 5;
 const NAMES_FOLDED = 3;
@@ -16,15 +18,9 @@ const NAMES_FOLDED = 3;
 /** Someone who has left the vault since can still open the files, so stays listed, by fingerprint. */
 function SealedFor({ sender, recipients }) {
     const { t, line } = useWords();
-    const everyone = [...useVault('identities'), ...useVault('contacts')];
-    const distinctName = useDistinctName();
+    const nameOf = useNameOfKey();
     const [isFolded, setFolded] = useState(recipients.length > NAMES_UNFOLDED);
     const shown = isFolded ? recipients.slice(0, NAMES_FOLDED) : recipients;
-
-    function nameOf(fingerprint) {
-        const person = withFingerprint(everyone, fingerprint);
-        return person ? distinctName(person) : shortFingerprint(fingerprint);
-    }
 
     return (
         <View className="max-w-full items-center">
@@ -45,45 +41,51 @@ function SealedFor({ sender, recipients }) {
     );
 }
 
-/** How much was encrypted, into how many files, for whom and from whom. */
-export default function SealedSummary({ state }) {
+/** How much was encrypted, into how many files, for whom and from whom, and how far it has got. */
+export default function SealedSummary({ entry, action }) {
+    const { selection, result } = useApp();
     const { t, size } = useWords();
-    const { outputs, sealedFor, sendAs, beforeRestart } = state;
-    const { encrypted: count, unencrypted } = itemCountsOf(state);
-    const isWhole = !unencrypted && !withStatus(outputs, 'lost').length;
-    const done = unencrypted
-        ? t('result.doneOf', { count, total: count + unencrypted })
-        : t('common.items', { count });
+    const canChange = useStore(selection.store, (state) => state.isEncrypted);
+    const { files, itemCount, skippedCount } = entry;
+    if (entry.isUnreadable) return <EntryStatus entry={entry} />;
 
     return (
         <>
-            <View className="items-center gap-1 pb-2">
-                {isWhole ? (
+            <View className="items-center gap-1">
+                {isFinished(entry) ? (
                     <Icon
                         name="check-circle"
-                        size={56}
+                        size={48}
                         tone="success"
-                        label={t('result.encrypted')}
+                        label={t('result.finished')}
                     />
                 ) : (
-                    <Icon name="alert-circle-outline" size={56} tone="hint" />
+                    <Icon name="file-lock" size={48} tone="accent" />
                 )}
                 <Label kind="title" className="text-center">
-                    {count ? `${done} · ${size(totalSize(outputs))}` : done}
+                    {`${t('common.items', { count: itemCount })} · ${size(totalSize(files))}`}
                 </Label>
-                {outputs.length > 1 && sendAs !== 'each' && (
+                {isInParts(entry) && (
                     <Label kind="strong" className="text-center">
-                        {t('parts.inFiles', { count: outputs.length })}
+                        {t('parts.inFiles', { count: files.length })}
                     </Label>
                 )}
-                <SealedFor {...sealedFor} />
+                <SealedFor sender={entry.sender} recipients={entry.recipients} />
+                {canChange && (
+                    <Button
+                        kind="link"
+                        label={t('result.change')}
+                        onPress={() => action.run(result.change)}
+                    />
+                )}
             </View>
-            {beforeRestart?.unencrypted > 0 && (
-                <Note icon="alert-outline" tone="ink">
-                    {t('restart.unencrypted', { total: beforeRestart.unencrypted })}
-                </Note>
-            )}
-            <LaunchNotices />
+            <View className="gap-1">
+                <EntryStatus entry={entry} hidesMarks={files.length === 1} />
+                {skippedCount > 0 && (
+                    <Warning>{t('result.skipped', { total: skippedCount })}</Warning>
+                )}
+                {markedIn(entry, 'share').length > 0 && <Note>{t('result.cannotSee')}</Note>}
+            </View>
         </>
     );
 }

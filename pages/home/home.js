@@ -1,14 +1,18 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useApp, useWords } from '../../components/hooks/app_context';
+import { useStore } from 'zustand';
 import IconButton from '../../components/controls/icon_button';
-import LaunchNotices from '../../components/layout/launch_notices';
+import LockButton from '../../components/controls/lock_button';
+import { useApp, useWords } from '../../components/hooks/app_context';
 import Page from '../../components/layout/page';
+import { hasAllLeft } from '../../services/receiving/received.js';
+import { isFinished } from '../../services/sending/outbox.js';
 import { COLUMN } from '../../theme/layout';
 import ContactsTab from '../contacts/contacts_tab';
 import DecryptTab from '../decrypt/decrypt_tab';
 import EncryptTab from '../encrypt/encrypt_tab';
 import IdentitiesTab from '../identities/identities_tab';
+import LaunchNotice from './launch_notice';
 import TabBar from './tab_bar';
 
 const TABS = [
@@ -18,22 +22,32 @@ const TABS = [
     { name: 'identities', icon: 'key-variant', Content: IdentitiesTab },
 ];
 
+/** For each tab with a list, how many of its rows still wait for the user. */
+function useWaitingCounts() {
+    const { outbox, received } = useApp();
+    const countOf = (entries, isOver) => entries.filter((entry) => !isOver(entry)).length;
+    return {
+        encrypt: useStore(outbox.store, ({ entries }) => countOf(entries, isFinished)),
+        decrypt: useStore(
+            received.store,
+            ({ entries, strays }) => countOf(entries, hasAllLeft) + Math.min(1, strays.length),
+        ),
+    };
+}
+
 export default function Home({ navigation }) {
-    const { session, vault } = useApp();
+    const { vault } = useApp();
     const { t } = useWords();
     // A new user's first step is to hand out their card.
     const [active, setActive] = useState(
         vault.document().identities.length ? 'encrypt' : 'identities',
     );
+    const counts = useWaitingCounts();
     const { Content } = TABS.find(({ name }) => name === active);
 
     const actions = (
         <>
-            <IconButton
-                icon="lock-outline"
-                label={t('home.lock')}
-                onPress={() => session.lock({ byHand: true })}
-            />
+            <LockButton />
             <IconButton
                 icon="cog-outline"
                 label={t('settings.title')}
@@ -44,9 +58,9 @@ export default function Home({ navigation }) {
 
     return (
         <Page root list title={t('home.title')} actions={actions}>
-            <TabBar tabs={TABS} active={active} onChange={setActive} />
+            <TabBar tabs={TABS} active={active} counts={counts} onChange={setActive} />
             <View className="gap-2 px-4" style={COLUMN}>
-                <LaunchNotices />
+                <LaunchNotice />
             </View>
             <View className="flex-1">
                 <Content navigation={navigation} />

@@ -1,14 +1,30 @@
 import { View, useWindowDimensions } from 'react-native';
-import { useWords } from '../../components/hooks/app_context';
+import Touchable from '../../components/controls/touchable';
 import Icon from '../../components/display/icon';
 import Label from '../../components/display/label';
-import Touchable from '../../components/controls/touchable';
+import { useWords } from '../../components/hooks/app_context';
 
 const ROOMY_WIDTH = 600;
 
-export default function TabBar({ tabs, active, onChange }) {
+function Badge({ count }) {
+    return (
+        <View className="absolute left-1/2 top-1 ml-2 min-w-[20px] items-center rounded-full bg-glow px-1 py-0.5">
+            <Label kind="caption" tone="onGlow" allowFontScaling={false}>
+                {count}
+            </Label>
+        </View>
+    );
+}
+
+/** `counts` has, by a tab's name, how many things wait there. */
+export default function TabBar({ tabs, active, counts, onChange }) {
     const { t } = useWords();
     const roomy = useWindowDimensions().width >= ROOMY_WIDTH;
+
+    function labelOf(name) {
+        const [action, count] = [t(`tabs.${name}`), counts[name]];
+        return count ? t('result.withCount', { action, count }) : action;
+    }
 
     return (
         <View
@@ -19,7 +35,7 @@ export default function TabBar({ tabs, active, onChange }) {
                 <Touchable
                     key={name}
                     accessibilityRole="tab"
-                    aria-label={t(`tabs.${name}`)}
+                    aria-label={labelOf(name)}
                     aria-selected={name === active}
                     onPress={() => onChange(name)}
                     className={`items-center gap-1 rounded-2xl py-3 ${
@@ -34,6 +50,7 @@ export default function TabBar({ tabs, active, onChange }) {
                     >
                         {t(`tabs.${name}`)}
                     </Label>
+                    {counts[name] > 0 && <Badge count={counts[name]} />}
                 </Touchable>
             ))}
         </View>

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import Button from '../../components/controls/button';
 import ButtonRow from '../../components/controls/button_row';
+import ErrorText from '../../components/display/error_text';
+import FileName from '../../components/display/file_name';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import useClose from '../../components/hooks/use_close';
 import useLeaveGuard from '../../components/hooks/use_leave_guard';
-import Dialog from '../../components/layout/dialog';
-import ErrorText from '../../components/display/error_text';
-import FileName from '../../components/display/file_name';
+import LeaveDialog from '../../components/layout/leave_dialog';
 import Page from '../../components/layout/page';
 import { visibleName } from '../../services/names.js';
 import { PADDED_COLUMN } from '../../theme/layout';
@@ -67,14 +67,7 @@ export default function Unreadable({ route: { params } }) {
                 contentContainerStyle={PADDED_COLUMN}
                 renderItem={renderItem}
             />
-            {question && (
-                <Dialog
-                    title={t('arrival.unreadable')}
-                    message={t('leave.unreadable')}
-                    onClose={stay}
-                    confirm={{ kind: 'danger', label: t('common.discard'), onPress: leave }}
-                />
-            )}
+            <LeaveDialog loss={question && 'unreadable'} onStay={stay} onLeave={leave} />
         </Page>
     );
 }

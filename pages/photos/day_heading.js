@@ -1,11 +1,11 @@
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import Label from '../../components/display/label';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
-import Label from '../../components/display/label';
 import SelectAll, { LARGEST_TEXT } from '../../components/pictures/select_all';
-import { dayOf } from '../../services/jobs/library/days.js';
+import { dayOf } from '../../services/sending/library/days.js';
 
 const HEIGHT = 56;
 

@@ -1,23 +1,23 @@
 import { useEffect, useState } from 'react';
 import { Platform, ScrollView } from 'react-native';
 import { useStore } from 'zustand';
-import { useApp, useWords } from '../../components/hooks/app_context';
 import Button from '../../components/controls/button';
 import EmptyState from '../../components/display/empty_state';
 import ErrorText from '../../components/display/error_text';
-import Page from '../../components/layout/page';
 import Spinner from '../../components/display/spinner';
-import BehindViewer from '../../components/pictures/behind_viewer';
-import Viewer from '../../components/pictures/viewer';
+import { useApp, useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
 import useClose from '../../components/hooks/use_close';
+import Page from '../../components/layout/page';
+import BehindViewer from '../../components/pictures/behind_viewer';
+import Viewer from '../../components/pictures/viewer';
 import { PADDED_COLUMN } from '../../theme/layout';
 import AssetList from './asset_list';
 import LeaveGuard from './leave_guard';
 import LibraryFilters from './library_filters';
 import { isGranted, useLibraryAccess } from './use_library';
 
-/** It stays enabled when the last tick has been removed, to take those photos out of the job. */
+/** It stays enabled when the last tick has been removed, to take those photos out of the selection. */
 function ContinueButton({ busy, onPress }) {
     const { library } = useApp();
     const { t } = useWords();
@@ -36,7 +36,7 @@ function ContinueButton({ busy, onPress }) {
 }
 
 export default function PhotoGrid({ navigation }) {
-    const { library, job, intake } = useApp();
+    const { library, selection, intake } = useApp();
     const { t } = useWords();
     const action = useAction();
     const close = useClose();
@@ -50,10 +50,10 @@ export default function PhotoGrid({ navigation }) {
         [navigation, large],
     );
 
-    /** A new job replaces this screen by itself. An open job lies under it, so the screen closes. */
-    const addToJob = (add) =>
+    /** A new selection replaces this screen by itself. An open selection lies under it, so the screen closes. */
+    const addToSelection = (add) =>
         action.run(async () => {
-            const wasOpen = job.store.getState().phase;
+            const wasOpen = selection.isOpen();
             await add();
             if (wasOpen) close();
         }, 'add');
@@ -73,7 +73,7 @@ export default function PhotoGrid({ navigation }) {
                             <Button
                                 kind="quiet"
                                 label={t('photos.useFiles')}
-                                onPress={() => addToJob(() => intake.pickFiles('encrypt'))}
+                                onPress={() => addToSelection(() => intake.pickFiles('encrypt'))}
                             />
                             <ErrorText error={action.error} />
                         </EmptyState>
@@ -91,7 +91,7 @@ export default function PhotoGrid({ navigation }) {
             <ErrorText error={action.error} />
             <ContinueButton
                 busy={action.busy === 'add'}
-                onPress={() => addToJob(library.confirm)}
+                onPress={() => addToSelection(library.confirm)}
             />
         </>
     );

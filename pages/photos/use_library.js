@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useApp, useIsActive } from '../../components/hooks/app_context';
-import { dayOf } from '../../services/jobs/library/days.js';
+import { dayOf } from '../../services/sending/library/days.js';
 
 // A tile asks for its details only after this long, so that fast scrolling asks for none.
 const LINGER_MS = 120;

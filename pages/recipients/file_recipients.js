@@ -1,47 +1,88 @@
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
+import ErrorText from '../../components/display/error_text';
+import Label from '../../components/display/label';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
+import useAction from '../../components/hooks/use_action';
+import useBack from '../../components/hooks/use_back';
 import useColumns from '../../components/hooks/use_columns';
 import ArrivalOffer from '../../components/layout/arrival_offer';
 import Dialog from '../../components/layout/dialog';
-import Note from '../../components/display/note';
-import { withStatus } from '../../services/jobs/job_facts.js';
-import { isPackingAChoice } from '../../services/jobs/run/packing.js';
+import LeaveDialog from '../../components/layout/leave_dialog';
+import { isPackingAChoice } from '../../services/sending/packing.js';
+import { isOwnCopy, usableOf } from '../../services/sending/selection.js';
 import Recipients from './recipients';
 import Selection, { summaryOf } from './selection';
 import SelectionList from './selection_list';
 import SendAs from './send_as';
+import Setback from './setback';
+import useAudience from './use_audience';
+import useDistinctName from './use_distinct_name';
 
-const STOPPED_WORDS = { lock: 'recipients.stoppedByLock', cancel: 'recipients.stoppedByCancel' };
+/** Asks before Back drops several items, or a handed-over copy, which may be the only one. */
+function LeaveGuard({ inputs }) {
+    const { selection } = useApp();
+    const { t } = useWords();
+    const losesCopy = inputs.some(({ item }) => isOwnCopy(item));
+    const isWorthAsking = losesCopy || usableOf(inputs).length > 1;
+    const { question, stay, leave } = useBack(
+        selection.discard,
+        () => isWorthAsking && 'selection',
+    );
+    return (
+        <LeaveDialog loss={question} onStay={stay} onLeave={leave}>
+            {losesCopy && <Label>{t('leave.handedOver')}</Label>}
+        </LeaveDialog>
+    );
+}
+
+/** "A separate file per item" is easily taken for a file for each person. */
+function EachOpensAllQuestion({ recipients, onClose, onEncrypt }) {
+    const { t, line } = useWords();
+    const names = line(recipients.map(useDistinctName()));
+    const action = useAction();
+    return (
+        <Dialog
+            title={t('recipients.everyFileTitle')}
+            message={t('recipients.everyFile', { names })}
+            onClose={onClose}
+            confirm={{ label: t('recipients.encryptForAll'), onPress: () => action.run(onEncrypt) }}
+        >
+            <ErrorText error={action.error} />
+        </Dialog>
+    );
+}
 
 export default function FileRecipients() {
-    const { job } = useApp();
-    const inputs = useStore(job.store, (state) => state.inputs);
-    const stoppedBy = useStore(job.store, (state) => state.stoppedBy);
+    const { selection, encrypting } = useApp();
+    const inputs = useStore(selection.store, (state) => state.inputs);
+    const { recipients } = useAudience(selection);
+    const [isAsking, setAsking] = useState(false);
     const { sendAs } = useVault('preferences');
     const words = useWords();
     const { t } = words;
     const [isListOpen, setListOpen] = useState(false);
     const wide = useColumns(330, 16).columns > 1;
     const { usable, skipped, listed } = useMemo(() => {
-        const good = withStatus(inputs, 'waiting');
+        const good = usableOf(inputs);
         const bad = inputs.filter(({ error }) => error);
         // Inputs that will be skipped are listed first, so that they are seen.
         return { usable: good, skipped: bad, listed: [...bad, ...good] };
     }, [inputs]);
 
+    async function encrypt() {
+        if (await encrypting.needsAsking()) setAsking(true);
+        else await encrypting.start();
+    }
+
     return (
         <>
             <Recipients
-                owner={job}
-                onEncrypt={job.start}
+                owner={selection}
+                onEncrypt={encrypt}
                 notices={
                     <>
-                        {stoppedBy && (
-                            <Note icon="stop-circle-outline" tone="ink">
-                                {t(STOPPED_WORDS[stoppedBy])}
-                            </Note>
-                        )}
+                        <Setback />
                         <ArrivalOffer type="encrypt" />
                     </>
                 }
@@ -56,6 +97,14 @@ export default function FileRecipients() {
                 sendAs={isPackingAChoice(usable, sendAs) && <SendAs inputs={usable} />}
                 beside={wide && ((envelope) => <SelectionList inputs={listed} header={envelope} />)}
             />
+            <LeaveGuard inputs={inputs} />
+            {isAsking && (
+                <EachOpensAllQuestion
+                    recipients={recipients}
+                    onClose={() => setAsking(false)}
+                    onEncrypt={encrypting.start}
+                />
+            )}
             {/* Outside the people's list, because a browser cannot scroll a list inside another. */}
             {isListOpen && (
                 <Dialog

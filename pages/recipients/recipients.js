@@ -1,12 +1,12 @@
 import { useCallback, useEffect } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/controls/button';
-import { useApp, useWords } from '../../components/hooks/app_context';
-import useAction from '../../components/hooks/use_action';
 import ErrorText from '../../components/display/error_text';
 import Label from '../../components/display/label';
-import Page from '../../components/layout/page';
 import Scroller from '../../components/display/scroller';
+import { useApp, useWords } from '../../components/hooks/app_context';
+import useAction from '../../components/hooks/use_action';
+import Page from '../../components/layout/page';
 import { MAX_RECIPIENTS } from '../../core/index.js';
 import { COLUMN, WIDE_COLUMN } from '../../theme/layout';
 import Chosen from './chosen';
@@ -33,13 +33,13 @@ function Count({ count }) {
 }
 
 /**
- * The recipients picker, for its `owner`: the job or the message. A job also gives its `itemCount`
+ * The recipients picker, for its `owner`: the selection or the message. The first also gives its `itemCount`
  * and the `rows` that `Envelope` takes. Where there is room, `beside(envelope)` draws a column beside
  * the people. `notices` stay in view above the people, however those are scrolled or searched.
  */
 export default function Recipients({ owner, onEncrypt, beside, itemCount = 1, notices, ...rows }) {
     const { audience } = owner;
-    const { job } = useApp();
+    const { selection } = useApp();
     const { t } = useWords();
     const { run, busy, error, clear } = useAction();
     const { sender, recipients } = useAudience(owner);
@@ -98,7 +98,7 @@ export default function Recipients({ owner, onEncrypt, beside, itemCount = 1, no
                 {wide && <View className="flex-1 pl-4">{beside(envelope)}</View>}
                 <People
                     owner={owner}
-                    tickFor={owner === job ? 'job' : 'messages'}
+                    tickFor={owner === selection ? 'selection' : 'messages'}
                     onToggle={toggle}
                 >
                     {!wide && envelope}

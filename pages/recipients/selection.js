@@ -9,7 +9,7 @@ import FileName from '../../components/display/file_name';
 import Icon from '../../components/display/icon';
 import Label from '../../components/display/label';
 import Thumbnail from '../../components/pictures/thumbnail';
-import { totalSize } from '../../services/jobs/job_facts.js';
+import { totalSize } from '../../services/lists.js';
 import SelectionNotes from './selection_notes';
 
 const LINE = 'min-h-[48px] flex-1 flex-row items-center gap-2 py-1 pl-3';

@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { FlatList, View } from 'react-native';
 import IconButton from '../../components/controls/icon_button';
-import { useApp, useWords } from '../../components/hooks/app_context';
 import FileName from '../../components/display/file_name';
 import Label from '../../components/display/label';
+import { useApp, useWords } from '../../components/hooks/app_context';
 import Thumbnail from '../../components/pictures/thumbnail';
 
 const InputRow = memo(function InputRow({ input: { id, name, size, item, error } }) {
-    const { job } = useApp();
+    const { selection } = useApp();
     const words = useWords();
     const detail = error
         ? `${words.t('selection.skipped')} · ${words.error(error).message}`
@@ -29,13 +29,13 @@ const InputRow = memo(function InputRow({ input: { id, name, size, item, error }
                 icon="close"
                 tone="hint"
                 label={words.t('selection.remove', { name })}
-                onPress={() => job.remove([id])}
+                onPress={() => selection.remove([id])}
             />
         </View>
     );
 });
 
-/** A job's inputs, each of which can be taken out. */
+/** A selection's inputs, each of which can be taken out. */
 export default function SelectionList({ inputs, header }) {
     return (
         <FlatList

@@ -1,22 +1,22 @@
 import { useMemo } from 'react';
+import ErrorText from '../../components/display/error_text';
+import Label from '../../components/display/label';
 import ChoiceRow from '../../components/forms/choice_row';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
 import useShortWindow from '../../components/hooks/use_short_window';
-import ErrorText from '../../components/display/error_text';
-import Label from '../../components/display/label';
-import { estimateFileCount } from '../../services/jobs/run/packing.js';
+import { estimateFileCount } from '../../services/sending/packing.js';
 import useAudience from './use_audience';
 
 const CHOICES = ['one', 'signal', 'mail', 'each'];
 
 /** How the inputs are packed, and about how many files that comes to. The choice is remembered. */
 export default function SendAs({ inputs }) {
-    const { job, vault } = useApp();
+    const { selection, vault } = useApp();
     const { t } = useWords();
     const action = useAction();
     const { sendAs } = useVault('preferences');
-    const recipientCount = Math.max(1, useAudience(job).recipients.length);
+    const recipientCount = Math.max(1, useAudience(selection).recipients.length);
     const count = useMemo(
         () =>
             estimateFileCount(
@@ -27,7 +27,7 @@ export default function SendAs({ inputs }) {
         [inputs, sendAs, recipientCount],
     );
     const comesTo = (count > 1 || sendAs !== 'one') && t('sendAs.comesTo', { count });
-    // A small phone has no line to spare, and would cut the choice's own words short anyway.
+    // On a small phone the row has half a line, and would cut the choice's full words short.
     const isShort = useShortWindow();
 
     return (
@@ -37,10 +37,10 @@ export default function SendAs({ inputs }) {
                 label={t('sendAs.title')}
                 options={CHOICES.map((value) => ({ value, label: t(`sendAs.${value}`) }))}
                 value={sendAs}
-                summary={isShort && comesTo}
+                summary={isShort && t(`sendAs.${sendAs}Short`)}
                 onChange={(chosen) => action.run(() => vault.prefer({ sendAs: chosen }))}
             />
-            {!isShort && comesTo && (
+            {comesTo && (
                 <Label kind="small" tone="accent" className="pb-1">
                     {comesTo}
                 </Label>

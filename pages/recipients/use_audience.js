@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useVault } from '../../components/hooks/app_context';
 import { resolveAudience } from '../../services/people/audience.js';
 
-/** The sender and recipients of `owner`, which is the job or the message. */
+/** The sender and recipients of `owner`, which is the selection or the message. */
 export default function useAudience(owner) {
     const audience = useStore(owner.store, (state) => state.audience);
     const identities = useVault('identities');

@@ -51,14 +51,10 @@ export function containerName(firstName, count) {
 /** A name that says nothing, such as `7f3a9c21.dfx`. */
 export const randomContainerName = () => bytesToHex(randomBytes(4)) + CONTAINER_EXTENSION;
 
-/**
- * Returns a function that gives each name back, numbered if another owner has it. An owner that
- * asks again gets the name it had.
- */
+/** Returns a function that gives each name back, numbered if it has been given before. */
 export function createNumbering() {
     const taken = new Set();
     const nextNumbers = new Map();
-    const given = new Map();
     // Most phones' file systems ignore case, and Apple's ignores composition.
     const keyOf = (name) => name.normalize('NFC').toLowerCase();
 
@@ -78,11 +74,9 @@ export function createNumbering() {
         }
     }
 
-    return (name, owner) => {
-        if (given.has(owner)) return given.get(owner);
+    return (name) => {
         const free = taken.has(keyOf(name)) ? withFreeNumber(name) : name;
         taken.add(keyOf(free));
-        given.set(owner, free);
         return free;
     };
 }

@@ -1,6 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import { MAX_ARMOR_LENGTH, identifyText } from '../../core/index.js';
 import { createTurns } from '../in_turn.js';
+import { slotIn } from './entries.js';
+import { randomContainerName } from './file_names.js';
 import { identify } from './file_reading.js';
 import { withSource } from './item.js';
 
@@ -12,7 +14,7 @@ import { withSource } from './item.js';
  *   `closedByLock`, or `isAskedFor` by a tap;
  * - `{ type: 'backup', name, bytes }`.
  *
- * `receiving` is true while another app's files are being copied in. jobs/intake.js decides when
+ * `receiving` is true while another app's files are being copied in. ../intake.js decides when
  * an arrival's turn has come.
  */
 export function createInbox({ files, tempFiles }) {
@@ -34,6 +36,13 @@ export function createInbox({ files, tempFiles }) {
         return arrival;
     }
 
+    /** Moves a container to where a launch leaves it. One that cannot be moved can still be opened. */
+    const kept = (item) =>
+        files.move(item, 'received', slotIn('new'), randomContainerName()).then(
+            (moved) => ({ ...moved, name: item.name, isKept: true }),
+            () => item,
+        );
+
     /** Sorts files and texts into arrivals by their content, never by their name or type. */
     async function arrivalsIn({ items, texts }) {
         const lists = { decrypt: [], encrypt: [], unreadable: [] };
@@ -45,11 +54,11 @@ export function createInbox({ files, tempFiles }) {
             const content = await withSource(files, item, identify).catch((error) => ({ error }));
             if (content.error) {
                 lists.unreadable.push({ ...item, error: content.error });
-            } else if (content.type === 'card' || content.type === 'backup') {
+            } else if (content.type === 'container') {
+                lists.decrypt.push(await kept(item));
+            } else if (content.type) {
                 others.push({ ...content, name: item.name });
                 await tempFiles.remove(item);
-            } else if (content.type) {
-                lists.decrypt.push({ ...item, content });
             } else {
                 lists.encrypt.push(item);
             }
@@ -64,7 +73,7 @@ export function createInbox({ files, tempFiles }) {
         return inTurn(async () => {
             const arrivals = await arrivalsIn(sent);
             if (erasures === erasuresBefore) add(arrivals);
-            else await tempFiles.removeAll(sent.items);
+            else await tempFiles.removeAll(arrivals.flatMap(({ items }) => items ?? []));
         });
     }
 

@@ -19,7 +19,9 @@
  * - `mayLackLocation`, if Android may blank its GPS tags;
  * - `fromLibrary`, if it was ticked in the photo grid, and then on a phone a `thumbnail` address;
  * - `motion`, if it is the video of a Live Photo;
- * - `content`, what `identify` found an arriving file to be, or the `error` that kept it from that.
+ * - `error`, if it came from another app and could not be read;
+ * - `isKept`, if it lies among the received files, and so goes only by their rules;
+ * - `isBorrowed`, if it is a decrypted file that a selection may read, but not delete.
  */
 import { CodedError, readRange } from '../../core/index.js';
 
@@ -36,3 +38,9 @@ export async function withSource(files, item, task, signal) {
 
 /** A source's first `length` bytes, or all of them if it has fewer. */
 export const startOf = (source, length) => readRange(source, 0, Math.min(length, source.size));
+
+/** An item's size, or the best guess at it before it is opened. */
+export const likelySize = (item) => item.size ?? item.guessedSize ?? 0;
+
+/** What is equal for the same file chosen twice. */
+export const samenessOf = (item) => item.key ?? item.uri ?? item;

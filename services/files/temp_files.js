@@ -9,7 +9,6 @@ const PLAINTEXT_AREAS = ['plain', 'staging'];
  */
 export function createTempFiles({ files, lifecycle, lingerMs }) {
     const lingering = new Set();
-    const sharedContainers = [];
     let sweeping = Promise.resolve();
 
     const remove = (item) => files.remove(item).catch(() => {});
@@ -29,9 +28,9 @@ export function createTempFiles({ files, lifecycle, lingerMs }) {
     const sweepWhole = (areas) =>
         sweepBy([...areas.map((area) => files.clear(area)), files.clearLeftovers()]);
 
-    async function create(area) {
+    async function create(area, slot) {
         await sweeping;
-        return files.create(area);
+        return files.create(area, slot);
     }
 
     function countDown(shared, state) {
@@ -52,23 +51,12 @@ export function createTempFiles({ files, lifecycle, lingerMs }) {
             sweepWhole(PLAINTEXT_AREAS);
         },
 
-        afterErase() {
-            sharedContainers.length = 0;
-            return sweepWhole(AREAS);
-        },
+        afterErase: () => sweepWhole(AREAS),
 
         create,
         remove,
         removeAll,
         sweepPlaintext: () => sweepWhole(PLAINTEXT_AREAS),
-
-        /** Empties one area, but for the files in `keptSlots`. */
-        sweep: (area, keptSlots = []) => files.clear(area, keptSlots).catch(() => {}),
-
-        /** Another app may read a shared container at any time, so it stays until the next launch. */
-        keepShared: (items) => void items.forEach((item) => sharedContainers.push(item)),
-        holdsShared: () => sharedContainers.length > 0,
-        removeShared: () => removeAll(sharedContainers.splice(0)),
 
         /** Removes shared plaintext once the user has been back long enough for it to be read. */
         async removeAfterShare(items) {
@@ -80,10 +68,10 @@ export function createTempFiles({ files, lifecycle, lingerMs }) {
 
         /**
          * Makes a file from what `fill(sink)` appends; `fill` resolves to its `{ name, mime }`.
-         * Nothing of the file is left if anything fails.
+         * Nothing of the file is left if anything fails. Without a `slot`, it gets a random one.
          */
-        async write(area, fill) {
-            const sink = await create(area);
+        async write(area, fill, slot) {
+            const sink = await create(area, slot);
             try {
                 const { name, mime } = await fill(sink);
                 return await sink.finish(name, mime);

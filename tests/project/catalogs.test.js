@@ -3,8 +3,8 @@ import { test } from 'node:test';
 import { APP_FOLDERS, codeIn, list, read } from './sources.js';
 
 const TAGS = ['de', 'en', 'es', 'fr', 'ja', 'pl', 'pt', 'tr', 'uk', 'zh-Hans'];
-// Codes that no screen shows: an abort, a guard against misuse, and one that has its own countdown.
-const UNSPOKEN = ['cancelled', 'already_set_up', 'too_many_attempts'];
+// Codes that no screen shows: an abort, two guards against misuse, and one with its own countdown.
+const UNSPOKEN = ['cancelled', 'already_set_up', 'out_of_turn', 'too_many_attempts'];
 
 const isLeaf = (value) => typeof value === 'string' || 'other' in value;
 const flatten = (value, path) =>

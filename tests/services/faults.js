@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { CodedError } from '../../core/index.js';
-import { settle } from './world.js';
+import { atRest, settle } from './world.js';
 
 const never = () => new Promise(() => {});
 
@@ -32,6 +32,7 @@ async function disturb(app, act, fault, point) {
 
     function kill() {
         app.device.intercept = never;
+        app.device.isDead = true;
         app.die('killed');
         return never();
     }
@@ -45,9 +46,9 @@ async function disturb(app, act, fault, point) {
         () => 'succeeded',
         (error) => assert.ok(error instanceof CodedError, error.stack) ?? 'refused',
     );
-    // The job's record is written after the act has ended, and can meet the fault too.
+    // What the app goes on to do by itself can meet the fault too.
     const recorded = ended.then(async (ending) => {
-        await app.keptJob?.flush();
+        if (app.run) await atRest(app);
         return ending;
     });
     const ending = await Promise.race([recorded, died]);

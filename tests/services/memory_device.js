@@ -19,6 +19,8 @@ const FAILURES = {
     vaultFlag: 'storage_failed',
     keystore: 'biometric_failed',
     files: 'write_failed',
+    'files.open': 'source_unreadable',
+    'files.find': 'source_unreadable',
     source: 'source_unreadable',
     sink: 'disk_full',
     record: 'write_failed',
@@ -27,9 +29,9 @@ const FAILURES = {
 };
 
 /**
- * What outlives the app's process. `cache` maps a file's key to `{ area, chunks, name }`, and
- * `records` does so for the job's record. A
- * `claimedSpace` is reported as free whatever the `capacity`, as browsers do.
+ * What outlives the app's process. `cache` maps a file's `<area>/<slot>` to `{ area, chunks, name }`,
+ * and `records` does so for the entries' records, which are outside the cache. A `claimedSpace` is
+ * reported as free whatever the `capacity`, as browsers do.
  */
 export const newDisk = () => ({
     document: null,
@@ -53,8 +55,9 @@ export const holds = (disk, text) =>
 
 /** A file as a picker gives it: the user's own, or with `owned` a copy that was handed over. */
 export function addFile(disk, name, bytes, { owned = false, ...rest } = {}) {
-    const file = { area: 'incoming', chunks: [Buffer.from(bytes)] };
-    const uri = `file-${disk.nextKey++}`;
+    const file = { area: 'incoming', chunks: [Buffer.from(bytes)], name: 'copy' };
+    const slot = `file-${disk.nextKey++}`;
+    const uri = owned ? `incoming/${slot}` : slot;
     (owned ? disk.cache : disk.originals).set(uri, file);
     return {
         name,
@@ -62,48 +65,54 @@ export function addFile(disk, name, bytes, { owned = false, ...rest } = {}) {
         size: bytesOf(file).length,
         uri,
         owned,
-        ...(owned && { slot: uri }),
+        ...(owned && { slot }),
         ...rest,
     };
 }
 
-function filesOn(disk, call) {
-    const used = () =>
-        [...disk.cache.values()]
-            .flatMap(({ chunks }) => chunks)
-            .reduce((sum, { length }) => sum + length, 0);
+const sizeOf = ({ chunks }) => chunks.reduce((sum, { length }) => sum + length, 0);
 
+/** The bytes that the app's files take. */
+export const usedOn = (disk) =>
+    [...disk.cache.values(), ...disk.records.values()].reduce((sum, file) => sum + sizeOf(file), 0);
+
+function filesOn(disk, call) {
     function requireRoom({ length }) {
-        if (disk.capacity < Infinity && used() + length > disk.capacity)
+        if (disk.capacity < Infinity && usedOn(disk) + length > disk.capacity)
             throw new CodedError('disk_full');
     }
 
-    const placeOf = (area) => (area === 'record' ? disk.records : disk.cache);
+    const areaOf = (uri) => uri?.split('/')[0];
+    const placeOf = (area) => (area === 'entries' ? disk.records : disk.cache);
+    const ownFile = (uri) => placeOf(areaOf(uri)).get(uri);
+    const removeAt = (uri) => placeOf(areaOf(uri)).delete(uri);
 
-    /** Calls for the job's record have names of their own, such as 'record.create'. */
+    /** Calls for the entries' records have names of their own, such as 'record.create'. */
     const callFor = (area, name, work) =>
-        call(area === 'record' ? name.replace(/\w+/, 'record') : name, work);
+        call(area === 'entries' ? name.replace(/\w+/, 'record') : name, work);
 
-    function put(area, chunks) {
-        const uri = `file-${disk.nextKey++}`;
+    function put(area, chunks, slot = `file-${disk.nextKey++}`) {
+        const uri = `${area}/${slot}`;
+        if (ownFile(uri)) throw new CodedError('write_failed');
         placeOf(area).set(uri, { area, chunks, name: 'partial' });
         return uri;
     }
 
-    function ownedItem(uri, file) {
-        const size = file.chunks.reduce((sum, { length }) => sum + length, 0);
-        return { name: file.name, mime: null, size, uri, slot: uri, owned: true };
+    /** Gives the file at `uri` this name, and returns it as an item. */
+    function named(uri, name, mime = null) {
+        if (!ownFile(uri)) throw new CodedError('write_failed');
+        const size = sizeOf(Object.assign(ownFile(uri), { name }));
+        return { name, mime, size, uri, slot: uri.split('/')[1], owned: true };
     }
 
     function open(item) {
-        const file = [disk.cache, disk.originals, disk.records]
-            .find((place) => place.has(item.uri))
-            ?.get(item.uri);
+        const file = ownFile(item.uri) ?? disk.originals.get(item.uri);
         if (!file) throw new CodedError('source_unreadable');
         const bytes = bytesOf(file);
         if (item.needsCopy) requireRoom(bytes);
         const staged = item.needsCopy && put('staging', [bytes]);
         const close = callFor(file.area, 'source.close', () => disk.cache.delete(staged));
+        disk.onOpen?.(bytes);
         return {
             name: item.name,
             mime: item.mime,
@@ -115,31 +124,39 @@ function filesOn(disk, call) {
         };
     }
 
-    function create(area) {
+    function create(area, slot) {
         const chunks = [];
-        const uri = put(area, chunks);
+        const uri = put(area, chunks, slot);
         return {
             append: callFor(area, 'sink.append', (bytes) => {
                 requireRoom(bytes);
                 chunks.push(Buffer.from(bytes));
             }),
-            finish: callFor(area, 'sink.finish', (name, mime) => {
-                if (!placeOf(area).has(uri)) throw new CodedError('write_failed');
-                return { ...ownedItem(uri, Object.assign(placeOf(area).get(uri), { name })), mime };
-            }),
-            discard: callFor(area, 'sink.discard', () => placeOf(area).delete(uri)),
+            finish: callFor(area, 'sink.finish', (name, mime) => named(uri, name, mime)),
+            discard: callFor(area, 'sink.discard', () => removeAt(uri)),
         };
     }
 
-    const entriesIn = (area) => [...placeOf(area)].filter(([, file]) => file.area === area);
-
-    function clear(area, keptSlots = []) {
-        for (const [uri] of entriesIn(area))
-            if (!keptSlots.includes(uri)) placeOf(area).delete(uri);
+    function move({ uri, mime }, area, slot, name) {
+        if (!ownFile(uri)) throw new CodedError('write_failed');
+        const moved = named(put(area, ownFile(uri).chunks, slot), name, mime);
+        removeAt(uri);
+        return moved;
     }
 
-    const list = (area) =>
-        entriesIn(area).map(([uri, file]) => ownedItem(uri, { name: 'copy', ...file }));
+    const slots = (area) =>
+        [...placeOf(area).keys()].flatMap((uri) => (areaOf(uri) === area ? uri.split('/')[1] : []));
+
+    function find(area, slot) {
+        const uri = `${area}/${slot}`;
+        return ownFile(uri) ? named(uri, ownFile(uri).name) : null;
+    }
+
+    const removeSlot = (area, slot) => removeAt(`${area}/${slot}`);
+
+    function clear(area, keptSlots = []) {
+        for (const slot of slots(area)) if (!keptSlots.includes(slot)) removeSlot(area, slot);
+    }
 
     const byArea =
         (name, work) =>
@@ -147,21 +164,22 @@ function filesOn(disk, call) {
             callFor(area, name, work)(area, ...rest);
 
     return {
-        open: (item) => callFor(disk.records.get(item.uri)?.area, 'files.open', open)(item),
+        open: (item) => callFor(areaOf(item.uri), 'files.open', open)(item),
         create: byArea('files.create', create),
-        list: byArea('files.list', list),
+        slots: byArea('files.slots', slots),
+        find: byArea('files.find', find),
         clear: byArea('files.clear', clear),
-        remove: call('files.remove', ({ uri, owned }) => owned && disk.cache.delete(uri)),
-        rename: call('files.rename', (item, name) => {
-            if (!disk.cache.has(item.uri)) throw new CodedError('write_failed');
-            disk.cache.get(item.uri).name = name;
-            return { ...item, name };
-        }),
+        removeSlot: byArea('files.removeSlot', removeSlot),
+        remove: call('files.remove', ({ uri, owned }) => owned && removeAt(uri)),
+        rename: call('files.rename', ({ uri, mime }, name) => named(uri, name, mime)),
+        move: call('files.move', move),
         peek: async ({ uri }, length) => bytesOf(disk.originals.get(uri)).subarray(0, length),
         clearLeftovers: call('files.clearLeftovers', () => {}),
         freeSpace: call(
             'files.freeSpace',
-            () => disk.claimedSpace ?? (disk.capacity < Infinity ? disk.capacity - used() : null),
+            () =>
+                disk.claimedSpace ??
+                (disk.capacity < Infinity ? Math.max(0, disk.capacity - usedOn(disk)) : null),
         ),
     };
 }
@@ -176,12 +194,11 @@ export function memoryDevice(disk, { realScrypt = false, lingerMs = 0 } = {}) {
 
     const call =
         (name, work) =>
-        async (...args) =>
-            device.intercept(
-                name,
-                () => work(...args),
-                new CodedError(FAILURES[name.split('.')[0]]),
-            );
+        async (...args) => {
+            device.callCount += 1;
+            const failure = FAILURES[name] ?? FAILURES[name.split('.')[0]];
+            return device.intercept(name, () => work(...args), new CodedError(failure));
+        };
 
     function contentOf({ name, uri }) {
         if (!disk.cache.has(uri)) throw new CodedError('save_failed');
@@ -191,6 +208,7 @@ export function memoryDevice(disk, { realScrypt = false, lingerMs = 0 } = {}) {
 
     const device = {
         intercept: (name, perform) => perform(),
+        callCount: 0,
         nextPick: [],
         shareOutcome: 'sent',
         saveOutcome: 'sent',

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createProgress } from '../../services/jobs/run/progress.js';
+import { createProgress } from '../../services/files/progress.js';
 
 const MB = 1_000_000;
 

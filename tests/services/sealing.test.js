@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MAX_FILE_BYTES, MAX_ITEMS, containerLength, itemLength } from '../../core/index.js';
 import { idsOf, lossOnLeaving } from '../../services/jobs/job_facts.js';
-import { CAPS, capacityOf, createPack, metaOf } from '../../services/jobs/run/packing.js';
+import { CAPS, capacityOf, createPack, metaOf } from '../../services/sending/packing.js';
 import { choosing, contentsOf, lettered } from './jobs.js';
 import { addFile, cached, holds } from './memory_device.js';
 import * as world from './world.js';

@@ -1,4 +1,4 @@
-import { CAPS } from '../../services/jobs/run/packing.js';
+import { CAPS } from '../../services/sending/packing.js';
 import { bytesOfOutput, choosing } from './jobs.js';
 import { addFile } from './memory_device.js';
 import { MARKER, jobOf, settle } from './world.js';

@@ -37,14 +37,30 @@ export async function person(name = 'Ana', options) {
 export const identityOf = (app) => app.vault.document().identities[0];
 export const cardOf = (app) => app.identities.cardOf(identityOf(app));
 export const importCard = (app, card) => app.contacts.accept(app.cards.read(card).offers[0].card);
-export const jobOf = (app) => app.job.store.getState();
-export const phaseOf = (app) => jobOf(app).phase;
-
-/** Each input's error code, or else its status. */
-export const outcomes = (app) =>
-    jobOf(app).inputs.map(({ error, status }) => error?.code ?? status);
 export const namesOf = (rows) => rows.map(({ name }) => name);
-export const outputNames = (app) => namesOf(jobOf(app).outputs);
+
+export const selectionOf = (app) => app.selection.store.getState();
+export const openedOf = (app) => app.opened.store.getState();
+export const outboxOf = (app) => app.outbox.store.getState().entries;
+export const receivedOf = (app) => app.received.store.getState();
+
+/** The outbox entry that is on Result. */
+export const resultOf = (app) => app.outbox.withId(app.result.store.getState().entryId);
+
+/** The bytes of each of an outbox entry's files. */
+export const containersOf = (app, entry = resultOf(app)) =>
+    entry.files.map(({ slot }) => bytesOf(app.disk.cache.get(`outbox/${slot}`)));
+
+/** Resolves once the app has done all that it does by itself. */
+export async function atRest({ device, run }) {
+    for (let calls; calls !== device.callCount || !run.isIdle();) {
+        calls = device.callCount;
+        // Work that has paused for the screen goes on after a timer, and may pause once more.
+        await new Promise((resolve) => setTimeout(resolve));
+        await new Promise((resolve) => setTimeout(resolve));
+        if (device.isDead) return;
+    }
+}
 
 export function strangerCard(name) {
     const core = createCore();
@@ -52,17 +68,16 @@ export function strangerCard(name) {
 }
 
 export async function chooseForSelf(app, items) {
-    await app.job.take('encrypt', items);
-    app.job.audience.toggle(identityOf(app).fingerprint);
+    await app.selection.add(items);
+    app.selection.audience.toggle(identityOf(app).fingerprint);
 }
 
 /** Encrypts `{ name: content }` to the app's own identity, and gives the container as a picked file. */
 export async function sealed(app, contents) {
     await chooseForSelf(app, addFiles(app, contents));
-    await app.job.start();
-    const [{ name, file }] = jobOf(app).outputs;
-    const item = addFile(app.disk, name, bytesOf(app.disk.cache.get(file.uri)));
-    await app.job.close();
+    await app.encrypting.start();
+    const item = addFile(app.disk, resultOf(app).files[0].name, containersOf(app)[0]);
+    await app.result.remove();
     return item;
 }
 

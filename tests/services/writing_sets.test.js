@@ -9,7 +9,7 @@ import {
     estimateFileCount,
     isPackingAChoice,
     piecesOf,
-} from '../../services/jobs/run/packing.js';
+} from '../../services/sending/packing.js';
 import { namedOutputs } from '../../services/jobs/sets/written.js';
 import { bytesOfOutput, choosing, contentsOf, lettered, readAs } from './jobs.js';
 import { cached } from './memory_device.js';

@@ -2,7 +2,7 @@
 import { screen } from '@testing-library/react-native';
 import { createCore } from '../../../core/index.js';
 import words from '../../../locales/en.json';
-import { CAPS } from '../../../services/jobs/run/packing.js';
+import { CAPS } from '../../../services/sending/packing.js';
 import phone from '../fakes';
 import { contents, isIos } from '../helpers';
 import { storedContact } from './correspondents';

@@ -1,0 +1,52 @@
+import { createStore } from 'zustand/vanilla';
+import { identify } from '../files/file_reading.js';
+import { withSource } from '../files/item.js';
+
+/**
+ * Deletes what an earlier launch left behind. `lostPlaintext` holds until the user has read that a
+ * handed-over file, which may have been the only copy, was deleted without ever having been encrypted.
+ */
+export function createLaunchSweep({ files, tempFiles, outbox, upgrade }) {
+    const store = createStore(() => ({ lostPlaintext: false }));
+    let sweptSlots = [];
+
+    async function isPlaintext(slot) {
+        const item = await files.find('incoming', slot);
+        return Boolean(item) && !(await withSource(files, item, identify)).type;
+    }
+
+    /** Release 1.2.0 kept encrypted files in these two areas, so those are spared until the upgrade. */
+    async function sweepCopies() {
+        const sparesEncrypted = await upgrade.isDue().catch(() => true);
+        const others = [];
+        for (const slot of await files.slots('incoming')) {
+            ((await isPlaintext(slot).catch(() => !sparesEncrypted)) ? sweptSlots : others).push(
+                slot,
+            );
+        }
+        await files.clear('incoming', sparesEncrypted ? others : []);
+        if (!sparesEncrypted) await files.clear('sealed');
+    }
+
+    function dismiss() {
+        sweptSlots = [];
+        store.setState({ lostPlaintext: false });
+    }
+
+    return {
+        store,
+        dismiss,
+        afterErase: dismiss,
+        sweep: () =>
+            Promise.allSettled([tempFiles.sweepPlaintext(), sweepCopies(), outbox.sweep()]),
+
+        /** Only the outbox's records say which of the swept copies had been encrypted. */
+        async afterUnlock() {
+            if (!sweptSlots.length) return;
+            const encrypted = new Set((await outbox.loaded()).flatMap(({ copies }) => copies));
+            store.setState({
+                lostPlaintext: sweptSlots.splice(0).some((slot) => !encrypted.has(slot)),
+            });
+        },
+    };
+}

@@ -1,0 +1,156 @@
+/**
+ * The containers from others that the app keeps, as an entry for each set. files/entries.js has what
+ * both lists share. This one's `strays` are the files that have not been opened yet.
+ */
+import * as v from 'valibot';
+import { BINARY_TYPE } from '../../core/file_types.js';
+import { CodedError } from '../../core/index.js';
+import { inSlices } from '../../core/slices.js';
+import { createEntries, newId, slotIn } from '../files/entries.js';
+import { randomContainerName, safeFileName } from '../files/file_names.js';
+import { withSource } from '../files/item.js';
+import { stopIfAsked } from '../files/run.js';
+import { isDamage, located } from './reader.js';
+import { fromKey, summaryOf, tally } from './sets.js';
+
+const COPIED_AT_ONCE = 1024 * 1024;
+
+const Count = v.number();
+
+const Facts = v.object({
+    number: Count,
+    title: v.string(),
+    indexes: v.array(Count),
+    piece: v.optional(
+        v.object({ index: Count, offset: Count, length: Count, size: Count, stamp: v.string() }),
+    ),
+    containerId: v.string(),
+    isProven: v.boolean(),
+});
+
+const Entry = v.object({
+    usedAt: v.number(),
+    key: v.string(),
+    // In the order that they passed, each under the name that it came with.
+    files: v.array(v.object({ slot: v.string(), size: Count, name: v.string(), facts: Facts })),
+    // By index, the ways by which each item has left.
+    marks: v.record(v.string(), v.array(v.picklist(['files', 'photos', 'share']))),
+});
+
+const standIn = (items) => ({ files: items.map(({ slot, size, name }) => ({ slot, size, name })) });
+
+export const keptItemOf = ({ slot, size, name }) => ({ slot, size, name, isKept: true });
+
+export const partsIn = (entry) =>
+    (entry?.files ?? []).map(({ facts, isLost, ...file }) => ({
+        item: keptItemOf(file),
+        key: entry.key,
+        facts,
+        isLost,
+    }));
+
+export const summaryOfEntry = (entry) => summaryOf(entry.key, partsIn(entry));
+
+/** Whether every item of an entry's set has been saved or shared. */
+export const hasAllLeft = ({ key, marks, isUnreadable }) =>
+    !isUnreadable && Object.keys(marks).length === fromKey(key).count;
+
+/** Whether the app keeps a set's `parts`: if it keeps any of them already, or they are not all. */
+export const isToBeKept = (key, parts) =>
+    parts.some(({ item }) => item.isKept) ||
+    tally(parts.filter(({ facts }) => facts)).items.size < fromKey(key).count;
+
+export function createReceived(services) {
+    const { core, files, tempFiles } = services;
+    const canExpire = (entry) => summaryOfEntry(entry).isWhole;
+    const entries = createEntries(services, {
+        area: 'received',
+        Schema: Entry,
+        standIn,
+        canExpire,
+    });
+
+    const withKey = (key) => entries.store.getState().entries.find((entry) => entry.key === key);
+
+    /** Copies a user's own file. A launch empties this area, so a kill leaves no half of a copy. */
+    function copyOf(item, task) {
+        const copyInto = (sink) => async (source) => {
+            for (let offset = 0; offset < source.size;) {
+                await core.pause();
+                stopIfAsked(task);
+                const bytes = await source.read(offset, COPIED_AT_ONCE);
+                if (!bytes.length) throw new CodedError('source_changed');
+                await sink.append(bytes);
+                task.meter.advance((offset += bytes.length));
+            }
+            return { name: randomContainerName(), mime: BINARY_TYPE };
+        };
+        return tempFiles.write('sealed', (sink) =>
+            withSource(files, item, copyInto(sink), task.signal),
+        );
+    }
+
+    async function moveInto(id, { item, copy }) {
+        const own = copy ?? (await located(files, item));
+        const { slot, size } = await files.move(own, 'received', slotIn(id), randomContainerName());
+        return keptItemOf({ slot, size, name: safeFileName(item.name) });
+    }
+
+    return {
+        ...entries,
+        withKey,
+
+        /** Within a run, gives each of `parts` that is the user's own file a `copy`, if it can. */
+        async copyPicked(parts, task) {
+            const picked = parts.filter(({ item, facts }) => facts && !item.owned && !item.isKept);
+            task.meter.expect(picked.map(({ item }) => item));
+            for (const part of picked) {
+                task.meter.begin(part.item);
+                part.copy = await copyOf(part.item, task).catch(() => stopIfAsked(task));
+                if (part.copy) task.written.push(part.copy);
+                task.meter.finish();
+            }
+        },
+
+        /**
+         * Brings a set's entry in step with what a run has learnt of its `parts`. It never fails, and
+         * resolves to the parts that passed but are in no record.
+         */
+        async keep(key, parts) {
+            const { id = newId(), marks = {}, files: before = [] } = withKey(key) ?? {};
+            const bySlot = new Map(parts.map((part) => [part.item.slot, part]));
+            const listed = new Map();
+            for (const file of before) {
+                const { facts = file.facts, error } = bySlot.get(file.slot) ?? {};
+                const now = facts ? { ...file, facts } : { ...file, isLost: true };
+                if (!isDamage(error)) listed.set(file.facts.containerId, now);
+            }
+
+            const [recorded, moved, unmoved, replaced] = [
+                new Set(before.map(({ slot }) => slot)),
+                [],
+                [],
+                [],
+            ];
+            const added = parts.filter(({ item, facts }) => facts && !recorded.has(item.slot));
+            await inSlices(added, async ({ item, copy, facts }) => {
+                const canMove = copy || item.owned || item.isKept;
+                const kept = canMove && (await moveInto(id, { item, copy }).catch(() => null));
+                (kept ? moved : unmoved).push({ item: kept || item, key, facts });
+                if (!kept) return copy && tempFiles.remove(copy);
+                if (listed.has(facts.containerId))
+                    replaced.push(listed.get(facts.containerId).slot);
+                listed.set(facts.containerId, { ...kept, facts });
+            });
+
+            try {
+                if (listed.size) await entries.put({ id, key, marks, files: [...listed.values()] });
+                else await entries.forget(id);
+            } catch {
+                return [...moved, ...unmoved];
+            }
+            await entries.removeFiles(replaced);
+            return unmoved;
+        },
+    };
+}
