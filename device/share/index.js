@@ -12,6 +12,17 @@ import lifecycle from '../lifecycle';
 
 const ANDROID_LINGER_MS = 60_000;
 
+/** Apple's own activities report success only if something went. Telegram's does after a cancel. */
+const TRUTHFUL_ACTIVITIES = [
+    'com.apple.UIKit.activity.Mail',
+    'com.apple.UIKit.activity.Message',
+    'com.apple.UIKit.activity.AirDrop',
+    'com.apple.DocumentManagerUICore.SaveToFiles',
+];
+
+/** A text is sent by pasting it, but a file on the clipboard, such as a backup, is kept nowhere. */
+const COPY_ACTIVITY = 'com.apple.UIKit.activity.CopyToPasteboard';
+
 const onAndroid = Platform.OS === 'android';
 
 /** Given a missing file, the system's sheets share nothing or crash. */
@@ -30,9 +41,16 @@ function untilBack(sheet) {
 }
 
 /** React Native's own sheet never answers if the user chooses Print, say, and then cancels it. */
-async function appleSheet(content) {
-    const { success } = await MultiShare.open({ ...content, failOnCancel: false });
-    return success ? 'sent' : 'unsent';
+async function appleSheet(content, believedActivities) {
+    try {
+        const answer = await MultiShare.open({ ...content, failOnCancel: false });
+        if (!answer.success) return 'unsent';
+        return believedActivities.includes(answer.message) ? 'sent' : 'unconfirmed';
+    } catch (error) {
+        // Signal ends so after a cancel, and after a failure that it has shown itself.
+        if (error.message === 'activityError') return 'unsent';
+        throw error;
+    }
 }
 
 /**
@@ -42,7 +60,7 @@ async function appleSheet(content) {
 async function shareFiles(items, title) {
     requireFiles(items, 'share_failed');
     const urls = items.map(({ uri }) => uri);
-    if (!onAndroid) return appleSheet({ urls, title });
+    if (!onAndroid) return appleSheet({ urls, title }, TRUTHFUL_ACTIVITIES);
     const answer = await untilBack(() =>
         urls.length === 1
             ? shareAsync(urls[0], { mimeType: items[0].mime ?? BINARY_TYPE, dialogTitle: title })
@@ -52,7 +70,7 @@ async function shareFiles(items, title) {
 }
 
 async function shareText(message, title) {
-    if (!onAndroid) return appleSheet({ message, title });
+    if (!onAndroid) return appleSheet({ message, title }, [...TRUTHFUL_ACTIVITIES, COPY_ACTIVITY]);
     await Share.share({ message }, { dialogTitle: title });
     return 'unconfirmed';
 }

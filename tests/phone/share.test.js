@@ -10,6 +10,7 @@ import {
     makeItem,
     MIB,
     onAndroid,
+    onIos,
     settle,
 } from './helpers';
 
@@ -64,6 +65,23 @@ describe('sharing', () => {
         phone.answer('share', 'confirmed');
         expect(await share.files(await makeItems(['a', 'b']), {})).toBe('sent');
     });
+
+    onIos(() =>
+        test.each([
+            ['Messages', 'sent', 'sent'],
+            ['AirDrop', 'sent', 'sent'],
+            ['Files', 'sent', 'sent'],
+            ['Copy', 'unconfirmed', 'sent'],
+            ['Print', 'unconfirmed', 'unconfirmed'],
+            ['Telegram', 'unconfirmed', 'unconfirmed'],
+            ['cancel in Telegram', 'unconfirmed', 'unconfirmed'],
+            ['cancel in Signal', 'unsent', 'unsent'],
+        ])('after %s, a file is %s and a text %s', async (answer, ofFile, ofText) => {
+            [1, 2].forEach(() => phone.answer('share', answer));
+            expect(await share.files(await makeItems(['a']))).toBe(ofFile);
+            expect(await share.text('words')).toBe(ofText);
+        }),
+    );
 
     test('a renamed file goes under its new name, and can still be removed', async () => {
         const item = await files.rename(await makeItem('secret.dfx', 'sealed'), '[1] é.dfx');

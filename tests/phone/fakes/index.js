@@ -12,13 +12,15 @@
  *   addDocument({ name, bytes, mime?, streamed?, reportedSize?, unreadable?, local?, gps? })
  *                                  `gps` is the stretch of `bytes` that holds a location
  *   addAsset({ name, bytes, album?, seconds?, time?, live?, inCloud?, edited?, selected?,
- *              pathClosed? })
+ *              pathClosed?, width?, height? })
  *   edit(document | asset, bytes)  the original changes
  *   addSaved({ name, bytes })      a file already in the folder that the user saves to
  *   placeAppFile(path, bytes)      a file in the app's storage, by its path as in appFiles()
  *
  * answer(question, value) queues the user's next reply; the usual one is first.
  *   'share'       'done' | 'cancel' | 'confirmed' | 'cancel activity' (Print is chosen, then left)
+ *                 | 'Messages' | 'AirDrop' | 'Files' | 'Copy' | 'Print' | 'Telegram'
+ *                 | 'cancel in Telegram' | 'cancel in Signal'. On iOS, 'done' is Mail.
  *   'pick'        [] (cancel) | documents
  *   'folder'      'grant' | 'cancel'             'biometric'  'accept' | 'cancel' | 'lockout'
  *   'permission'  'full' | 'limited' | 'denied'  'selection'  [] | assets to add when limited

@@ -19,7 +19,20 @@ import {
 
 const WEB_ADDRESS = /^https?:\/\/\S+$/;
 
-const CANCELS = ['cancel', 'cancel activity'];
+const CANCELS = ['cancel', 'cancel activity', 'cancel in Telegram', 'cancel in Signal'];
+
+/** The answers for which iOS reports success, and the activity that it names. */
+const APPLE_SUCCESSES = {
+    done: 'com.apple.UIKit.activity.Mail',
+    confirmed: 'com.apple.UIKit.activity.Mail',
+    Messages: 'com.apple.UIKit.activity.Message',
+    AirDrop: 'com.apple.UIKit.activity.AirDrop',
+    Files: 'com.apple.DocumentManagerUICore.SaveToFiles',
+    Copy: 'com.apple.UIKit.activity.CopyToPasteboard',
+    Print: 'com.apple.UIKit.activity.Print',
+    Telegram: 'ph.telegra.Telegraph.Share',
+    'cancel in Telegram': 'ph.telegra.Telegraph.Share',
+};
 
 function filesAt(uris) {
     return uris.map(disk.pathOf).map((path) => {
@@ -51,7 +64,9 @@ export const multiShare = {
         if (saveToFiles && isIos) return exportPicker(filesAt(urls));
         const content = urls ? { files: filesAt(urls) } : { text: message };
         const answer = await shareSheet({ ...content, title });
-        if (answer === 'confirmed' || (answer === 'done' && isIos)) return { success: true };
+        if (isIos && answer === 'cancel in Signal') throw nativeError('activityError', 'error');
+        const activity = isIos ? APPLE_SUCCESSES[answer] : answer === 'confirmed' && 'OK';
+        if (activity) return { success: true, message: activity };
         if (failOnCancel) throw new Error('User did not share');
         return { success: false, dismissedAction: true };
     },
