@@ -16,13 +16,29 @@ const usage = usageStrings();
 const NEVER_NEEDED = ['RECORD_AUDIO', 'READ_MEDIA_AUDIO'];
 const DEVELOPMENT_ONLY = ['INTERNET', 'ACCESS_NETWORK_STATE', 'SYSTEM_ALERT_WINDOW'];
 
+const OWN_EXTENSIONS = ['dfx', 'dfcard', 'dfbak'];
+
 /** No MIME type is declared, so that mail programs label these as plain binary data. */
-const OWN_TYPES = ['dfx', 'dfcard', 'dfbak'].map((extension) => ({
+const OWN_TYPES = OWN_EXTENSIONS.map((extension) => ({
     UTTypeIdentifier: `${DEFAULT_APP_ID}.${extension}`,
     UTTypeDescription: extension.toUpperCase(),
     UTTypeConformsTo: ['public.data', 'public.content'],
     UTTypeTagSpecification: { 'public.filename-extension': [extension] },
 }));
+
+/** A provider's path often has its package's dots, as well as those of the file's name. */
+const MAX_DOTS_IN_PATH = 10;
+
+/**
+ * The paths that end in `.extension`, for Android. `pathSuffix` needs Android 12, and `pathPattern`
+ * never backtracks, so there is one for each number of dots. A manifest doubles its backslashes.
+ */
+const pathsEndingIn = (extension) => [
+    { pathSuffix: `.${extension}` },
+    ...Array.from({ length: MAX_DOTS_IN_PATH }, (_, index) => ({
+        pathPattern: String.raw`.*\\.`.repeat(index + 1) + extension,
+    })),
+];
 
 const documentType = (name, rank, types) => ({
     CFBundleTypeName: name,
@@ -95,6 +111,16 @@ module.exports = {
                 action: 'VIEW',
                 category: ['DEFAULT'],
                 data: [{ scheme: 'content', mimeType: 'application/octet-stream' }],
+            },
+            {
+                // Other apps may give the app's own files any type. With no host, Android would
+                // ignore the paths, and offer the app for every file.
+                action: 'VIEW',
+                category: ['DEFAULT'],
+                data: [
+                    { scheme: 'content', host: '*', mimeType: '*/*' },
+                    ...OWN_EXTENSIONS.flatMap(pathsEndingIn),
+                ],
             },
         ],
     },

@@ -71,6 +71,7 @@ const accepted = ({ application }, action) =>
     application.activity[0]['intent-filter']
         .filter((filter) => nameOf(filter.action[0]) === `android.intent.action.${action}`)
         .flatMap((filter) => filter.data)
+        .filter(({ $ }) => $['android:scheme'] || $['android:mimeType'])
         .map(({ $ }) => [$['android:scheme'], $['android:mimeType']].filter(Boolean).join(' '));
 
 describe('the default build', () => {
@@ -96,10 +97,46 @@ describe('the default build', () => {
 
     test("does not answer the development client's links", () => {
         assert.deepEqual(accepted(release, 'VIEW').sort(), [
+            'content */*',
             'content application/octet-stream',
             'offline-file-encryption',
         ]);
         assert.doesNotMatch(JSON.stringify(release.info.CFBundleURLTypes), /exp\+/);
+    });
+});
+
+describe('"open in" on Android, for a file of any type', () => {
+    const filters = release.application.activity[0]['intent-filter'].filter(({ data = [] }) =>
+        data.some(({ $ }) => $['android:scheme'] === 'content' && $['android:mimeType'] === '*/*'),
+    );
+
+    /** The build takes one backslash of each two. `.*` then stops at the first dot, for good. */
+    const globOf = (pattern) => new RegExp(`^${pattern.replaceAll('.*\\\\.', '[^.]*[.]')}$`);
+
+    /** Android ignores the paths of a filter with no host, and before API 31 its suffixes. */
+    const isOffered = (address, api) =>
+        filters.some(({ data }) => {
+            const all = (name) => data.flatMap(({ $ }) => $[`android:${name}`] ?? []);
+            const matches = [
+                ...all('pathPattern').map((pattern) => globOf(pattern).test(address)),
+                ...(api < 31 ? [] : all('pathSuffix')).map((suffix) => address.endsWith(suffix)),
+            ];
+            return !all('host').length || !matches.length || matches.includes(true);
+        });
+
+    test("is offered for the app's three extensions, and for nothing else", () => {
+        const own = ['/a.dfx', '/Ana.dfcard', '/Ana.dfbak', '/org.telegram.messenger/a.pdf.dfx'];
+        const others = ['/a.pdf', '/document/12', '/a.dfx.pdf', '/a.dfxp', '/pdfx'];
+        for (const api of [29, 35]) {
+            assert.deepEqual(
+                [...own, ...others].filter((address) => isOffered(address, api)),
+                own,
+            );
+        }
+    });
+
+    test('is offered from Android 12 however many dots the address has', () => {
+        assert.ok(isOffered(`/${'a.'.repeat(40)}dfx`, 31));
     });
 });
 
