@@ -1,7 +1,15 @@
 import { CodedError } from '../core/index.js';
+import { failingAs } from './failure';
 
 // After a reload, the old page needs a moment to release its lock.
 const PATIENCE_MS = 1500;
+
+/** Throws if the browser lacks what the app needs. Safari has a BYOB reader only from 26.4. */
+async function tryFeatures() {
+    if (!navigator.locks) throw new CodedError('browser_unsupported');
+    new Blob().stream().getReader({ mode: 'byob' });
+    await navigator.storage.getDirectory();
+}
 
 export default {
     /**
@@ -9,12 +17,7 @@ export default {
      * each other's vault and sweep away each other's files.
      */
     async claim() {
-        if (!navigator.locks || !navigator.storage?.getDirectory) {
-            throw new CodedError('browser_unsupported');
-        }
-        await navigator.storage.getDirectory().catch((cause) => {
-            throw new CodedError('browser_unsupported', { cause });
-        });
+        await failingAs('browser_unsupported', tryFeatures);
         await new Promise((resolve, reject) => {
             const hold = () => new Promise(() => resolve());
             navigator.locks

@@ -26,11 +26,19 @@ const beingRead = new Set();
 
 /** Resolves to `length` bytes, in `buffer` if they fit, or to fewer if the stream fails or ends. */
 async function take(stream, length, buffer) {
-    const target = new Uint8Array(length > buffer.byteLength ? length : buffer).subarray(0, length);
+    let taken = new Uint8Array(length > buffer.byteLength ? length : buffer).subarray(0, 0);
     beingRead.add(stream);
-    const { value } = await stream.read(target, { min: length }).catch(() => ({}));
+    // Chrome before 140 ignores `min`, and gives what it has.
+    while (taken.length < length) {
+        const rest = new Uint8Array(taken.buffer, taken.length, length - taken.length);
+        const { value, done } = await stream
+            .read(rest, { min: rest.length })
+            .catch(() => ({ done: true }));
+        if (done) break;
+        taken = new Uint8Array(value.buffer, 0, value.byteOffset + value.length);
+    }
     beingRead.delete(stream);
-    return value ?? new Uint8Array();
+    return taken;
 }
 
 /** Resolves to `{ read(offset, length), close() }`, once the file's start has been read. */

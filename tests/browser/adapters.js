@@ -13,7 +13,8 @@ const { outputFiles } = await build({
             import files from './device/files';
             import picker from './device/files/picker';
             import share from './device/share';
-            Object.assign(globalThis, { files, share, picker, readRange });`,
+            import singleInstance from './device/single_instance';
+            Object.assign(globalThis, { files, share, picker, singleInstance, readRange });`,
     },
     bundle: true,
     write: false,

@@ -1,4 +1,5 @@
 /* global files, share, picker, sample, write, holds, outcomeOf, choose, tap, save, readRange */
+/* global singleInstance */
 import assert from 'node:assert/strict';
 import { readFile, rm, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -288,6 +289,34 @@ test('reads that go forward share one stream, and reads in any order give the ri
         return { wrong, forward };
     }, 5_000_000);
     assert.deepEqual(outcome, { wrong: [], forward: 0 });
+});
+
+test('a file is read whole by a reader that ignores `min`, as in Chrome before 140', async () => {
+    const outcomes = await page.evaluate(async (size) => {
+        const bytes = sample(size);
+        function trickling(served) {
+            const reader = new Blob([served]).stream().getReader({ mode: 'byob' });
+            const getReader = () => ({
+                read: (view) => reader.read(view.subarray(0, 50_000)),
+                cancel: () => reader.cancel(),
+            });
+            const file = Object.assign(new File([bytes], 'a'), { stream: () => ({ getReader }) });
+            return holds({ size, file }, bytes).catch(({ code }) => code);
+        }
+        return [await trickling(bytes), await trickling(bytes.subarray(1))];
+    }, 3 * MIB);
+    assert.deepEqual(outcomes, [true, 'source_unreadable']);
+});
+
+test('a browser whose files have no BYOB reader, as Safari before 26.4, is refused at the start', async () => {
+    const outcomes = await page.evaluate(async () => {
+        const { stream } = Blob.prototype;
+        Blob.prototype.stream = () => new ReadableStream();
+        const without = await outcomeOf(singleInstance.claim());
+        Blob.prototype.stream = stream;
+        return [without, await outcomeOf(singleInstance.claim())];
+    });
+    assert.deepEqual(outcomes, ['browser_unsupported', 'ok']);
 });
 
 test('writes, reads and saves that wait for the browser outlive garbage collections', async () => {
