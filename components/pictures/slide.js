@@ -22,8 +22,8 @@ function detailWithin({ width, height }) {
 
 /**
  * One picture of the viewer, fitted to `stage`, with zoom. It is decoded at the size of the screen,
- * which keeps swiping cheap, and again in more detail once it is zoomed. `ref` gets `zoomBy`.
- * `onOverPanning` and `onPanEnd` report a drag past the picture's edge.
+ * which keeps swiping cheap, and in more detail from a zoom until it leaves the view. `ref` gets
+ * `zoomBy`. `onOverPanning` and `onPanEnd` report a drag past the picture's edge.
  */
 export default function Slide({ ref, item, stage, isCurrent, onOverPanning, onPanEnd }) {
     const { error: wordsFor } = useWords();
@@ -35,6 +35,14 @@ export default function Slide({ ref, item, stage, isCurrent, onOverPanning, onPa
     // A tall screenshot can always be made as wide as the screen.
     const maxZoom = Math.max(USUAL_MAX_ZOOM, stage.width / box.width);
     const wantCloseUp = () => setCloseUp((now) => now ?? 'wanted');
+
+    // A close-up that is on screen stays until the small picture is back, so that nothing flashes.
+    if (!isCurrent && closeUp === 'wanted') setCloseUp(null);
+
+    function onSmallOutcome(outcome) {
+        setOutcome(outcome);
+        if (!isCurrent) setCloseUp(null);
+    }
 
     useEffect(() => {
         if (!isCurrent) zoom.current.reset(false);
@@ -85,16 +93,17 @@ export default function Slide({ ref, item, stage, isCurrent, onOverPanning, onPa
                     className={`items-center justify-center ${shape ? 'bg-behindPicture' : 'bg-transparent'}`}
                     style={box}
                 >
-                    {closeUp !== 'drawn' && (
-                        <Picture large item={item} {...stage} onOutcome={setOutcome} />
+                    {(closeUp !== 'drawn' || !isCurrent) && (
+                        <Picture large item={item} {...stage} onOutcome={onSmallOutcome} />
                     )}
                     {shape && closeUp && (
                         <Picture
                             large
+                            isCloseUp
                             item={item}
                             {...box}
                             detail={Math.min(maxZoom, detailWithin(box))}
-                            onOutcome={(outcome) => outcome.shape && setCloseUp('drawn')}
+                            onOutcome={(outcome) => setCloseUp(outcome.shape ? 'drawn' : null)}
                         />
                     )}
                 </View>

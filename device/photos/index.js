@@ -64,6 +64,8 @@ function gridAsset(row) {
         // The time that orders the pages, so that a day's assets are never apart.
         time: row[NEWEST_FIRST[0]] ?? null,
         seconds: (duration ?? 0) / MS_PER_SECOND,
+        // 0 if Android has not recorded the size.
+        pixels: row.width * row.height,
         // React Native's Image draws both kinds of id, a video's as a still.
         thumbnail: id,
     };

@@ -79,7 +79,7 @@ export function createPreviews({ files }) {
         stopIfUnwanted();
 
         const read = () => withSource(files, item, (source) => startOf(source, source.size));
-        const drawn = draw({ ...measured, uri: item.uri, read });
+        const drawn = draw({ ...measured, pixels, uri: item.uri, read });
         const ended = Promise.allSettled([drawn]).then(() => decoding.delete(decode));
         const decode = { pixels, ended };
         decoding.add(decode);
@@ -88,11 +88,11 @@ export function createPreviews({ files }) {
 
     return {
         /**
-         * Resolves to what `draw({ type, width, height, uri, read })` does, which must settle when
-         * its decoding ends. A `large` picture does not queue behind thumbnails.
+         * Resolves to what `draw({ type, width, height, pixels, uri, read })` does, which must
+         * settle when its decoding ends. A `large` picture does not queue behind thumbnails.
          */
         async drawPicture(item, { large, signal }, draw) {
-            if (isInLibrary(item)) return draw({ uri: item.thumbnail });
+            if (isInLibrary(item)) return draw({ uri: item.thumbnail, pixels: item.pixels });
             if (!hasPicture(item)) throw new CodedError('preview_failed');
             const turn = large ? inTurn.large : inTurn.small;
             return (await turn(() => startWhenRoom(item, signal, draw))).drawn;

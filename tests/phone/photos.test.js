@@ -95,7 +95,7 @@ describe('with full access', () => {
         expect(await names({ albumId: trip.id, type: 'photo' })).toEqual(['1.jpg']);
         const { id, time } = video;
         expect(await page({ type: 'video' })).toEqual([
-            { id, name: '2.mp4', type: 'video', seconds: 61.5, thumbnail: id, time },
+            { id, name: '2.mp4', type: 'video', seconds: 61.5, pixels: 0, thumbnail: id, time },
         ]);
     });
 

@@ -172,8 +172,10 @@ class Album {
 }
 
 /** Android has no creation time for what was saved rather than taken. */
-const rowOf = ({ id, name, type, seconds, time, saved, album }) => ({
+const rowOf = ({ id, name, type, seconds, time, saved, album, width = null, height = null }) => ({
     id,
+    width,
+    height,
     filename: name,
     mediaType: type === 'video' ? 'video' : 'image',
     duration: seconds ? seconds * 1000 : null,
