@@ -9,6 +9,7 @@ import {
 import { startOf } from './item.js';
 
 const HEAD_BYTES = 1024;
+const OWN_EXTENSION = /\.df(x|card|bak)$/i;
 
 // Text never has three NULs in a row, and has control codes only as halves of UTF-16's letters.
 const CONTROL_CODE = /[\x01-\x08]/;
@@ -24,6 +25,9 @@ const MISFITS = {
 
 const decode = (bytes) => new TextDecoder().decode(bytes);
 
+/** Such a file can have its full length, in zeros. Other kinds, such as disk images, start so too. */
+const isUnfinishedDownload = ({ name }, head) => OWN_EXTENSION.test(name) && !head.some(Boolean);
+
 const isText = (text) =>
     !text.includes(ZEROS) && (!CONTROL_CODE.test(text) || WIDE_LETTERS.test(text));
 
@@ -34,8 +38,8 @@ const isText = (text) =>
  * advice: 'empty', 'media', 'binary', 'text', or 'long_text' if it has cards or messages but is over the limit.
  */
 export async function identify(source) {
-    if (!source.size) return { type: null, form: 'empty' };
     const head = await startOf(source, HEAD_BYTES);
+    if (!source.size || isUnfinishedDownload(source, head)) return { type: null, form: 'empty' };
     const type = identifyBytes(head);
     if (type === 'backup') {
         // One byte over the limit is enough for the core to refuse it.
