@@ -8,7 +8,7 @@ import { pictureKey } from './use_picture';
 
 const ICONS = { photo: 'image-outline', video: 'video-outline', file: 'file-outline' };
 
-function Square({ item, size, fallback }) {
+function Square({ item, size, fallback, caption }) {
     const kind = item.type ?? kindOf(typeOf(item.name, item.mime));
     const [{ shape, error }, setOutcome] = useState({});
     const isDrawable = hasPicture(item) && !error;
@@ -20,6 +20,7 @@ function Square({ item, size, fallback }) {
             style={{ width: size, height: size }}
         >
             {!shape && ((!isDrawable && fallback) || icon)}
+            {!isDrawable && caption}
             {isDrawable && (
                 <Picture item={item} width={size} height={size} onOutcome={setOutcome} />
             )}
@@ -27,7 +28,10 @@ function Square({ item, size, fallback }) {
     );
 }
 
-/** An item's picture as a square. If it has none that can be shown: `fallback`, or an icon of its kind. */
+/**
+ * An item's picture as a square. If it has none that can be shown: `fallback`, or an icon of its
+ * kind, with any `caption` over it.
+ */
 export default function Thumbnail(props) {
     return <Square key={pictureKey(props.item)} {...props} />;
 }

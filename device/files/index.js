@@ -1,5 +1,6 @@
 import { File, FileMode } from 'expo-file-system';
 import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
 
 import { CodedError } from '../../core/index.js';
 import {
@@ -18,13 +19,15 @@ import {
     writeFailure,
 } from '../disk/areas';
 import { fillSlot } from '../disk/copies';
-import { copyOriginal, firstBytes, requireUnchanged } from './originals';
+import { copyOriginal, peekedBytes, requireUnchanged } from './originals';
 import { forgetCopy, withListedKeys } from '../disk/sameness';
 import { coded, failingAs, quietly } from '../failure';
 import { correctedType, SIGNATURE_BYTES } from '../disk/file_types';
 import { sweepHandovers } from '../disk/handover';
 import { copyAppleAsset, isAppleAsset } from '../photos/asset_bytes';
 import { sweepMotion } from '../photos/live_photos';
+
+const FIRST_DECODING_API = { heic: 28, avif: 31 };
 
 const deleteStaged = (file) => deleteIfPresent(file.parentDirectory);
 
@@ -130,8 +133,13 @@ export default {
     open,
     create,
 
-    /** The first bytes of a `needsCopy` item, or null if reading them would take a copy. */
-    peek: async (item, length) => (await quietly(() => firstBytes(item, length))) ?? null,
+    /** Bytes of a `needsCopy` item from `offset` on, or null if reading them would take a copy. */
+    peek: async (item, length, offset = 0) =>
+        (await quietly(() => peekedBytes(item, length, offset))) ?? null,
+
+    /** Whether the system decodes a picture file in this format, 'heic' or 'avif'. */
+    canDecode: async (format) =>
+        Platform.OS === 'ios' || Platform.Version >= FIRST_DECODING_API[format],
 
     rename: (item, name) =>
         writing(async () => ownedItem(await moveWithinSlot(item, name), name, item.mime)),

@@ -21,6 +21,10 @@ export default {
         return { name, mime, size, read: reading(read), close };
     }),
 
+    // Only Safari has no ImageDecoder to ask, and it decodes both HEIC and AVIF.
+    canDecode: async (format) =>
+        globalThis.ImageDecoder?.isTypeSupported(`image/${format}`) ?? true,
+
     rename: async (item, name) => ({ ...item, name }),
     remove: writing((item) => item.owned && own.removeOwn(item)),
     removeSlot: writing((area, slot) => own.removeOwn({ area, slot })),

@@ -37,13 +37,14 @@ export async function copyOriginal(item, target) {
 }
 
 /**
- * The first bytes of a document on the device, or null. Garbage collection soon closes a handle on
- * a document, so it serves for one read only.
+ * Some bytes of a document on the device, or null. Garbage collection soon closes a handle on a
+ * document, so it serves for one read only.
  */
-export function firstBytes({ uri }, length) {
+export function peekedBytes({ uri }, length, offset) {
     if (!ON_DEVICE.test(uri)) return null;
     const handle = new File(uri).open(FileMode.ReadOnly);
     try {
+        if (offset) handle.offset = offset;
         const bytes = handle.readBytes(length);
         // A stream reads as empty.
         return bytes.length > 0 ? bytes : null;

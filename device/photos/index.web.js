@@ -1,10 +1,10 @@
-import { kindOf, typeOf } from '../../core/file_types.js';
+import { RAW_TYPES, kindOf, typeOf } from '../../core/file_types.js';
 import { chooseFiles } from '../browser/choose_files';
 import { download } from '../browser/download';
 import { failingAs } from '../failure';
 
 // Browsers leave the type empty for formats that they cannot play.
-const UNTYPED = ['.heic', '.heif', '.dng', '.mov'];
+const UNTYPED = ['heic', 'heif', 'dng', 'mov', ...RAW_TYPES.keys()].map((ending) => `.${ending}`);
 const METADATA_TIMEOUT_MS = 2000;
 
 const library = new Map();

@@ -7,7 +7,6 @@ import Icon from '../../components/display/icon';
 import Label from '../../components/display/label';
 import Thumbnail from '../../components/pictures/thumbnail';
 import { BADGE, TileTick } from '../../components/pictures/tile';
-import { hasPicture } from '../../services/files/previews.js';
 import { visibleName } from '../../services/names.js';
 import { useDetailed } from './use_library';
 
@@ -41,12 +40,19 @@ export default memo(function AssetTile({ asset, size, onEnlarge }) {
             onLongPress={enlarge}
             style={{ width: size, height: size, padding: 1 }}
         >
-            <Thumbnail item={asset} size={size - 2} />
-            {!hasPicture(asset) && (
-                <Label kind="small" numberOfLines={1} className="absolute left-2 right-10 top-2">
-                    {name}
-                </Label>
-            )}
+            <Thumbnail
+                item={asset}
+                size={size - 2}
+                caption={
+                    <Label
+                        kind="small"
+                        numberOfLines={1}
+                        className="absolute left-2 right-10 top-2"
+                    >
+                        {name}
+                    </Label>
+                }
+            />
             <TileTick ticked={Boolean(number)} number={number} />
             {(asset.type === 'video' || live) && (
                 <View className={`${BADGE} right-1.5 min-h-[20px]`}>

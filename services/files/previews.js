@@ -2,17 +2,18 @@ import { typeOf } from '../../core/file_types.js';
 import { CodedError, MAX_TEXT_BYTES } from '../../core/index.js';
 import { createTurns } from '../in_turn.js';
 import { startOf, withSource } from './item.js';
-import { measurePicture, measureSource } from './picture_size.js';
+import { SIGNATURE_BYTES, formatOf, measureSource } from './picture_size.js';
 
 const TEXT_EXCERPT_BYTES = 4096;
 const MAX_PICTURE_BYTES = 100_000_000;
 const DECODES_AT_ONCE = 3;
 const PIXELS_AT_ONCE = 40e6;
 // SVG is left out, because it can hold scripts.
-const IMAGE_TYPE = /^image\/(jpeg|png|gif|webp|avif|hei[cf])$/;
+const IMAGE_TYPE = /^image\/(?!svg)/;
+const DRAWN_EVERYWHERE = ['jpeg', 'png', 'gif', 'webp'];
 const LIBRARY_ADDRESS = /^(ph:\/\/|content:\/\/media\/)/;
 
-/** How an item can be previewed: 'image', 'text' or null. */
+/** Which preview an item's type calls for: 'image', 'text' or null. Its content may still refuse. */
 export function previewKindOf({ name, mime, size }) {
     const type = typeOf(name, mime);
     if (IMAGE_TYPE.test(type)) return 'image';
@@ -49,16 +50,23 @@ export function createPreviews({ files }) {
         decoding.size < DECODES_AT_ONCE &&
         [...decoding].reduce((sum, other) => sum + other.pixels, pixels) <= PIXELS_AT_ONCE;
 
-    /** Reads the start of an item without copying it, since a copy may mean a download. */
-    async function peek(item, length) {
-        const head = item.size && (await files.peek(item, length));
-        if (!head) throw new CodedError('preview_failed');
-        return head;
+    /** A source that reads an item without copying it, since a copy may mean a download. */
+    const peekedSource = (item) => ({
+        size: item.size ?? 0,
+        read: async (offset, length) =>
+            (await files.peek(item, length, offset)) ?? new Uint8Array(),
+    });
+
+    async function isDrawable(item) {
+        if (previewKindOf(item) !== 'image') return false;
+        const head = await withSource(files, item, (source) => startOf(source, SIGNATURE_BYTES));
+        const format = formatOf(head);
+        return Boolean(format) && (DRAWN_EVERYWHERE.includes(format) || files.canDecode(format));
     }
 
     function measure(item) {
         refuseManyBytes(item);
-        if (item.needsCopy) return measurePicture((length) => peek(item, length));
+        if (item.needsCopy) return measureSource(peekedSource(item));
         return withSource(files, item, (source) => {
             refuseManyBytes(source);
             return measureSource(source);
@@ -97,6 +105,12 @@ export function createPreviews({ files }) {
             const turn = large ? inTurn.large : inTurn.small;
             return (await turn(() => startWhenRoom(item, signal, draw))).drawn;
         },
+
+        /**
+         * Whether an item's first bytes are those of a format that this system draws, however large
+         * it is. Never rejects.
+         */
+        isDrawable: (item) => isDrawable(item).catch(() => false),
 
         /** The start of a text file, or the `whole` of a saved message. */
         async text(item, { whole } = {}) {

@@ -259,6 +259,7 @@ onAndroid(() => {
             );
             const [local, ...others] = await Promise.all(items.map((item) => files.peek(item, 3)));
             expect([textOf(local), ...others]).toEqual(['loc', null, null]);
+            expect(textOf(await files.peek(items[0], 2, 3))).toBe('al');
             expect([paths(), phone.stalls]).toEqual([[], []]);
         });
 

@@ -1,6 +1,8 @@
 import { Asset } from 'expo-media-library';
+import files from '../../device/files';
 import photos from '../../device/photos';
-import { makeItem, readAll } from './helpers';
+import phone from './fakes';
+import { isIos, makeItem, readAll } from './helpers';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -17,4 +19,26 @@ test('a format that the library refuses has its own error, and the file is kept'
     const item = await makeItem('scan.xyz1', 'bytes', 'image/x-unheard-of');
     await expect(photos.save(item)).rejects.toMatchObject({ code: 'photos_refused' });
     expect(await readAll(item)).toBe('bytes');
+});
+
+test.each(['CR2', 'CR3', 'NEF', 'ARW', 'RAF', 'ORF', 'RW2'])(
+    'a %s from the grid is typed as a photo',
+    async (extension) => {
+        phone.setPermission('photos', 'full');
+        phone.addAsset({ name: `IMG_1.${extension}`, bytes: 'raw' });
+        const [asset] = await photos.page({ type: 'all', offset: 0, limit: 1 });
+        const [{ mime }] = await photos.toItems(asset);
+        expect(mime).toMatch(new RegExp(`^image/x-\\w+-${extension.toLowerCase()}$`));
+    },
+);
+
+test.each([
+    [27, []],
+    [30, ['heic']],
+    [31, ['heic', 'avif']],
+])('Android API %i decodes %j, and iOS both', async (api, formats) => {
+    phone.setAndroidApi(api);
+    for (const format of ['heic', 'avif']) {
+        expect(await files.canDecode(format)).toBe(isIos || formats.includes(format));
+    }
 });

@@ -47,13 +47,16 @@ export function jpeg(width, height, ...ahead) {
     );
 }
 
-function box(name, ...parts) {
+export function box(name, ...parts) {
     const body = join(name, ...parts);
     return join(uint32(4 + body.length), body);
 }
 
-/** The header alone, as an iPhone writes it: a tile's size comes before the picture's. */
-export function heicHeader(width, height) {
+/**
+ * The header alone, as an iPhone writes it: a tile's size comes before the picture's.
+ * `ahead` goes before `meta`, where Samsung's cameras put the pixels.
+ */
+export function heicHeader(width, height, ...ahead) {
     const size = (...sides) => box('ispe', uint32(0), ...sides.map(uint32));
     const properties = box(
         'iprp',
@@ -61,5 +64,5 @@ export function heicHeader(width, height) {
         box('ipma', uint32(0), uint32(2), [0, 1, 1, 1], [0, 2, 1, 2]),
     );
     const meta = box('meta', uint32(0), box('pitm', uint32(0), [0, 2]), properties);
-    return join(box('ftyp', 'heic', uint32(0), 'mif1heic'), meta);
+    return join(box('ftyp', 'heic', uint32(0), 'mif1heic'), ...ahead, meta);
 }
