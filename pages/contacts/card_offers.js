@@ -6,8 +6,8 @@ import Label from '../../components/display/label';
 import Note from '../../components/display/note';
 import Section from '../../components/layout/section';
 import { offerFor } from '../../services/people/cards.js';
-import AlsoHeld from '../messages/also_held';
-import CardErrors from './card_errors';
+import AlsoHeld from '../../components/people/also_held';
+import CardErrors from '../../components/people/card_errors';
 import CardReview from './card_review';
 import CardsTaken from './cards_taken';
 

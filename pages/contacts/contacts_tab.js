@@ -9,7 +9,7 @@ import PersonRow from '../../components/people/person_row';
 import SendMyCard from '../../components/people/send_my_card';
 import usePeopleSearch from '../../components/people/use_people_search';
 import { withFingerprint } from '../../services/vault/records.js';
-import BackupReminder from '../identities/backup_reminder';
+import BackupReminder from '../../components/people/backup_reminder';
 import DamagedContacts from './damaged_contacts';
 
 const ICON = 'card-account-details-outline';

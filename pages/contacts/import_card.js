@@ -9,8 +9,8 @@ import Label from '../../components/display/label';
 import Page from '../../components/layout/page';
 import Spinner from '../../components/display/spinner';
 import { CARD_PREFIX } from '../../core/index.js';
-import AlsoHeld from '../messages/also_held';
-import useReading from '../messages/use_reading';
+import AlsoHeld from '../../components/people/also_held';
+import useReading from '../../components/hooks/use_reading';
 import CardOffers from './card_offers';
 import QrScanner from './qr_scanner';
 

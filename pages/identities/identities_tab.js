@@ -4,7 +4,7 @@ import { useVault, useWords } from '../../components/hooks/app_context';
 import EmptyState from '../../components/display/empty_state';
 import Note from '../../components/display/note';
 import PersonRow from '../../components/people/person_row';
-import BackupReminder from './backup_reminder';
+import BackupReminder from '../../components/people/backup_reminder';
 import DamagedIdentities from './damaged_identities';
 
 export default function IdentitiesTab({ navigation }) {

@@ -8,7 +8,7 @@ import Row from '../../components/controls/row';
 import Section from '../../components/layout/section';
 import useAction from '../../components/hooks/use_action';
 import useClose from '../../components/hooks/use_close';
-import OwnCard from '../contacts/own_card';
+import OwnCard from './own_card';
 import DeleteIdentity from './delete_identity';
 
 export default function IdentityDetail({ navigation, route }) {

@@ -8,9 +8,9 @@ import Spinner from '../../components/display/spinner';
 import CardAdvice from '../../components/people/card_advice';
 import { MESSAGE_PREFIX } from '../../core/index.js';
 import CardOffers from '../contacts/card_offers';
-import AlsoHeld from './also_held';
+import AlsoHeld from '../../components/people/also_held';
 import OpenedMessages from './opened_messages';
-import useReading from './use_reading';
+import useReading from '../../components/hooks/use_reading';
 
 export default function OpenMessage() {
     const { t } = useWords();

@@ -17,7 +17,7 @@ import CardAdvice from '../../components/people/card_advice';
 import Sender from '../../components/people/sender';
 import { MESSAGE_FILE_NAME, messageFile } from '../../services/messages/messages.js';
 import { PADDED_COLUMN } from '../../theme/layout';
-import AlsoHeld from './also_held';
+import AlsoHeld from '../../components/people/also_held';
 
 /** Copy, Share and Save for one message's text. */
 function Actions({ text, copyKind }) {

@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
-import Button from '../../components/controls/button';
-import { useApp, useWords } from '../../components/hooks/app_context';
-import Label from '../../components/display/label';
-import Note from '../../components/display/note';
-import Section from '../../components/layout/section';
-import CardErrors from '../contacts/card_errors';
+import Button from '../controls/button';
+import { useApp, useWords } from '../hooks/app_context';
+import Label from '../display/label';
+import Note from '../display/note';
+import Section from '../layout/section';
+import CardErrors from './card_errors';
 
 const WORDS = {
     card: { note: 'import.alsoMessage', button: 'decrypt.submit' },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import Row from '../../components/controls/row';
-import { useVault, useWords } from '../../components/hooks/app_context';
-import Section from '../../components/layout/section';
+import Row from '../controls/row';
+import { useVault, useWords } from '../hooks/app_context';
+import Section from '../layout/section';
 import { contactsInNoBackup } from '../../services/people/backups.js';
 import { defaultOf } from '../../services/people/identities.js';
 

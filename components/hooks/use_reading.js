@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { useApp } from '../../components/hooks/app_context';
+import { useApp } from './app_context';
 
 /**
  * This screen's reading, for 'card' or 'message': of the arrival that it was opened for, or of what

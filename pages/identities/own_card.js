@@ -10,7 +10,7 @@ import Note from '../../components/display/note';
 import Section from '../../components/layout/section';
 import Fingerprint from '../../components/people/fingerprint';
 import useCardSharing from '../../components/people/use_card_sharing';
-import CardCode from '../identities/card_code';
+import CardCode from './card_code';
 
 /** An identity's contact card, with every way to hand it over. */
 export default function OwnCard({ identity }) {

@@ -1,4 +1,4 @@
-import ErrorText from '../../components/display/error_text';
+import ErrorText from '../display/error_text';
 
 /** Why cards in a text cannot be imported, each reason once. */
 export default function CardErrors({ errors }) {
