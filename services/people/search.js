@@ -47,7 +47,10 @@ export function namesakeOf(person, records) {
     );
 }
 
-const wordsOf = (text) => fold(text).split(/\s+/).filter(Boolean);
+// Unicode counts the apostrophes of Ukrainian and Hawaiian as letters.
+const PUNCTUATION = /[\p{P}`\u02bb\u02bc]/gu;
+
+const wordsOf = (text) => fold(text).replace(PUNCTUATION, '').split(/\s+/).filter(Boolean);
 
 /**
  * Returns a search over names and the start of fingerprints. It gives first the names that have
