@@ -2,10 +2,13 @@ import { CodedError, SALT_BYTES, randomBytes } from '../../core/index.js';
 
 const MIN_PASSWORD_LENGTH = 10;
 
-/** What pasting can bring along unseen. Joiners are allowed, as Persian and emoji need them. */
+/** What keyboards type unseen in Persian and emoji: joiners, variation selectors and a flag's tags. */
+const TYPED_UNSEEN = /\u200c|\u200d|\ufe0e|\ufe0f|\u{1f3f4}[\u{e0020}-\u{e007e}]+\u{e007f}/gu;
+
+/** What pasting can bring along unseen, and the user could not type again. */
 const INVISIBLE = {
     password_control: /\p{Cc}/u,
-    password_zero_width: /[\u200b\ufeff]/,
+    password_invisible: /\p{Default_Ignorable_Code_Point}/u,
     password_edge_space: /^\s|\s$/,
 };
 
@@ -17,7 +20,7 @@ const areSame = (one, other) => one.normalize('NFC') === other.normalize('NFC');
 /** The rule for any new password, the app's or a backup's. */
 export function checkNewPassword({ password, confirmation }) {
     for (const [code, pattern] of Object.entries(INVISIBLE)) {
-        if (pattern.test(password)) throw new CodedError(code);
+        if (pattern.test(password.replace(TYPED_UNSEEN, '_'))) throw new CodedError(code);
     }
     const { length } = [...password.normalize('NFC')];
     if (length < MIN_PASSWORD_LENGTH) throw new CodedError('password_too_short');

@@ -58,6 +58,19 @@ for (const [part, plant] of Object.entries(PLANTS)) {
     });
 }
 
+test('a planted password that unlocks first can change itself, which shuts the owner out', async () => {
+    const owner = await person();
+    const planted = await intruderOn(owner.disk);
+    for (const plant of Object.values(PLANTS)) {
+        const app = await start(edited(owner.disk, (stored) => plant(stored, planted)));
+        await app.passwords.unlock(PLANTED_PASSWORD);
+        assert.ok(named(await unlocked({ ...app.disk }), 'Ana'));
+        await app.passwords.change(PLANTED_PASSWORD, twice(NEW_PASSWORD));
+        assert.equal(named(app, 'Ana'), undefined);
+        await refuses(() => unlocked(app.disk), 'wrong_app_password');
+    }
+});
+
 test('after an erase, only the new password is right', async () => {
     const app = await person();
     await app.vault.erase();
@@ -166,6 +179,16 @@ test('a record that comes back from damage is neither verified nor the default',
     assert.equal((await vaults.secretsOf(revived))[1], (await vaults.secretsOf(sound))[0]);
 });
 
+test('a damaged record does not come back with its bytes once the password has changed', async () => {
+    const sound = await household();
+    const app = await after(sound, ({ identities }) => (identities[1] = flipped(identities[1])));
+    await app.passwords.change(PASSWORD, twice(NEW_PASSWORD));
+    const whole = storedOn(sound.disk).identities[1];
+    const later = await start(edited(app.disk, ({ identities }) => (identities[1] = whole)));
+    await later.passwords.unlock(NEW_PASSWORD);
+    assert.deepEqual(census(later).damaged, ['Work']);
+});
+
 test('an older first index beside the current second verifies nobody, and is reported', async () => {
     const app = await household();
     const earlier = storedOn(app.disk);
@@ -206,7 +229,7 @@ test('the notice of a lost index outlasts a failed biometric attempt, restarts a
     assert.deepEqual([repairOf(later), repairOf(await unlocked(later.disk))], [null, null]);
 });
 
-test('a new password may hold nothing that cannot be seen, but for joiners', async () => {
+test('a new password may hold nothing that cannot be seen, but for what keyboards type', async () => {
     const app = await person();
     const fresh = await start();
     for (const [password, code] of [
@@ -216,14 +239,17 @@ test('a new password may hold nothing that cannot be seen, but for joiners', asy
         ['correct horse staple ', 'password_edge_space'],
         ['correct horse staple\u00a0', 'password_edge_space'],
         ['\u3000correct horse staple', 'password_edge_space'],
-        ['correct\u200bhorse staple', 'password_zero_width'],
-        ['\ufeffcorrect horse staple', 'password_zero_width'],
+        ...[...'\u200b\ufeff\u2060\u200e\u00ad\u034f\u3164\u{e0001}\u{e0067}'].map((unseen) => [
+            `correct${unseen}horse staple`,
+            'password_invisible',
+        ]),
     ]) {
         await refuses(() => fresh.passwords.setUp(twice(password)), code);
         await refuses(() => app.passwords.change(PASSWORD, twice(password)), code);
         await refuses(() => app.backups.make(identityOf(app), PASSWORD, twice(password)), code);
     }
-    await fresh.passwords.setUp(twice('می\u200cخواهم 👩\u200d👩\u200d👧 بروم'));
+    const scotland = '🏴\u{e0067}\u{e0062}\u{e0073}\u{e0063}\u{e0074}\u{e007f}';
+    await fresh.passwords.setUp(twice(`می\u200cخواهم 👩\u200d👩\u200d👧 ❤\ufe0f ${scotland}`));
 });
 
 test('a password from before that rule still unlocks, changes and restores', async () => {
