@@ -156,7 +156,7 @@ export function createEntries(services, { area, Schema, standIn, canExpire }) {
         withId,
         check,
         refresh,
-        listStrays,
+        listStrays: () => listStrays().catch(() => {}),
         removeWhere,
         removeFiles,
         unreadable,

@@ -169,6 +169,7 @@ export function createDecrypting(services) {
             if (request.unreadableId) await received.forget(request.unreadableId);
             const parts = await withoutTexts(outcome.parts);
             if (parts.length || sets.size) await show({ ...outcome, parts }, sets, request);
+            await received.listStrays();
             // A lock that came after the last check was too late to stop the run.
             if (wasLocked()) await opened.afterLock();
         });
@@ -197,7 +198,7 @@ export function createDecrypting(services) {
             } catch (error) {
                 if (error.by === 'lock') return inbox.add([{ type: 'decrypt', items }]);
                 await opened.release(items);
-                await received.listStrays().catch(() => {});
+                await received.listStrays();
                 throw error;
             }
         },

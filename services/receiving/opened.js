@@ -95,7 +95,6 @@ export function createOpened({ vault, tempFiles, run, received }) {
         // An entry that cannot be deleted stays in the list, where the user can see it.
         await received
             .removeWhere((entry) => keys.has(entry.key) && (isDiscarded || isAllSaved(entry)))
-            .then(received.listStrays)
             .catch(() => {});
     }
 
@@ -103,7 +102,7 @@ export function createOpened({ vault, tempFiles, run, received }) {
         const left = state();
         requireTurn(left.isOpen && run.isIdle());
         store.setState(CLOSED);
-        return tidyAfter(left, isDiscarded);
+        return tidyAfter(left, isDiscarded).then(received.listStrays);
     }
 
     /** Forgets the items, names and all. */
