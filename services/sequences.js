@@ -11,10 +11,12 @@ export function connectSequences(services) {
     const { run, selection, outbox, result, library, received, opened } = services;
     const { upgrade, launchSweep, intake } = services;
 
+    const refreshLists = () => Promise.all([outbox.refresh(), received.refresh()]);
+
     /** Unlocking does not wait for this. */
     async function listKeptFiles() {
         await upgrade.afterUnlock();
-        await Promise.allSettled([outbox.refresh(), received.refresh(), launchSweep.afterUnlock()]);
+        await Promise.allSettled([refreshLists(), launchSweep.afterUnlock()]);
     }
 
     // The keys are wiped by now. `announce` tells the screens, which must find the vault's document
@@ -70,7 +72,7 @@ export function connectSequences(services) {
             () => outcomes.afterAppState(state),
             () => tempFiles.afterAppState(state),
             // The system may have emptied the cache meanwhile.
-            () => state === 'active' && [outbox, received].forEach((list) => list.refresh()),
+            () => state === 'active' && run.isIdle() && refreshLists(),
         ]),
     );
 }

@@ -11,7 +11,7 @@ export function createFlowServices(earlier) {
     const owners = { inbox, selection, result, opened };
     return {
         upgrade,
-        launchSweep: createLaunchSweep({ files, tempFiles, outbox, upgrade }),
+        launchSweep: createLaunchSweep({ files, tempFiles, run, outbox, upgrade }),
         forwarding: createForwarding(owners),
         intake: createIntake({
             ...owners,

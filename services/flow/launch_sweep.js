@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { inSlices } from '../../core/slices.js';
 import { identify } from '../files/file_reading.js';
 import { withSource } from '../files/item.js';
 
@@ -6,9 +7,10 @@ import { withSource } from '../files/item.js';
  * Deletes what an earlier launch left behind. `lostPlaintext` holds until the user has read that a
  * handed-over file, which may have been the only copy, was deleted without ever having been encrypted.
  */
-export function createLaunchSweep({ files, tempFiles, outbox, upgrade }) {
+export function createLaunchSweep({ files, tempFiles, run, outbox, upgrade }) {
     const store = createStore(() => ({ lostPlaintext: false }));
     let sweptSlots = [];
+    let isDone = false;
 
     async function isPlaintext(slot) {
         const item = await files.find('incoming', slot);
@@ -28,6 +30,17 @@ export function createLaunchSweep({ files, tempFiles, outbox, upgrade }) {
         if (!sparesEncrypted) await files.clear('sealed');
     }
 
+    /** A phone saves a file under its real name by renaming it for a moment, and may be killed then. */
+    const hideRealNames = (entries) =>
+        inSlices(
+            entries.flatMap((entry) => entry.files),
+            async ({ slot, name, hiddenName, marks }) => {
+                const item = name && !marks.includes('share') && (await files.find('outbox', slot));
+                if (item && item.name !== hiddenName && run.isIdle())
+                    await files.rename(item, hiddenName);
+            },
+        );
+
     function dismiss() {
         sweptSlots = [];
         store.setState({ lostPlaintext: false });
@@ -40,13 +53,16 @@ export function createLaunchSweep({ files, tempFiles, outbox, upgrade }) {
         sweep: () =>
             Promise.allSettled([tempFiles.sweepPlaintext(), sweepCopies(), outbox.sweep()]),
 
-        /** Only the outbox's records say which of the swept copies had been encrypted. */
+        /** The rest needs the outbox's records, which say which of the swept copies had been encrypted. */
         async afterUnlock() {
-            if (!sweptSlots.length) return;
-            const encrypted = new Set((await outbox.loaded()).flatMap(({ copies }) => copies));
+            if (isDone) return;
+            const entries = await outbox.loaded();
+            isDone = true;
+            const encrypted = new Set(entries.flatMap(({ copies }) => copies));
             store.setState({
-                lostPlaintext: sweptSlots.splice(0).some((slot) => !encrypted.has(slot)),
+                lostPlaintext: sweptSlots.some((slot) => !encrypted.has(slot)),
             });
+            await hideRealNames(entries);
         },
     };
 }

@@ -1,42 +1,21 @@
 import { inSlices } from '../../core/slices.js';
 import { samenessOf } from '../files/item.js';
-import { previewKindOf } from '../files/previews.js';
 import { stopIfAsked } from '../files/run.js';
 import { requireTurn } from '../in_turn.js';
 import { groupedBy } from '../lists.js';
-import { absentCountIn, atHandIn, setsIn } from './opened.js';
+import { absentCountIn, atHandIn, idOf } from './opened.js';
 import { openAll } from './opening.js';
-import { inOrder } from './ordering.js';
-import { ONLY_LISTED, isDamage, withReader } from './reader.js';
+import { ONLY_LISTED, withReader } from './reader.js';
 import { hasAllLeft, isToBeKept, keptItemOf, partsIn, summaryOfEntry } from './received.js';
-import { distinct, fromKey, keyEndingOf } from './sets.js';
+import { fromKey, keyEndingOf } from './sets.js';
+import { createShowing } from './showing.js';
 
-const idOf = (key, index) => `${key}/${index}`;
-
-/** One of a run's `items` as opened.js describes it. */
-const shownItem = ({ key, index, file, senderKnown, isWanted, ...kinds }) => ({
-    ...kinds,
-    id: idOf(key, index),
-    key,
-    index,
-    sentName: file.name,
-    mime: file.mime,
-    size: file.size,
-    sender: { senderFingerprint: fromKey(key).sender, senderKnown },
-    isPicture: previewKindOf(file) === 'image',
-    ticked: false,
-    file: isWanted ? file : null,
-});
-
-/** Starts the runs that decrypt, and gives what they return to `received` and to `opened`. */
+/** Starts the runs that decrypt: of new files, of an entry in the list, or of what is on screen. */
 export function createDecrypting(services) {
-    const { files, vault, session, inbox, run, received, opened } = services;
+    const { vault, session, inbox, run, received, opened } = services;
     const onScreen = opened.store.getState;
-
-    const setsOf = (state) => setsIn(state, received.store.getState().entries);
-    const incompleteKeysIn = (state) =>
-        setsOf(state).flatMap((set) => (set.isWhole ? [] : set.key));
-    const marksOf = (key) => onScreen().marks[key] ?? received.withKey(key)?.marks ?? {};
+    const { incompleteKeysIn, marksOf } = opened;
+    const show = createShowing(services);
 
     /**
      * What `openAll` needs to know. Items that have left come back only `withLeft`, or if their entry
@@ -66,77 +45,6 @@ export function createDecrypting(services) {
                 return [...kept, ...(loose.get(key) ?? []).map((part) => ({ ...part }))];
             },
         };
-    }
-
-    /** Whether a run's new parts join what is on screen. A file that failed may have been meant to. */
-    function joinsScreen(parts) {
-        const given = parts.filter(({ isGiven }) => isGiven);
-        const passed = given.filter(({ facts }) => facts);
-        if (passed.length) return passed.some(({ key }) => onScreen().marks[key]);
-        const mayBePart = ({ item, error }) => !item.isKept || isDamage(error);
-        return given.every(mayBePart) && incompleteKeysIn(onScreen()).length > 0;
-    }
-
-    /** `base`'s items with a run's, in order. Each file has the name that is shown, if it can. */
-    async function itemsAfter(base, made) {
-        const items = new Map(base.items.map((item) => [item.id, item]));
-        await inSlices(made, (one) => {
-            const item = shownItem(one);
-            if (item.file || !items.has(item.id)) items.set(item.id, item);
-        });
-        const ordered = await inOrder([...items.values()]);
-        await inSlices(
-            ordered.filter(({ file, name }) => file && file.name !== name),
-            async (item) =>
-                (item.file = await files.rename(item.file, item.name).catch(() => item.file)),
-        );
-        return ordered;
-    }
-
-    /**
-     * The failures on screen after a run. An earlier one goes once its file, or one of that name, has
-     * been tried again, or if it was damaged and a set that it was opened with has become whole.
-     */
-    function failuresAfter(base, next, { parts, unjoined }, isRetried) {
-        const awaitedKeys = incompleteKeysIn(next);
-        const tried = new Set(parts.flatMap(({ item, isGiven }) => (isGiven ? item.name : [])));
-        const isOver = ({ item, error, awaitedKeys: before }) =>
-            !item ||
-            tried.has(item.name) ||
-            (isDamage(error) && before.some((key) => !awaitedKeys.includes(key)));
-        const fresh = parts
-            .filter(({ error }) => error)
-            .map(({ item, facts, error }) => ({ name: item.name, item: !facts && item, error }));
-        return [
-            ...base.failures.filter((failure) => !isOver(failure)),
-            ...[...fresh, ...unjoined].map((failure) => ({ ...failure, awaitedKeys, isRetried })),
-        ];
-    }
-
-    /** Keeps what is to be kept of a run's outcome, and puts it on screen. It never fails. */
-    async function show(outcome, sets, { isAgain }) {
-        const before = onScreen();
-        const joins = isAgain || joinsScreen(outcome.parts);
-        const base = joins ? before : opened.store.getInitialState();
-        const loose = base.looseParts.filter(({ key }) => !sets.has(key));
-        for (const [key, { parts, isKept }] of sets) {
-            const unkept = isKept
-                ? await received.keep(key, parts)
-                : parts.filter(({ facts }) => facts);
-            for (const { item, facts } of distinct(unkept)) loose.push({ item, key, facts });
-        }
-        const keys = [...new Set([...base.keys, ...sets.keys()])];
-        const marks = Object.fromEntries(keys.map((key) => [key, marksOf(key)]));
-        const next = { ...base, isOpen: true, clearedBy: null, keys, marks, looseParts: loose };
-        const failures = failuresAfter(base, next, outcome, isAgain);
-        opened.store.setState({ ...next, failures, items: await itemsAfter(base, outcome.items) });
-
-        const inUse = new Set([...loose, ...failures].map(({ item }) => item?.slot));
-        const isUnused = ({ item }) => item && !inUse.has(item.slot);
-        await opened.release(outcome.parts.filter(isUnused).map(({ item }) => item));
-        await (joins
-            ? opened.releaseFailed(before.failures.filter(isUnused))
-            : opened.tidyAfter(before));
     }
 
     /** Texts with messages go to the screen that pasted ones do. Returns the other parts. */
@@ -219,7 +127,8 @@ export function createDecrypting(services) {
             const { keys: askedKeys, failures } = state;
             const given = failures.flatMap(({ item }) => item || []);
             const withLeft =
-                !absentCountIn(state, setsOf(state)) && failures.every((one) => one.isRetried);
+                !absentCountIn(state, opened.setsOf(state)) &&
+                failures.every((one) => one.isRetried);
             await decrypt({ given, askedKeys, withLeft, isAgain: true });
         },
 

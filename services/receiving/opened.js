@@ -31,6 +31,8 @@ const CLOSED = {
     clearedBy: null,
 };
 
+export const idOf = (key, index) => `${key}/${index}`;
+
 export const atHandIn = ({ items }) => items.filter(({ file }) => file);
 
 /**
@@ -66,6 +68,7 @@ export function createOpened({ vault, tempFiles, run, received }) {
     const store = createStore(() => CLOSED);
     const state = store.getState;
 
+    const setsOf = (from) => setsIn(from, received.store.getState().entries);
     const removePlaintext = (from) => tempFiles.removeAll(atHandIn(from).map(({ file }) => file));
 
     /** Deletes a picker's copies among `items`, and the kept ones too if `evenKept`. */
@@ -132,6 +135,9 @@ export function createOpened({ vault, tempFiles, run, received }) {
         release,
         releaseFailed,
         tidyAfter,
+        setsOf,
+        incompleteKeysIn: (from) => setsOf(from).flatMap((set) => (set.isWhole ? [] : set.key)),
+        marksOf: (key) => state().marks[key] ?? received.withKey(key)?.marks ?? {},
         isOpen: () => state().isOpen,
         leave: () => close(false),
         discard: () => close(true),

@@ -96,9 +96,63 @@ export function createReceived(services) {
         return keptItemOf({ slot, size, name: safeFileName(item.name) });
     }
 
+    /** An entry's files by their containers' ids, corrected by what a run has learnt of its `parts`. */
+    function correctedFiles(recorded, parts) {
+        const bySlot = new Map(parts.map((part) => [part.item.slot, part]));
+        const listed = new Map();
+        for (const file of recorded) {
+            const { facts = file.facts, error } = bySlot.get(file.slot) ?? {};
+            const now = facts ? { ...file, facts } : { ...file, isLost: true };
+            if (!isDamage(error)) listed.set(file.facts.containerId, now);
+        }
+        return listed;
+    }
+
+    /**
+     * Brings a set's entry in step with a run's `parts`. It never fails, and resolves to the parts
+     * that passed but are in no record.
+     */
+    async function keep(key, parts) {
+        const { id = newId(), marks = {}, files: recorded = [] } = withKey(key) ?? {};
+        const listed = correctedFiles(recorded, parts);
+        const slots = new Set(recorded.map(({ slot }) => slot));
+        const added = parts.filter(({ item, facts }) => facts && !slots.has(item.slot));
+        const [moved, unmoved, replaced] = [[], [], []];
+
+        await inSlices(added, async ({ item, copy, facts }) => {
+            const isOwn = copy || item.owned || item.isKept;
+            const kept = isOwn && (await moveInto(id, { item, copy }).catch(() => null));
+            (kept ? moved : unmoved).push({ item: kept || item, key, facts });
+            if (!kept) return copy && tempFiles.remove(copy);
+            if (listed.has(facts.containerId)) replaced.push(listed.get(facts.containerId).slot);
+            listed.set(facts.containerId, { ...kept, facts });
+        });
+        try {
+            if (listed.size) await entries.put({ id, key, marks, files: [...listed.values()] });
+            else await entries.forget(id);
+        } catch {
+            return [...moved, ...unmoved];
+        }
+        await entries.removeFiles(replaced);
+        return unmoved;
+    }
+
     return {
         ...entries,
         withKey,
+        keep,
+
+        /**
+         * A part that comes while its set's record cannot be read starts a second entry. That one's
+         * files go back among the unopened ones, and join the first when they are opened.
+         */
+        async refresh() {
+            await entries.refresh();
+            const isSecond = (entry) => entry.key && withKey(entry.key) !== entry;
+            for (const { id } of entries.store.getState().entries.filter(isSecond)) {
+                await entries.forget(id).then(entries.listStrays, () => {});
+            }
+        },
 
         /** Within a run, gives each of `parts` that is the user's own file a `copy`, if it can. */
         async copyPicked(parts, task) {
@@ -110,47 +164,6 @@ export function createReceived(services) {
                 if (part.copy) task.written.push(part.copy);
                 task.meter.finish();
             }
-        },
-
-        /**
-         * Brings a set's entry in step with what a run has learnt of its `parts`. It never fails, and
-         * resolves to the parts that passed but are in no record.
-         */
-        async keep(key, parts) {
-            const { id = newId(), marks = {}, files: before = [] } = withKey(key) ?? {};
-            const bySlot = new Map(parts.map((part) => [part.item.slot, part]));
-            const listed = new Map();
-            for (const file of before) {
-                const { facts = file.facts, error } = bySlot.get(file.slot) ?? {};
-                const now = facts ? { ...file, facts } : { ...file, isLost: true };
-                if (!isDamage(error)) listed.set(file.facts.containerId, now);
-            }
-
-            const [recorded, moved, unmoved, replaced] = [
-                new Set(before.map(({ slot }) => slot)),
-                [],
-                [],
-                [],
-            ];
-            const added = parts.filter(({ item, facts }) => facts && !recorded.has(item.slot));
-            await inSlices(added, async ({ item, copy, facts }) => {
-                const canMove = copy || item.owned || item.isKept;
-                const kept = canMove && (await moveInto(id, { item, copy }).catch(() => null));
-                (kept ? moved : unmoved).push({ item: kept || item, key, facts });
-                if (!kept) return copy && tempFiles.remove(copy);
-                if (listed.has(facts.containerId))
-                    replaced.push(listed.get(facts.containerId).slot);
-                listed.set(facts.containerId, { ...kept, facts });
-            });
-
-            try {
-                if (listed.size) await entries.put({ id, key, marks, files: [...listed.values()] });
-                else await entries.forget(id);
-            } catch {
-                return [...moved, ...unmoved];
-            }
-            await entries.removeFiles(replaced);
-            return unmoved;
         },
     };
 }

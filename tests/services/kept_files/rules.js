@@ -122,6 +122,7 @@ function checkReceived(world) {
         const isWhole = parts.every((part) => held.some((bytes) => bytes.equals(part)));
         assert.equal(summaryOfEntry(entry).isWhole, isWhole, 'the list is true');
         assert.ok(entry.files.length <= parts.length, 'a part is kept once');
+        assert.equal(app.received.withKey(entry.key), entry, 'a set has one entry');
     }
 }
 
