@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import Button from '../../components/controls/button';
-import Dialog from '../../components/layout/dialog';
+import DeliveryDialog from '../../components/layout/delivery_dialog';
+import LeaveDialog from '../../components/layout/leave_dialog';
 import EmptyState from '../../components/display/empty_state';
 import ErrorText from '../../components/display/error_text';
 import FolderNote from '../../components/layout/folder_note';
@@ -21,7 +22,7 @@ function MadeBackup({ navigation, made: { fileName, delivery }, onLeave }) {
 
     const { question, stay, leave } = useLeaveGuard({ questionFor: () => !isKept, onLeave });
 
-    const answer = (wasSent) => () => action.run(() => backups.answer(wasSent));
+    const answer = (wentThrough) => action.run(() => backups.answer(wentThrough));
 
     return (
         <Page
@@ -46,23 +47,8 @@ function MadeBackup({ navigation, made: { fileName, delivery }, onLeave }) {
                 <ErrorText error={action.error} />
                 <FolderNote />
             </EmptyState>
-            {delivery === 'unconfirmed' && (
-                <Dialog
-                    title={t('backup.sentTitle')}
-                    message={t('backup.sent')}
-                    closeLabel={t('backup.sentNo')}
-                    onClose={answer(false)}
-                    confirm={{ label: t('backup.sentYes'), onPress: answer(true) }}
-                />
-            )}
-            {question && (
-                <Dialog
-                    title={t('backup.unsavedTitle')}
-                    message={t('backup.unsaved')}
-                    onClose={stay}
-                    confirm={{ kind: 'danger', label: t('common.discard'), onPress: leave }}
-                />
-            )}
+            <DeliveryDialog delivery={delivery} onAnswer={answer} />
+            <LeaveDialog loss={question && 'backup'} onStay={stay} onLeave={leave} />
         </Page>
     );
 }

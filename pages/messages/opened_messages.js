@@ -48,7 +48,7 @@ function Actions({ text, copyKind }) {
                     compact
                     kind="quiet"
                     icon="share-variant"
-                    label={t('common.share')}
+                    label={t('common.shareUnencrypted')}
                     onPress={() => action.run(() => exports.shareText(text, t('text.message')))}
                 />
                 <Button

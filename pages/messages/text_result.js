@@ -1,9 +1,11 @@
 import { useState } from 'react';
+import { useStore } from 'zustand';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import Button from '../../components/controls/button';
 import ButtonRow from '../../components/controls/button_row';
 import CopyButton from '../../components/controls/copy_button';
-import Dialog from '../../components/layout/dialog';
+import DeliveryDialog from '../../components/layout/delivery_dialog';
+import LeaveDialog from '../../components/layout/leave_dialog';
 import ErrorText from '../../components/display/error_text';
 import Label from '../../components/display/label';
 import LongText from '../../components/display/long_text';
@@ -17,13 +19,6 @@ import Sender from '../../components/people/sender';
 import { shortFingerprint, withFingerprint } from '../../services/vault/records.js';
 import useDistinctName from '../recipients/use_distinct_name';
 
-const UNSENT = {
-    title: 'leave.unsentTitle',
-    message: 'leave.unsentText',
-    answer: 'common.discard',
-};
-const UNCONFIRMED = { title: 'result.didItGo', message: 'text.maybeSent', answer: 'result.itWent' };
-
 const isDone = (move) => move.type === 'POP_TO_TOP';
 
 export default function TextResult({ navigation }) {
@@ -32,6 +27,7 @@ export default function TextResult({ navigation }) {
     const action = useAction();
     const everyone = [...useVault('identities'), ...useVault('contacts')];
     const [{ armored, sender, recipients }] = useState(messages.store.getState().result);
+    const { draft, delivery } = useStore(messages.store);
     const title = t('text.encrypted');
     const distinctName = useDistinctName();
 
@@ -42,11 +38,7 @@ export default function TextResult({ navigation }) {
 
     const { question, stay, leave } = useLeaveGuard({
         // Done deletes the message. So does Back, if a lock has removed the draft to go back to.
-        questionFor(move) {
-            const { draft, delivery } = messages.store.getState();
-            if (delivery === 'sent' || (draft && !isDone(move))) return null;
-            return delivery === 'unconfirmed' ? UNCONFIRMED : UNSENT;
-        },
+        questionFor: (move) => delivery !== 'sent' && (isDone(move) || !draft) && 'unsentText',
         onLeave: (move) => (isDone(move) ? messages.discard() : messages.backToDraft()),
     });
 
@@ -84,23 +76,16 @@ export default function TextResult({ navigation }) {
         <Page title={title} footer={footer}>
             <Sender senderKnown senderFingerprint={sender} />
             <Label kind="strong">{t('result.for', { names: line(recipients.map(nameOf)) })}</Label>
+            {recipients.some((one) => !withFingerprint(everyone, one)) && (
+                <Note tone="error">{t('text.formerKey')}</Note>
+            )}
             <Note>{t('text.fileIsSafer')}</Note>
             <WaitingNote />
             <Section>
                 <LongText mono kind="small" text={armored} />
             </Section>
-            {question && (
-                <Dialog
-                    title={t(question.title)}
-                    message={t(question.message)}
-                    onClose={stay}
-                    confirm={{
-                        kind: 'danger',
-                        label: t(question.answer),
-                        onPress: leave,
-                    }}
-                />
-            )}
+            <DeliveryDialog delivery={delivery} onAnswer={messages.answerDelivery} />
+            <LeaveDialog loss={question} onStay={stay} onLeave={leave} />
         </Page>
     );
 }

@@ -6,7 +6,6 @@ import { useApp, useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
 import useLeaveGuard from '../../components/hooks/use_leave_guard';
 import ArrivalOffer from '../../components/layout/arrival_offer';
-import Dialog from '../../components/layout/dialog';
 import Page from '../../components/layout/page';
 import { MAX_TEXT_BYTES } from '../../core/index.js';
 
@@ -17,15 +16,7 @@ export default function WriteText({ navigation }) {
     const { draft, refusal } = useStore(messages.store);
 
     useFocusEffect(messages.enter);
-    const { question, leave } = useLeaveGuard({
-        questionFor: () => messages.store.getState().pastDelivery === 'unconfirmed',
-        onLeave: messages.leave,
-    });
-
-    function answer(wentThrough) {
-        messages.answerDelivery(wentThrough);
-        leave();
-    }
+    useLeaveGuard({ questionFor: () => null, onLeave: messages.leave });
 
     function change(text) {
         action.clear();
@@ -51,15 +42,6 @@ export default function WriteText({ navigation }) {
                 onChangeText={change}
                 error={action.error ?? refusal}
             />
-            {question && (
-                <Dialog
-                    title={t('result.didItGo')}
-                    message={t('text.keptIfUnsent')}
-                    closeLabel={t('common.no')}
-                    onClose={() => answer(false)}
-                    confirm={{ label: t('result.itWent'), onPress: () => answer(true) }}
-                />
-            )}
         </Page>
     );
 }

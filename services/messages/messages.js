@@ -17,10 +17,10 @@ const NO_MESSAGE = {
     refusal: null,
     result: null,
     delivery: 'unsent',
-    pastDelivery: 'unsent',
+    wasSent: false,
 };
 
-const UNSENT = { delivery: 'unsent', pastDelivery: 'unsent' };
+const UNSENT = { delivery: 'unsent', wasSent: false };
 
 export const MESSAGE_FILE_NAME = 'message.txt';
 
@@ -39,7 +39,7 @@ export const messageFile = (text) => ({
  * text has arrived for it.
  *
  * `delivery` is that of this very draft, for this very audience. A draft that is on screen again
- * is unsent; `pastDelivery` then decides only whether it is kept if the user leaves it unchanged.
+ * is unsent; `wasSent` then decides only whether it is kept if the user leaves it unchanged.
  */
 export function createMessages({ core, vault, session, cards }) {
     const store = createStore(() => NO_MESSAGE);
@@ -91,11 +91,11 @@ export function createMessages({ core, vault, session, cards }) {
 
         /** The draft comes on screen. */
         enter: () =>
-            set(({ delivery, pastDelivery }) => ({
+            set(({ delivery, wasSent }) => ({
                 writing: true,
                 needsShowing: false,
                 delivery: 'unsent',
-                pastDelivery: afterAttempt(pastDelivery, delivery),
+                wasSent: wasSent || delivery === 'sent',
             })),
 
         /** For Continue on the draft's screen. Throws if the draft cannot be encrypted. */
@@ -106,8 +106,8 @@ export function createMessages({ core, vault, session, cards }) {
 
         /** Leaves the draft, which is kept only if it has yet to go out. */
         leave() {
-            const { draft, pastDelivery } = state();
-            if (pastDelivery === 'sent' || !draft) discard();
+            const { draft, wasSent } = state();
+            if (wasSent || !draft) discard();
             else set({ writing: false, needsShowing: false, refusal: null });
         },
 
@@ -152,10 +152,7 @@ export function createMessages({ core, vault, session, cards }) {
 
         /** Takes the user's answer about a share that the system could not confirm. */
         answerDelivery: (wentThrough) =>
-            set(({ delivery, pastDelivery }) => ({
-                delivery: afterAnswer(delivery, wentThrough),
-                pastDelivery: afterAnswer(pastDelivery, wentThrough),
-            })),
+            set({ delivery: afterAnswer(state().delivery, wentThrough) }),
 
         backToDraft: () => (state().draft ? set({ result: null }) : discard()),
 

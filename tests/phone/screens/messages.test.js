@@ -60,7 +60,7 @@ test('each message stands under its own sender, and only a verified one has the 
     await user.sees(dan.fingerprint.slice(0, 32).match(/.{4}/g).join(' '));
 
     await user.tap('Copy');
-    await user.tap('Share');
+    await user.tap('Share unencrypted');
     await user.until(() => expect(phone.shared).toHaveLength(1));
     await user.tap('Save to Files');
     await user.sees('Saved');
@@ -223,6 +223,7 @@ test('the Result tells namesakes apart, and shares only what is encrypted', asyn
     await user.tap('Share');
     await user.until(() => expect(phone.shared).toHaveLength(1));
     expect(await readersOf(phone.shared[0].text, [bo, chie])).toEqual([['Chie', user.MARKER]]);
+    if (phone.platform !== 'ios') await user.tap('Yes');
     await user.tap('Share as file');
     await user.until(() => expect(phone.shared).toHaveLength(2));
     expect(phone.shared[1].files[0].name).toMatch(/^[0-9a-f]{8}\.dfx$/);
