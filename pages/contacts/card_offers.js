@@ -11,6 +11,10 @@ import CardErrors from '../../components/people/card_errors';
 import CardReview from './card_review';
 import CardsTaken from './cards_taken';
 
+/** Whose Replace card is open. A card that another app hands over opens one screen above that. */
+const replacedIdIn = ({ routes }) =>
+    routes.slice(-2).find(({ params }) => params?.replacedId)?.params.replacedId;
+
 /**
  * Offers the cards of one text in turn, and then says who was added. Opened from Recipients, it
  * ticks them in the audience of `tickFor`, but never one that replaces another key.
@@ -27,7 +31,9 @@ export default function CardOffers({ reading }) {
     const [tickError, setTickError] = useState(null);
     // An offer follows the contacts, except while its own card is being added to them.
     const [accepting, setAccepting] = useState(null);
-    const offer = accepting ?? (offers[index] && offerFor(offers[index].card, contacts));
+    const [replacedId, setReplacedId] = useState(() => replacedIdIn(navigation.getState()));
+    const card = offers[index]?.card;
+    const offer = accepting ?? (card && offerFor(card, contacts, replacedId));
     const isAllThereIs = offers.length === 1 && !reading.other?.text;
 
     function tick({ fingerprint }) {
@@ -46,9 +52,11 @@ export default function CardOffers({ reading }) {
         });
         if (tickFor && !replaced) tick(offer.card);
         if (isAllThereIs && !tickFor && navigation.isFocused()) {
-            navigation.replace('ContactDetail', { id, isNew: !offer.existing });
+            const show = replacedId ? navigation.popTo : navigation.replace;
+            show('ContactDetail', { id, isNew: !offer.existing });
         } else {
             setTaken([...taken, { ...offer, replaced }]);
+            if (replaced) setReplacedId(null);
             setIndex(index + 1);
             setAccepting(null);
         }

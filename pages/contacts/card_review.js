@@ -22,11 +22,13 @@ function acceptKey({ card, existing }) {
  * is to replace, if the user asked for that.
  */
 export default function CardReview({ offer, place, onAccept, onDecline, children }) {
-    const { card, existing, replaceable } = offer;
+    const { card, existing, refusal, replaceable } = offer;
     const { t } = useWords();
     const action = useAction();
     const [isReplacing, setReplacing] = useState(false);
     const isAlone = place.total === 1;
+    const mayReplace = replaceable.length > 0;
+    const accepting = { busy: action.busy, onPress: () => action.run(onAccept) };
 
     const count = !isAlone && (
         <Label kind="strong" tone="accent" className="px-2">
@@ -36,15 +38,18 @@ export default function CardReview({ offer, place, onAccept, onDecline, children
 
     const footer = (
         <>
-            <ErrorText error={action.error} />
-            {replaceable && (
-                <Button
-                    kind="quiet"
-                    icon="key-change"
-                    label={t('import.replace')}
-                    disabled={action.busy}
-                    onPress={() => setReplacing(true)}
-                />
+            <ErrorText error={refusal ?? action.error} />
+            {/* Neither answer is the main button: a wrong one keeps a lost key, or drops a good one. */}
+            {mayReplace && (
+                <>
+                    <Button
+                        kind="quiet"
+                        label={t('import.samePerson')}
+                        disabled={action.busy}
+                        onPress={() => setReplacing(true)}
+                    />
+                    <Button kind="quiet" label={t('import.someoneElse')} {...accepting} />
+                </>
             )}
             <ButtonRow>
                 <Button
@@ -53,30 +58,27 @@ export default function CardReview({ offer, place, onAccept, onDecline, children
                     label={t(isAlone ? 'common.cancel' : 'import.skip')}
                     onPress={onDecline}
                 />
-                <Button
-                    grow
-                    label={t(acceptKey(offer))}
-                    busy={action.busy}
-                    onPress={() => action.run(onAccept)}
-                />
+                {!mayReplace && !refusal && (
+                    <Button grow label={t(acceptKey(offer))} {...accepting} />
+                )}
             </ButtonRow>
         </>
     );
 
     return (
         <Page readOnly title={t('contacts.import')} actions={count} footer={footer}>
-            <Namesake person={card} />
-            {existing && <Label>{t('import.existing', { name: existing.name })}</Label>}
+            {!refusal && <Namesake person={card} suspect={replaceable[0]} />}
+            {existing && !refusal && <Label>{t('import.existing', { name: existing.name })}</Label>}
             <Section>
                 <Label kind="title">{card.name}</Label>
                 <Fingerprint explained value={card.fingerprint} />
             </Section>
             {children}
-            {isReplacing && replaceable && (
+            {isReplacing && mayReplace && (
                 <ReplaceDialog
                     card={card}
-                    contact={replaceable}
-                    onReplace={() => onAccept(replaceable).then(() => setReplacing(false))}
+                    contacts={replaceable}
+                    onReplace={(contact) => onAccept(contact).then(() => setReplacing(false))}
                     onClose={() => setReplacing(false)}
                 />
             )}

@@ -5,14 +5,15 @@ import Label from '../../components/display/label';
 import Page from '../../components/layout/page';
 import CardBack from './card_back';
 
+const nameOf = ({ card, replaced }) => (replaced ?? card).name;
+
 /** Says which of the accepted `offers` are new contacts, and which were contacts already. */
 export default function CardsTaken({ offers, children }) {
     const { t, line } = useWords();
     const close = useClose();
     const added = offers.filter(({ existing }) => !existing);
     const known = offers.filter(({ existing }) => existing);
-    const names = (some) =>
-        some.length > 0 && <Label kind="title">{line(some.map(({ card }) => card.name))}</Label>;
+    const names = (some) => some.length > 0 && <Label kind="title">{line(some.map(nameOf))}</Label>;
 
     return (
         <Page

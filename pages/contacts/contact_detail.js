@@ -15,7 +15,7 @@ import { withFingerprint } from '../../services/vault/records.js';
 import CardBack from './card_back';
 import Namesake from './namesake';
 
-export default function ContactDetail({ route }) {
+export default function ContactDetail({ navigation, route }) {
     const { contacts } = useApp();
     const { t } = useWords();
     const action = useAction();
@@ -49,6 +49,10 @@ export default function ContactDetail({ route }) {
             <ErrorText error={action.error} />
             <Section>
                 <RenameRow name={contact.name} onRename={(name) => contacts.rename(id, name)} />
+                <Row
+                    label={t('contacts.replaceCard')}
+                    onPress={() => navigation.navigate('ImportCard', { replacedId: id })}
+                />
                 <Row tone="error" label={t('common.delete')} onPress={() => setAsking(true)} />
             </Section>
             {asking && (

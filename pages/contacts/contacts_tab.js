@@ -65,6 +65,7 @@ export default function ContactsTab({ navigation }) {
                     <ImportCardButton kind="main" />
                     <SendMyCard />
                 </EmptyState>
+                <BackupReminder />
             </Scroller>
         );
     }

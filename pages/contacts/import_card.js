@@ -15,7 +15,7 @@ import CardOffers from './card_offers';
 import QrScanner from './qr_scanner';
 
 /** Scanning, choosing or pasting a card. Errors go in the footer, which is always in view. */
-function CardSources({ reading }) {
+function CardSources({ title, reading }) {
     const { picking } = useApp();
     const { t } = useWords();
     const action = useAction();
@@ -44,7 +44,7 @@ function CardSources({ reading }) {
     );
 
     return (
-        <Page title={t('contacts.import')} footer={footer}>
+        <Page title={title} footer={footer}>
             <AlsoHeld reading={reading} />
             {scanning ? <QrScanner onScanned={scanned} /> : <Label>{t('import.intro')}</Label>}
             <ButtonRow>
@@ -76,14 +76,15 @@ function CardSources({ reading }) {
     );
 }
 
-export default function ImportCard() {
+export default function ImportCard({ route }) {
     const { t } = useWords();
     const reading = useReading('card');
+    const title = t(route.params?.replacedId ? 'contacts.replaceCard' : 'contacts.import');
 
     if (reading.found) return <CardOffers reading={reading} />;
-    if (!reading.pending) return <CardSources reading={reading} />;
+    if (!reading.pending) return <CardSources title={title} reading={reading} />;
     return (
-        <Page title={t('contacts.import')}>
+        <Page title={title}>
             <Spinner size="large" />
         </Page>
     );

@@ -4,14 +4,14 @@ import Note from '../../components/display/note';
 import { shortFingerprint } from '../../services/vault/records.js';
 import { namesakeOf } from '../../services/people/search.js';
 
-/** Points out someone else who has this person's name and another key. */
-export default function Namesake({ person }) {
+/** Points out someone else who has this person's name and another key: `suspect`, if given. */
+export default function Namesake({ person, suspect }) {
     const { t } = useWords();
     const contacts = useVault('contacts');
     const identities = useVault('identities');
     const other = useMemo(
-        () => namesakeOf(person, [...contacts, ...identities]),
-        [person, contacts, identities],
+        () => suspect ?? namesakeOf(person, [...contacts, ...identities]),
+        [person, suspect, contacts, identities],
     );
     if (!other) return null;
     return (

@@ -1,14 +1,30 @@
+import { useState } from 'react';
+import ErrorText from '../../components/display/error_text';
+import Choices from '../../components/forms/choices';
 import { useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
 import Dialog from '../../components/layout/dialog';
-import ErrorText from '../../components/display/error_text';
-import Label from '../../components/display/label';
-import Fingerprint from '../../components/people/fingerprint';
+import NamedKey from '../../components/people/named_key';
+import { shortFingerprint } from '../../services/vault/records.js';
 
-/** Asks before `card` takes the place of the `contact` who has its name. */
-export default function ReplaceDialog({ card, contact, onReplace, onClose }) {
-    const { t } = useWords();
+/** Asks before `card` becomes the key of one of `contacts`, and first of which if there are several. */
+export default function ReplaceDialog({ card, contacts, onReplace, onClose }) {
+    const { t, line } = useWords();
     const action = useAction();
+    const [id, setId] = useState(contacts.length === 1 ? contacts[0].id : null);
+    const contact = contacts.find((one) => one.id === id);
+
+    if (!contact) {
+        const options = contacts.map((one) => ({
+            value: one.id,
+            label: line([one.name, shortFingerprint(one.fingerprint)], ' · '),
+        }));
+        return (
+            <Dialog title={t('import.whoseKey')} onClose={onClose}>
+                <Choices label={t('import.whoseKey')} options={options} onChange={setId} />
+            </Dialog>
+        );
+    }
     return (
         <Dialog
             title={t('import.replaceTitle', { name: contact.name })}
@@ -18,13 +34,11 @@ export default function ReplaceDialog({ card, contact, onReplace, onClose }) {
                 kind: 'danger',
                 label: t('import.replaceSubmit'),
                 busy: action.busy,
-                onPress: () => action.run(onReplace),
+                onPress: () => action.run(() => onReplace(contact)),
             }}
         >
-            <Label kind="strong">{t('import.oldKey')}</Label>
-            <Fingerprint value={contact.fingerprint} />
-            <Label kind="strong">{t('import.newKey')}</Label>
-            <Fingerprint value={card.fingerprint} />
+            <NamedKey which={t('import.oldKey')} person={contact} />
+            <NamedKey which={t('import.newKey')} person={card} />
             <ErrorText error={action.error} />
         </Dialog>
     );

@@ -1,30 +1,27 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { createStore } from 'zustand/vanilla';
 import { CodedError } from '../../core/index.js';
 import { afterAnswer, afterAttempt } from '../delivery.js';
 import { checkNewPassword } from '../vault/passwords.js';
+import { withPreferences } from '../vault/preferences.js';
+import { summaryOf } from './contacts.js';
 import { fileStemOf } from './identities.js';
 import { shortFingerprint, withChanges } from '../vault/records.js';
 
 const NO_BACKUP = { id: null, fileName: null, delivery: null };
 
-const localDateOf = (date) =>
-    [date.getFullYear(), date.getMonth() + 1, date.getDate()]
-        .map((number) => String(number).padStart(2, '0'))
-        .join('-');
+const dashed = (...numbers) => numbers.map((one) => String(one).padStart(2, '0')).join('-');
 
-/** The fingerprint keeps apart two identities of one name, and the date two backups of one. */
-const fileNameOf = (identity, date) =>
-    `${fileStemOf(identity)} ${shortFingerprint(identity.fingerprint)} ${localDateOf(date)}.dfbak`;
-
-export function contactsInNoBackup({ contacts, preferences: { backedUpUntil } }) {
-    if (!backedUpUntil) return contacts;
-    return contacts.filter(({ addedAt }) => Date.parse(addedAt) > Date.parse(backedUpUntil));
+/** The fingerprint keeps apart two identities of one name, and the local time two backups of one. */
+function fileNameOf(identity, now) {
+    const day = dashed(now.getFullYear(), now.getMonth() + 1, now.getDate());
+    const time = dashed(now.getHours(), now.getMinutes(), now.getSeconds());
+    return `${fileStemOf(identity)} ${shortFingerprint(identity.fingerprint)} ${day} ${time}.dfbak`;
 }
 
-export const withBackedUpUntil = (contents, backedUpUntil) => ({
-    ...contents,
-    preferences: { ...contents.preferences, backedUpUntil },
-});
+/** A hash, because it outlives a lock and the contacts' names must not. */
+const digestOf = (contacts) => bytesToHex(sha256(utf8ToBytes(summaryOf(contacts))));
 
 /**
  * Making a backup and getting it out of the app. From `make` until `close`, and across a lock, the
@@ -33,7 +30,7 @@ export const withBackedUpUntil = (contents, backedUpUntil) => ({
 export function createBackups({ core, vault, session, passwords, outcomes, exports }) {
     const store = createStore(() => NO_BACKUP);
     let bytes = null;
-    /** The `{ id, madeAt }` of a backup that the vault does not yet know to have been sent. */
+    /** The `{ id, digest }` of a backup that the vault does not yet know to have been sent. */
     let unrecorded = null;
 
     const file = () => ({ name: store.getState().fileName, bytes });
@@ -47,7 +44,9 @@ export function createBackups({ core, vault, session, passwords, outcomes, expor
         const sent = store.getState().delivery === 'sent' && unrecorded;
         if (!sent || !session.store.getState().unlocked) return;
         await vault.update((contents) => ({
-            ...withBackedUpUntil(contents, sent.madeAt.toISOString()),
+            ...withPreferences(contents, {
+                contactsChanged: digestOf(contents.contacts) !== sent.digest,
+            }),
             identities: withChanges(contents.identities, sent.id, { backedUp: true }),
         }));
         if (unrecorded === sent) unrecorded = null;
@@ -75,16 +74,15 @@ export function createBackups({ core, vault, session, passwords, outcomes, expor
             await outcomes.watch('backup', async () => {
                 await passwords.confirm(appPassword);
                 const { contacts } = vault.document();
-                const madeAt = new Date();
                 const made = await session.withKeys([wanted], ([keys]) =>
                     core.exportBackup({ name: wanted.name, ...keys, contacts }, entry.password),
                 );
                 if (wasLocked()) throw new CodedError('cancelled');
                 bytes = made;
-                unrecorded = { id: wanted.id, madeAt };
+                unrecorded = { id: wanted.id, digest: digestOf(contacts) };
                 store.setState({
                     id: wanted.id,
-                    fileName: fileNameOf(wanted, madeAt),
+                    fileName: fileNameOf(wanted, new Date()),
                     delivery: 'unsent',
                 });
             });

@@ -6,14 +6,19 @@ import {
     withoutSpoiltQuotes,
 } from '../files/text_blocks.js';
 import { receivedName, withFingerprint } from '../vault/records.js';
-import { refuseTwin } from './contacts.js';
+import { cardInUse, refuseTwin } from './contacts.js';
+import { isNamedWithin } from './search.js';
 
-/** What importing `card` would meet: the `existing` contact with its keys, or one that it may replace. */
-export function offerFor(card, contacts) {
+/**
+ * What importing `card` would meet: the `existing` contact with its keys, or else the `replaceable`
+ * ones whose new key it may be. If the user has set out to replace the card of `replacedId`, that
+ * is the only one, and keys that are a contact's already meet a `refusal`.
+ */
+export function offerFor(card, contacts, replacedId) {
     const existing = withFingerprint(contacts, card.fingerprint);
-    const sameName = contacts.filter(({ name }) => name.normalize() === card.name.normalize());
-    const replaceable = !existing && sameName.length === 1 ? sameName[0] : undefined;
-    return { card, existing, replaceable };
+    const mayBeOwner = (one) => (replacedId ? one.id === replacedId : isNamedWithin(card, one));
+    const refusal = existing && replacedId ? cardInUse(existing) : null;
+    return { card, existing, refusal, replaceable: existing ? [] : contacts.filter(mayBeOwner) };
 }
 
 /** Other people's cards, before they become contacts. */

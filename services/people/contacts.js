@@ -1,5 +1,6 @@
 import { CodedError, MAX_CONTACTS } from '../../core/index.js';
 import { checkedName } from '../names.js';
+import { withPreferences } from '../vault/preferences.js';
 import {
     personRecord,
     publicKeysOf,
@@ -15,6 +16,8 @@ export function refuseTwin({ fingerprint }, { identities, contacts }) {
     const twin = !withFingerprint(everyone, fingerprint) && twinOf(fingerprint, everyone);
     if (twin) throw new CodedError('twin_card', { person: twin.name });
 }
+
+export const cardInUse = (contact) => new CodedError('card_in_use', { person: contact.name });
 
 /** What the core needs to check a sender's proof. */
 export const senderKeysOf = (contacts) => contacts.map(publicKeysOf);
@@ -37,20 +40,38 @@ function withCard(card, contents) {
 
 const without = (contacts, id) => contacts.filter((contact) => contact.id !== id);
 
+/** The contacts with `card` as the new key of the contact `id`, who keeps only their id and name. */
+function withReplacedCard(card, contents, id) {
+    const existing = withFingerprint(contents.contacts, card.fingerprint);
+    if (existing) throw cardInUse(existing);
+    const { name } = contents.contacts.find((contact) => contact.id === id) ?? card;
+    const contacts = withCard(card, { ...contents, contacts: without(contents.contacts, id) });
+    return withChanges(contacts, contacts.at(-1).id, { id, name });
+}
+
+/** All that a backup says about the contacts, as a text to compare. */
+export const summaryOf = (contacts) =>
+    JSON.stringify(contacts, ['fingerprint', 'name', 'verified']);
+
+/** The contents with these contacts. Any difference is noted as one that the last backup lacks. */
+export function withContacts(contents, contacts) {
+    if (summaryOf(contacts) === summaryOf(contents.contacts)) return contents;
+    return withPreferences({ ...contents, contacts }, { contactsChanged: true });
+}
+
 export function createContacts({ vault }) {
     const change = (edit) =>
-        vault.update((contents) => ({ ...contents, contacts: edit(contents.contacts, contents) }));
+        vault.update((contents) => withContacts(contents, edit(contents.contacts, contents)));
 
     return {
-        /**
-         * Imports the card, and resolves to its contact's id. The contact `replacedId`, if given, is
-         * deleted in the same write, and passes nothing on to the new one.
-         */
+        /** Imports the card, as the new key of `replacedId` if given. Resolves to its contact's id. */
         async accept(card, replacedId) {
             let imported;
-            await change((all, contents) => {
+            await change((_, contents) => {
                 refuseTwin(card, contents);
-                imported = withCard(card, { ...contents, contacts: without(all, replacedId) });
+                imported = replacedId
+                    ? withReplacedCard(card, contents, replacedId)
+                    : withCard(card, contents);
                 return imported;
             });
             return withFingerprint(imported, card.fingerprint).id;

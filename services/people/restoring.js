@@ -9,27 +9,22 @@ const IDLE = { underWay: false, fileName: null, offer: null };
 const withIdentityOf = (contents, backup) =>
     withIdentity(contents, identityRecord(receivedName(backup), backup, true));
 
-/** The offer for a backup, or null if it has no contact that `contents` lacks. */
-function offerFor(contents, backup, identityExists) {
-    const { adds, leftOut } = sortRestored(
+/** The offer for a backup, or null if `contents` has its contacts already, just as they are. */
+function offerFor(contents, backup) {
+    const identityExists = Boolean(withFingerprint(contents.identities, backup.fingerprint));
+    const isEmpty = !backup.contacts.length;
+    const sorted = sortRestored(
         identityExists ? contents : withIdentityOf(contents, backup),
         backup.contacts,
     );
-    if (![adds, ...Object.values(leftOut)].some((list) => list.length)) return null;
-    return {
-        name: receivedName(backup),
-        identityExists,
-        adds: adds.map(({ name }) => name),
-        hasVerified: adds.some(({ verified }) => verified),
-        leftOut,
-    };
+    if (!isEmpty && !Object.values(sorted).some((list) => list.length)) return null;
+    return { name: receivedName(backup), identityExists, isEmpty, ...sorted };
 }
 
 /**
  * Restoring a backup. `underWay` and the chosen file outlive a lock; the opened backup does not.
- * While the user decides on a backup with new contacts, `offer` is
- * `{ name, identityExists, adds, hasVerified, leftOut }`, where `adds` lists names and `leftOut` is
- * as `sortRestored` gives it.
+ * While the user decides on it, `offer` has its identity's `name`, whether that `identityExists`,
+ * whether it `isEmpty` of contacts, and the lists that `sortRestored` gives.
  */
 export function createRestoring({ core, vault, session, outcomes, picking }) {
     const store = createStore(() => IDLE);
@@ -54,12 +49,12 @@ export function createRestoring({ core, vault, session, outcomes, picking }) {
     }
 
     /** Adds an opened backup, wipes its keys, and ends the restore unless `from` has been replaced. */
-    async function add(backup, from, { identityExists, isOwn } = {}) {
+    async function add(backup, from, { identityExists, ...answers } = {}) {
         try {
             await vault.update(
                 (before) => {
                     const contents = identityExists ? before : withIdentityOf(before, backup);
-                    return withRestoredContacts(contents, backup.contacts, isOwn === true);
+                    return withRestoredContacts(contents, backup.contacts, answers);
                 },
                 identityExists ? undefined : backup,
             );
@@ -77,18 +72,14 @@ export function createRestoring({ core, vault, session, outcomes, picking }) {
         const backup = await core.importBackup(from, password);
         try {
             if (wasLocked()) throw new CodedError('cancelled');
-            const contents = vault.document();
-            const identityExists = Boolean(
-                withFingerprint(contents.identities, backup.fingerprint),
-            );
-            const offer = offerFor(contents, backup, identityExists);
+            const offer = offerFor(vault.document(), backup);
             if (!offer) return await add(backup, from);
             if (bytes === from) {
                 decline();
                 offered = backup;
                 store.setState({ offer });
             }
-            if (identityExists) throw new CodedError('identity_exists');
+            if (offer.identityExists) throw new CodedError('identity_exists');
             return false;
         } finally {
             if (offered !== backup) wipeKeys(backup);
@@ -130,15 +121,15 @@ export function createRestoring({ core, vault, session, outcomes, picking }) {
          */
         open: (password) => outcomes.watch('restore', () => open(password)),
 
-        /** Anyone can write "verified" in a backup, so it counts only in one that `isOwn`. */
-        async accept({ isOwn } = {}) {
+        /** Takes the offer, with the user's `answers` as `withRestoredContacts` reads them. */
+        async accept(answers) {
             const backup = offered;
             if (!backup) return false;
             const { identityExists } = store.getState().offer;
             offered = null;
             store.setState({ offer: null });
             return outcomes.watch(identityExists ? 'restoreContacts' : 'restore', () =>
-                add(backup, bytes, { identityExists, isOwn }),
+                add(backup, bytes, { ...answers, identityExists }),
             );
         },
     };

@@ -29,13 +29,23 @@ function readingsOf(name) {
     return [fold(letters), fold(skeleton(letters))].map((text) => fold(skeleton(text)));
 }
 
-// Records never change, and a restore compares hundreds of them with hundreds of others.
-const readingsByRecord = new WeakMap();
-
-export function readingsOfRecord(record) {
-    if (!readingsByRecord.has(record)) readingsByRecord.set(record, readingsOf(record.name));
-    return readingsByRecord.get(record);
+/** Records never change, and a restore compares hundreds of them with hundreds of others. */
+function oncePerRecord(readName) {
+    const known = new WeakMap();
+    return (record) => {
+        if (!known.has(record)) known.set(record, readName(record.name));
+        return known.get(record);
+    };
 }
+
+export const readingsOfRecord = oncePerRecord(readingsOf);
+
+/** A name's runs of letters and digits or, if it has none, the whole name. */
+const partsOfName = oncePerRecord((name) => fold(name).match(/[\p{L}\p{N}]+/gu) ?? [name]);
+
+/** Whether every word of one person's name is in the other's, as "Carol" is in "Carol (dentist)". */
+export const isNamedWithin = (person, other) =>
+    partsOfName(person).every((part) => partsOfName(other).includes(part));
 
 /** Someone among `records` whose name looks the same as this person's, and whose key differs. */
 export function namesakeOf(person, records) {

@@ -13,10 +13,9 @@
  * `{ record, text, nonceTag, label }`. They let a write reseal only the records that changed.
  */
 import { v4 as uuid } from 'uuid';
-import * as v from 'valibot';
 import { wipeKeys } from '../../core/index.js';
 import { damagedOf, withOneDefault } from './records.js';
-import { DEFAULT_PREFERENCES, Preferences } from './preferences.js';
+import { preferencesFrom } from './preferences.js';
 import { labelOf, nonceTagOf, openIndex, openIndexCopy, sealIndex } from './sealed_index.js';
 import { KINDS, openRecord, openSecretKeys, sealRecord } from './sealed_records.js';
 import { DEFAULT_SETTINGS, STRICT_SETTINGS } from './settings.js';
@@ -29,7 +28,7 @@ const RECORDS_TO_TRY = 3;
 
 export const NO_CONTENTS = {
     settings: DEFAULT_SETTINGS,
-    preferences: DEFAULT_PREFERENCES,
+    preferences: preferencesFrom(null, []),
     recordKey: null,
     unreadRepair: null,
     identities: [],
@@ -147,7 +146,7 @@ export async function openContents(box, stored) {
                 // The readable config can turn biometrics off, for the lock screen, but never on.
                 biometricEnabled: settings.biometricEnabled && stored.config.biometricEnabled,
             },
-            preferences: v.parse(Preferences, index?.preferences ?? {}),
+            preferences: preferencesFrom(index?.preferences, contacts.records),
             recordKey: index?.recordKey ?? null,
             unreadRepair: unreadRepairIn(index),
             identities: withOneDefault(identities.records),

@@ -12,6 +12,7 @@ import {
 import { visibleName } from '../names.js';
 import { receivedName, withOneDefault } from './records.js';
 import { NO_CONTENTS, sealContents } from './contents.js';
+import { preferencesFrom } from './preferences.js';
 import { labelOf, nonceTagOf } from './sealed_index.js';
 import { KINDS, sealToText } from './sealed_records.js';
 import { DateText, bytesIn } from './stored.js';
@@ -92,6 +93,7 @@ export async function migrate(core, key, box, stored) {
         const contents = {
             ...NO_CONTENTS,
             settings: { autoLockSeconds, biometricEnabled, dark, language },
+            preferences: preferencesFrom(null, [...sound.contacts.values()]),
             identities: withOneDefault([...sound.identities.values()]),
             contacts: [...sound.contacts.values()],
             damaged,

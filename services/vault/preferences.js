@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { DateText } from './stored.js';
 
 const MAX_RECENT = 50;
 
@@ -12,18 +11,28 @@ const LastAudience = v.object({
     leftOut: v.optional(v.number()),
 });
 
-const ENTRIES = {
+const Preferences = v.object({
     sendAs: v.optional(v.picklist(['one', 'signal', 'mail', 'each']), 'one'),
     shareRealNames: v.optional(v.boolean(), false),
     lastAudience: v.optional(v.nullable(LastAudience), null),
     recentRecipients: v.optional(fingerprints, []),
-    // Every contact that was added up to this time is in some backup.
-    backedUpUntil: v.optional(v.nullable(DateText), null),
-};
+    // Whether the contacts have changed since the last backup that left the app.
+    contactsChanged: v.boolean(),
+});
 
-export const Preferences = v.object(ENTRIES);
+/**
+ * The preferences from what was stored, if anything. In place of `contactsChanged`, release 1.2.0
+ * stored a date, and took every contact that was added until then to be in a backup.
+ */
+export function preferencesFrom(stored, contacts) {
+    const isBackedUp = ({ addedAt }) => Date.parse(addedAt) <= Date.parse(stored?.backedUpUntil);
+    return v.parse(Preferences, { contactsChanged: !contacts.every(isBackedUp), ...stored });
+}
 
-export const DEFAULT_PREFERENCES = v.parse(Preferences, {});
+export const withPreferences = (contents, changes) => ({
+    ...contents,
+    preferences: v.parse(Preferences, { ...contents.preferences, ...changes }),
+});
 
 /** The preferences with no mention of anyone who is not in the vault. */
 export function prunedPreferences({ preferences, identities, contacts }) {

@@ -6,7 +6,7 @@ import { CodedError, fromBase64Url } from '../../core/index.js';
 import { createTurns } from '../in_turn.js';
 import { NO_CONTENTS, sealContents, secretKeysIn } from './contents.js';
 import { openWith, opensAnyPart, resealed } from './opening.js';
-import { Preferences, prunedPreferences } from './preferences.js';
+import { prunedPreferences, withPreferences } from './preferences.js';
 import { withBox } from './sealed_records.js';
 import { STRICT_SETTINGS, SettingChanges, withSettings } from './settings.js';
 import { storedFor, withConfig, withSalt } from './stored.js';
@@ -138,11 +138,7 @@ export function createVault({ core, storage, vaultFlag, session }) {
         /** Resolves to the preferences once every change that was asked for has been stored. */
         settledPreferences: () => inTurn(() => store.getState().document.preferences),
 
-        prefer: (changes) =>
-            update((contents) => ({
-                ...contents,
-                preferences: v.parse(Preferences, { ...contents.preferences, ...changes }),
-            })),
+        prefer: (changes) => update((contents) => withPreferences(contents, changes)),
 
         dismissRepair: () => update((contents) => ({ ...contents, unreadRepair: null })),
 

@@ -42,6 +42,7 @@ test('an identity is restored, chosen as the sender, made the default and delete
     await ana.sees(errors.wrong_password);
     await ana.type('Backup password', 'backup password');
     await ana.tap('Restore identity');
+    await ana.tap('Restore');
 
     await ana.selectFiles([file('a.txt', 'a')]);
     await ana.choose('Sender identity', /^Богдан/);
@@ -77,8 +78,9 @@ test('a restore that ends after the user has gone back closes no other screen', 
     await ana.tab('Restore');
     await ana.pick('Choose file', [fixture('backup.dfbak')]);
     await ana.type('Backup password', 'backup password');
+    await ana.tap('Restore identity');
     await whileWritesWait(ana.page, async () => {
-        await ana.tap('Restore identity');
+        await ana.tap('Restore');
         await ana.tap('Back');
         await ana.tap('Settings');
     });

@@ -25,7 +25,10 @@ test('two identities with one name get different file names', async () => {
     for (const identity of app.vault.document().identities) {
         const [first, second] = identity.fingerprint.match(/.{4}/g);
         const { name } = await savedBackup(app, identity);
-        assert.match(name, new RegExp(`^Ana_Home ${first} ${second} [\\d-]{10}\\.dfbak$`));
+        assert.match(
+            name,
+            new RegExp(`^Ana_Home ${first} ${second} [\\d-]{10} [\\d-]{8}\\.dfbak$`),
+        );
     }
 });
 
@@ -79,7 +82,10 @@ test('on a new device, a verified friend is still known', async () => {
     fresh.restoring.begin(await savedBackup(ana));
     await refuses(() => fresh.restoring.open(PASSWORD), 'wrong_password');
     assert.equal(await fresh.restoring.open(BACKUP_PASSWORD), false);
-    assert.deepEqual([stepOf(fresh).offer.name, stepOf(fresh).offer.adds], ['Ana', ['Bo']]);
+    assert.deepEqual(
+        [stepOf(fresh).offer.name, world.namesOf(stepOf(fresh).offer.adds)],
+        ['Ana', ['Bo']],
+    );
     assert.deepEqual(census(fresh).sound, ['Temporary']);
 
     assert.equal(await fresh.restoring.accept({ isOwn: true }), true);
@@ -120,8 +126,8 @@ test('contacts past the limit are named and left out, and the identity is restor
     const app = await seeded({ identities: [], contacts: MAX_CONTACTS - 1 });
     app.restoring.begin(await savedBackup(await seeded({ contacts: ['Bo', 'Chie', 'Dov'] })));
     await app.restoring.open(BACKUP_PASSWORD);
-    const { adds, leftOut } = stepOf(app).offer;
-    assert.deepEqual([adds, leftOut.overLimit], [['Bo'], ['Chie', 'Dov']]);
+    const { adds, overLimit } = stepOf(app).offer;
+    assert.deepEqual([adds, overLimit].map(world.namesOf), [['Bo'], ['Chie', 'Dov']]);
     await app.restoring.accept();
     assert.deepEqual([census(app).sound.length, identityOf(app).name], [MAX_CONTACTS + 1, 'Ana']);
 });

@@ -6,7 +6,8 @@ import { searchIn } from '../../services/people/search.js';
 import { quickCore } from '../core/support.js';
 import { correspondent, messagesIn, offerFile } from './texts.js';
 import { twinKeys } from './twins.js';
-import { identityOf, importCard, person, refuses } from './world.js';
+import { named, seeded } from './vaults.js';
+import { identityOf, importCard, namesOf, person, refuses } from './world.js';
 
 const [ed, newEd, bo] = ['Ed', 'Ed', 'Bo'].map(correspondent);
 const [alice, twin] = twinKeys();
@@ -31,7 +32,7 @@ async function knowingEd() {
 
 function replace(app, text) {
     const { card, replaceable } = offerOf(app, text);
-    return app.contacts.accept(card, replaceable.id);
+    return app.contacts.accept(card, replaceable[0].id);
 }
 
 test('Verified, a new name and deleting each touch one contact, and Verified turns off', async () => {
@@ -51,17 +52,40 @@ test('Verified, a new name and deleting each touch one contact, and Verified tur
     assert.deepEqual(app.vault.document().contacts, [other]);
 });
 
-test('a card may replace a key only if exactly one contact has its name', async () => {
-    const app = await knowingEd();
-    const replaceable = (card) => offerOf(app, card).replaceable?.fingerprint;
-    assert.equal(replaceable(newEd.card), ed.keys.fingerprint);
-    for (const card of [ed.card, cardFor('Ed', bo.keys), cardFor('Ana', newEd.keys)]) {
-        assert.equal(replaceable(card), undefined);
+test('a card may be the new key of each contact whose name has all the words of its own', async () => {
+    const names = ['Ed', 'ED', 'Edna', 'Carol (dentist)', 'Mr O’Brien', '千恵（歯医者）', '🦊'];
+    const app = await seeded({ contacts: names });
+    for (const [name, expected] of Object.entries({
+        Ed: ['Ed', 'ED'],
+        Carol: ['Carol (dentist)'],
+        "O'Brien": ['Mr O’Brien'],
+        千恵: ['千恵（歯医者）'],
+        '🦊': ['🦊'],
+        '...': [],
+        'Carol Smith': [],
+        Ana: [],
+        '\u0415d': [],
+    })) {
+        assert.deepEqual(namesOf(offerOf(app, cardFor(name, ed.keys)).replaceable), expected, name);
     }
-    assert.equal(replaceable(cardFor('\u0415d', newEd.keys)), undefined);
-    await importCard(app, newEd.card);
-    assert.equal(contactsOf(app).length, 3);
-    assert.equal(replaceable(correspondent('Ed').card), undefined);
+    assert.deepEqual(offerOf(app, cardFor('Ed', named(app, 'Edna'))).replaceable, []);
+});
+
+test("replacing keeps the user's name for the contact, and refuses a key that is in use", async () => {
+    const app = await knowingEd();
+    const { id } = named(app, 'Ed');
+    await app.contacts.rename(id, 'Ed (plumber)');
+    const before = contactsOf(app);
+    for (const [keys, refusal] of [
+        [bo.keys, { code: 'card_in_use', person: 'Bo' }],
+        [ed.keys, { code: 'card_in_use', person: 'Ed (plumber)' }],
+        [identityOf(app), { code: 'own_card' }],
+    ]) {
+        await assert.rejects(app.contacts.accept({ ...keys, name: 'Ed' }, id), refusal);
+    }
+    assert.deepEqual(contactsOf(app), before);
+    await replace(app, newEd.card);
+    assert.deepEqual(contactsOf(app).at(-1), ['Ed (plumber)', newEd.keys.fingerprint, false]);
 });
 
 test('replacing is one change, and the new key inherits nothing', async () => {

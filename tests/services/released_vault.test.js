@@ -2,11 +2,10 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { contactsInNoBackup } from '../../services/people/backups.js';
 import { readSealed, withBox } from '../../services/vault/sealed_records.js';
 import { newDisk } from './memory_device.js';
-import { census, repairOf, stateOf } from './vaults.js';
-import { namesOf, start, unlocked } from './world.js';
+import { census, needsBackup, repairOf, stateOf } from './vaults.js';
+import { start, unlocked } from './world.js';
 
 const diskWith = (name) => ({
     ...newDisk(),
@@ -20,7 +19,7 @@ test('a vault keeps its job key, backup date, unread repair and wrapped damaged 
         damaged: ['Olena'],
     });
     assert.deepEqual([app.vault.recordKey(), repairOf(app)], ['k'.repeat(43), 'copy']);
-    assert.deepEqual(namesOf(contactsInNoBackup(app.vault.document())), ['Dov']);
+    assert.equal(needsBackup(app), true);
 
     const lastContactOn = (disk) => JSON.parse(disk.document).contacts.at(-1);
     const unwrapped = await withBox(app.core, app.session.key(), (box) =>
@@ -34,6 +33,15 @@ test('a vault keeps its job key, backup date, unread repair and wrapped damaged 
 test('a vault of release 1.1.0 needs no repair, and has no job key', async () => {
     const app = await unlocked(diskWith('v2/vault.json'), { realScrypt: true });
     assert.deepEqual([repairOf(app), app.vault.recordKey()], [null, null]);
+});
+
+test('contacts that a backup holds bring no notice, by the date of 1.2.0 or by the later flag', async () => {
+    for (const name of ['by_date', 'unchanged']) {
+        const app = await unlocked(diskWith(`backup_notice/${name}.json`), { realScrypt: true });
+        assert.deepEqual([census(app).sound, needsBackup(app)], [['Ana', 'Bo'], false]);
+        await app.vault.prefer({ sendAs: 'mail' });
+        assert.equal(needsBackup(await unlocked(app.disk, { realScrypt: true })), false);
+    }
 });
 
 test('what an erase left is a first launch in its language', async () => {

@@ -117,7 +117,7 @@ test('a full vault refuses more, and still fits what Android can read back', asy
     await app.vault.prefer({
         lastAudience: { chosen, senderId: identities[0].id },
         recentRecipients: chosen,
-        backedUpUntil: new Date().toISOString(),
+        contactsChanged: false,
     });
     await app.vault.setRecordKey('k'.repeat(43));
     const card = app.core.decodeCard(strangerCard('One more'));
@@ -146,7 +146,7 @@ test('preferences have defaults, are kept, and forget a deleted person in the sa
         shareRealNames: false,
         lastAudience: null,
         recentRecipients: [],
-        backedUpUntil: null,
+        contactsChanged: true,
     };
     assert.deepEqual(app.vault.document().preferences, defaults);
     const [work, bo, chie] = ['Work', 'Bo', 'Chie'].map((name) => named(app, name));

@@ -14,6 +14,8 @@ export const reported = ({ outcomes }) =>
 
 export const repairOf = ({ vault }) => vault.document().unreadRepair;
 
+export const needsBackup = ({ vault }) => vault.document().preferences.contactsChanged;
+
 export const named = (app, name) => {
     const { identities, contacts } = app.vault.document();
     return [...identities, ...contacts].find((one) => one.name === name);

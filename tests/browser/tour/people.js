@@ -1,3 +1,5 @@
+import { createCore } from '../../../core/index.js';
+
 export const LONG_NAME = 'Maximiliane Oleksandrivna von Hohenzollern-Sigmaringen';
 export const LONG_WORD = 'Wolfeschlegelsteinhausenbergerdorffwelchevoralternwaren';
 
@@ -31,6 +33,14 @@ export async function contacts({ user, w, common, back, look }) {
     await look('contacts');
     await user.tap(LONG_WORD);
     await look('contact');
+    const core = createCore();
+    await user.tap(w.contacts.replaceCard);
+    await user.type(w.import.cardText, core.encodeCard({ name: 'Wolfe', ...core.generateKeys() }));
+    await user.tap(common.continue);
+    await look('same_person');
+    await user.tap(w.import.samePerson);
+    await look('replace_key');
+    await user.tap(w.import.replaceSubmit);
     await user.tap(common.delete);
     await look('delete_contact');
     await user.tap(common.cancel);

@@ -1,3 +1,4 @@
+import { createCore } from '../../../core/index.js';
 import { seededDocument } from '../../services/seeding.js';
 import { fixture } from '../samples.js';
 import { PASSWORD } from '../user.js';
@@ -16,6 +17,7 @@ export async function recovery(trip) {
     const config = { dark: !light };
     const old = JSON.parse(seededDocument({ ...people, config, realScrypt: true }));
     old.identities[1].sealedSecret = '';
+    old.contacts[0].verified = true;
     old.contacts[1].addedAt = '';
     await restartOn(trip, old);
 
@@ -51,8 +53,13 @@ export async function recovery(trip) {
     await back();
     await user.tab(w.tabs.contacts);
     await user.tap('Bo');
-    await user.tap(common.delete);
-    await user.tap(common.delete);
+    const core = createCore();
+    await user.tap(w.contacts.replaceCard);
+    await user.type(w.import.cardText, core.encodeCard({ name: 'Bo', ...core.generateKeys() }));
+    for (const button of [common.continue, w.import.samePerson, w.import.replaceSubmit])
+        await user.tap(button);
+    await user.find('switch', w.contacts.verified).waitFor();
+    await back();
     await user.tab(w.tabs.identities);
     await user.tap(w.identities.add);
     await user.tab(w.identities.restore);
@@ -65,6 +72,6 @@ export async function recovery(trip) {
     await look('restore_wrong_password');
     await user.type(w.backup.password, PASSWORD);
     await user.tap(w.identities.restoreSubmit);
-    await user.sees(w.backup.adds.replace('%{total}', 1));
+    await user.sees(w.backup.answerAll);
     await look('restore_offer');
 }

@@ -49,6 +49,7 @@ test('a backup that arrives before set-up goes to Restore', async () => {
     await setPassword();
     await user.type('Backup password', 'backup password');
     await user.tap('Restore identity');
+    await user.tap('Restore');
     await user.find('button', /^Богдан, .*, Default identity/);
 });
 
@@ -143,8 +144,8 @@ test('leaving a draft that was shared drops it, on Android once the user says th
     await user.tap('Continue');
     await user.encryptFor('Ana');
     await user.tap('Share');
+    if (!isIos) await user.tap('Yes');
     for (let step = 0; step < 3; step += 1) await user.tap('Back');
-    if (!isIos) await user.tap('Yes, sent');
     await user.tap('Text');
     await user.until(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue(''));
 });

@@ -29,10 +29,10 @@ async function isHome() {
     await user.until(() => expect(screen.queryByText('Add identity')).toBeNull());
 }
 
-test('Identities says how many contacts are in no backup, until one is saved', async () => {
+test('Identities says that the contacts are not backed up, until a backup is saved', async () => {
     await user.startAsAna();
     await user.tab('Identities');
-    await user.tap('1 contact is in no backup');
+    await user.tap(backup.outdated);
     await user.sees(/secret keys of Ana/);
     await user.type('App password', user.PASSWORD);
     await user.type('Backup password', `${OWN_PASSWORD} `);
@@ -46,7 +46,7 @@ test('Identities says how many contacts are in no backup, until one is saved', a
     await user.sees(/is saved/);
     await user.tap('Done');
     await user.find('button', /^Ana, /);
-    expect(screen.queryByText(/in no backup/)).toBeNull();
+    expect(screen.queryByText(backup.outdated)).toBeNull();
 });
 
 test('a backup from another app opens Restore, and its contacts are not taken as verified', async () => {
@@ -56,7 +56,8 @@ test('a backup from another app opens Restore, and its contacts are not taken as
     await user.tap('Restore identity');
     await user.sees(errors.password_required);
     await enterPassword();
-    expect(await user.find('switch', backup.isOwn)).not.toBeChecked();
+    expect(await user.find('button', 'Restore')).toBeDisabled();
+    await user.select(backup.isNotOwn);
     await user.tap('Restore');
     await isHome();
     await user.tab('Contacts');
@@ -68,6 +69,8 @@ test('a newer backup of a restored identity offers its contacts by name', async 
     await user.startAsAna();
     await arrive(await backupOf('Work', keys));
     await enterPassword();
+    await user.sees(backup.noContacts);
+    await user.tap('Restore');
     await isHome();
 
     await arrive(
@@ -76,12 +79,13 @@ test('a newer backup of a restored identity offers its contacts by name', async 
     await enterPassword();
     await user.find('heading', errors.identity_exists);
     await user.sees('Chie Dov');
-    await user.sees(backup.leavesOutNamesakes);
-    expect(screen.queryByRole('switch')).toBeNull();
+    await user.sees(/^“Богдан” has a different key in the backup/);
+    expect(screen.queryByText(backup.isOwn)).toBeNull();
     await user.tap('Cancel');
     await user.sees(errors.identity_exists);
     await user.tap('Restore identity');
-    await user.tap('Add 2 contacts');
+    await user.select(backup.keepCurrent);
+    await user.tap('Restore');
     await isHome();
     expect(user.storedVault()).toMatchObject({
         identities: { length: 2 },
@@ -99,9 +103,11 @@ test('a backup that arrives on Create turns it to Restore, and a second one foll
     );
     await user.sees('Work.dfbak');
     await enterPassword();
+    await user.tap('Restore');
     await user.sees('Club.dfbak');
     expect(screen.getByLabelText('Backup password').props.value).toBe('');
     await enterPassword();
+    await user.tap('Restore');
     await user.find('button', /^Work, /);
     await user.find('button', /^Club, /);
 });

@@ -44,11 +44,12 @@ const starting = (name) => new RegExp(`^${name}(, | \\(\\d+\\)$|$)`);
 export const tap = (name) => press('button', starting(name));
 export const tab = (name) => press('tab', name);
 export const flip = (name) => press('switch', name);
+export const select = (name) => press('radio', name);
 export const tick = (name) => press('checkbox', starting(name));
 
 export async function choose(row, option) {
     await tap(row);
-    await press('radio', option);
+    await select(option);
 }
 
 export async function type(label, text) {

@@ -67,7 +67,7 @@ test('the default that was chosen is starred, backed up, and named after a repai
     await user.find('button', /^Work, .*Default identity$/);
     await user.find('button', /^Ana, .*Not backed up$/);
     await user.tab('Contacts');
-    await user.tap('1 contact is in no backup');
+    await user.tap('Changes to your contacts are not backed up');
     await user.sees(/secret keys of Work/);
 
     phone.storage.set('vault', JSON.stringify({ ...user.storedVault(), index: [] }));

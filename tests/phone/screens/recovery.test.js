@@ -31,7 +31,7 @@ async function fillInBackup() {
 async function makeBackup() {
     await fillInBackup();
     await user.tap('Export backup');
-    await user.sees(/^Ana b4d8 64c8 \d{4}-\d\d-\d\d.dfbak is ready/);
+    await user.sees(/^Ana b4d8 64c8 \d{4}-\d\d-\d\d \d\d-\d\d-\d\d.dfbak is ready/);
 }
 
 async function lockAndUnlock() {
@@ -53,7 +53,7 @@ test('an unsaved backup outlives a lock, and is not dropped without a question',
     await makeBackup();
     await lockAndUnlock();
     await user.tap('Back');
-    await user.sees(backup.unsavedTitle);
+    await user.sees('Discard the backup?');
     await user.tap('Cancel');
     await user.tap('Done');
     await user.tap('Discard');
@@ -66,10 +66,10 @@ test('a dismissed sheet is no backup, and where the system cannot tell, the user
     await makeBackup();
     phone.answer('share', 'cancel');
     await user.tap('Share');
-    if (!isIos) await user.tap(backup.sentNo);
+    if (!isIos) await user.tap('No');
     await user.sees(/is ready/);
     await user.tap('Share');
-    if (!isIos) await user.tap(backup.sentYes);
+    if (!isIos) await user.tap('Yes');
     await user.sees(/is saved/);
     await user.tap('Done');
     await user.find('button', 'Export backup');
@@ -98,7 +98,7 @@ test('a forgotten password: erase, set a new one, and restore with the contacts'
     await user.type('Backup password', OWN_PASSWORD);
     await user.tap('Restore identity');
     await user.sees(/^Contacts that it will add: 1\./);
-    await user.flip(backup.isOwn);
+    await user.select(backup.isOwn);
     await user.tap('Restore');
     await user.tab('Contacts');
     await user.find('button', /^Богдан, .*Verified$/);
@@ -119,7 +119,8 @@ test('Restore drops a file for a wrong one, and keeps it while the user fetches 
     await lockAndUnlock();
     await user.type('Backup password', OWN_PASSWORD);
     expect(screen.getByLabelText('Backup password').props.autoComplete).toBe('current-password');
-    await leaveDuring('Restore identity');
+    await user.tap('Restore identity');
+    await leaveDuring('Restore');
     await user.unlock();
     await user.sees(outcome.restored);
 });

@@ -12,6 +12,7 @@ async function startWithTwoIdentities() {
     await user.happens(() => phone.openIn(backup));
     await user.type('Backup password', 'backup password');
     await user.tap('Restore identity');
+    await user.tap('Restore');
     await user.tab('Contacts');
     await user.sees(/Your identity “Богдан”/);
 }

@@ -57,10 +57,9 @@ test('a message is not taken for sent unless the phone says that it was', async 
     phone.answer('share', 'cancel');
     await user.tap('Share');
     await user.until(() => expect(phone.prompts.at(-1).kind).toBe('share'));
+    if (phone.platform !== 'ios') await user.tap('No');
     await user.tap('Done');
-    await user.sees(
-        phone.platform === 'ios' ? /has not been copied or shared/ : 'Did the share go through?',
-    );
+    await user.sees(/has not been copied or shared/);
     await user.tap('Cancel');
 
     phone.fail('clip');
@@ -79,6 +78,7 @@ test('a contact whose keys are restored as an identity is explained, and sending
     );
     await user.type('Backup password', 'backup password');
     await user.tap('Restore identity');
+    await user.tap('Restore');
     await user.tab('Contacts');
     await user.sees(/Your identity “Богдан”/);
 
