@@ -18,9 +18,9 @@ const named = (app, name) => {
     return [...identities, ...contacts].find((record) => record.name === name);
 };
 
-/** A job has an audience only once it has a selection. */
+/** A selection has an audience only once it has items. */
 async function selecting(app) {
-    await app.job.take('encrypt', addFiles(app, { 'a.txt': 'a' }));
+    await app.selection.add(addFiles(app, { 'a.txt': 'a' }));
     return app;
 }
 
@@ -49,7 +49,7 @@ function listed(app) {
 
 test('at most 50 recipients, and at least one', async () => {
     const app = await knowing(...Array.from({ length: 51 }, (_, index) => `Person ${index}`));
-    const { audience } = app.job;
+    const { audience } = app.selection;
     const [extra, ...fifty] = app.vault.document().contacts.map(({ fingerprint }) => fingerprint);
     await refuses(audience.confirm, 'no_recipients');
     fifty.forEach(audience.toggle);
@@ -62,17 +62,17 @@ test('last time’s people and sender come back on request, also after a restart
     await before.identities.create('Work');
     await confirmFor(before, ['Dan', 'Bo'], 'Work');
 
-    const { job } = await selecting(await unlocked(before.disk));
-    assert.deepEqual(job.store.getState().audience, NOBODY);
-    job.audience.repeatLast();
-    const { sender, recipients } = job.audience.confirm();
+    const { selection } = await selecting(await unlocked(before.disk));
+    assert.deepEqual(selection.store.getState().audience, NOBODY);
+    selection.audience.repeatLast();
+    const { sender, recipients } = selection.audience.confirm();
     assert.deepEqual([sender.name, namesOf(recipients)], ['Work', ['Dan', 'Bo']]);
 });
 
 test('the sender is remembered as who it was, not as whoever is the default', async () => {
     const app = await knowing();
-    app.job.audience.toggle(identityOf(app).fingerprint);
-    app.job.audience.confirm();
+    app.selection.audience.toggle(identityOf(app).fingerprint);
+    app.selection.audience.confirm();
     await app.identities.create('Work');
     await app.identities.makeDefault(named(app, 'Work').id);
     app.messages.audience.repeatLast();
@@ -88,8 +88,8 @@ test('recent recipients come first, newest first, and a deleted one is forgotten
 
     await app.contacts.remove(named(app, 'Eve').id);
     assert.deepEqual(listed(app), [['Bo', 'Chie', 'Ana'], ['Dan']]);
-    app.job.audience.repeatLast();
-    assert.deepEqual(app.job.store.getState().audience.chosen, [named(app, 'Bo').fingerprint]);
+    app.selection.audience.repeatLast();
+    assert.deepEqual(app.selection.store.getState().audience.chosen, [named(app, 'Bo').fingerprint]);
 });
 
 test('a choice that cannot be remembered is still confirmed', async () => {
@@ -102,7 +102,7 @@ test('a choice that cannot be remembered is still confirmed', async () => {
     assert.equal(app.vault.document().preferences.lastAudience, null);
 });
 
-for (const owner of ['job', 'messages']) {
+for (const owner of ['selection', 'messages']) {
     test(`${owner}: a sender who was chosen stays through "Same as last time" and every tick`, async () => {
         const app = await knowing('Bo', 'Chie');
         await app.identities.create('Work');
@@ -132,8 +132,8 @@ for (const owner of ['job', 'messages']) {
 test('until one is chosen, the sender is the default identity and not the first', async () => {
     const app = await knowing('Bo');
     await app.identities.makeDefault(await app.identities.create('Work'));
-    app.job.audience.toggle(named(app, 'Bo').fingerprint);
-    assert.equal(app.job.audience.confirm().sender.name, 'Work');
+    app.selection.audience.toggle(named(app, 'Bo').fingerprint);
+    assert.equal(app.selection.audience.confirm().sender.name, 'Work');
 });
 
 test('a recipient is found by the whole fingerprint, and as an identity if it is both', () => {
@@ -153,7 +153,7 @@ test('a recipient is found by the whole fingerprint, and as an identity if it is
 
 test('a ticked contact who is deleted is no recipient, and stays out if imported again', async () => {
     const app = await knowing('Bo', 'Chie');
-    const { audience } = app.job;
+    const { audience } = app.selection;
     const edsCard = strangerCard('Ed');
     async function tickAndDeleteEd() {
         await importCard(app, edsCard);
@@ -178,7 +178,7 @@ test('a ticked contact who is deleted is no recipient, and stays out if imported
 
 test('"Same as last time" gives exactly those people, and without a last time does nothing', async () => {
     const app = await knowing('Bo', 'Chie');
-    const { audience, store } = app.job;
+    const { audience, store } = app.selection;
     audience.toggle(named(app, 'Chie').fingerprint);
     audience.repeatLast();
     assert.deepEqual(store.getState().audience.chosen, [named(app, 'Chie').fingerprint]);

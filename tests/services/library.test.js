@@ -47,7 +47,7 @@ async function browsing(assets, filter = EVERYTHING) {
                 .getState()
                 .days.map(({ start, assets: { length }, isWhole }) => [start, length, isWhole]),
         ticked: () => [...app.library.ticks.getState().numbers.keys()],
-        inJob: () => app.job.store.getState().inputs.map(({ name }) => name),
+        selected: () => app.selection.store.getState().inputs.map(({ name }) => name),
     };
 }
 
@@ -96,7 +96,7 @@ test('select-all waits for the rest of a day, and Continue for select-all', asyn
     release();
     await confirmed;
     assert.deepEqual(
-        app.inJob(),
+        app.selected(),
         many(5000)
             .map(({ id }) => id)
             .reverse(),
@@ -135,7 +135,7 @@ test('a day goes oldest first, and single ticks in the order of the taps', async
     await app.library.toggleDay(app.listing, midnight(9));
     app.library.toggle(assets[5]);
     await app.library.confirm();
-    assert.deepEqual(app.inJob(), [
+    assert.deepEqual(app.selected(), [
         'middle',
         'late',
         'morning',
@@ -194,7 +194,7 @@ test('ticks and their filter outlive a lock, but not Discard or an erased vault'
     assert.deepEqual(state(), [[], false, EVERYTHING]);
 });
 
-test("the job's photos are ticked, and Continue adds and takes out", async () => {
+test("the selection's photos are ticked, and Continue adds and takes out", async () => {
     const [live, plain, far, later] = [
         { id: 'live', live: true },
         { id: 'plain' },
@@ -204,22 +204,22 @@ test("the job's photos are ticked, and Continue adds and takes out", async () =>
     const app = await browsing([]);
     [live, plain, far].forEach(app.library.toggle);
     await app.library.confirm();
-    await app.job.take('encrypt', [addFile(app.disk, 'a.txt', 'text')]);
-    assert.deepEqual(app.inJob(), ['live', 'live.MOV', 'plain', 'far', 'a.txt']);
+    await app.selection.add([addFile(app.disk, 'a.txt', 'text')]);
+    assert.deepEqual(app.selected(), ['live', 'live.MOV', 'plain', 'far', 'a.txt']);
     assert.deepEqual([app.ticked(), app.library.isUnfinished()], [['live', 'plain'], false]);
 
     app.library.toggle(plain);
     app.library.discard();
     [live, later, { id: 'far' }].forEach(app.library.toggle);
-    assert.deepEqual([app.ticked(), app.inJob().length], [['plain', 'later', 'far'], 5]);
+    assert.deepEqual([app.ticked(), app.selected().length], [['plain', 'later', 'far'], 5]);
     await app.library.confirm();
-    assert.deepEqual(app.inJob(), ['plain', 'far', 'a.txt', 'later']);
+    assert.deepEqual(app.selected(), ['plain', 'far', 'a.txt', 'later']);
     assert.deepEqual(app.ticked(), ['plain', 'far', 'later']);
     assert.deepEqual(
-        app.job.store.getState().inputs.map(({ item }) => item.fromLibrary),
+        app.selection.store.getState().inputs.map(({ item }) => item.fromLibrary),
         [true, true, undefined, true],
     );
-    await app.job.close();
+    await app.selection.discard();
     assert.deepEqual(app.ticked(), []);
 });
 
@@ -228,11 +228,11 @@ test('swapping the only photo keeps the recipients', async () => {
     const { fingerprint } = identityOf(app);
     app.library.toggle({ id: 'a' });
     await app.library.confirm();
-    app.job.audience.toggle(fingerprint);
+    app.selection.audience.toggle(fingerprint);
     [{ id: 'a' }, { id: 'b' }].forEach(app.library.toggle);
     await app.library.confirm();
     assert.deepEqual(
-        [app.inJob(), app.job.store.getState().audience.chosen],
+        [app.selected(), app.selection.store.getState().audience.chosen],
         [['b'], [fingerprint]],
     );
 });
@@ -250,7 +250,7 @@ test('while Continue works the ticks hold still, and Discard stops it', async ()
     app.library.discard();
     release();
     await refuses(() => confirmed, 'cancelled');
-    assert.deepEqual([app.inJob(), app.calls.toItems], [[], 16]);
+    assert.deepEqual([app.selected(), app.calls.toItems], [[], 16]);
     assert.equal(app.library.store.getState().preparing, null);
 });
 
@@ -274,7 +274,7 @@ test('a Continue that was waiting when the ticks were discarded takes no later t
     app.library.toggle({ id: 'later' });
     release();
     await Promise.all(waiting.map((task) => refuses(() => task, 'cancelled')));
-    assert.deepEqual([app.ticked(), app.inJob(), app.calls.toItems], [['later'], [], 0]);
+    assert.deepEqual([app.ticked(), app.selected(), app.calls.toItems], [['later'], [], 0]);
 });
 
 test('select-all takes the day that was tapped, under its filter also after a change', async () => {
@@ -288,57 +288,57 @@ test('select-all takes the day that was tapped, under its filter also after a ch
     assert.deepEqual(app.ticked(), ['trip 8']);
 });
 
-test('a photo of the job that is unticked and ticked again stays in it', async () => {
+test('a photo of the selection that is unticked and ticked again stays in it', async () => {
     const app = await browsing([]);
     many(2).forEach(app.library.toggle);
     await app.library.confirm();
     [{ id: 'a0' }, { id: 'a0' }].forEach(app.library.toggle);
     await app.library.confirm();
-    assert.deepEqual(app.inJob(), ['a0', 'a1']);
+    assert.deepEqual(app.selected(), ['a0', 'a1']);
 });
 
-test('the ticks follow a photo that enters or leaves the job by another way', async () => {
+test('the ticks follow a photo that enters or leaves the selection by another way', async () => {
     const app = await browsing([]);
     const [photo, other] = many(2);
     const pickAsFile = async (asset) =>
-        app.job.take('encrypt', await app.device.photos.toItems(asset));
+        app.selection.add(await app.device.photos.toItems(asset));
     [photo, other].forEach(app.library.toggle);
     await pickAsFile(photo);
     app.library.toggle(photo);
     assert.deepEqual(app.ticked(), ['a1']);
 
-    await app.job.close();
+    await app.selection.discard();
     await pickAsFile(photo);
     await app.library.confirm();
-    assert.deepEqual(app.inJob(), ['a0', 'a1']);
+    assert.deepEqual(app.selected(), ['a0', 'a1']);
 });
 
-test('a running job’s photos are not ticked, and new ticks wait until it can take them', async () => {
+test('a running selection’s photos are not ticked, and new ticks wait until it can take them', async () => {
     const app = await browsing([]);
     app.library.toggle({ id: 'first' });
     await app.library.confirm();
-    app.job.audience.toggle(identityOf(app).fingerprint);
+    app.selection.audience.toggle(identityOf(app).fingerprint);
     let release;
     const released = new Promise((resolve) => (release = resolve));
     app.device.intercept = (_, perform) => released.then(perform);
-    const running = app.job.start();
+    const running = app.encrypting.start();
     await settle();
 
     app.library.toggle({ id: 'later' });
     await refuses(app.library.confirm, 'cancelled');
-    assert.deepEqual([app.ticked(), app.inJob()], [['later'], ['first']]);
+    assert.deepEqual([app.ticked(), app.selected()], [['later'], ['first']]);
     assert.equal(app.library.store.getState().preparing, null);
     release();
     await running;
 });
 
-test('photos that are still being prepared do not join a job that has taken the grid’s place', async () => {
+test('photos that are still being prepared do not join a selection that has taken the grid’s place', async () => {
     const app = await browsing([]);
     app.library.toggle({ id: 'private' });
     app.hooks.beforeItems = async () => {
-        await app.job.take('encrypt', [addFile(app.disk, 'for my doctor.pdf', 'pdf')]);
+        await app.selection.add([addFile(app.disk, 'for my doctor.pdf', 'pdf')]);
         app.library.setAside();
     };
     await refuses(app.library.confirm, 'cancelled');
-    assert.deepEqual([app.inJob(), app.ticked()], [['for my doctor.pdf'], ['private']]);
+    assert.deepEqual([app.selected(), app.ticked()], [['for my doctor.pdf'], ['private']]);
 });

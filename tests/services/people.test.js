@@ -29,7 +29,7 @@ test('deleting the default promotes the oldest, and the last may go too', async 
     assert.deepEqual(defaults(app), ['Ana']);
     await remove(app, 'Ana');
     await remove(app, 'Work');
-    await refuses(app.job.audience.confirm, 'no_identity');
+    await refuses(app.selection.audience.confirm, 'no_identity');
 });
 
 test('deleting an identity takes its name and the password', async () => {

@@ -31,7 +31,7 @@ test('the vault keeps its identity, contact and settings', () => {
 });
 
 test('the container opens', async () => {
-    await app.job.take('decrypt', [addFile(app.disk, 'container.dfx', fixture('container.dfx'))]);
+    await app.decrypting.open([addFile(app.disk, 'container.dfx', fixture('container.dfx'))]);
     assert.deepEqual(jobOf(app).outputs[0].sender, FROM_CONTACT);
     await app.sending.send('files');
     assert.deepEqual(app.disk.saved, [

@@ -206,7 +206,7 @@ test('a damaged identity costs only itself, and is kept until the password remov
     assert.equal(app.vault.document().damaged[0].label, `Workplace (${short})`);
     assert.equal(named(app, 'Anastasia').isDefault, true);
 
-    await app.job.take('decrypt', [container]);
+    await app.decrypting.open([container]);
     assert.deepEqual(world.outputNames(app), ['a.txt']);
     await app.passwords.change(PASSWORD, twice(NEW_PASSWORD));
     await app.contacts.removeDamaged();
