@@ -1,4 +1,5 @@
 import nodeCrypto from 'node:crypto';
+import { promisify } from 'node:util';
 import { CodedError, nodeStyleEngine } from '../../core/index.js';
 
 /** node:crypto with scrypt's cost turned down, so that a test can unlock hundreds of times. */
@@ -12,6 +13,20 @@ const cheapCrypto = {
             { ...options, N: Math.min(options.N, 1024) },
             done,
         ),
+};
+
+const derivedKeys = new Map();
+
+/** node:crypto with the true scrypt, whose cost is paid once for each password and salt. */
+const rememberingCrypto = {
+    ...nodeCrypto,
+    scrypt(password, salt, length, options, done) {
+        const asked = JSON.stringify([password, salt, length, options]);
+        if (!derivedKeys.has(asked)) {
+            derivedKeys.set(asked, promisify(nodeCrypto.scrypt)(password, salt, length, options));
+        }
+        derivedKeys.get(asked).then((key) => done(null, Buffer.from(key)), done);
+    },
 };
 
 const FAILURES = {
@@ -218,7 +233,7 @@ export function memoryDevice(disk, { realScrypt = false, lingerMs = 0 } = {}) {
         },
 
         singleInstance: { claim() {} },
-        engine: { load: () => nodeStyleEngine(realScrypt ? nodeCrypto : cheapCrypto) },
+        engine: { load: () => nodeStyleEngine(realScrypt ? rememberingCrypto : cheapCrypto) },
         screen: { protect() {}, keepAwake: (on) => (device.awake = on) },
         arrivals: { subscribe: (listener) => (device.send = listener) },
         lifecycle: { current: () => appState, subscribe: (listener) => listeners.add(listener) },

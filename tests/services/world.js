@@ -62,6 +62,32 @@ export async function atRest({ device, run }) {
     }
 }
 
+export const waitingIn = ({ inbox }) =>
+    inbox.store.getState().waiting.map(({ type, items = [] }) => [type, ...namesOf(items)]);
+
+/** The marks of each of an outbox entry's files, such as 'files,share'. */
+export const marksOf = ({ files }) => files.map(({ marks }) => marks.join());
+
+/** Locks the app if it is unlocked, and unlocks it. */
+export async function lockAndUnlock(app) {
+    app.session.lock();
+    await app.passwords.unlock(PASSWORD);
+    await atRest(app);
+}
+
+/** Kills the app, and launches it again, still locked. */
+export function relaunched({ device, disk }, options) {
+    device.intercept = () => new Promise(() => {});
+    return start(disk, options);
+}
+
+/** Kills the app, and launches and unlocks it again. */
+export async function restarted(app, options) {
+    const next = await relaunched(app, options);
+    await lockAndUnlock(next);
+    return next;
+}
+
 export function strangerCard(name) {
     const core = createCore();
     return core.encodeCard({ name, ...core.generateKeys() });
@@ -97,3 +123,9 @@ export const failAt = (app, name, count = 1) =>
     before(app, name, count, (failure) => {
         throw failure;
     });
+
+/** Fails every call with one of these names from now on. With none, the device works again. */
+export function failAll(app, ...names) {
+    app.device.intercept = (name, perform, failure) =>
+        names.includes(name) ? Promise.reject(failure) : perform();
+}

@@ -1,8 +1,15 @@
 import assert from 'node:assert/strict';
 import { createCore } from '../../core/index.js';
-import { idsOf } from '../../services/jobs/job_facts.js';
-import { addFile, bytesOf } from './memory_device.js';
-import { MARKER, addFiles, chooseForSelf, jobOf, person } from './world.js';
+import { memorySource } from '../../core/streams.js';
+import {
+    MARKER,
+    addFiles,
+    chooseForSelf,
+    containersOf,
+    identityOf,
+    person,
+    sealed,
+} from './world.js';
 
 const core = createCore();
 
@@ -32,38 +39,40 @@ export async function choosing(contents, { sendAs = 'one', lingerMs, ...item } =
     return app;
 }
 
-export const bytesOfOutput = (app, { file }) => bytesOf(app.disk.cache.get(file.uri));
-
-/** An app that has decrypted one container of `{ name: content }`. */
-export async function opened(contents, options) {
+/** An app on Result, with `{ name: content }` encrypted for its own identity. */
+export async function encrypted(contents, options) {
     const app = await choosing(contents, options);
-    await app.job.start();
-    const items = jobOf(app).outputs.map((output) =>
-        addFile(app.disk, output.name, bytesOfOutput(app, output)),
-    );
-    await app.job.close();
-    await app.job.take('decrypt', items);
+    await app.encrypting.start();
     return app;
 }
 
-export const tickAll = (app) => app.job.tick(idsOf(jobOf(app).outputs), true);
+/** An app that has decrypted one picked container of `{ name: content }`. */
+export async function opened(contents, options) {
+    const app = await personWithFriends(options);
+    await app.decrypting.open([await sealed(app, contents)]);
+    return app;
+}
 
-/** Each output's deliveries, such as 'files sent, share unconfirmed'. */
-export const deliveriesOf = (app) =>
-    jobOf(app).outputs.map(({ deliveries }) =>
-        Object.entries(deliveries)
-            .map((entry) => entry.join(' '))
-            .join(', '),
-    );
+/** The bytes of a container from `sender` to the app. Each item is its `text`, and fields for its meta. */
+export async function containerFrom(sender, app, items) {
+    const chunks = [];
+    await app.core.encrypt({
+        sender,
+        recipients: [identityOf(app)],
+        sink: { append: (bytes) => chunks.push(Buffer.from(bytes)) },
+        items: items.map(({ text, ...meta }) => ({
+            meta: { name: 'item', mime: 'text/plain', kind: 'file', ...meta },
+            source: memorySource(Buffer.from(text)),
+        })),
+    });
+    return Buffer.concat(chunks);
+}
 
 async function decrypted(app, bytes, identities) {
     const contents = {};
     const opened = await app.core.decrypt({
         identities,
-        source: {
-            size: bytes.length,
-            read: (offset, length) => bytes.subarray(offset, offset + length),
-        },
+        source: memorySource(bytes),
         sinkFor({ name }) {
             contents[name] = '';
             return { append: (piece) => (contents[name] += Buffer.from(piece)) };
@@ -93,9 +102,10 @@ export async function readAs(readers, app, bytes) {
     return results.get(readers[0]);
 }
 
-/** The `{ name: content }` of a container that is for Ana alone. */
-export const contentOf = async (app, bytes) => (await readAs(['Ana'], app, bytes)).contents;
+/** What `readAs` gives for each file of the entry on Result. */
+export const readEach = (readers, app) =>
+    Promise.all(containersOf(app).map((bytes) => readAs(readers, app, bytes)));
 
-/** The content of each of the job's containers. */
-export const contentsOf = (app) =>
-    Promise.all(jobOf(app).outputs.map((output) => contentOf(app, bytesOfOutput(app, output))));
+/** The `{ name: content }` in each file of the entry on Result, which is for Ana alone. */
+export const contentsOf = async (app) =>
+    (await readEach(['Ana'], app)).map(({ contents }) => contents);
