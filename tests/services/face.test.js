@@ -17,7 +17,14 @@ test('screens reach no key, no adapter and no way to write a store', async () =>
     const reachable = reachableFrom(faceOf(app));
     const forbidden = [
         ...[storage, keystore, files, share, picker, vaultFlag].flatMap(Object.values),
-        ...[photos, photos.save, app.vault.update],
+        ...[
+            photos,
+            photos.save,
+            app.vault.update,
+            app.vault.recordKey,
+            app.outbox.put,
+            app.received.put,
+        ],
         ...[app.session.key, app.session.key(), app.session.withKeys, app.session.open],
     ];
     assert.ok(reachable.has(app.session.lock));

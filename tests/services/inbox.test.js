@@ -1,28 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { FRIENDS, bytesOfOutput, personWithFriends, readAs } from './jobs.js';
+import { FRIENDS, personWithFriends, readEach } from './friends.js';
 import { addFile } from './memory_device.js';
-import {
-    PASSWORD,
-    chooseForSelf,
-    jobOf,
-    outputNames,
-    sealed,
-    settle,
-    failAt,
-    identityOf,
-    outcomes,
-    person,
-    phaseOf,
-    start,
-    strangerCard,
-    twice,
-} from './world.js';
+import { decryptedIn, failuresOf, pick } from './sets.js';
+import * as world from './world.js';
 
-const waitingIn = ({ inbox }) =>
-    inbox.store
-        .getState()
-        .waiting.map(({ type, items = [] }) => [type, ...items.map(({ name }) => name)]);
+const { PASSWORD, atRest, chooseForSelf, failAt, identityOf, person, sealed } = world;
+const { selectionOf, settle, start, strangerCard, twice, waitingIn } = world;
 
 async function armor(app, text) {
     app.messages.audience.include(identityOf(app).fingerprint);
@@ -50,35 +34,19 @@ test('arrivals are routed by content, never by name', async () => {
     app.session.lock();
     await app.device.send({ items, texts: [card, message, 'a note'] });
     assert.deepEqual(waitingIn(app), [
-        ['decrypt', 'container.jpg', 'message.dfcard'],
+        ['decrypt', 'container.jpg'],
         ['encrypt', 'plain.dfx', 'archive.dfcard', 'manual.txt'],
-        ...['card', 'message', 'text', 'card', 'backup'].map((type) => [type]),
+        ...['card', 'message', 'text', 'card', 'backup', 'message'].map((type) => [type]),
     ]);
 });
 
-test('an arrival waits for unsent output, but not for a result that was dealt with', async () => {
-    const app = await person();
-    await chooseForSelf(app, [addFile(app.disk, 'a', 'a')]);
-    await app.job.start();
-    await app.device.send({ items: [], texts: ['first'] });
-    assert.equal(app.intake.canOpen({ type: 'text' }), false);
-    await app.sending.send('share');
-    await app.device.send({ items: [], texts: ['second'] });
-    assert.deepEqual([phaseOf(app), app.intake.canOpen({ type: 'text' })], [null, true]);
-});
-
-test('an arrival waits for a failure that can be retried, and text for an encrypted message', async () => {
+test('text waits for an encrypted message, and a card does not', async () => {
     const app = await person();
     await armor(app, 'unsent');
     assert.deepEqual(
         ['text', 'card'].map((type) => app.intake.canOpen({ type })),
         [false, true],
     );
-    await chooseForSelf(app, [addFile(app.disk, 'a', 'a')]);
-    failAt(app, 'files.create');
-    await app.job.start();
-    await app.device.send({ items: [], texts: ['note'] });
-    assert.deepEqual(outcomes(app), ['write_failed']);
 });
 
 test('a pick that ends after the app has locked is kept for later', async () => {
@@ -87,53 +55,63 @@ test('a pick that ends after the app has locked is kept for later', async () => 
     const picking = app.intake.pickFiles('encrypt');
     app.session.lock();
     await picking;
-    assert.deepEqual([phaseOf(app), waitingIn(app)], [null, [['encrypt', 'a']]]);
+    assert.deepEqual([selectionOf(app).inputs, waitingIn(app)], [[], [['encrypt', 'a']]]);
 });
 
 test('a pick to decrypt never joins a selection that arrived meanwhile', async () => {
     const app = await person();
-    await chooseForSelf(app, [addFile(app.disk, 'arrived', 'a')]);
-    app.device.nextPick = [addFile(app.disk, 'picked', 'b')];
+    app.picker.pick = async () => {
+        await chooseForSelf(app, [addFile(app.disk, 'arrived', 'a')]);
+        return [addFile(app.disk, 'picked', 'b')];
+    };
     await app.intake.pickFiles('decrypt');
-    assert.deepEqual([jobOf(app).inputs.length, waitingIn(app)], [1, [['decrypt', 'picked']]]);
-});
-
-test('Decrypt opens a saved message, and says what other files are', async () => {
-    const app = await person();
-    const saved = `\ufeffSubject: hi\r\n\r\n${(await armor(app, 'hello')).replace(/.{76}/g, '$&\r\n')}\r\n`;
-    const contents = [saved, strangerCard('Bo'), 'DFBAK1', 'plain'];
-    await app.job.take(
-        'decrypt',
-        contents.map((bytes) => addFile(app.disk, 'mail.txt', bytes)),
+    assert.deepEqual(
+        [selectionOf(app).inputs.length, waitingIn(app)],
+        [1, [['decrypt', 'picked']]],
     );
-    assert.deepEqual(outcomes(app), ['done', 'is_card', 'is_backup', 'not_encrypted']);
-    assert.equal(await app.previews.text(jobOf(app).outputs[0].file), 'hello');
 });
 
-test('each message in a file is listed, those that do not open are counted, and its cards wait', async () => {
+test('Decrypt says what files are that are not encrypted', async () => {
+    const app = await person();
+    await pick(app, [strangerCard('Bo'), 'DFBAK1', 'plain']);
+    assert.deepEqual(failuresOf(app), ['is_card', 'is_backup', 'not_encrypted']);
+});
+
+test('a picked file with messages is read exactly as its text is when pasted', async () => {
     const [app, other] = [await person(), await person('Bo')];
     const blocks = [
         await armor(app, 'Monday'),
         await armor(other, 'not ours'),
-        await armor(app, 'Tuesday'),
-    ];
-    const thread = [
-        ...blocks,
-        blocks[0],
         strangerCard('Chie'),
-        strangerCard('Cut').slice(0, 900),
-    ].join('\n\n');
-    await app.job.take('decrypt', [addFile(app.disk, 'mail.txt', thread)]);
-    const { inputs, outputs } = jobOf(app);
-    assert.deepEqual(await Promise.all(outputs.map(({ file }) => app.previews.text(file))), [
-        'Monday',
-        'Tuesday',
-    ]);
+    ];
+    const thread = `Subject: hi\r\n\r\n${blocks.join('\r\n\r\n')}`;
+    await pick(app, { 'mail.txt': `\ufeff${thread}` }, { owned: true });
     assert.deepEqual(
-        inputs[0].container.unopened.map(({ code }) => code),
-        ['message_not_for_you', 'card_changed'],
+        [waitingIn(app), app.opened.isOpen(), app.disk.cache.size],
+        [[['message']], false, 0],
     );
-    assert.deepEqual(waitingIn(app), [['card']]);
+    await app.reading.open('pasted', 'message', thread);
+    const { pasted, ...others } = app.reading.store.getState();
+    const [picked] = Object.values(others);
+    assert.equal(picked.found[0].text, 'Monday');
+    assert.deepEqual([picked.found, picked.other], [pasted.found, pasted.other]);
+});
+
+test('a message that is picked with a container waits until Decrypted is left', async () => {
+    const app = await person();
+    app.device.nextPick = [
+        addFile(app.disk, 'mail.txt', await armor(app, 'hello')),
+        await sealed(app, { a: 'a' }),
+    ];
+    await app.intake.pickFiles('decrypt');
+    await atRest(app);
+    const [message] = app.inbox.store.getState().waiting;
+    assert.deepEqual(
+        [decryptedIn(app), failuresOf(app), app.intake.canOpen(message)],
+        [{ a: 'a' }, [], false],
+    );
+    await app.opened.leave();
+    assert.equal(app.intake.canOpen(message), true);
 });
 
 test('an arrival is decrypted at unlock, with no screen to start it', async () => {
@@ -142,13 +120,9 @@ test('an arrival is decrypted at unlock, with no screen to start it', async () =
     app.session.lock();
     await app.device.send({ items, texts: [] });
     await settle();
-    assert.equal(phaseOf(app), null);
-    const stopped = new Promise((resolve) =>
-        app.job.store.subscribe(({ outputs }) => outputs.length && resolve()),
-    );
-    await app.passwords.unlock(PASSWORD);
-    await stopped;
-    assert.deepEqual([outputNames(app), waitingIn(app)], [['a'], []]);
+    assert.equal(app.opened.isOpen(), false);
+    await world.lockAndUnlock(app);
+    assert.deepEqual([decryptedIn(app), waitingIn(app)], [{ a: 'a' }, []]);
 });
 
 test('shared text joins the draft with no screen to add it', async () => {
@@ -159,7 +133,7 @@ test('shared text joins the draft with no screen to add it', async () => {
     assert.deepEqual([draft, needsShowing, waitingIn(app)], ['a note', true, []]);
 });
 
-test('erasing the vault drops the job and what was waiting, but for a backup', async () => {
+test('erasing the vault drops the selection and what was waiting, but for a backup', async () => {
     const app = await person();
     const handedOver = (name, bytes) => addFile(app.disk, name, bytes, { owned: true });
     await chooseForSelf(app, [handedOver('chosen', 'a')]);
@@ -169,7 +143,10 @@ test('erasing the vault drops the job and what was waiting, but for a backup', a
         texts: ['note'],
     });
     await app.vault.erase();
-    assert.deepEqual([phaseOf(app), waitingIn(app), app.disk.cache.size], [null, [['backup']], 0]);
+    assert.deepEqual(
+        [selectionOf(app).inputs, waitingIn(app), app.disk.cache.size],
+        [[], [['backup']], 0],
+    );
 });
 
 test('a container waits until there is an identity that could open it', async () => {
@@ -177,22 +154,10 @@ test('a container waits until there is an identity that could open it', async ()
     await app.passwords.setUp(twice(PASSWORD));
     await app.device.send({ items: [addFile(app.disk, 'a', 'DFX1')], texts: [] });
     await settle();
-    assert.deepEqual([phaseOf(app), waitingIn(app)], [null, [['decrypt', 'a']]]);
+    assert.deepEqual([app.opened.isOpen(), waitingIn(app)], [false, [['decrypt', 'a']]]);
     await app.identities.create('Ana');
-    await settle();
-    assert.deepEqual([jobOf(app).direction, waitingIn(app)], ['decrypt', []]);
-});
-
-test('an arrival does not close a job that left a handed-over file unencrypted', async () => {
-    const app = await person();
-    await chooseForSelf(app, [
-        addFile(app.disk, 'huge', '', { owned: true, size: 2 ** 33 }),
-        addFile(app.disk, 'a', 'a'),
-    ]);
-    await app.job.start();
-    await app.sending.send('share');
-    await app.device.send({ items: [], texts: ['note'] });
-    assert.deepEqual(outcomes(app), ['too_large', 'done']);
+    await atRest(app);
+    assert.deepEqual([app.opened.isOpen(), waitingIn(app)], [true, []]);
 });
 
 test('erasing takes shared cards, the photos given to a page, and what was still coming in', async (t) => {
@@ -240,26 +205,29 @@ test('once anyone is ticked, a file from another app joins the selection only wh
     };
     await share('photo.jpg');
     await share('second.jpg');
-    app.job.audience.toggle(FRIENDS.Chie.fingerprint);
+    app.selection.audience.toggle(FRIENDS.Chie.fingerprint);
     app.session.lock();
     await share('for my doctor.pdf');
     await share('wanted.pdf');
     await app.passwords.unlock(PASSWORD);
     // Nobody is ticked for a moment, while one person is swapped for another.
-    app.job.audience.toggle(FRIENDS.Chie.fingerprint);
+    app.selection.audience.toggle(FRIENDS.Chie.fingerprint);
     await settle();
-    app.job.audience.toggle(FRIENDS.Bo.fingerprint);
+    app.selection.audience.toggle(FRIENDS.Bo.fingerprint);
     await app.intake.accept(app.inbox.store.getState().waiting[1].id);
-    await app.job.start();
+    await app.encrypting.start();
 
-    const { contents } = await readAs(['Bo'], app, bytesOfOutput(app, jobOf(app).outputs[0]));
+    const [{ contents }] = await readEach(['Bo'], app);
     assert.deepEqual(Object.keys(contents), ['photo.jpg', 'second.jpg', 'wanted.pdf']);
-    await app.intake.accept(app.inbox.store.getState().waiting[0].id);
+    await world.refuses(
+        () => app.intake.accept(app.inbox.store.getState().waiting[0].id),
+        'out_of_turn',
+    );
     assert.deepEqual(waitingIn(app), [['encrypt', 'for my doctor.pdf']]);
-    await app.job.close();
+    await app.result.leave();
     await settle();
     assert.deepEqual(
-        [jobOf(app).inputs[0].name, jobOf(app).audience.chosen],
+        [selectionOf(app).inputs[0].name, selectionOf(app).audience.chosen],
         ['for my doctor.pdf', []],
     );
 });
@@ -282,10 +250,10 @@ test('a file that cannot be read goes nowhere, until Retry finds out what it is'
     failAt(app, 'source.read');
     await app.device.send({ items: [item], texts: [] });
     await settle();
-    assert.deepEqual([phaseOf(app), waitingIn(app)], [null, [['unreadable', 'a.dfx']]]);
+    assert.deepEqual([app.opened.isOpen(), waitingIn(app)], [false, [['unreadable', 'a.dfx']]]);
     await app.inbox.retry(app.inbox.store.getState().waiting[0].id);
-    await settle();
-    assert.deepEqual([jobOf(app).direction, waitingIn(app)], ['decrypt', []]);
+    await atRest(app);
+    assert.deepEqual([app.opened.isOpen(), waitingIn(app)], [true, []]);
 });
 
 test('removing an unreadable file deletes the copy that came', async () => {

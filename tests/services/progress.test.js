@@ -1,18 +1,21 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createProgress } from '../../services/files/progress.js';
+import { createStore } from 'zustand/vanilla';
+import { createMeter } from '../../services/files/progress.js';
 
 const MB = 1_000_000;
 
 function tracking(t, sizes) {
     t.mock.timers.enable({ apis: ['Date'] });
-    const { store, track } = createProgress();
-    const inputs = sizes.map((size, id) => ({ id, name: `${id}`, item: { size } }));
-    return { inputs, meter: track(inputs), shown: store.getState };
+    const store = createStore(() => ({}));
+    const items = sizes.map((size, at) => ({ name: `${at}`, size }));
+    const meter = createMeter(store);
+    meter.expect(items);
+    return { items, meter, shown: store.getState };
 }
 
-test('progress goes by bytes, without what failed, and back when a container starts again', (t) => {
-    const { inputs, meter, shown } = tracking(t, [100, 5000, 300]);
+test('progress goes by bytes, takes an item’s true size, and goes back for one that is read again', (t) => {
+    const { items, meter, shown } = tracking(t, [100, null]);
     const after = (step) => {
         t.mock.timers.tick(100);
         step();
@@ -20,15 +23,13 @@ test('progress goes by bytes, without what failed, and back when a container sta
         return [name, position, count, doneBytes, totalBytes];
     };
     meter.finish();
-    meter.drop(inputs[1]);
-    meter.begin(inputs[2]);
+    meter.begin(items[1], 300);
     assert.deepEqual(
         after(() => meter.advance(100)),
-        ['2', 2, 2, 200, 400],
+        ['1', 2, 2, 200, 400],
     );
-    meter.rewind(inputs[0]);
     assert.deepEqual(
-        after(() => meter.begin(inputs[0])),
+        after(() => meter.begin(items[0])),
         ['0', 1, 2, 0, 400],
     );
 });

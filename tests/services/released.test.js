@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { addFile, newDisk } from './memory_device.js';
 import { restore } from './vaults.js';
 import { messagesIn } from './texts.js';
-import { jobOf, person, unlocked } from './world.js';
+import { openedOf, person, unlocked } from './world.js';
 
 const SENDER = '88a8171e0468722c28be210a77d3d23927e5f9de344fc9c8c427e04df3ef1e56';
 const FROM_CONTACT = { senderFingerprint: SENDER, senderKnown: true };
@@ -32,8 +32,8 @@ test('the vault keeps its identity, contact and settings', () => {
 
 test('the container opens', async () => {
     await app.decrypting.open([addFile(app.disk, 'container.dfx', fixture('container.dfx'))]);
-    assert.deepEqual(jobOf(app).outputs[0].sender, FROM_CONTACT);
-    await app.sending.send('files');
+    assert.deepEqual(openedOf(app).items[0].sender, FROM_CONTACT);
+    await app.passingOn.send('files');
     assert.deepEqual(app.disk.saved, [
         { name: '休暇 #1.txt', bytes: Buffer.alloc(70_000, 'written by 1.0.0\n') },
     ]);

@@ -1,180 +1,133 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { choosing, contentOf } from './jobs.js';
-import { addFile } from './memory_device.js';
+import { choosing } from './friends.js';
+import { cached, usedOn } from './memory_device.js';
 import {
-    chooseForSelf,
-    failAt,
-    jobOf,
-    outcomes,
-    outputNames,
-    person,
-    phaseOf,
-    sealed,
-    settle,
-} from './world.js';
+    decryptedIn,
+    failuresOf,
+    pick,
+    receivedRowsOf,
+    setsOf,
+    shrinkMailCap,
+    ALBUM,
+    withParts,
+} from './sets.js';
+import * as world from './world.js';
 
+const { addFiles, chooseForSelf, failAt, openedOf, outboxOf, person, sealed, selectionOf } = world;
 const MB = 1_000_000;
+shrinkMailCap();
+
 const ofSize = (names, size) =>
     Object.fromEntries([...names].map((name) => [name, Buffer.alloc(size)]));
 
-const itemsIn = async (app, files) =>
-    (await Promise.all(files.map(({ bytes }) => contentOf(app, bytes)))).map((one) =>
-        Object.keys(one).join(''),
-    );
+/** Why Encrypt failed, with the megabytes that it says are needed and free. */
+function setbackOf(app) {
+    const { code, needed, free } = selectionOf(app).setback;
+    return [code, Math.round(needed / MB), Math.round(free / MB)];
+}
 
 test('space is checked first, with room for the one copy that is made at a time', async () => {
     const app = await choosing(
         { ...ofSize('a', MB), ...ofSize('b', 3 * MB), ...ofSize('c', MB) },
         { needsCopy: true },
     );
-    app.disk.capacity = 4 * MB;
-    await app.job.start();
-    const { about, needed, free } = jobOf(app).question;
+    let opens = 0;
+    Object.assign(app.disk, { capacity: 4 * MB, onOpen: () => (opens += 1) });
+    await app.encrypting.start();
     assert.deepEqual(
-        [about, Math.round(needed / MB), free, phaseOf(app), app.disk.cache.size],
-        ['space', 7, 4 * MB, 'choosing', 0],
+        [setbackOf(app), opens, app.selection.isOpen()],
+        [['no_space', 7, 4], 0, true],
     );
-
-    await app.job.doWhatFits();
-    assert.deepEqual(
-        [outcomes(app), outputNames(app)],
-        [['done', 'no_space', 'done'], ['a +1.dfx']],
-    );
-    app.disk.capacity = 9 * MB;
-    await app.job.retry();
-    assert.deepEqual(outputNames(app), ['a +1.dfx', 'b.dfx']);
 });
 
-for (const [disk, claimedSpace] of [
-    ['a phone', undefined],
-    ['a browser that claims 10 GiB', 10 * 2 ** 30],
-]) {
-    async function crowded() {
-        const app = await choosing(ofSize('abcde', 3 * MB));
-        Object.assign(app.disk, { capacity: 8 * MB, claimedSpace });
-        await app.job.start();
-        if (!claimedSpace) await app.job.doWhatFits();
-        return app;
+test('in a browser that claims 10 GiB, no more is said to be free than could be written', async () => {
+    const app = await choosing(ofSize('abcde', MB), { sendAs: 'each' });
+    Object.assign(app.disk, { capacity: 2.2 * MB, claimedSpace: 10 * 2 ** 30 });
+    await app.encrypting.start();
+    assert.deepEqual([setbackOf(app), app.disk.cache.size], [['no_space', 5, 2], 0]);
+});
+
+test('an item of unknown size that cannot be copied is not Skipped, and no false figures are given', async () => {
+    const app = await choosing(ofSize('a', 3 * MB), { size: null, needsCopy: true });
+    app.disk.capacity = 2 * MB;
+    await app.encrypting.start();
+    const { setback, inputs } = selectionOf(app);
+    assert.deepEqual([setback.code, setback.free, inputs[0].error], ['disk_full', undefined, null]);
+});
+
+test('finished entries make room only at the user’s word, and no other entry does', async () => {
+    const app = await person();
+    for (const [name, way] of [['a', 'share'], ['b', 'files'], ['c']]) {
+        await chooseForSelf(app, addFiles(app, ofSize(name, MB)));
+        await app.encrypting.start();
+        if (way) await app.result.send(way);
+        await app.result.leave();
     }
-
-    test(`on ${disk}, saved output makes room for the rest`, async () => {
-        const app = await crowded();
-        for (let round = 0; round < 3; round += 1) {
-            await app.sending.send('files');
-            await app.job.retry();
-        }
-        assert.deepEqual(await itemsIn(app, app.disk.saved), ['ab', 'cd', 'e']);
-    });
-
-    test(`on ${disk}, shared output makes room only once the user says that it arrived`, async () => {
-        const app = await crowded();
-        app.device.shareOutcome = 'unconfirmed';
-        await app.sending.send('share');
-        await app.job.retry();
-        assert.equal(jobOf(app).question.about, 'shared');
-        await app.job.answerSharedArrived(false);
-        assert.deepEqual(
-            [jobOf(app).question, app.disk.cache.size, outputNames(app)],
-            [null, 1, ['a +1.dfx']],
-        );
-
-        await app.job.retry();
-        await app.job.answerSharedArrived(true);
-        await app.sending.send('share');
-        assert.deepEqual(await itemsIn(app, app.disk.shared.flat()), ['ab', 'cd']);
-    });
-}
-
-test('what an earlier job shared can make room too', async () => {
-    const app = await choosing(ofSize('a', 3 * MB));
-    app.disk.capacity = 4 * MB;
-    await app.job.start();
-    await app.sending.send('share');
-    await app.job.close();
-    await chooseForSelf(app, [addFile(app.disk, 'b', Buffer.alloc(3 * MB))]);
-    await app.job.start();
-    assert.equal(jobOf(app).question.about, 'shared');
-    await app.job.answerSharedArrived(true);
-    assert.deepEqual([outputNames(app), app.disk.cache.size], [['b.dfx'], 1]);
-});
-
-test('a size that is only learnt by opening is checked then', async () => {
-    const app = await choosing(ofSize('a', MB), { size: null, needsCopy: true });
-    app.disk.capacity = 1.5 * MB;
-    await app.job.start();
-    assert.deepEqual([outcomes(app), app.disk.cache.size], [['no_space'], 0]);
+    const titles = () =>
+        outboxOf(app)
+            .map(({ title }) => title)
+            .join('');
+    app.disk.capacity = usedOn(app.disk);
+    await chooseForSelf(app, addFiles(app, ofSize('d', MB)));
+    await app.encrypting.start();
+    assert.deepEqual([setbackOf(app), titles()], [['no_space', 1, 0], 'abc']);
+    await app.encrypting.deleteFinished();
+    assert.deepEqual([selectionOf(app).setback, titles()], [null, 'c']);
+    await app.encrypting.start();
+    assert.equal(titles(), 'cd');
 });
 
 test('a container that does not fit says what it needs, and a disk that fills never reads as damage', async () => {
     const app = await person();
     const item = await sealed(app, ofSize('ab', MB));
     app.disk.capacity = MB;
-    await app.job.take('decrypt', [item]);
-    const { code, needed, free } = jobOf(app).inputs[0].error;
+    await app.decrypting.open([item]);
+    const { code, needed, free } = openedOf(app).failures[0].error;
     assert.deepEqual([code, needed, free], ['no_space', 2 * MB, MB]);
     app.disk.capacity = Infinity;
     failAt(app, 'sink.append', 2);
-    await app.job.retry();
-    assert.deepEqual([outcomes(app), app.disk.cache.size], [['disk_full'], 0]);
+    await app.decrypting.again();
+    assert.deepEqual([failuresOf(app), app.disk.cache.size], [['disk_full'], 0]);
 });
 
 test('a large file that is not encrypted is told so, however little space there is', async () => {
-    const app = await person();
-    app.disk.capacity = MB;
-    const items = [false, true].map((needsCopy) =>
-        addFile(app.disk, 'disk.img', Buffer.alloc(3 * MB), { needsCopy }),
+    for (const needsCopy of [false, true]) {
+        const app = await person();
+        app.disk.capacity = MB;
+        await pick(app, { 'disk.img': Buffer.alloc(3 * MB) }, { needsCopy });
+        assert.deepEqual(failuresOf(app), ['plain_file']);
+    }
+});
+
+test('a split item needs no more room than its size, and a lack of it blames no part', async () => {
+    const contents = { clip: ALBUM['clip.mp4'] };
+    const { app, parts } = await withParts(contents);
+    app.disk.capacity = contents.clip.length - 1;
+    await pick(app, parts);
+    const failures = openedOf(app).failures.map(({ name, error }) => [
+        name,
+        error.code,
+        error.needed,
+    ]);
+    assert.deepEqual([failures, setsOf(app)[0].isWhole], [[['clip', 'no_space', 40_000]], true]);
+    app.disk.capacity += 1;
+    await app.decrypting.again();
+    assert.deepEqual([decryptedIn(app), failuresOf(app)], [contents, []]);
+});
+
+test('a picked part that there is no room to keep is said not to be kept, and still counts', async () => {
+    const { app, parts } = await withParts();
+    app.disk.capacity = 17_000;
+    await pick(app, [parts[0]]);
+    assert.deepEqual(
+        [setsOf(app)[0].isUnkept, receivedRowsOf(app), app.disk.cache.size],
+        [true, [], 2],
     );
-    await app.job.take('decrypt', items);
-    assert.deepEqual([outcomes(app), jobOf(app).question], [['plain_file', 'plain_file'], null]);
-});
-
-test('output that was saved and also shared is not freed without a question', async () => {
-    const app = await choosing(ofSize('ab', 3 * MB));
-    app.disk.capacity = 4 * MB;
-    await app.job.start();
-    await app.job.doWhatFits();
-    await app.sending.send('files');
-    await app.sending.send('share');
-    await app.job.retry();
-    assert.deepEqual([jobOf(app).question.about, app.disk.cache.size], ['shared', 1]);
-});
-
-test('decrypting again goes on after the question about shared files', async () => {
-    const app = await choosing(ofSize('a', MB));
-    await app.job.start();
-    await app.sending.send('share');
-    await app.job.close();
-    await app.job.take('decrypt', [addFile(app.disk, 'a.dfx', app.disk.shared[0][0].bytes)]);
-    await app.sending.send('files');
-    app.disk.capacity = 1.5 * MB;
-    const ids = jobOf(app).outputs.map(({ id }) => id);
-    await app.job.decryptAgain(ids);
-    await app.job.decryptAgain(ids);
-    await app.job.answerSharedArrived(true);
-    assert.deepEqual([jobOf(app).question, jobOf(app).outputs[0].status], [null, 'ready']);
-});
-
-test('many small files on a disk that hides its size are not started over many times', async () => {
-    const app = await choosing(
-        Object.fromEntries(Array.from({ length: 1000 }, (_, at) => [at, Buffer.alloc(1000)])),
+    app.disk.capacity = Infinity;
+    await pick(app, [parts[1]]);
+    assert.deepEqual(
+        [setsOf(app)[0].isUnkept, receivedRowsOf(app), cached(app.disk, 'received').length],
+        [false, ['3 of 4'], 2],
     );
-    Object.assign(app.disk, { capacity: 300_000, claimedSpace: 10 * 2 ** 30 });
-    let starts = 0;
-    app.device.intercept = (name, perform) => {
-        if (name === 'files.create') starts += 1;
-        return perform();
-    };
-    await app.job.start();
-    assert.ok(starts < 8 && jobOf(app).outputs.length > 0, `${starts} starts`);
-});
-
-test('what arrives during a question waits, and is not sent to those already chosen', async () => {
-    const app = await choosing(ofSize('ab', MB));
-    app.disk.capacity = 1.5 * MB;
-    await app.job.start();
-    await app.device.send({ items: [addFile(app.disk, 'other', 'other')], texts: [] });
-    await settle();
-    await app.job.doWhatFits();
-    assert.deepEqual([jobOf(app).inputs.length, app.inbox.store.getState().waiting.length], [2, 1]);
 });

@@ -1,19 +1,21 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MAX_FILE_BYTES, MAX_ITEMS, containerLength, itemLength } from '../../core/index.js';
-import { idsOf, lossOnLeaving } from '../../services/jobs/job_facts.js';
+import { idsOf } from '../../services/lists.js';
 import { CAPS, capacityOf, createPack, metaOf } from '../../services/sending/packing.js';
-import { choosing, contentsOf, lettered } from './jobs.js';
+import { choosing, contentsOf, lettered } from './friends.js';
 import { addFile, cached, holds } from './memory_device.js';
 import * as world from './world.js';
 
-const { MARKER, PASSWORD, before, failAt, jobOf, outcomes, outputNames, phaseOf, refuses } = world;
+const { MARKER, before, failAt, namesOf, refuses, resultOf, selectionOf } = world;
+const fileNames = (app) => namesOf(resultOf(app).files);
+const skippedIn = (app) => selectionOf(app).inputs.map(({ error }) => error?.code ?? '');
 const MB = 1_000_000;
 
 test('a selection becomes one file, which holds no name and no fingerprint', async () => {
     const app = await choosing({ 'scan results.pdf': MARKER, 'b.jpg': 'b', empty: '' });
-    await app.job.start();
-    assert.deepEqual(outputNames(app), ['scan results.pdf +2.dfx']);
+    await app.encrypting.start();
+    assert.deepEqual(fileNames(app), ['scan results.pdf +2.dfx']);
     const fingerprint = Buffer.from(world.identityOf(app).fingerprint, 'hex').subarray(0, 8);
     assert.deepEqual(
         [MARKER, 'scan results', fingerprint].filter((one) => holds(app.disk, one)),
@@ -27,9 +29,9 @@ test('a selection becomes one file, which holds no name and no fingerprint', asy
 
 test('a separate file per item numbers equal names', async () => {
     const app = await choosing({ 'a.txt': '1', b: '2' }, { sendAs: 'each' });
-    await app.job.take('encrypt', [addFile(app.disk, 'A.txt', '3')]);
-    await app.job.start();
-    assert.deepEqual(outputNames(app), ['a.txt.dfx', 'b.dfx', 'A.txt (2).dfx']);
+    await app.selection.add([addFile(app.disk, 'A.txt', '3')]);
+    await app.encrypting.start();
+    assert.deepEqual(fileNames(app), ['a.txt.dfx', 'b.dfx', 'A.txt (2).dfx']);
     assert.deepEqual(await contentsOf(app), [{ 'a.txt': '1' }, { b: '2' }, { 'A.txt': '3' }]);
 });
 
@@ -37,15 +39,12 @@ test('a cap counts the finished file, and an item over it goes last, in pieces',
     // The first three come to less than the cap, but not with their padding.
     const sizes = { a: 6 * MB, huge: 18 * MB, b: 6 * MB, c: 5.9 * MB, d: 6 * MB, e: 5.9 * MB };
     for (const options of [{}, { size: null, needsCopy: true }]) {
-        const app = await choosing({}, { sendAs: 'mail' });
-        const items = Object.entries(sizes).map(([name, size]) =>
-            addFile(app.disk, name, Buffer.alloc(size), options),
-        );
-        await app.job.take('encrypt', items);
-        await app.job.start();
+        const files = Object.entries(sizes).map(([name, size]) => [name, Buffer.alloc(size)]);
+        const app = await choosing(Object.fromEntries(files), { sendAs: 'mail', ...options });
+        await app.encrypting.start();
         const packed = (await contentsOf(app)).map((contents) => Object.keys(contents).join());
         assert.deepEqual(packed, ['a,b', 'c,d,e', 'huge.001', 'huge.002']);
-        const over = jobOf(app).outputs.filter(({ size }) => size > CAPS.mail);
+        const over = resultOf(app).files.filter(({ size }) => size > CAPS.mail);
         assert.deepEqual(over, []);
     }
 });
@@ -61,7 +60,7 @@ test('a container is full at its cap to the byte, at 4 GiB and at 10,000 items',
     }
     const lengthOf = (count, size) => containerLength(count * itemLength({ size, meta }), 3);
     for (const [sendAs, cap] of [
-        ['signal', 100_000_000],
+        ['signal', 95_000_000],
         ['mail', 18_000_000],
     ]) {
         const count = countThatFit(sendAs, 50_000);
@@ -79,146 +78,101 @@ test('only one item is open or staged at a time', async () => {
         staged.add(cached(app.disk, 'staging').length);
         return result;
     };
-    await app.job.start();
+    await app.encrypting.start();
     assert.deepEqual([...staged], [0, 1]);
 });
 
-test('an item that cannot be opened is left out, and Retry does only that one', async () => {
-    const app = await choosing(lettered('abc'));
-    failAt(app, 'files.open', 2);
-    await app.job.start();
-    assert.deepEqual(outcomes(app), ['done', 'write_failed', 'done']);
-    await app.sending.send('share');
-    assert.equal(lossOnLeaving(jobOf(app)), 'unencrypted');
-    await app.job.retry();
-    assert.deepEqual(await contentsOf(app), [lettered('ac'), lettered('b')]);
-});
-
-test('a container starts again without an item that fails part-way', async () => {
-    const app = await choosing({ a: 'a', b: Buffer.alloc(9 * MB), c: 'c' });
-    failAt(app, 'source.read', 4);
-    await app.job.start();
-    assert.deepEqual(outcomes(app), ['done', 'source_unreadable', 'done']);
-    assert.deepEqual(await contentsOf(app), [{ a: 'a', c: 'c' }]);
-    assert.equal(app.disk.cache.size, 1);
-});
-
-test('a file that changed is named as such, and picking it again finishes the job', async () => {
-    const app = await choosing(lettered('abc'));
+test('the first bad item stops the writing, all bad ones are named at once, and the rest can go', async () => {
+    const app = await choosing(lettered('abcde'), { sendAs: 'each', size: null });
     const { open } = app.files;
-    app.files.open = async (item) => ({
-        ...(await open(item)),
-        ...(item.name === 'b' && { size: 1 }),
-    });
-    await app.job.start();
-    assert.deepEqual(outcomes(app), ['done', 'source_changed', 'done']);
-    assert.equal(jobOf(app).inputs[1].status, 'stale');
-    app.files.open = open;
-    await app.job.take('encrypt', world.addFiles(app, { b: 'edited' }));
-    assert.deepEqual(outcomes(app), ['done', 'done', 'done']);
-    assert.deepEqual(await contentsOf(app), [lettered('ac'), { b: 'edited' }]);
-});
-
-test('a failed write stops the run, and Retry still makes one file', async () => {
-    const app = await choosing(lettered('abc'));
-    failAt(app, 'files.create');
-    await app.job.start();
-    assert.deepEqual(outcomes(app), Array(3).fill('write_failed'));
-    await app.job.retry();
-    assert.deepEqual(await contentsOf(app), [lettered('abc')]);
-});
-
-test('an item over 4 GiB is marked at once, and the rest go on', async () => {
-    const app = await choosing({ huge: '' }, { size: MAX_FILE_BYTES + 1 });
-    await refuses(app.job.start, 'nothing_to_encrypt');
-    await app.job.take('encrypt', [addFile(app.disk, 'empty', '')]);
-    await app.job.start();
-    assert.deepEqual(outcomes(app), ['too_large', 'done']);
-    assert.equal(jobOf(app).inputs[0].status, 'refused');
-});
-
-test('a file added twice is listed once, and only its latest copy kept', async () => {
-    const app = await choosing({ a: 'a' }, { owned: true, key: 'same' });
-    const [first] = jobOf(app).inputs;
-    const item = addFile(app.disk, 'a', 'a', { owned: true, key: 'same' });
-    await app.job.take('encrypt', [first.item, item]);
+    const sizes = { b: { size: 1 } };
+    app.files.open = async (item) => ({ ...(await open(item)), ...sizes[item.name] });
+    app.disk.originals.delete(selectionOf(app).inputs[3].item.uri);
+    let wroteOn = false;
+    before(app, 'files.create', 3, () => (wroteOn = true));
+    await app.encrypting.start();
+    assert.deepEqual(skippedIn(app), ['', 'source_changed', '', 'source_unreadable', '']);
     assert.deepEqual(
-        [jobOf(app).inputs, [...app.disk.cache.keys()]],
-        [[{ ...first, item }], [item.uri]],
+        [selectionOf(app).setback.code, wroteOn, app.disk.cache.size],
+        ['items_skipped', false, 0],
     );
-    await app.job.take('encrypt', [addFile(app.disk, 'a', 'another file of that name')]);
-    assert.equal(jobOf(app).inputs.length, 2);
-    await app.job.remove([first.id]);
-    assert.deepEqual([jobOf(app).inputs.length, app.disk.cache.size], [1, 0]);
-    await app.job.remove(idsOf(jobOf(app).inputs));
-    assert.equal(phaseOf(app), null);
+
+    delete sizes.b;
+    await app.selection.add(world.addFiles(app, { b: 'edited' }));
+    await app.encrypting.start();
+    assert.deepEqual(await contentsOf(app), [
+        lettered('a'),
+        { b: 'edited' },
+        lettered('c'),
+        lettered('e'),
+    ]);
+    assert.deepEqual([resultOf(app).itemCount, resultOf(app).skippedCount], [4, 1]);
 });
 
-test('Cancel answers at once, keeps the choice, and deletes the container in progress', async () => {
-    const app = await choosing(lettered('abc'), { needsCopy: true });
-    let opened = 0;
-    let seen;
-    app.device.intercept = (name, perform, failure) => {
-        if (name === 'files.open' && ++opened === 1) throw failure;
-        if (name === 'files.open' && opened === 3) {
-            seen = [app.device.awake];
-            app.job.cancel();
-            seen.push(phaseOf(app), app.device.awake);
-        }
-        return perform();
-    };
-    await app.job.start();
-    assert.deepEqual(seen, [true, 'choosing', false]);
-    assert.deepEqual([outcomes(app), app.disk.cache.size], [Array(3).fill('waiting'), 0]);
-    assert.equal(jobOf(app).stoppedBy, 'cancel');
-    await app.job.start();
-    assert.equal(jobOf(app).stoppedBy, null);
-    assert.deepEqual(await contentsOf(app), [lettered('abc')]);
-});
-
-test('a lock keeps finished containers, and Continue does each other item once', async () => {
-    const app = await choosing(lettered('abc'), { sendAs: 'each' });
-    before(app, 'sink.finish', 2, () => app.session.lock());
-    await app.job.start();
-    assert.deepEqual([outcomes(app), app.disk.cache.size], [['done', 'waiting', 'waiting'], 1]);
-    await app.passwords.unlock(PASSWORD);
-    await app.vault.prefer({ sendAs: 'one' });
-    await app.job.resume();
-    assert.deepEqual(await contentsOf(app), [...'abc'].map(lettered));
-});
-
-test('a copy that was handed over stays until its container has gone', async () => {
-    const app = await choosing(lettered('ab'), { owned: true, sendAs: 'each' });
-    const copies = () => cached(app.disk, 'incoming').length;
-    assert.equal(lossOnLeaving({ ...jobOf(app), inputs: jobOf(app).inputs.slice(1) }), 'selection');
-    for (const interrupt of [app.job.cancel, app.session.lock]) {
-        before(app, 'source.read', 1, () => interrupt());
-        await app.job.start();
-        await app.passwords.unlock(PASSWORD);
-    }
-    failAt(app, 'files.open', 2);
-    await app.job.start();
-    app.device.shareOutcome = 'unconfirmed';
-    await app.sending.send('share');
-    assert.equal(copies(), 2);
-    await app.sending.send('files');
-    assert.equal(copies(), 1);
-    await app.job.close();
-    assert.equal(copies(), 0);
-});
-
-test('a video that proves to be over 4 GiB once opened is refused alone', async () => {
+test('videos that prove to be over 4 GiB once opened are all named at once', async () => {
     const app = await choosing(lettered('abc'), { size: null });
     const { open } = app.files;
     app.files.open = async (item) => ({
         ...(await open(item)),
-        ...(item.name === 'b' && { size: MAX_FILE_BYTES + 1 }),
+        ...(item.name !== 'b' && { size: MAX_FILE_BYTES + 1 }),
     });
-    await app.job.start();
+    await app.encrypting.start();
+    assert.deepEqual(skippedIn(app), ['too_large', '', 'too_large']);
+});
+
+for (const [setback, code, arrange] of [
+    ['a cancel', 'cancelled', (app) => before(app, 'sink.finish', 2, app.run.cancel)],
+    ['a lock', 'cancelled', (app) => before(app, 'sink.finish', 2, () => app.session.lock())],
+    ['a failed write', 'write_failed', (app) => failAt(app, 'files.create', 2)],
+    ['a record that cannot be written', 'write_failed', (app) => failAt(app, 'record.finish')],
+    [
+        'a record key that cannot be stored',
+        'storage_failed',
+        (app) => world.failAll(app, 'storage.write'),
+    ],
+]) {
+    test(`${setback} leaves no file, and keeps the selection and the people for another try`, async () => {
+        const app = await choosing(lettered('abc'), { sendAs: 'each', owned: true });
+        arrange(app);
+        await app.encrypting.start();
+        assert.deepEqual(
+            [selectionOf(app).setback.code, cached(app.disk, 'outbox'), app.disk.records.size],
+            [code, [], 0],
+        );
+        assert.deepEqual(
+            [app.result.isOpen(), world.outboxOf(app), app.device.awake],
+            [false, [], false],
+        );
+        world.failAll(app);
+        await world.lockAndUnlock(app);
+        await app.encrypting.start();
+        assert.deepEqual(await contentsOf(app), [...'abc'].map(lettered));
+    });
+}
+
+test('an item over 4 GiB is marked at once, and the rest go on', async () => {
+    const app = await choosing({ huge: '' }, { size: MAX_FILE_BYTES + 1 });
+    await refuses(app.encrypting.start, 'nothing_to_encrypt');
+    await app.selection.add([addFile(app.disk, 'empty', '')]);
+    await app.encrypting.start();
+    assert.deepEqual([skippedIn(app), await contentsOf(app)], [['too_large', ''], [{ empty: '' }]]);
+});
+
+test('a file added twice is listed once, and only its latest copy kept', async () => {
+    const app = await choosing({ a: 'a' }, { owned: true, key: 'same' });
+    const [first] = selectionOf(app).inputs;
+    const item = addFile(app.disk, 'a', 'a', { owned: true, key: 'same' });
+    await app.selection.add([first.item, item]);
     assert.deepEqual(
-        [outcomes(app), await contentsOf(app)],
-        [['done', 'too_large', 'done'], [lettered('ac')]],
+        [selectionOf(app).inputs, [...app.disk.cache.keys()]],
+        [[{ ...first, item }], [item.uri]],
     );
+    await app.selection.add([addFile(app.disk, 'a', 'another file of that name')]);
+    assert.equal(selectionOf(app).inputs.length, 2);
+    await app.selection.remove([first.id]);
+    assert.deepEqual([selectionOf(app).inputs.length, app.disk.cache.size], [1, 0]);
+    await app.selection.remove(idsOf(selectionOf(app).inputs));
+    assert.equal(app.selection.isOpen(), false);
 });
 
 test('picking again never lets one file push out another of the same name', async () => {
@@ -227,20 +181,20 @@ test('picking again never lets one file push out another of the same name', asyn
         addFile(app.disk, 'scan.pdf', content),
     );
     const inCloud = { name: 'IMG.JPG', key: 'asset 1', problem: 'in_cloud', fromLibrary: true };
-    await app.job.take('encrypt', [{ ...first, problem: 'source_changed' }, inCloud]);
-    await app.job.take('encrypt', [
+    await app.selection.add([{ ...first, problem: 'source_changed' }, inCloud]);
+    await app.selection.add([
         namesake,
         first,
         addFile(app.disk, 'IMG.JPG', 'other', { fromLibrary: true }),
     ]);
     assert.deepEqual(
-        jobOf(app)
-            .inputs.map(({ item, status }) => [item.uri ?? item.key, status])
+        selectionOf(app)
+            .inputs.map(({ item, error }) => [item.uri ?? item.key, error?.code])
             .slice(1, 4),
         [
-            [first.uri, 'waiting'],
-            ['asset 1', 'stale'],
-            [namesake.uri, 'waiting'],
+            [first.uri, undefined],
+            ['asset 1', 'in_cloud'],
+            [namesake.uri, undefined],
         ],
     );
 });

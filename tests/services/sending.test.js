@@ -1,292 +1,226 @@
+/** What can be done on Result. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import {
-    endsOnConfirming,
-    idsOf,
-    lossOnLeaving,
-    nextStep,
-    nextToSend,
-    toConfirmIn,
-} from '../../services/jobs/job_facts.js';
-import { choosing, deliveriesOf, lettered, opened } from './jobs.js';
+import { choosing, encrypted, lettered } from './friends.js';
 import { cached, holds } from './memory_device.js';
-import { MARKER, before, jobOf, namesOf, settle } from './world.js';
+import { mailed, shrinkMailCap } from './sets.js';
+import * as world from './world.js';
 
-const isUnlocked = (app) => app.session.store.getState().unlocked;
+const { MARKER, before, failAt, namesOf, outboxOf, refuses, restarted, resultOf } = world;
+shrinkMailCap();
 
-async function encrypted(letters, options) {
-    const app = await choosing(lettered(letters), options);
-    await app.job.start();
+const marksOf = (app) => world.marksOf(resultOf(app));
+const sendFile = (app, way, number) => app.result.send(way, resultOf(app).files[number - 1]);
+
+/** Taps Share so many times, and gives the numbers of the parts that went. */
+async function shareParts(app, taps) {
+    const earlier = app.disk.shared.length;
+    for (let tap = 0; tap < taps; tap += 1) await app.result.send('share');
+    return app.disk.shared
+        .slice(earlier)
+        .flat()
+        .map(({ name }) => Number(/-(\d+)of/.exec(name)[1]));
+}
+
+async function restartedOnResult(old) {
+    const { id } = resultOf(old) ?? outboxOf(old)[0];
+    const app = await restarted(old);
+    await app.result.open(id);
     return app;
 }
 
 test('Share uses a random name and Save the real one, unless the switch is on', async () => {
-    const [app, other] = [await encrypted('ab'), await encrypted('ab')];
-    const [{ hiddenName }] = jobOf(app).outputs;
+    const [app, other] = [await encrypted(lettered('ab')), await encrypted(lettered('ab'))];
+    const [{ hiddenName }] = resultOf(app).files;
     assert.match(hiddenName, /^[0-9a-f]{8}\.dfx$/);
-    assert.notEqual(hiddenName, jobOf(other).outputs[0].hiddenName);
+    assert.notEqual(hiddenName, resultOf(other).files[0].hiddenName);
     for (const shareRealNames of [false, true, false]) {
         await app.vault.prefer({ shareRealNames });
-        await app.sending.send('share');
+        await app.result.send('share');
     }
-    await app.sending.send('files');
+    await app.result.send('files');
     assert.deepEqual(namesOf(app.disk.shared.flat()), [hiddenName, 'a +1.dfx', hiddenName]);
     assert.deepEqual(namesOf(app.disk.saved), ['a +1.dfx']);
-});
-
-test('the main buttons send what has not gone that way, and all once all have', async () => {
-    const app = await choosing(lettered('abcd'), { sendAs: 'each' });
-    before(app, 'files.create', 3, app.job.cancel);
-    await app.job.start();
-    await app.sending.send('files');
-    await app.job.resume();
-    await app.sending.send('files');
-    const all = ['a.dfx', 'b.dfx', 'c.dfx', 'd.dfx'];
-    assert.deepEqual(namesOf(app.disk.saved.splice(0)), all);
-    await app.sending.send('files', { id: jobOf(app).outputs[1].id });
-    await app.sending.send('files');
-    assert.deepEqual(namesOf(app.disk.saved), ['b.dfx', ...all]);
-    await app.sending.send('share');
-    assert.equal(app.disk.shared[0].length, 4);
-});
-
-test('a dismissed sheet is no share, and an unconfirmed one is neither skipped nor deleted', async () => {
-    const app = await encrypted('ab', { sendAs: 'each', owned: true });
-    app.device.shareOutcome = 'unsent';
-    await app.sending.send('share');
-    assert.deepEqual(deliveriesOf(app), ['', '']);
-    app.device.shareOutcome = 'unconfirmed';
-    await app.sending.send('share', { id: jobOf(app).outputs[0].id });
-    await app.sending.send('share');
-    assert.deepEqual(
-        app.disk.shared.map(({ length }) => length),
-        [1, 2],
-    );
-    assert.deepEqual([lossOnLeaving(jobOf(app)), holds(app.disk, MARKER)], ['unsent', true]);
-    await app.sending.answer(true);
-    assert.deepEqual([lossOnLeaving(jobOf(app)), holds(app.disk, MARKER)], [null, false]);
-});
-
-test('Done deletes output unless another app may be reading it', async () => {
-    const app = await encrypted('abcd', { sendAs: 'each' });
-    const [shared, offered, saved] = jobOf(app).outputs;
-    await app.sending.send('share', shared);
-    app.device.shareOutcome = 'unconfirmed';
-    await app.sending.send('share', offered);
-    await app.sending.send('files', saved);
-    assert.equal(app.disk.cache.size, 4);
-    await app.job.close();
-    assert.deepEqual([...app.disk.cache.keys()], [shared.file.uri, offered.file.uri]);
-});
-
-test('only ticked files leave, and only those are deleted', async () => {
-    const app = await opened({
-        'a.heic': 'a',
-        'b.svg': 'b',
-        'c.mov': 'c',
-        'd.pdf': 'd',
-        'e.jpg': 'e',
-    });
-    app.job.tick(idsOf(jobOf(app).outputs.slice(0, 3)), true);
-    await app.sending.send('photos');
-    assert.deepEqual(namesOf(app.disk.saved), ['a.heic', 'c.mov']);
-    await app.sending.send('share');
-    assert.deepEqual(namesOf(app.disk.shared.flat()), ['b.svg']);
-    assert.deepEqual(deliveriesOf(app), ['photos sent', 'share sent', 'photos sent', '', '']);
-    assert.equal(cached(app.disk, 'plain').length, 2);
-});
-
-for (const [way, call] of [
-    ['files', 'share.save'],
-    ['photos', 'photos.save'],
-]) {
-    test(`a long save to ${way} shows its count, and a cancel keeps the rest`, async (t) => {
-        const app = await opened({ 'a.jpg': 'a', 'b.jpg': 'b', 'c.jpg': 'c' });
-        t.mock.timers.enable({ apis: ['setTimeout', 'Date'], now: 1000 });
-        let seen;
-        before(app, call, 2, () => {
-            t.mock.timers.tick(500);
-            seen = [app.sending.progress.getState(), app.device.awake];
-            app.sending.cancel();
-        });
-        await app.sending.send(way);
-        assert.deepEqual(seen, [{ done: 1, count: 3, isLong: true }, true]);
-        assert.deepEqual(
-            [deliveriesOf(app), app.disk.cache.size],
-            [[`${way} sent`, `${way} sent`, ''], 1],
-        );
-    });
-}
-
-test('on Android shared plaintext stays until the user has been back for a minute', async (t) => {
-    for (const shareOutcome of ['sent', 'unconfirmed']) {
-        const app = await opened(lettered('a'), { lingerMs: 60_000 });
-        await app.vault.configure({ autoLockSeconds: 900 });
-        t.mock.timers.enable({ apis: ['setTimeout'] });
-        const stillThereAfter = async (ms) => {
-            t.mock.timers.tick(ms);
-            await settle();
-            return holds(app.disk, MARKER);
-        };
-        app.device.shareOutcome = shareOutcome;
-        await app.sending.send('share');
-        await app.job.close();
-        app.device.setAppState('background');
-        assert.equal(await stillThereAfter(120_000), true);
-        app.device.setAppState('active');
-        assert.deepEqual([await stillThereAfter(59_999), await stillThereAfter(1)], [true, false]);
-        t.mock.timers.reset();
-    }
-});
-
-test('"immediately" gives the app that decrypted files were shared to one minute', async (t) => {
-    const app = await opened(lettered('a'), { lingerMs: 60_000 });
-    await app.vault.configure({ autoLockSeconds: 0 });
-    t.mock.timers.enable({ apis: ['setTimeout', 'Date'] });
-    await app.sending.send('share');
-    t.mock.timers.tick(200);
-    app.device.setAppState('background');
-    t.mock.timers.tick(59_000);
-    assert.deepEqual([isUnlocked(app), holds(app.disk, MARKER)], [true, true]);
-    t.mock.timers.tick(1000);
-    await settle();
-    assert.deepEqual([isUnlocked(app), holds(app.disk, MARKER)], [false, false]);
-});
-
-test('a save excuses an absence only while a sheet or prompt of the system can be up', async (t) => {
-    const SYSTEMS = {
-        ios: { opensSheetToSave: true },
-        android: { opensSheetToSave: true, asksForFolder: true },
-        browser: { opensSheetToSave: false },
-    };
-    for (const [system, way, leavesAfter, stays] of [
-        ['ios', 'files', 10_000, true],
-        ['ios', 'photos', 0, true],
-        ['ios', 'photos', 10_000, false],
-        ['android', 'files', 0, true],
-        ['android', 'files', 10_000, false],
-        ['browser', 'files', 0, false],
-    ]) {
-        const app = await opened({ 'a.jpg': 'a' });
-        await app.vault.configure({ autoLockSeconds: 0 });
-        Object.assign(app.share, SYSTEMS[system]);
-        t.mock.timers.enable({ apis: ['setTimeout'] });
-        app.device.intercept = async (name, perform) => {
-            t.mock.timers.tick(leavesAfter);
-            await settle();
-            if (name.endsWith('.save')) app.device.setAppState('background');
-            return perform();
-        };
-        await app.sending.send(way);
-        app.device.setAppState('active');
-        assert.equal(isUnlocked(app), stays, `${system} ${way} ${leavesAfter}`);
-        t.mock.timers.reset();
-    }
-});
-
-test('a yes confirms only the last share, and a no confirms nothing', async () => {
-    const app = await encrypted('abc', { sendAs: 'each', owned: true });
-    const [a, b, c] = jobOf(app).outputs;
-    app.device.shareOutcome = 'unconfirmed';
-    await app.sending.send('share', a);
-    await app.sending.send('share', b);
-    await app.sending.answer(true);
-    await app.sending.send('share', c);
-    assert.equal(endsOnConfirming(jobOf(app)), false);
-    await app.sending.answer(false);
-    await app.sending.answer(true);
-    assert.deepEqual(deliveriesOf(app), ['share unconfirmed', 'share sent', 'share unsent']);
-    assert.equal(cached(app.disk, 'incoming').length, 2);
-    await app.sending.send('share');
-    assert.equal(endsOnConfirming(jobOf(app)), true);
-});
-
-test('with no sheet, a share is downloads under the hidden names, which can be cancelled', async () => {
-    const app = await encrypted('abc', { sendAs: 'each' });
-    app.share.hasSheetFor = () => false;
-    before(app, 'share.save', 2, app.sending.cancel);
-    await app.sending.send('share');
-    assert.deepEqual(deliveriesOf(app), ['share sent', 'share sent', '']);
-    await app.sending.send('share');
-    assert.deepEqual(
-        namesOf(app.disk.saved),
-        jobOf(app).outputs.map(({ hiddenName }) => hiddenName),
-    );
-});
-
-test('a lock ends a save of decrypted files quietly', async () => {
-    const app = await opened({ 'a.jpg': 'a', 'b.jpg': 'b', 'c.jpg': 'c' });
-    before(app, 'photos.save', 2, () => app.session.lock());
-    await app.sending.send('photos');
-    assert.deepEqual(
-        [deliveriesOf(app)[0], deliveriesOf(app)[2], jobOf(app).sending],
-        ['photos sent', '', null],
-    );
-});
-
-test('nothing starts ticked: a save takes all until the first tick, and Share needs one', async () => {
-    const app = await opened({ 'a.jpg': 'a', 'b.pdf': 'b', 'c.jpg': 'c' });
-    const taken = () =>
-        ['files', 'photos', 'share'].map((way) => namesOf(nextToSend(jobOf(app), way)).join());
-    const [a] = idsOf(jobOf(app).outputs);
-    assert.deepEqual(taken(), ['a.jpg,b.pdf,c.jpg', 'a.jpg,c.jpg', '']);
-    assert.equal(nextStep(jobOf(app)), 'files');
-    await app.sending.send('share');
-    assert.deepEqual(app.disk.shared, []);
-
-    app.job.tick([a], true);
-    assert.deepEqual([taken(), nextStep(jobOf(app))], [Array(3).fill('a.jpg'), 'photos']);
-    app.job.tick([a], false);
-    assert.deepEqual(taken(), ['', '', '']);
-});
-
-test('a lone decrypted item is shared with no tick, but the last of several is not', async () => {
-    const [lone, several] = [await opened(lettered('a')), await opened(lettered('ab'))];
-    await several.sending.send('files', jobOf(several).outputs[0]);
-    for (const app of [lone, several]) await app.sending.send('share');
-    assert.deepEqual([namesOf(lone.disk.shared.flat()), several.disk.shared], [['a'], []]);
-});
-
-test('a save that the browser cannot confirm is asked about, and counts only on a yes', async () => {
-    const app = await encrypted('a', { owned: true });
-    app.device.saveOutcome = 'unconfirmed';
-    await app.sending.send('files');
-    assert.deepEqual(
-        [toConfirmIn(jobOf(app)).way, lossOnLeaving(jobOf(app)), holds(app.disk, MARKER)],
-        ['files', 'unsent', true],
-    );
-    await app.sending.answer(true);
-    assert.deepEqual([deliveriesOf(app), holds(app.disk, MARKER)], [['files sent'], false]);
-});
-
-test('an unconfirmed save of decrypted files never asks, and still deletes them', async () => {
-    const app = await opened(lettered('ab'));
-    app.device.saveOutcome = 'unconfirmed';
-    await app.sending.send('files');
-    assert.deepEqual(
-        [toConfirmIn(jobOf(app)), deliveriesOf(app), holds(app.disk, MARKER)],
-        [null, Array(2).fill('files unconfirmed'), false],
-    );
-});
-
-test('decrypted files whose share is unconfirmed stay until the user says that it went', async () => {
-    const app = await opened(lettered('a'));
-    app.device.shareOutcome = 'unconfirmed';
-    await app.sending.send('share');
-    assert.equal(holds(app.disk, MARKER), true);
-    await app.sending.answer(true);
-    assert.deepEqual([jobOf(app).outputs[0].status, holds(app.disk, MARKER)], ['freed', false]);
 });
 
 test('a choice that is still being stored counts for the very next tap', async () => {
     const app = await choosing(lettered('ab'));
     await app.vault.prefer({ shareRealNames: true });
     app.vault.prefer({ sendAs: 'each' });
-    await app.job.start();
+    await app.encrypting.start();
     app.vault.prefer({ shareRealNames: false });
-    await app.sending.send('share');
+    await app.result.send('share');
     assert.deepEqual(
         namesOf(app.disk.shared.flat()).map((name) => /^[0-9a-f]{8}\.dfx$/.test(name)),
         [true, true],
     );
+});
+
+test('with no sheet, a share is downloads under the hidden names, which can be cancelled', async () => {
+    const app = await encrypted(lettered('abc'), { sendAs: 'each' });
+    app.share.hasSheetFor = () => false;
+    before(app, 'share.save', 2, app.run.cancel);
+    await app.result.send('share');
+    assert.deepEqual(marksOf(app), ['share', 'share', '']);
+    await app.result.send('share');
+    assert.deepEqual(
+        namesOf(app.disk.saved),
+        resultOf(app).files.map(({ hiddenName }) => hiddenName),
+    );
+});
+
+test('parts leave under one random stem both ways, whatever the switch says', async () => {
+    const app = await mailed();
+    await app.vault.prefer({ shareRealNames: true });
+    await shareParts(app, 5);
+    await app.result.send('files');
+    const [stem] = /^[0-9a-f]{8}(?=-)/.exec(app.disk.saved[0].name);
+    const names = [1, 2, 3, 4, 5].map((number) => `${stem}-0${number}of05.dfx`);
+    assert.deepEqual([namesOf(app.disk.shared.flat()), namesOf(app.disk.saved)], [names, names]);
+});
+
+test('a set is finished across another send, kills and Done, and a part goes again as it was', async () => {
+    let app = await mailed();
+    const { id } = resultOf(app);
+    assert.deepEqual(await shareParts(app, 2), [1, 2]);
+    await app.result.leave();
+    await world.sealed(app, lettered('z'));
+    app = await restartedOnResult(app);
+    assert.deepEqual(await shareParts(app, 3), [3, 4, 5]);
+    await app.result.done();
+    app = await restartedOnResult(app);
+    await sendFile(app, 'share', 2);
+    assert.deepEqual([resultOf(app).id, app.disk.shared[5]], [id, app.disk.shared[1]]);
+});
+
+test('Share sends the first part that is not Shared, and then goes round from the last shared', async () => {
+    const app = await mailed();
+    await sendFile(app, 'files', 1);
+    await sendFile(app, 'share', 2);
+    await sendFile(app, 'share', 5);
+    assert.deepEqual(await shareParts(app, 6), [1, 3, 4, 5, 1, 2]);
+    await sendFile(app, 'share', 4);
+    assert.deepEqual(await shareParts(await restartedOnResult(app), 2), [5, 1]);
+});
+
+test('a sheet that is dismissed or fails puts back the earlier marks, and the turn', async () => {
+    const app = await mailed();
+    async function failTwice(options) {
+        const marks = marksOf(app);
+        app.device.shareOutcome = 'unsent';
+        await app.result.send('share', options);
+        app.device.shareOutcome = 'unconfirmed';
+        failAt(app, 'share.files');
+        await refuses(() => app.result.send('share', options), 'save_failed');
+        assert.deepEqual(marksOf(app), marks);
+    }
+    await failTwice();
+    assert.deepEqual(await shareParts(app, 6), [1, 2, 3, 4, 5, 1]);
+    await failTwice(resultOf(app).files[3]);
+    assert.deepEqual(await shareParts(await restartedOnResult(app), 1), [2]);
+});
+
+test('Shared is stored before the sheet opens, so a kill behind it costs no mark', async () => {
+    const app = await mailed();
+    await new Promise((resolve) => {
+        app.share.files = () => new Promise(resolve);
+        app.result.send('share');
+    });
+    assert.deepEqual(marksOf(await restartedOnResult(app)), ['share', '', '', '', '']);
+});
+
+test('without a cap, the main buttons send what has not gone that way, and all once all have', async () => {
+    const app = await encrypted(lettered('abc'), { sendAs: 'each' });
+    await app.vault.prefer({ shareRealNames: true });
+    for (const way of ['files', 'share']) {
+        await sendFile(app, way, 2);
+        await app.result.send(way);
+        await app.result.send(way);
+    }
+    const lettersOf = (files) => files.map(({ name }) => name[0]).join('');
+    assert.deepEqual([app.disk.saved, ...app.disk.shared].map(lettersOf), [
+        'bacabc',
+        'b',
+        'ac',
+        'abc',
+    ]);
+});
+
+test('a part that is cut short or deleted under Result is named as lost, and passed over', async () => {
+    const app = await mailed();
+    const [first, second] = resultOf(app).files.map(({ slot }) => `outbox/${slot}`);
+    app.disk.cache.get(first).chunks.pop();
+    app.disk.cache.delete(second);
+    await refuses(() => app.result.send('share'), 'file_lost');
+    assert.deepEqual(
+        resultOf(app).files.map(({ isLost = false }) => isLost),
+        [true, true, false, false, false],
+    );
+    assert.deepEqual(await shareParts(app, 4), [3, 4, 5, 3]);
+    await app.result.send('files');
+    assert.deepEqual(
+        [app.disk.saved.length, marksOf(app).slice(0, 3)],
+        [3, ['', '', 'share,files']],
+    );
+});
+
+test('a save that fails part-way marks only what was saved', async () => {
+    const app = await mailed();
+    failAt(app, 'share.save', 3);
+    await refuses(() => app.result.send('files'), 'save_failed');
+    assert.deepEqual(marksOf(app), ['files', 'files', '', '', '']);
+});
+
+test('a save that cannot be confirmed says so and is no mark, until one is confirmed', async () => {
+    const app = await encrypted(lettered('a'));
+    const seen = [];
+    for (app.device.saveOutcome of ['unconfirmed', 'sent']) {
+        await app.result.send('files');
+        seen.push([...marksOf(app), app.result.store.getState().unconfirmed.size]);
+    }
+    assert.deepEqual(seen, [
+        ['', 1],
+        ['files', 0],
+    ]);
+});
+
+test('a dismissed sheet leaves no real name on disk', async () => {
+    const app = await mailed({ 'tax return.pdf': MARKER });
+    await app.vault.prefer({ shareRealNames: true });
+    app.device.shareOutcome = 'unsent';
+    await app.result.send('share');
+    assert.deepEqual(namesOf(cached(app.disk, 'outbox')), [resultOf(app).files[0].hiddenName]);
+});
+
+for (const [state, sends, deletedBy] of [
+    ['no mark', [], ['change', 'remove']],
+    ['one file Saved', [['files', 1]], ['remove']],
+    ['every file Saved', [['files']], ['done', 'remove']],
+    ['every file Saved and one Shared', [['files'], ['share', 2]], ['remove']],
+    ['every file Shared', [['share']], ['remove']],
+]) {
+    test(`an entry with ${state} is deleted only by: ${deletedBy.join(', ')}`, async () => {
+        for (const tap of ['leave', 'change', 'done', 'remove']) {
+            const app = await encrypted(lettered('ab'), { sendAs: 'each', owned: true });
+            for (const [way, number] of sends) await sendFile(app, way, number);
+            await app.result[tap]();
+            assert.deepEqual(
+                [outboxOf(app).length, app.disk.records.size, cached(app.disk, 'outbox').length],
+                deletedBy.includes(tap) ? [0, 0, 0] : [1, 1, 2],
+                tap,
+            );
+            const isChange = tap === 'change';
+            assert.deepEqual(
+                [app.result.isOpen(), app.selection.isOpen(), holds(app.disk, MARKER)],
+                [false, isChange, isChange],
+            );
+        }
+    });
+}
+
+test('a lock on Result ends the selection and deletes its copies, and Result is back after it', async () => {
+    const app = await encrypted(lettered('ab'), { owned: true });
+    await world.lockAndUnlock(app);
+    assert.deepEqual([resultOf(app).title, holds(app.disk, MARKER)], ['a', false]);
+    await refuses(app.result.change, 'out_of_turn');
 });

@@ -207,7 +207,7 @@ test('a damaged identity costs only itself, and is kept until the password remov
     assert.equal(named(app, 'Anastasia').isDefault, true);
 
     await app.decrypting.open([container]);
-    assert.deepEqual(world.outputNames(app), ['a.txt']);
+    assert.deepEqual(world.namesOf(world.openedOf(app).items), ['a.txt']);
     await app.passwords.change(PASSWORD, twice(NEW_PASSWORD));
     await app.contacts.removeDamaged();
     assert.deepEqual(census(app), without('Workplace'));

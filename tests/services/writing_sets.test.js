@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { CodedError, containerLength, itemLength } from '../../core/index.js';
-import { endsOnConfirming, nextToSend, partAfter } from '../../services/jobs/job_facts.js';
+import { containerLength, itemLength } from '../../core/index.js';
 import {
     CAPS,
     capacityOf,
@@ -10,20 +9,13 @@ import {
     isPackingAChoice,
     piecesOf,
 } from '../../services/sending/packing.js';
-import { namedOutputs } from '../../services/jobs/sets/written.js';
-import { bytesOfOutput, choosing, contentsOf, lettered, readAs } from './jobs.js';
-import { cached } from './memory_device.js';
+import { choosing, lettered, readEach } from './friends.js';
 import { ALBUM, SMALL_CAP, decryptedIn, mailed, takeParts, textOf, shrinkMailCap } from './sets.js';
-import { addFiles, before, failAt, jobOf, namesOf, outcomes } from './world.js';
+import { addFiles, namesOf, resultOf, selectionOf } from './world.js';
 
 shrinkMailCap();
 
-const metasIn = async (app) =>
-    Promise.all(
-        jobOf(app).outputs.map(
-            async (one) => (await readAs(['Ana'], app, bytesOfOutput(app, one))).metas,
-        ),
-    );
+const metasIn = async (app) => (await readEach(['Ana'], app)).map(({ metas }) => metas);
 
 /** Each file's items, as 'name number:index/count'. */
 const layoutOf = async (app) =>
@@ -38,7 +30,7 @@ const layoutOf = async (app) =>
 const setsOf = async (app) =>
     new Set((await metasIn(app)).flat().map(({ part }) => Buffer.from(part.set).toString('hex')));
 
-const namesIn = (app) => namesOf(namedOutputs(jobOf(app)));
+const namesIn = (app) => namesOf(resultOf(app).files);
 
 test('every item of a set has its place, and one over the cap goes in pieces, each alone', async () => {
     const app = await mailed();
@@ -94,7 +86,7 @@ test('no file is over its cap, and every selection comes back whole from shuffle
                     [],
                 );
                 parts.sort(Buffer.compare);
-                await app.job.take('decrypt', addFiles(app, { ...parts }));
+                await app.decrypting.open(addFiles(app, { ...parts }));
                 assert.deepEqual(decryptedIn(app), contents);
             },
         ),
@@ -111,11 +103,11 @@ test('a piece is as large as the cap allows, to the byte, so there are as few as
             pieces.reduce((sum, piece) => sum + piece.size, 0),
             size,
         );
-        assert.ok(pieces.every((piece) => lengthOf(piece) <= 100_000_000));
+        assert.ok(pieces.every((piece) => lengthOf(piece) <= 95_000_000));
         assert.ok(
             pieces
                 .slice(0, -1)
-                .every((piece) => lengthOf({ ...piece, size: piece.size + 1 }) > 100_000_000),
+                .every((piece) => lengthOf({ ...piece, size: piece.size + 1 }) > 95_000_000),
         );
     };
     const sizes = fc.integer({ min: 100, max: 4294 }).map((megabytes) => megabytes * 1_000_000);
@@ -142,51 +134,6 @@ test('the estimate is the number of files that are then made', async () => {
     assert.equal(estimateFileCount([{ size: null, guessedSize: 301e6 }], 'signal', 3), 4);
 });
 
-test('parts are shared under one random stem and saved under the real one', async () => {
-    const app = await mailed();
-    for (let tap = 0; tap < 5; tap += 1) await app.sending.send('share');
-    await app.sending.send('files', jobOf(app).outputs[1]);
-    await app.sending.send('files');
-    const shared = app.disk.shared.map((files) => namesOf(files).join());
-    const [stem] = /^[0-9a-f]{8}(?=-)/.exec(shared[0]);
-    assert.deepEqual(
-        shared,
-        [1, 2, 3, 4, 5].map((number) => `${stem}-0${number}of05.dfx`),
-    );
-    assert.deepEqual(
-        namesOf(app.disk.saved),
-        [2, 1, 3, 4, 5].map((number) => `a.jpg +3-0${number}of05.dfx`),
-    );
-});
-
-test('the next part to share is the first that has not gone, by any way', async () => {
-    const app = await mailed();
-    const next = () => nextToSend(jobOf(app), 'share').map(({ part }) => part.number);
-    await app.sending.send('files', jobOf(app).outputs[0]);
-    app.device.shareOutcome = 'unconfirmed';
-    await app.sending.send('share');
-    assert.deepEqual(next(), [2]);
-    await app.sending.answer(true);
-    assert.deepEqual(next(), [3]);
-});
-
-test('pieces leave only together: a stop throws them away, and Continue reuses their numbers', async () => {
-    const app = await choosing(ALBUM, { sendAs: 'mail' });
-    before(app, 'files.create', 5, app.job.cancel);
-    await app.job.start();
-    assert.deepEqual(
-        [namesIn(app), app.disk.cache.size],
-        [['a.jpg +3-01.dfx', 'a.jpg +3-02.dfx'], 2],
-    );
-    await app.job.resume();
-    assert.deepEqual((await layoutOf(app)).slice(2), [
-        'clip.mp4.001 3:1/4',
-        'clip.mp4.002 4:1/4',
-        'clip.mp4.003 5:1/4',
-    ]);
-    assert.deepEqual([(await setsOf(app)).size, namesIn(app)[0]], [1, 'a.jpg +3-01of05.dfx']);
-});
-
 test('all pieces come from one opening, and a file that grows meanwhile leaves none', async () => {
     const app = await choosing({ clip: ALBUM['clip.mp4'] }, { sendAs: 'mail' });
     const { open } = app.files;
@@ -195,72 +142,19 @@ test('all pieces come from one opening, and a file that grows meanwhile leaves n
         opens += 1;
         return { ...(await open(item)), size: 39_000 };
     };
-    await app.job.start();
-    assert.deepEqual([outcomes(app), opens, app.disk.cache.size], [['source_changed'], 1, 0]);
+    await app.encrypting.start();
+    assert.deepEqual(
+        [selectionOf(app).inputs[0].error.code, opens, app.disk.cache.size],
+        ['source_changed', 1, 0],
+    );
 });
 
-test('Retry and Pick again keep an item’s index; anything else picked later is a second set', async () => {
-    const app = await choosing(lettered('abc'));
-    await app.job.take('encrypt', addFiles(app, { cloud: '' }, { problem: 'in_cloud' }));
-    before(app, 'files.open', 2, () => {
-        throw new CodedError('source_changed');
-    });
-    await app.job.start();
-    assert.deepEqual(namesIn(app), ['a +1.dfx']);
-    await app.job.take('encrypt', addFiles(app, { cloud: 'now here', b: 'edited', d: 'd' }));
-    assert.deepEqual(await layoutOf(app), ['a 1:0/3, c 1:2/3', 'b 2:1/3', 'cloud 1:0/2, d 1:1/2']);
-    assert.equal((await setsOf(app)).size, 2);
-    assert.deepEqual(namesIn(app), ['a +2-01of02.dfx', 'a +2-02of02.dfx', 'cloud +1.dfx']);
+test('a set counts only the items that were usable when Encrypt was pressed', async () => {
+    const app = await choosing({ cloud: '' }, { problem: 'in_cloud' });
+    await app.selection.add(addFiles(app, lettered('ab')));
+    await app.encrypting.start();
+    assert.deepEqual(await layoutOf(app), ['a 1:0/2, b 1:1/2']);
 });
-
-test('the total is left out while an item may still be added', async () => {
-    const app = await choosing(ALBUM, { sendAs: 'mail' });
-    failAt(app, 'files.open', 1);
-    await app.job.start();
-    assert.deepEqual(namesIn(app).slice(0, 2), ['a.jpg +3-01.dfx', 'a.jpg +3-02.dfx']);
-});
-
-test('a handed-over video stays until every one of its pieces has gone', async () => {
-    const app = await mailed({ clip: ALBUM['clip.mp4'] }, { owned: true });
-    const copies = [];
-    for (let tap = 0; tap < 3; tap += 1) {
-        await app.sending.send('share');
-        copies.push(cached(app.disk, 'incoming').length);
-    }
-    assert.deepEqual(copies, [1, 1, 0]);
-});
-
-for (const [fault, fails] of Object.entries({
-    'at once': () => true,
-    'part-way': ({ offset }) => offset > 0,
-    'only when it is read for the container': ({ isFirstPass, offset }) => !isFirstPass && !offset,
-})) {
-    test(`when one file in ten fails to read ${fault}, each file is opened only a few times`, async () => {
-        const names = Array.from({ length: 200 }, (_, at) => `f${at}`);
-        const app = await choosing(Object.fromEntries(names.map((name) => [name, name])));
-        const { open } = app.files;
-        let opens = 0;
-        app.files.open = async (item) => {
-            const source = await open(item);
-            opens += 1;
-            function read(offset, length) {
-                const isFirstPass = length > source.size;
-                if (item.name.endsWith('9') && fails({ offset, isFirstPass }))
-                    throw new CodedError('source_unreadable');
-                return source.read(offset, length);
-            }
-            return { ...source, read };
-        };
-        await app.job.start();
-        const contents = await contentsOf(app);
-        assert.deepEqual(
-            contents.flatMap(Object.keys),
-            names.filter((name) => !name.endsWith('9')),
-        );
-        assert.ok(opens <= 2.5 * names.length, `${opens} opens`);
-        assert.equal(contents.length === 1, !fault.startsWith('only'));
-    });
-}
 
 test('"Send as" is offered for several items, or for one that is or may be over a cap', () => {
     CAPS.mail = 18_000_000;
@@ -284,30 +178,4 @@ test('"Send as" is offered for several items, or for one that is or may be over 
         [true, true, true, true],
     );
     shrinkMailCap();
-});
-
-test('parts that were saved first are still mailed one after another, to the last', async () => {
-    const app = await mailed();
-    await app.sending.send('files');
-    app.device.shareOutcome = 'unconfirmed';
-    const steps = [];
-    for (const output of jobOf(app).outputs) {
-        await app.sending.send('share', output);
-        steps.push(
-            endsOnConfirming(jobOf(app)) ? 'end' : partAfter(jobOf(app), output).part.number,
-        );
-        await app.sending.answer(true);
-    }
-    assert.deepEqual(steps, [2, 3, 4, 5, 'end']);
-});
-
-test('a file that was shared alone has the stem of the part that Retry adds', async () => {
-    const app = await choosing(lettered('ab'));
-    failAt(app, 'files.open', 2);
-    await app.job.start();
-    await app.sending.send('share');
-    await app.job.retry();
-    await app.sending.send('share');
-    const [first, second] = namesOf(app.disk.shared.flat());
-    assert.equal(second, first.replace('.dfx', '-02of02.dfx'));
 });
