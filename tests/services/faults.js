@@ -59,12 +59,13 @@ async function disturb(app, act, fault, point) {
 /**
  * Disturbs `act(app)` at every storage, file and keystore call that it makes, in five ways, each
  * time on a new app from `prepare()`. `check({ app, hit, ending })` judges what is left.
+ * `ways` names the FAULTS to use, if not all.
  */
-export async function atEveryCall(t, { prepare, act, check }) {
+export async function atEveryCall(t, { prepare, act, check, ways = Object.keys(FAULTS) }) {
     let count = 0;
-    for (const [way, fault] of Object.entries(FAULTS)) {
+    for (const way of ways) {
         for (let point = 0; ; point += 1) {
-            const run = await disturb(await prepare(), act, fault, point);
+            const run = await disturb(await prepare(), act, FAULTS[way], point);
             if (!run) break;
             count += 1;
             try {
@@ -74,6 +75,6 @@ export async function atEveryCall(t, { prepare, act, check }) {
             }
         }
     }
-    assert.ok(count >= Object.keys(FAULTS).length);
+    assert.ok(count >= ways.length);
     t.diagnostic(`${count} faults`);
 }

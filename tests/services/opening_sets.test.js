@@ -50,14 +50,11 @@ async function knowingAna() {
 const pickVectors = (app, names) => pick(app, names.map(vectorFile));
 const sha256Of = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
-/** What is on Decrypted, in the words of the vectors. */
+/** What is on Decrypted, in the words of the vectors, which do not put photos and videos first. */
 const openingOf = (app) => ({
-    items: openedOf(app).items.map((item) => [
-        item.name,
-        item.mime,
-        item.size,
-        sha256Of(plaintextOf(app, item)),
-    ]),
+    items: openedOf(app)
+        .items.toSorted((a, b) => a.index - b.index)
+        .map((item) => [item.name, item.mime, item.size, sha256Of(plaintextOf(app, item))]),
     sets: setsOf(app).map(({ sender, have, count, missing }) => ({
         sender:
             sender.senderKnown && sender.senderFingerprint === ana.fingerprint ? 'ana' : 'unknown',

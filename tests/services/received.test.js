@@ -147,6 +147,17 @@ test('a kept part that cannot be read for now still counts, and one that has rot
     assert.deepEqual([receivedRowsOf(app), app.disk.cache.size], [['3 of 4'], 4]);
 });
 
+test('a copy that passes replaces a kept one that has rotted unnoticed', async () => {
+    const { app, parts } = await withParts();
+    await handOver(app, '1.dfx', parts[0]);
+    cached(app.disk, 'received')[0].chunks = [damaged(parts[0])];
+    await pick(app, [parts[0]]);
+    assert.deepEqual(
+        [cached(app.disk, 'received').map(bytesOf), failuresOf(app)],
+        [[parts[0]], []],
+    );
+});
+
 test('a file that is not for you outlasts later arrivals, and opens once its identity is restored', async () => {
     const [app, owner] = [await world.person(), await world.person('Old')];
     await handOver(app, 'mail.dfx', await containerFrom(Bo, owner, [{ text: 'for Old' }]));

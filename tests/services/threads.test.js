@@ -12,8 +12,8 @@ import { PASSWORD, cardOf, importCard, person, refuses } from './world.js';
 const [bo, chie] = ['Bo', 'Chie'].map(correspondent);
 
 const gist = (outcomes) => outcomes.map(({ text, error }) => error?.code ?? text);
-const open = (text, job) =>
-    openMessages(quickCore, { text, identities: [bo.keys], contacts: [], ...job });
+const open = (text, options) =>
+    openMessages(quickCore, { text, identities: [bo.keys], contacts: [], ...options });
 const identified = (content, name = 'saved.txt') =>
     identify({ ...memorySource(Buffer.from(content)), name });
 
