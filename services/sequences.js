@@ -58,7 +58,7 @@ export function connectSequences(services) {
 
     // Whoever erases the vault must find nothing of its owner's. The sweep follows all writers.
     vault.onErase(async () => {
-        const forgetting = [outcomes, backups, restoring, messages, library, run];
+        const forgetting = [outcomes, backups, restoring, messages, library, run, launchSweep];
         const owners = [opened, selection, result, inbox, outbox, received];
         for (const service of [...forgetting, ...owners, tempFiles, biometrics]) {
             await Promise.allSettled([(async () => service.afterErase())()]);

@@ -89,8 +89,8 @@ export function createUpgrade({ core, files, vault, session, outbox }) {
     /** The record comes first, since a launch deletes the outbox's files that have none. */
     async function carryUnsent(slots, entryFor) {
         const id = entryIdFor(slots);
-        if (!(await outbox.loaded()).some((entry) => entry.id === id))
-            await outbox.put(await entryFor(id));
+        const isRecorded = (entry) => entry.id === id && !entry.isUnreadable;
+        if (!(await outbox.loaded()).some(isRecorded)) await outbox.put(await entryFor(id));
         await inSlices(slots.entries(), ([at, slot]) =>
             move('sealed', slot, 'outbox', slotIn(id, at + 1)),
         );
@@ -98,11 +98,14 @@ export function createUpgrade({ core, files, vault, session, outbox }) {
 
     /** Files that nothing describes are listed as such, and can still be saved. */
     async function unreadableEntry(id, slots) {
-        const items = await Promise.all(slots.map((slot) => files.find('sealed', slot)));
-        return outbox.unreadable(
-            id,
-            items.flatMap((item, at) => (item ? { ...item, slot: slotIn(id, at + 1) } : [])),
-        );
+        const items = [];
+        for (const [at, oldSlot] of slots.entries()) {
+            const slot = slotIn(id, at + 1);
+            const item =
+                (await files.find('sealed', oldSlot)) ?? (await files.find('outbox', slot));
+            if (item) items.push({ ...item, slot });
+        }
+        return outbox.unreadable(id, items);
     }
 
     async function carryOver(record) {

@@ -51,8 +51,34 @@ export function createDecrypting(services) {
     async function withoutTexts(parts) {
         const texts = parts.filter(({ error }) => error?.text);
         inbox.add(texts.map(({ error }) => ({ type: 'message', text: error.text })));
-        await opened.release(texts.map(({ item }) => item));
+        await opened.release(
+            texts.map(({ item }) => item),
+            true,
+        );
         return parts.filter(({ error }) => !error?.text);
+    }
+
+    /**
+     * A run's parts by their sets' keys, with copies of those that are to be kept. An entry whose files
+     * are all lost is there too, so that it can be discarded.
+     */
+    async function setsAfter({ parts: all, unjoined }, askedKeys, read, task) {
+        // A file that has never passed is in no set, whatever it claims.
+        const byKey = groupedBy(
+            all.filter(({ facts, isGiven }) => facts || !isGiven),
+            ({ key }) => key,
+        );
+        const sets = new Map();
+        for (const key of new Set([...askedKeys, ...byKey.keys()])) {
+            const [entry, parts] = [received.withKey(key), byKey.get(key) ?? []];
+            const isKept = Boolean(entry) || isToBeKept(key, parts);
+            const hasUnopened =
+                unjoined.some((one) => one.key === key) ||
+                parts.some(({ facts, error }) => facts && error);
+            if (isKept) await received.copyPicked(parts, read, task);
+            sets.set(key, { entry, parts, isKept, hasUnopened });
+        }
+        return sets;
     }
 
     async function decrypt({ given = [], askedKeys = [], ...request }) {
@@ -60,18 +86,10 @@ export function createDecrypting(services) {
         await run.perform('decrypt', async (task) => {
             task.meter.expect(given);
             const order = orderFor({ given, askedKeys, ...request }, await received.loaded());
-            const outcome = await withReader(services, task.signal, (read) =>
-                openAll(services, read, order, task),
-            );
-            // An entry whose files are all lost is shown too, so that it can be discarded.
-            const sets = new Map(askedKeys.map((key) => [key, { parts: [] }]));
-            // A file that has never passed is in no set, whatever it claims.
-            const inSets = outcome.parts.filter(({ facts, isGiven }) => facts || !isGiven);
-            for (const [key, parts] of groupedBy(inSets, (part) => part.key)) {
-                const isKept = Boolean(received.withKey(key)) || isToBeKept(key, parts);
-                if (isKept) await received.copyPicked(parts, task);
-                sets.set(key, { parts, isKept });
-            }
+            const [outcome, sets] = await withReader(services, task.signal, async (read) => {
+                const found = await openAll(services, read, order, task);
+                return [found, await setsAfter(found, askedKeys, read, task)];
+            });
             stopIfAsked(task);
 
             if (request.unreadableId) await received.forget(request.unreadableId);

@@ -5,11 +5,8 @@ import { isOutputError, measureRoom } from '../files/room.js';
 import { stopIfAsked } from '../files/run.js';
 import { groupedBy, totalSize } from '../lists.js';
 import { writeProvisionally } from './provisional.js';
-import { ONLY_LISTED, isDamage } from './reader.js';
+import { NOWHERE, ONLY_LISTED, isDamage } from './reader.js';
 import { factsOf, fromKey, indexOf, keyEndingOf, keyOf, pieceIn, tally } from './sets.js';
-
-/** A sink for bytes that are only checked. */
-const NOWHERE = { append() {} };
 
 const itemsOf = (parts) => parts.map(({ item }) => item);
 const isInPieces = ({ from }) => Boolean(from[0].facts.piece);
@@ -17,10 +14,14 @@ const isInPieces = ({ from }) => Boolean(from[0].facts.piece);
 /** What is equal for an item only if it is read `from` the very same containers. */
 const originOf = ({ index, from }) => [index, ...from.map(({ facts }) => facts.containerId)].join();
 
-/** Notes a part's failure. It loses its facts, and so counts as missing, unless it may pass again. */
+/**
+ * Notes a part's failure. It loses its facts, and so counts as missing, unless it may pass again. Its
+ * `formerId` is the container that it once passed as, if any.
+ */
 function fail(part, error) {
     const isGone = !part.item.isKept || isDamage(error) || error.code === 'file_lost';
-    if (!part.facts?.containerId || (isGone && !isOutputError(error))) part.facts = null;
+    part.formerId = part.facts?.containerId;
+    if (!part.formerId || (isGone && !isOutputError(error))) part.facts = null;
     part.error = error;
 }
 
@@ -177,6 +178,14 @@ export async function openAll(services, read, order, task) {
         meter.expect(itemsOf(unchecked()));
         await inSlices(unchecked(), (part) => check(part, () => false));
     }
+
+    // A guessed key may have brought in a set that nothing here is of.
+    const isNews = ({ isGiven, facts, error }) => (isGiven ? facts : error);
+    const touched = new Set([
+        ...askedKeys,
+        ...allParts().flatMap((one) => (isNews(one) ? one.key : [])),
+    ]);
+    for (const key of earlier.keys()) if (!touched.has(key)) earlier.delete(key);
 
     const outcomes = itemsInHand().flatMap((one) => {
         const outcome = made.get(originOf(one));

@@ -8,6 +8,9 @@ const HEAD_BYTES = 64;
 /** Throw this from `onListed` to learn what a container claims to hold, and read no more of it. */
 export const ONLY_LISTED = new CodedError('cancelled');
 
+/** A sink for bytes that are only checked. */
+export const NOWHERE = { append() {} };
+
 export const isDamage = (error) => ['damaged', 'sender_forged'].includes(error?.code);
 
 /** Spares a large file that is not encrypted the copy, for which there may be no room. */

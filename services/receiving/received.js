@@ -10,7 +10,7 @@ import { createEntries, newId, slotIn } from '../files/entries.js';
 import { randomContainerName, safeFileName } from '../files/file_names.js';
 import { withSource } from '../files/item.js';
 import { stopIfAsked } from '../files/run.js';
-import { isDamage, located } from './reader.js';
+import { NOWHERE, isDamage, located } from './reader.js';
 import { fromKey, summaryOf, tally } from './sets.js';
 
 const COPIED_AT_ONCE = 1024 * 1024;
@@ -35,6 +35,8 @@ const Entry = v.object({
     files: v.array(v.object({ slot: v.string(), size: Count, name: v.string(), facts: Facts })),
     // By index, the ways by which each item has left.
     marks: v.record(v.string(), v.array(v.picklist(['files', 'photos', 'share']))),
+    // Whether the last run could not write an item that is all here, as for want of space.
+    hasUnopened: v.optional(v.boolean()),
 });
 
 const standIn = (items) => ({ files: items.map(({ slot, size, name }) => ({ slot, size, name })) });
@@ -62,7 +64,7 @@ export const isToBeKept = (key, parts) =>
 
 export function createReceived(services) {
     const { core, files, tempFiles } = services;
-    const canExpire = (entry) => summaryOfEntry(entry).isWhole;
+    const canExpire = (entry) => !entry.hasUnopened && summaryOfEntry(entry).isWhole;
     const entries = createEntries(services, {
         area: 'received',
         Schema: Entry,
@@ -75,6 +77,7 @@ export function createReceived(services) {
     /** Copies a user's own file. A launch empties this area, so a kill leaves no half of a copy. */
     function copyOf(item, task) {
         const copyInto = (sink) => async (source) => {
+            if (source.size !== (item.size || source.size)) throw new CodedError('source_changed');
             for (let offset = 0; offset < source.size;) {
                 await core.pause();
                 stopIfAsked(task);
@@ -88,6 +91,17 @@ export function createReceived(services) {
         return tempFiles.write('sealed', (sink) =>
             withSource(files, item, copyInto(sink), task.signal),
         );
+    }
+
+    /** A copy is a second reading of its file, so one that would replace another must pass by itself. */
+    async function checkedCopyOf({ item, facts: { containerId } }, parts, read, task) {
+        const copy = await copyOf(item, task);
+        task.written.push(copy);
+        if (parts.filter(({ facts }) => facts?.containerId === containerId).length === 1)
+            return copy;
+        const opened = await read(copy, { sinkFor: () => NOWHERE }).catch(() => null);
+        if (opened?.containerId === containerId) return copy;
+        await tempFiles.remove(copy);
     }
 
     async function moveInto(id, { item, copy }) {
@@ -109,11 +123,11 @@ export function createReceived(services) {
     }
 
     /**
-     * Brings a set's entry in step with a run's `parts`. It never fails, and resolves to the parts
+     * Brings a set's `entry`, if it had one, in step with a run's `parts`. It never fails, and resolves to the parts
      * that passed but are in no record.
      */
-    async function keep(key, parts) {
-        const { id = newId(), marks = {}, files: recorded = [] } = withKey(key) ?? {};
+    async function keep(key, { entry, parts, hasUnopened }) {
+        const { id = newId(), marks = {}, files: recorded = [] } = entry ?? {};
         const listed = correctedFiles(recorded, parts);
         const slots = new Set(recorded.map(({ slot }) => slot));
         const added = parts.filter(({ item, facts }) => facts && !slots.has(item.slot));
@@ -128,7 +142,8 @@ export function createReceived(services) {
             listed.set(facts.containerId, { ...kept, facts });
         });
         try {
-            if (listed.size) await entries.put({ id, key, marks, files: [...listed.values()] });
+            if (listed.size)
+                await entries.put({ id, key, marks, hasUnopened, files: [...listed.values()] });
             else await entries.forget(id);
         } catch {
             return [...moved, ...unmoved];
@@ -155,13 +170,14 @@ export function createReceived(services) {
         },
 
         /** Within a run, gives each of `parts` that is the user's own file a `copy`, if it can. */
-        async copyPicked(parts, task) {
+        async copyPicked(parts, read, task) {
             const picked = parts.filter(({ item, facts }) => facts && !item.owned && !item.isKept);
             task.meter.expect(picked.map(({ item }) => item));
             for (const part of picked) {
                 task.meter.begin(part.item);
-                part.copy = await copyOf(part.item, task).catch(() => stopIfAsked(task));
-                if (part.copy) task.written.push(part.copy);
+                part.copy = await checkedCopyOf(part, parts, read, task).catch(() =>
+                    stopIfAsked(task),
+                );
                 task.meter.finish();
             }
         },

@@ -1,5 +1,4 @@
 import { inSlices } from '../../core/slices.js';
-import { previewKindOf } from '../files/previews.js';
 import { idOf } from './opened.js';
 import { inOrder } from './ordering.js';
 import { isDamage } from './reader.js';
@@ -15,13 +14,12 @@ const shownItem = ({ key, index, file, senderKnown, isWanted, ...kinds }) => ({
     mime: file.mime,
     size: file.size,
     sender: { senderFingerprint: fromKey(key).sender, senderKnown },
-    isPicture: previewKindOf(file) === 'image',
     ticked: false,
     file: isWanted ? file : null,
 });
 
 /** Returns the function that gives what a run has found to `received` and to `opened`. */
-export function createShowing({ files, received, opened }) {
+export function createShowing({ files, previews, received, opened }) {
     const onScreen = opened.store.getState;
     const { incompleteKeysIn, marksOf } = opened;
 
@@ -37,8 +35,9 @@ export function createShowing({ files, received, opened }) {
     /** `base`'s items with a run's, in order. Each file has the name that is shown, if it can. */
     async function itemsAfter(base, made) {
         const items = new Map(base.items.map((item) => [item.id, item]));
-        await inSlices(made, (one) => {
+        await inSlices(made, async (one) => {
             const item = shownItem(one);
+            item.isPicture = Boolean(item.file) && (await previews.isDrawable(item.file));
             if (item.file || !items.has(item.id)) items.set(item.id, item);
         });
         const ordered = await inOrder([...items.values()]);
@@ -51,19 +50,28 @@ export function createShowing({ files, received, opened }) {
     }
 
     /**
-     * The failures on screen after a run. An earlier one goes once its file, or one of that name, has
-     * been tried again, or if it was damaged and a set that it was opened with has become whole.
+     * The failures on screen after a run. An earlier one goes once its file has been tried again or
+     * has passed as another copy, or if it was damaged and a set that it was opened with is now whole.
+     * Mail programs give different files one name, so that frees no copy that may be good.
      */
     function failuresAfter(base, next, { parts, unjoined }, isRetried) {
         const awaitedKeys = incompleteKeysIn(next);
-        const tried = new Set(parts.flatMap(({ item, isGiven }) => (isGiven ? item.name : [])));
-        const isOver = ({ item, error, awaitedKeys: before }) =>
-            !item ||
-            tried.has(item.name) ||
-            (isDamage(error) && before.some((key) => !awaitedKeys.includes(key)));
+        const given = parts.filter(({ isGiven }) => isGiven);
+        const tried = new Set(given.flatMap(({ item }) => [item, item.name]));
+        const passed = new Set(given.flatMap(({ facts }) => facts?.containerId ?? []));
+        function isOver({ item, error, formerId, awaitedKeys: before }) {
+            if (!item || tried.has(item) || passed.has(formerId)) return true;
+            if (!isDamage(error)) return !item.slot && tried.has(item.name);
+            return tried.has(item.name) || before.some((key) => !awaitedKeys.includes(key));
+        }
         const fresh = parts
             .filter(({ error }) => error)
-            .map(({ item, facts, error }) => ({ name: item.name, item: !facts && item, error }));
+            .map(({ item, facts, error, formerId }) => ({
+                name: item.name,
+                item: !facts && item,
+                error,
+                formerId,
+            }));
         return [
             ...base.failures.filter((failure) => !isOver(failure)),
             ...[...fresh, ...unjoined].map((failure) => ({ ...failure, awaitedKeys, isRetried })),
@@ -76,10 +84,10 @@ export function createShowing({ files, received, opened }) {
         const joins = isAgain || joinsScreen(outcome.parts);
         const base = joins ? before : opened.store.getInitialState();
         const loose = base.looseParts.filter(({ key }) => !sets.has(key));
-        for (const [key, { parts, isKept }] of sets) {
-            const unkept = isKept
-                ? await received.keep(key, parts)
-                : parts.filter(({ facts }) => facts);
+        for (const [key, set] of sets) {
+            const unkept = set.isKept
+                ? await received.keep(key, set)
+                : set.parts.filter(({ facts }) => facts);
             for (const { item, facts } of distinct(unkept)) loose.push({ item, key, facts });
         }
         const keys = [...new Set([...base.keys, ...sets.keys()])];

@@ -53,6 +53,7 @@ export function createResult({ files, vault, session, run, waysOut, selection, o
         try {
             await waysOut.send('files', items, { onLeft }, task);
         } finally {
+            saved.forEach((slot) => unconfirmed.delete(slot));
             store.setState({ unconfirmed });
             if (saved.size) await outbox.note(id, mark);
         }

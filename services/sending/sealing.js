@@ -10,7 +10,7 @@ import {
 import { inSlices } from '../../core/slices.js';
 import { slotIn } from '../files/entries.js';
 import { randomContainerName } from '../files/file_names.js';
-import { likelySize, withSource } from '../files/item.js';
+import { likelySize } from '../files/item.js';
 import { isOutputError, measureRoom } from '../files/room.js';
 import { stopIfAsked } from '../files/run.js';
 import { capacityOf, createPack, metaOf, piecesOf, spaceNeeded } from './packing.js';
@@ -141,11 +141,12 @@ export async function sealAll({ core, files, tempFiles }, order, task) {
     async function skippedAfter(error) {
         const skipped = new Map([[current.id, error]]);
         const unreached = todo.filter((input) => !input.isDone && input !== current);
-        await inSlices(unreached, async ({ id, item }) => {
+        await inSlices(unreached, async (input) => {
             stopIfAsked(task);
-            meter.begin(item);
-            const failure = await withSource(files, item, () => null, signal).catch((one) => one);
-            if (failure && !isOutputError(failure)) skipped.set(id, failure);
+            await open(input).then(
+                (source) => source.close(),
+                (failure) => isOutputError(failure) || skipped.set(input.id, failure),
+            );
             meter.finish();
         });
         return skipped;
@@ -165,7 +166,8 @@ export async function sealAll({ core, files, tempFiles }, order, task) {
         if (!isOutputError(error)) {
             throw new CodedError('items_skipped', { skipped: await skippedAfter(error) });
         }
-        if (error.code !== 'disk_full' || needed() <= bytesWritten) throw error;
+        const isNeedKnown = current?.size !== null && needed() > bytesWritten;
+        if (error.code !== 'disk_full' || !isNeedKnown) throw error;
         requireRoom(needed());
         // A browser reports space that it does not have. What could be written is the true figure.
         throw new CodedError('no_space', { needed: needed(), free: bytesWritten });
