@@ -89,7 +89,9 @@ test('recent recipients come first, newest first, and a deleted one is forgotten
     await app.contacts.remove(named(app, 'Eve').id);
     assert.deepEqual(listed(app), [['Bo', 'Chie', 'Ana'], ['Dan']]);
     app.selection.audience.repeatLast();
-    assert.deepEqual(app.selection.store.getState().audience.chosen, [named(app, 'Bo').fingerprint]);
+    assert.deepEqual(app.selection.store.getState().audience.chosen, [
+        named(app, 'Bo').fingerprint,
+    ]);
 });
 
 test('a choice that cannot be remembered is still confirmed', async () => {

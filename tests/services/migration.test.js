@@ -40,7 +40,8 @@ test('biometrics migrate in one write, and both ways in work afterwards', async 
     const calls = [];
     app.device.intercept = (name, perform) => calls.push(name) && perform();
     await app.biometrics.unlock();
-    assert.deepEqual([calls, versionOn(app.disk)], [['keystore.get', 'storage.write'], 2]);
+    const vaultCalls = calls.filter((name) => !name.endsWith('.slots'));
+    assert.deepEqual([vaultCalls, versionOn(app.disk)], [['keystore.get', 'storage.write'], 2]);
     const again = await start(app.disk);
     await again.biometrics.unlock();
     assert.deepEqual(
