@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
@@ -29,15 +31,32 @@ const layer = (files, group) => ({
     },
 });
 
-/** Within services/, a folder imports only from those before it. */
-const SERVICE_FOLDERS = ['vault', 'files', 'people', 'messages', 'sending', 'receiving', 'flow'];
-const BELOW_SERVICES = [...REACT, ...EXPO, ...SCREENS, 'node:*', '**/device/**'];
+/** Within a layer, a folder imports only from those before it, so no two import each other. */
+const FOLDER_ORDER = {
+    core: 'keys engines container text',
+    device: 'disk browser photos arrivals files share scanner',
+    services: 'vault files people messages sending receiving flow',
+    components: 'hooks display controls layout forms people pictures results',
+    pages: 'lock welcome settings identities contacts recipients messages photos progress encrypt decrypt home',
+};
 
-const serviceFolder = (folder, place) =>
-    layer(
-        [`services/${folder}/**`],
-        [...BELOW_SERVICES, ...SERVICE_FOLDERS.slice(place + 1).map((later) => `**/${later}/**`)],
-    );
+/** A folder that is not in the order can import no sibling, and no sibling can import it. */
+const SIBLING_ZONES = Object.entries(FOLDER_ORDER)
+    .flatMap(([top, names]) => {
+        const order = names.split(' ');
+        const folders = readdirSync(join(__dirname, top)).filter((name) => !name.includes('.'));
+        return folders.map((folder) => {
+            const allowed = [folder, ...order.slice(0, order.indexOf(folder) + 1)];
+            return {
+                target: join(top, folder),
+                from: folders
+                    .filter((other) => !allowed.includes(other))
+                    .map((other) => join(top, other)),
+                message: 'Sibling folders import one way: see FOLDER_ORDER in eslint.config.js.',
+            };
+        });
+    })
+    .filter(({ from }) => from.length > 0);
 
 module.exports = [
     { ignores: ['dist/', 'build/', 'ios/', 'android/', '.expo/'] },
@@ -46,6 +65,7 @@ module.exports = [
         rules: {
             'no-unused-vars': ['error', { ignoreRestSiblings: true }],
             'no-console': 'error',
+            'import/no-restricted-paths': ['error', { zones: SIBLING_ZONES, basePath: __dirname }],
             'no-restricted-properties': ['error', { object: 'Math', property: 'random' }],
             'no-restricted-syntax': [
                 'error',
@@ -58,8 +78,7 @@ module.exports = [
         },
     },
     layer(['core/**'], [...REACT, ...EXPO, ...SCREENS, 'node:*', '**/services/**', '**/device/**']),
-    layer(['services/**'], BELOW_SERVICES),
-    ...SERVICE_FOLDERS.map(serviceFolder),
+    layer(['services/**'], [...REACT, ...EXPO, ...SCREENS, 'node:*', '**/device/**']),
     layer(['device/**'], [...SCREENS, '**/services/**']),
     layer(['components/**', 'theme/**'], [...DEVICE_ONLY, '**/pages/**', '**/device/**']),
     layer(['pages/**'], [...DEVICE_ONLY, '**/device/**']),

@@ -144,7 +144,6 @@ export function createVault({ core, storage, vaultFlag, session }) {
 
         /** The key that seals the records of kept files, as text. Null if there is none, or while locked. */
         recordKey: () => session.contents()?.recordKey ?? null,
-        setRecordKey: (recordKey) => update((contents) => ({ ...contents, recordKey })),
 
         /** Biometrics can be turned off while locked, but not on. */
         setBiometrics: (biometricEnabled) =>

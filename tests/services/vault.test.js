@@ -65,6 +65,7 @@ test('changes made at the same time are all kept', async () => {
 
 test('a change is one write, and reseals only its own record', async () => {
     const app = await seeded({ identities: 3, contacts: 3 });
+    await world.atRest(app);
     const records = () => {
         const { identities, contacts } = JSON.parse(app.disk.document);
         return [...identities, ...contacts];
@@ -119,7 +120,7 @@ test('a full vault refuses more, and still fits what Android can read back', asy
         recentRecipients: chosen,
         contactsChanged: false,
     });
-    await app.vault.setRecordKey('k'.repeat(43));
+    await app.vault.update((contents) => ({ ...contents, recordKey: 'k'.repeat(43) }));
     const card = app.core.decodeCard(strangerCard('One more'));
     await refuses(() => app.contacts.accept(card), 'too_many_contacts');
     await refuses(() => app.identities.create('One more'), 'too_many_identities');
@@ -213,7 +214,7 @@ test('a forgotten password: erasing leaves nothing, and leads to Restore', async
     const { document, vaultFlag, keystore, cache } = app.disk;
     assert.deepEqual([document, vaultFlag, keystore, cache.size], [null, false, null, 0]);
     assert.deepEqual([stateOf(app), vaults.reported(app)], ['empty', []]);
-    assert.deepEqual([app.backups.store.getState().id, world.jobOf(app).inputs], [null, []]);
+    assert.deepEqual([app.backups.store.getState().id, world.selectionOf(app).inputs], [null, []]);
     assert.equal(app.restoring.store.getState().underWay, true);
     await app.passwords.setUp(twice(NEW_PASSWORD));
     await vaults.restore(app, backup);
