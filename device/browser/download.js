@@ -4,7 +4,8 @@
  */
 import { CodedError } from '../../core/index.js';
 import { quietly } from '../failure';
-import { blocksOf, fileOf, storedAsItIs } from './own_files';
+import { fileOf, sourceOfOwn, storedAsItIs } from './own_files';
+import { BLOCK_BYTES } from './writer';
 
 // A browser takes this much before it has decided anything.
 const BUFFERED_BYTES = 2 * 1024 * 1024;
@@ -36,24 +37,23 @@ async function serve(worker, item, openMs, signal) {
     const frame = Object.assign(document.createElement('iframe'), { hidden: true, src: url });
     const { port1: port, port2: theirs } = new MessageChannel();
     const { promise: outcome, resolve, reject } = Promise.withResolvers();
-    const blocks = blocksOf(item);
+    const source = file ? null : await sourceOfOwn(item);
     const keepAlive = setInterval(() => worker.postMessage(null), KEEP_ALIVE_MS);
     const abort = () => reject(signal.reason);
     const refuse = () => reject(new CodedError('save_failed'));
-    const answers = {
-        ready: () => document.body.append(frame),
-        failed: refuse,
-        ended: resolve,
-        async more() {
-            const { value } = await blocks.next();
-            port.postMessage(value, value ? [value.buffer] : []);
-        },
-    };
+    const answers = { ready: () => document.body.append(frame), failed: refuse, ended: resolve };
+
+    /** Each unsealed block has memory of its own. A small file's is the file itself, and is copied. */
+    async function sendBlock(number) {
+        const bytes = await source.read(number * BLOCK_BYTES, BLOCK_BYTES);
+        port.postMessage({ number, bytes }, bytes.length === BLOCK_BYTES ? [bytes.buffer] : []);
+    }
 
     try {
         signal?.throwIfAborted();
         signal?.addEventListener('abort', abort);
-        port.onmessage = ({ data }) => Promise.resolve(answers[data]()).catch(reject);
+        port.onmessage = ({ data }) =>
+            typeof data === 'number' ? sendBlock(data).catch(reject) : answers[data]();
         // A download loads no page, so a page that loads is an error page.
         frame.onload = refuse;
         worker.postMessage({ url, name: item.name, size: item.size, file, openMs }, [theirs]);

@@ -6,7 +6,8 @@
 import { checkedSlot } from '../../core/areas.js';
 import { BINARY_TYPE } from '../../core/file_types.js';
 import { CodedError } from '../../core/index.js';
-import { memorySource, readRange } from '../../core/streams.js';
+import { borrowExactly, memorySource, readRange } from '../../core/streams.js';
+import { quietly } from '../failure';
 import { sourceOf } from './file_source';
 import {
     moveStored,
@@ -23,6 +24,8 @@ const CIPHER = { name: 'AES-GCM', length: 256 };
 // A stored file costs several round trips to the browser, so small plaintext stays in memory.
 const SMALL_BYTES = 128 * 1024;
 const MOST_HELD_BYTES = 64 * 1024 * 1024;
+// The start of a sealed file stays in memory too, so that telling its format unseals nothing.
+const HEAD_BYTES = 64;
 
 /** By path: a place and `size`, with the `held` bytes or the `secret` that seals the stored ones. */
 const records = new Map();
@@ -48,6 +51,7 @@ function ownItem(place, name, mime) {
 export async function removeOwn(place) {
     const record = records.get(pathOf(place));
     records.delete(pathOf(place));
+    record?.head?.fill(0);
     if (record?.held) return void (heldBytes -= record.held.fill(0).length);
     await record?.writer?.close().catch(() => {});
     await removeStored(place);
@@ -99,6 +103,7 @@ export async function createOwn(area, slot) {
         if (isPlaintext) record.secret ??= await newSecret();
         const { secret } = recordOf(place, 'write_failed');
         const bytes = block.subarray(0, filled);
+        if (isPlaintext) record.head ??= bytes.slice(0, HEAD_BYTES);
         [block, filled] = [null, 0];
         record.writer ??= createStored(pathOf(place));
         await record.writer.write({ bytes, secret, cipher: cipherFor(written++) });
@@ -135,46 +140,56 @@ export async function createOwn(area, slot) {
     };
 }
 
-/** The plaintext of a sealed file's source. A read stops at its block's end. */
-function unsealed(stored, secret) {
-    const sealedBytes = BLOCK_BYTES + TAG_BYTES;
-    let last = null;
+/**
+ * The plaintext of a sealed file of `size` bytes, which is opened at the first read. A read stops
+ * at its block's end. Several may be under way at once.
+ */
+function unsealed({ area, slot, size, secret, head }) {
+    let opening, lastRead, last;
+
+    /** Reads take turns, as they share a buffer. `decrypt` copies it, and runs beside the next. */
+    async function unseal(block) {
+        opening ??= storedFile({ area, slot }).then(sourceOf);
+        const length = Math.min(BLOCK_BYTES, size - block * BLOCK_BYTES) + TAG_BYTES;
+        lastRead = Promise.all([opening, lastRead]).then(([stored]) =>
+            borrowExactly(stored, block * (BLOCK_BYTES + TAG_BYTES), length),
+        );
+        return crypto.subtle.decrypt(cipherFor(block), secret, await lastRead);
+    }
 
     async function read(offset, length) {
+        if (offset + length <= head.length) return head.slice(offset, offset + length);
         const block = Math.floor(offset / BLOCK_BYTES);
-        if (last?.block !== block) {
-            const sealed = await readRange(stored, block * sealedBytes, sealedBytes);
-            last = { block, bytes: await crypto.subtle.decrypt(cipherFor(block), secret, sealed) };
-        }
-        return new Uint8Array(last.bytes, offset % BLOCK_BYTES).subarray(0, length);
+        if (last?.block !== block) last = { block, bytes: unseal(block) };
+        return new Uint8Array(await last.bytes, offset % BLOCK_BYTES).subarray(0, length);
     }
-    return { ...stored, read };
+    return { read, close: () => quietly(async () => (await opening)?.close()) };
 }
 
 /** Resolves to `{ read(offset, length), close() }`. Reads fail once the file is removed. */
 export async function sourceOfOwn(place) {
-    const { size, held, secret } = recordOf(place, 'source_unreadable');
-    const stored = held ? memorySource(held) : await sourceOf(await storedFile(place));
-    const source = secret ? unsealed(stored, secret) : stored;
+    const record = recordOf(place, 'source_unreadable');
+    let source;
+    if (record.held) source = memorySource(record.held);
+    else if (record.secret) source = unsealed(record);
+    else source = await sourceOf(await storedFile(place));
 
     async function read(offset, length) {
         recordOf(place, 'source_unreadable');
-        return offset < size ? source.read(offset, length) : new Uint8Array();
+        return offset < record.size ? source.read(offset, length) : new Uint8Array();
     }
     return { read, close: () => source.close?.() };
 }
 
-/** An owned item's bytes in order, in arrays that the caller may keep. */
-export async function* blocksOf({ area, slot, size }) {
-    const source = await sourceOfOwn({ area, slot });
-    for (let offset = 0; offset < size; offset += BLOCK_BYTES) {
-        yield readRange(source, offset, Math.min(BLOCK_BYTES, size - offset));
-    }
-}
-
 /** An owned item as a File, made of bytes: Chromium puts one from a stream on disk at 5 MB. */
-export const fileOf = async (item, type = BINARY_TYPE) =>
-    new File(await Array.fromAsync(blocksOf(item)), item.name, { type });
+export async function fileOf(item, type = BINARY_TYPE) {
+    const source = await sourceOfOwn(item);
+    const blocks = [];
+    for (let offset = 0; offset < item.size; offset += BLOCK_BYTES) {
+        blocks.push(await readRange(source, offset, Math.min(BLOCK_BYTES, item.size - offset)));
+    }
+    return new File(blocks, item.name, { type });
+}
 
 /** Resolves to the File in storage, or to null if that is not the item's own bytes. */
 export async function storedAsItIs(place) {

@@ -1,6 +1,7 @@
 /** A service worker that serves the downloads that the page offers it. It stores nothing. */
 
 const BLOCK_BYTES = 4 * 1024 * 1024;
+const BLOCKS_AHEAD = 8;
 const offers = new Map();
 
 const encodedName = (name) =>
@@ -29,15 +30,19 @@ async function* blocksOfFile(file) {
     }
 }
 
-/** Only the page holds the keys of decrypted files, so it is asked for each of their blocks. */
+/** Only the page holds the keys of decrypted files, so it is asked for their blocks, a few ahead. */
 async function* blocksFromPage(port) {
-    for (;;) {
-        port.postMessage('more');
-        const { data } = await new Promise((resolve) =>
-            port.addEventListener('message', resolve, { once: true }),
-        );
-        if (!(data instanceof Uint8Array)) return;
-        yield data;
+    const asked = new Map();
+    port.addEventListener('message', ({ data }) => asked.get(data.number)?.resolve(data.bytes));
+    for (let number = 0; ; number += 1) {
+        for (let ahead = number + asked.size; asked.size < BLOCKS_AHEAD; ahead += 1) {
+            asked.set(ahead, Promise.withResolvers());
+            port.postMessage(ahead);
+        }
+        const bytes = await asked.get(number).promise;
+        asked.delete(number);
+        if (bytes.length === 0) return;
+        yield bytes;
     }
 }
 

@@ -400,6 +400,39 @@ test('small and large files are saved whole under their new names, offline, thou
     }
 });
 
+test('a save unseals a few blocks at once, and never runs far ahead of a slow one', async () => {
+    await streamerIsUp();
+    const [started, said] = await page.evaluate(async (size) => {
+        const item = await write('plain', sample(size));
+        const { subtle } = crypto;
+        let [count, duringFirst] = [0, 0];
+        subtle.decrypt = async (...args) => {
+            const plain = SubtleCrypto.prototype.decrypt.apply(subtle, args);
+            if (count++ === 0) {
+                await new Promise((resolve) => setTimeout(resolve, 1000));
+                duringFirst = count;
+            }
+            return plain;
+        };
+        const deliveries = await save([item]);
+        delete subtle.decrypt;
+        return [duringFirst, deliveries];
+    }, 24 * MIB);
+    assert.ok(started > 1 && started <= 16, `${started} blocks`);
+    assert.deepEqual(said, ['sent']);
+});
+
+test("a decrypted file's first bytes are read with nothing unsealed, and Chromium has no HEIC", async () => {
+    const outcomes = await page.evaluate(async (size) => {
+        const item = await write('plain', sample(size));
+        crypto.subtle.decrypt = null;
+        const isRead = await holds(item, sample(64)).catch(() => false);
+        delete crypto.subtle.decrypt;
+        return [isRead, await files.canDecode('avif'), await files.canDecode('heic')];
+    }, 3 * MIB);
+    assert.deepEqual(outcomes, [true, true, false]);
+});
+
 test('a save stops between files once its signal aborts', async (t) => {
     const started = noteDownloads(t);
     const saved = await page.evaluate(async () => {
