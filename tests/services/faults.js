@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { CodedError } from '../../core/index.js';
-import { settle } from './world.js';
+import { atRest, settle } from './world.js';
 
 const never = () => new Promise(() => {});
 
@@ -32,6 +32,7 @@ async function disturb(app, act, fault, point) {
 
     function kill() {
         app.device.intercept = never;
+        app.device.isDead = true;
         app.die('killed');
         return never();
     }
@@ -45,9 +46,9 @@ async function disturb(app, act, fault, point) {
         () => 'succeeded',
         (error) => assert.ok(error instanceof CodedError, error.stack) ?? 'refused',
     );
-    // The job's record is written after the act has ended, and can meet the fault too.
+    // What the app goes on to do by itself can meet the fault too.
     const recorded = ended.then(async (ending) => {
-        await app.keptJob?.flush();
+        if (app.run) await atRest(app);
         return ending;
     });
     const ending = await Promise.race([recorded, died]);
@@ -58,12 +59,13 @@ async function disturb(app, act, fault, point) {
 /**
  * Disturbs `act(app)` at every storage, file and keystore call that it makes, in five ways, each
  * time on a new app from `prepare()`. `check({ app, hit, ending })` judges what is left.
+ * `ways` names the FAULTS to use, if not all.
  */
-export async function atEveryCall(t, { prepare, act, check }) {
+export async function atEveryCall(t, { prepare, act, check, ways = Object.keys(FAULTS) }) {
     let count = 0;
-    for (const [way, fault] of Object.entries(FAULTS)) {
+    for (const way of ways) {
         for (let point = 0; ; point += 1) {
-            const run = await disturb(await prepare(), act, fault, point);
+            const run = await disturb(await prepare(), act, FAULTS[way], point);
             if (!run) break;
             count += 1;
             try {
@@ -73,6 +75,6 @@ export async function atEveryCall(t, { prepare, act, check }) {
             }
         }
     }
-    assert.ok(count >= Object.keys(FAULTS).length);
+    assert.ok(count >= ways.length);
     t.diagnostic(`${count} faults`);
 }
