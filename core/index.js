@@ -43,6 +43,9 @@ export function identifyBytes(firstBytes) {
  * `signal` is aborted, or whose key set is wiped, ends as `cancelled`. The contract of sources
  * and sinks is in streams.js: in short, a source may reuse its buffer from one read to the next,
  * and one read and one append may be in flight.
+ *
+ * Give every container of a run the same recipient objects and key sets: work on their keys is
+ * then done once.
  */
 export function createCore(engine = nobleEngine) {
     const context = { engine, pacer: createPacer(engine.nextTask) };

@@ -1,7 +1,7 @@
 import { clean, concatBytes, randomBytes, toBigEndian } from '../bytes.js';
 import { andThen } from '../engines/pacer.js';
 import { CodedError } from '../errors.js';
-import { canEncryptFor, fingerprintOf } from '../keys/public_keys.js';
+import { canEncryptFor, preparedRecipient } from '../keys/public_keys.js';
 import { MAX_FILE_BYTES, MAX_ITEMS, MAX_RECIPIENTS } from '../limits.js';
 import { HASH_BYTES, KEY_BYTES, NONCE_BYTES, TAG_BYTES } from '../primitives.js';
 import { assertEndsAt, statedSize } from '../streams.js';
@@ -28,12 +28,10 @@ async function distinctRecipients(recipients, checkpoint) {
     for (const recipient of recipients) {
         await checkpoint();
         if (!canEncryptFor(recipient)) throw new CodedError('invalid_card');
-        const fingerprint = fingerprintOf(recipient);
-        if ((recipient.fingerprint ?? fingerprint) !== fingerprint) {
-            throw new CodedError('invalid_card');
-        }
-        const { kemPublic, x25519Public } = recipient;
-        distinct.set(fingerprint, { fingerprint, kemPublic, x25519Public });
+        const prepared = preparedRecipient(recipient);
+        const stated = recipient.fingerprint ?? prepared.fingerprint;
+        if (stated !== prepared.fingerprint) throw new CodedError('invalid_card');
+        distinct.set(prepared.fingerprint, prepared);
         if (distinct.size > MAX_RECIPIENTS) throw new CodedError('too_many_recipients');
     }
     if (distinct.size === 0) throw new CodedError('no_recipients');

@@ -1,9 +1,7 @@
 // The hybrid key exchange: a file key is wrapped for each recipient under ML-KEM-768 and X25519.
-import { ml_kem768 } from '@noble/post-quantum/ml-kem.js';
-
 import { bytesToHex, clean, concatBytes, equalBytes, hexToBytes, randomBytes } from '../bytes.js';
 import { assertIntact, CodedError } from '../errors.js';
-import { expandedKemKey } from '../keys/key_set.js';
+import { expandedKemKey, kemSharedSecret } from '../keys/key_set.js';
 import { agree, X25519_BYTES } from '../keys/public_keys.js';
 import { deriveSubkey, NONCE_BYTES, open, seal } from '../primitives.js';
 import { ENTRY_FIELDS } from './layout.js';
@@ -11,7 +9,6 @@ import { ENTRY_FIELDS } from './layout.js';
 // A wrapping key seals one value only, so its nonce can be fixed.
 const WRAP_NONCE = new Uint8Array(NONCE_BYTES);
 
-/** Consumes `kemShared`. */
 function wrappingKey({ kemShared, x25519Shared, preamble, recipient, entry }) {
     const transcript = concatBytes(
         preamble,
@@ -21,7 +18,7 @@ function wrappingKey({ kemShared, x25519Shared, preamble, recipient, entry }) {
     );
     const secret = concatBytes(kemShared, x25519Shared);
     const key = deriveSubkey(secret, transcript, 'DFX1 wrap');
-    clean(secret, kemShared);
+    clean(secret);
     return key;
 }
 
@@ -32,18 +29,18 @@ function hintFor(recipient, ephemeralPublic, x25519Shared) {
 }
 
 function wrapFor(recipient, { engine, fileKey, preamble, ephemeralSecret, ephemeralPublic }) {
-    const { cipherText, sharedSecret: kemShared } = ml_kem768.encapsulate(recipient.kemPublic);
+    const { cipherText, sharedSecret: kemShared } = recipient.kem.encapsulate();
     const x25519Shared = agree(engine, ephemeralSecret, recipient.x25519Public);
     const hint = hintFor(recipient, ephemeralPublic, x25519Shared);
     const entry = { recipient, hint, kemCiphertext: cipherText, ephemeralPublic };
     const key = wrappingKey({ kemShared, x25519Shared, preamble, recipient, entry });
     const wrappedKey = seal(key, WRAP_NONCE, fileKey);
-    clean(key, x25519Shared);
+    clean(key, kemShared, x25519Shared);
     return { ...entry, wrappedKey };
 }
 
 function unwrapAs(recipient, { entry, preamble, x25519Shared }) {
-    const kemShared = ml_kem768.decapsulate(entry.kemCiphertext, expandedKemKey(recipient));
+    const kemShared = kemSharedSecret(recipient, entry.kemCiphertext);
     const key = wrappingKey({ kemShared, x25519Shared, preamble, recipient, entry });
     const fileKey = open(key, WRAP_NONCE, entry.wrappedKey);
     clean(key);
@@ -53,7 +50,7 @@ function unwrapAs(recipient, { entry, preamble, x25519Shared }) {
 // The order in which people were chosen is nobody's business.
 const byHint = (one, other) => (bytesToHex(one.hint) < bytesToHex(other.hint) ? -1 : 1);
 
-/** The header's entries, each with its `recipient`, whose keys must pass `canEncryptFor`. */
+/** The header's entries, each with its `recipient`, as `preparedRecipient` gives it. */
 export async function wrapFileKey({ engine, fileKey, preamble, recipients, checkpoint }) {
     const ephemeralSecret = randomBytes(X25519_BYTES);
     try {

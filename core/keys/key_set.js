@@ -21,6 +21,10 @@ import { agree, canEncryptFor, fingerprintOf, X25519_BYTES } from './public_keys
 
 export const KEM_SECRET_BYTES = 64;
 
+// Past this many, a secret's derived keys are wiped and derived again as needed. It is enough for
+// the mail parts of four of the largest files.
+const MAX_DERIVED_KEYS = 1024;
+
 // A hidden property of the secret's own array, so `{ ...keySet }` shares it and is wiped with it.
 const DERIVED = Symbol('derived keys');
 
@@ -66,7 +70,8 @@ export function wipeKeys({ kemSecret, x25519Secret }) {
 function derived(secret, name, derive) {
     // The array may have been filled with another secret since.
     const origin = sha256(secret);
-    if (!secret[DERIVED] || !equalBytes(secret[DERIVED].origin, origin)) {
+    const kept = secret[DERIVED];
+    if (!kept || !equalBytes(kept.origin, origin) || kept.keys.size > MAX_DERIVED_KEYS) {
         forgetDerived(secret);
         const value = { origin, keys: new Map() };
         Object.defineProperty(secret, DERIVED, { value, configurable: true });
@@ -83,6 +88,22 @@ export function expandedKemKey(keySet) {
     const { kemSecret } = keySet;
     return derived(kemSecret, 'expanded', () => ml_kem768.keygen(kemSecret).secretKey);
 }
+
+// By expanded key: noble's prepared form of its public half, which holds no secret.
+const preparedKems = new WeakMap();
+
+function decapsulate(keySet, ciphertext) {
+    const key = expandedKemKey(keySet);
+    const kem = preparedKems.get(key) ?? ml_kem768.prepare(ml_kem768.getPublicKey(key));
+    preparedKems.set(key, kem);
+    return kem.decapsulate(ciphertext, key);
+}
+
+/** The secret in an ML-KEM ciphertext. It is kept, since a part is listed first and opened later. */
+export const kemSharedSecret = (keySet, ciphertext) =>
+    derived(keySet.kemSecret, bytesToHex(sha256(ciphertext)), () =>
+        decapsulate(keySet, ciphertext),
+    );
 
 function proofKey(engine, own, peer, saltHex) {
     assertNotWiped(own);

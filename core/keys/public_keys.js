@@ -1,6 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
+import { ml_kem768 } from '@noble/post-quantum/ml-kem.js';
 
-import { bytesToHex, concatBytes, copyOf, isBytes } from '../bytes.js';
+import { bytesToHex, concatBytes, copyOf, equalBytes, isBytes } from '../bytes.js';
 import { isValidName } from '../names.js';
 
 export const X25519_BYTES = 32;
@@ -48,6 +49,24 @@ function isUsableX25519Key(key) {
 /** Whether a file can be encrypted for these public keys. */
 export const canEncryptFor = ({ kemPublic, x25519Public }) =>
     isUsableKemKey(kemPublic) && isUsableX25519Key(x25519Public);
+
+const preparedRecipients = new WeakMap();
+
+/**
+ * `{ fingerprint, kem, x25519Public }` for keys that pass `canEncryptFor`, where `kem` is noble's
+ * prepared ML-KEM key. Preparing is half the work of an encapsulation and gives only public data,
+ * so the result is kept for as long as the `recipient` object lives and holds the same keys.
+ */
+export function preparedRecipient(recipient) {
+    const { kemPublic, x25519Public } = recipient;
+    const kept = preparedRecipients.get(recipient);
+    const hasSameKem = kept && equalBytes(kept.kem.publicKey, kemPublic);
+    if (hasSameKem && equalBytes(kept.x25519Public, x25519Public)) return kept;
+
+    const [fingerprint, kem] = [fingerprintOf(recipient), ml_kem768.prepare(kemPublic)];
+    preparedRecipients.set(recipient, { fingerprint, kem, x25519Public: copyOf(x25519Public) });
+    return preparedRecipients.get(recipient);
+}
 
 /** The X25519 shared secret, or null when `publicKey` is malformed or would make it all zeros. */
 export const agree = (engine, secret, publicKey) =>
