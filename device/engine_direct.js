@@ -5,27 +5,21 @@
 // the public calls if these fail the engine check.
 import { X25519_BYTES } from '../core/index.js';
 
-// Enough to keep the buffers for a key, a nonce, a tag and a chunk while other lengths pass
-// through.
-const IDLE_BUFFERS = 12;
-
 /**
  * Native code takes whole buffers only. The returned `lend(bytes, work)` copies `bytes` into a
- * buffer, calls `work` with it, wipes it, and keeps it for the next call of that length. Nitro
- * makes the buffers, because it never frees its record of a buffer that JavaScript made.
+ * buffer, calls `work` with it, wipes it, and keeps it until a call has another length. Nitro
+ * makes the buffer, because it never frees its record of a buffer that JavaScript made.
  */
 function createLender(nitro) {
-    const idle = new Map();
+    let copy;
     return (bytes, work) => {
         const { length } = bytes;
-        const copy = idle.get(length) ?? new Uint8Array(nitro.createNativeArrayBuffer(length));
-        idle.delete(length);
+        if (copy?.length !== length) copy = new Uint8Array(nitro.createNativeArrayBuffer(length));
         copy.set(bytes);
         try {
             return work(copy.buffer);
         } finally {
-            idle.set(length, copy.fill(0));
-            if (idle.size > IDLE_BUFFERS) idle.delete(idle.keys().next().value);
+            copy.fill(0);
         }
     };
 }
@@ -43,28 +37,32 @@ export function directCalls(nitro) {
     const hash = nitro.createHybridObject('Hash');
     const curve = nitro.createHybridObject('EdKeyPair');
     curve.setCurve('x25519');
-    const lend = createLender(nitro);
+    // One lender for each kind of argument, whose length then stays the same from chunk to chunk.
+    const [lendKey, lendNonce, lendTag, lendData, lendHashed] = Array.from({ length: 5 }, () =>
+        createLender(nitro),
+    );
 
     const cipherCreator = (isCipher) => (cipherType, key, nonce, options) => {
         const authTagLen = options.authTagLength;
-        const cipher = lend(key, (cipherKey) =>
-            lend(nonce, (iv) =>
+        const cipher = lendKey(key, (cipherKey) =>
+            lendNonce(nonce, (iv) =>
                 factory.createCipher({ isCipher, cipherType, cipherKey, iv, authTagLen }),
             ),
         );
         return {
-            setAAD: (bytes) => assertTaken(lend(bytes, (data) => cipher.setAAD(data))),
-            setAuthTag: (bytes) => assertTaken(lend(bytes, (tag) => cipher.setAuthTag(tag))),
-            update: (bytes) => new Uint8Array(lend(bytes, (data) => cipher.update(data))),
+            setAAD: (bytes) => assertTaken(lendData(bytes, (data) => cipher.setAAD(data))),
+            setAuthTag: (bytes) => assertTaken(lendTag(bytes, (tag) => cipher.setAuthTag(tag))),
+            update: (bytes) => new Uint8Array(lendData(bytes, (data) => cipher.update(data))),
             final: () => cipher.final(),
             getAuthTag: () => new Uint8Array(cipher.getAuthTag()),
+            dispose: () => cipher.dispose(),
         };
     };
 
     // All hashes share one native object, so each is worked out in one go.
     function digest(algorithm, bytes) {
         hash.createHash(algorithm);
-        lend(bytes, (data) => hash.update(data));
+        lendHashed(bytes, (data) => hash.update(data));
         return new Uint8Array(hash.digest());
     }
 
@@ -77,8 +75,8 @@ export function directCalls(nitro) {
         createPrivateKey: rawKey,
         createPublicKey: rawKey,
         diffieHellman: ({ privateKey, publicKey }) =>
-            lend(privateKey, (secret) =>
-                lend(publicKey, (point) => new Uint8Array(curve.diffieHellman(secret, point))),
+            lendKey(privateKey, (secret) =>
+                lendData(publicKey, (point) => new Uint8Array(curve.diffieHellman(secret, point))),
             ),
     };
 }

@@ -17,22 +17,25 @@ export async function moveBody(direction, { engine, output, checkpoint, onBlock 
     const { extraIn, extraOut } = direction;
     const { source, offset, size, convert } = body;
     const [chunkIn, chunkOut] = [CHUNK_BYTES + extraIn, CHUNK_BYTES + extraOut];
+    const { chunksPerBlock, chunksPerRead = chunksPerBlock } = engine;
     const chunks = chunkCount(size);
 
-    for (let first = 0; first < chunks; first += engine.chunksPerBlock) {
-        const count = Math.min(engine.chunksPerBlock, chunks - first);
+    for (let first = 0; first < chunks; first += chunksPerBlock) {
+        const count = Math.min(chunksPerBlock, chunks - first);
         const length = Math.min(count * CHUNK_BYTES, size - first * CHUNK_BYTES);
         const to = await output.reserve(length + count * extraOut);
-        const from = await borrowExactly(
-            source,
-            offset + first * chunkIn,
-            length + count * extraIn,
-        );
+        let from;
         for (let at = 0; at < count; at += 1) {
+            const inRead = at % chunksPerRead;
+            if (inRead === 0) {
+                const unread = length + count * extraIn - at * chunkIn;
+                const wanted = Math.min(chunksPerRead * chunkIn, unread);
+                from = await borrowExactly(source, offset + (first + at) * chunkIn, wanted);
+            }
             convert(
                 first + at === chunks - 1 ? FLAG.lastChunk : FLAG.chunk,
                 first + at,
-                viewOf(from, at * chunkIn, (at + 1) * chunkIn),
+                viewOf(from, inRead * chunkIn, (inRead + 1) * chunkIn),
                 viewOf(to, at * chunkOut, (at + 1) * chunkOut),
             );
         }

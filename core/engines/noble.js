@@ -7,7 +7,8 @@
  * - `sha256(bytes)`, and `scrypt(password, salt, { N, r, p })` with 32 bytes out.
  * - Those may return promises, but `seal`, `open` and `sha256` have read their input by then.
  * - `x25519(secret, publicKey)` and `x25519Public(secret)` answer at once, and keep no secret.
- * - `chunksPerBlock`: how many 64 KiB chunks are read, worked on and appended at a time.
+ * - `chunksPerBlock`: how many 64 KiB chunks are worked on and appended at a time. They are read
+ *   at once too, unless `chunksPerRead` is fewer.
  * - `nextTask()`: how long work yields on the engine's platform.
  */
 import { ed25519, x25519 } from '@noble/curves/ed25519.js';

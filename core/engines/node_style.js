@@ -16,6 +16,7 @@ function takeSecret(buffer) {
     return secret;
 }
 
+/** A cipher that has `dispose` frees its key schedule then, and not when it is collected. */
 function aesGcm(nodeCrypto, key) {
     const algorithm = 'aes-256-gcm';
     const options = { authTagLength: TAG_BYTES };
@@ -26,6 +27,7 @@ function aesGcm(nodeCrypto, key) {
             output.set(cipher.update(plaintext));
             cipher.final();
             output.set(cipher.getAuthTag(), plaintext.length);
+            cipher.dispose?.();
         },
         open(nonce, sealed, output, associatedData) {
             // quick-crypto would accept a shorter tag.
@@ -43,6 +45,7 @@ function aesGcm(nodeCrypto, key) {
             } finally {
                 // quick-crypto's Buffer has a `fill` of its own, which is a loop in JavaScript.
                 Uint8Array.prototype.fill.call(plaintext, 0);
+                decipher.dispose?.();
             }
         },
     };
@@ -69,6 +72,9 @@ export function nodeStyleEngine(nodeCrypto) {
     return {
         name: 'node',
         chunksPerBlock: 16,
+        // On a phone each read is new memory. Allocators reuse this much, where they would ask the
+        // system for a whole block, and it stays in the processor's cache until it has been used.
+        chunksPerRead: 4,
         nextTask: timerTask,
         aesGcm: (key) => aesGcm(nodeCrypto, key),
         sha256: (bytes) => nodeCrypto.createHash('sha256').update(bytes).digest(),

@@ -18,6 +18,7 @@ import {
     keysOf,
     META,
     quickCore,
+    quickEngine,
     sampleBytes,
 } from './support.js';
 
@@ -223,6 +224,27 @@ for (const engine of ENGINES) {
         assert.ok(held < 5 * CHUNK);
     });
 }
+
+test('a block may take several reads, from a source that reuses its buffer', async () => {
+    const core = createCore({ ...quickEngine, chunksPerBlock: 5, chunksPerRead: 2 });
+    // A longer read would not fit.
+    const buffer = new Uint8Array(2 * (CHUNK + 16));
+    const reusing = (bytes) => ({
+        size: bytes.length,
+        read(offset, length) {
+            const wanted = bytes.subarray(offset, offset + length);
+            buffer.fill(0).set(wanted);
+            return buffer.subarray(0, wanted.length);
+        },
+    });
+    for (const size of [0, 2 * CHUNK, 2 * CHUNK + 1, 5 * CHUNK, 7 * CHUNK - 1, 11 * CHUNK + 1]) {
+        const plaintext = sampleBytes(size);
+        const container = await encryptBytes(core, null, { source: reusing(plaintext) });
+        const opened = await decryptBytes(core, null, { source: reusing(container) });
+        assertSameBytes(opened.plaintext, plaintext);
+        assertSameBytes((await decryptBytes(createCore(), container)).plaintext, plaintext);
+    }
+});
 
 test('a file that grows has changed, even if its size grows with it', async () => {
     const source = { ...memorySource(PLAINTEXT), size: 10 };
