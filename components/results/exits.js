@@ -18,6 +18,13 @@ export const WAYS = {
 /** The classes of a line of compact buttons. */
 export const EXIT_ROW = 'flex-row gap-1 min-[360px]:gap-2';
 
+/** The compact button that sends files by `way`. It spins while `action` is busy with that. */
+export function WayButton({ way, action, ...props }) {
+    const { icon, words } = WAYS[way];
+    const label = useWords().t(words);
+    return <Button compact icon={icon} label={label} busy={action.busy === way} {...props} />;
+}
+
 /** Whether a save has gone on for a while. A share counts only if a browser is downloading its files. */
 function useIsLongSave() {
     const { run } = useApp();

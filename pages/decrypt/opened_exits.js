@@ -5,7 +5,7 @@ import Note from '../../components/display/note';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import FolderNote from '../../components/layout/folder_note';
 import LeaveDialog from '../../components/layout/leave_dialog';
-import { EXIT_ROW, WAYS } from '../../components/results/exits';
+import { EXIT_ROW, WayButton } from '../../components/results/exits';
 import { atHandIn } from '../../services/receiving/opened.js';
 import { nextToSend, suitsPhotos } from '../../services/receiving/passing_on.js';
 import ShareChoices from './share_choices';
@@ -59,18 +59,14 @@ export default function OpenedExits({ state, sets, action }) {
 
     function exit(way) {
         const count = nextToSend(state, way).length;
-        const name = t(WAYS[way].words);
         const save = () => action.run(() => passingOn.send(way), way);
         return (
-            <Button
+            <WayButton
                 key={way}
-                compact
+                way={way}
+                action={action}
                 kind={way === mainWay ? 'main' : 'quiet'}
-                icon={WAYS[way].icon}
-                label={
-                    state.items.length > 1 ? t('result.withCount', { action: name, count }) : name
-                }
-                busy={action.busy === way}
+                count={state.items.length > 1 ? count : undefined}
                 disabled={!count}
                 onPress={way === 'share' ? () => setChoosing(true) : save}
             />
