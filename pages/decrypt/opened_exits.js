@@ -8,15 +8,14 @@ import LeaveDialog from '../../components/layout/leave_dialog';
 import { EXIT_ROW, WayButton } from '../../components/results/exits';
 import { atHandIn } from '../../services/receiving/opened.js';
 import { nextToSend, suitsPhotos } from '../../services/receiving/passing_on.js';
+import nextStepOf from './next_step';
 import ShareChoices from './share_choices';
 
 /** Discard, or Done once every set is whole and all of its items have left. */
-function LeaveButton({ state, sets, action }) {
+function LeaveButton({ isDone, sets, action }) {
     const { opened } = useApp();
     const { t } = useWords();
     const [loss, setLoss] = useState(null);
-    const isDone =
-        !state.failures.length && sets.every(({ isWhole, staying }) => isWhole && !staying);
     const isWorthAsking = sets.some(
         ({ entry, isWhole }) => entry && (!isWhole || entry.files.length > 1),
     );
@@ -49,6 +48,7 @@ export default function OpenedExits({ state, sets, action }) {
     const { t } = useWords();
     const [isChoosing, setChoosing] = useState(false);
     const atHand = atHandIn(state);
+    const isDone = nextStepOf(state, sets).step === 'done';
     const toSave = nextToSend(state, 'files');
     const canShare = nextToSend(state, 'share').length > 0;
     const mainWay = (toSave.length ? toSave : atHand).every(suitsPhotos) ? 'photos' : 'files';
@@ -65,7 +65,7 @@ export default function OpenedExits({ state, sets, action }) {
                 key={way}
                 way={way}
                 action={action}
-                kind={way === mainWay ? 'main' : 'quiet'}
+                kind={way === mainWay && !isDone ? 'main' : 'quiet'}
                 count={state.items.length > 1 ? count : undefined}
                 disabled={!count}
                 onPress={way === 'share' ? () => setChoosing(true) : save}
@@ -89,7 +89,7 @@ export default function OpenedExits({ state, sets, action }) {
             )}
             <View className={EXIT_ROW}>
                 {ways.filter(Boolean).map(exit)}
-                <LeaveButton state={state} sets={sets} action={action} />
+                <LeaveButton isDone={isDone} sets={sets} action={action} />
             </View>
             {toSave.length > 0 && <FolderNote />}
         </>

@@ -4,49 +4,60 @@ import { useApp, useWords } from '../../components/hooks/app_context';
 import Section from '../../components/layout/section';
 import CardAdvice from '../../components/people/card_advice';
 import { Warning } from '../../components/results/entry_card';
-import { absentCountIn, atHandIn } from '../../services/receiving/opened.js';
-import IncompleteSets from './incomplete_sets';
+import RemedyNote from '../../components/results/remedy_note';
+import { atHandIn } from '../../services/receiving/opened.js';
+import IncompleteSet from './incomplete_set';
+import nextStepOf from './next_step';
 
 const CLEARED_WORDS = { lock: 'decrypt.removedByLock', sender: 'decrypt.senderChanged' };
 
-/** Why items are not on screen, and the one button that brings them back or tries failed files again. */
-function DecryptAgain({ state, sets, action }) {
-    const { decrypting } = useApp();
-    const { t } = useWords();
-    const atHand = atHandIn(state).length;
-    const absent = absentCountIn(state, sets);
-    const isAnyAway = sets.reduce((sum, { have }) => sum + have, 0) > atHand;
-    if (!isAnyAway && !state.failures.length) return null;
-
-    const words = absent
-        ? (CLEARED_WORDS[state.clearedBy] ?? 'decrypt.notShown')
-        : 'decrypt.copyRemoved';
+/** The one button that brings back items which are away for a `reason`, or tries failed files again. */
+function DecryptAgain({ reason, isNextStep, onPress }) {
+    const label = useWords().t('decrypt.again');
+    const button = { icon: 'lock-open-variant', label, onPress };
+    if (!reason) return <Button kind="quiet" {...button} />;
+    if (!isNextStep) return <RemedyNote message={reason} remedy={label} onPress={onPress} />;
     return (
         <Section>
-            {isAnyAway && <Label>{t(words, { total: absent })}</Label>}
-            <Button
-                kind={absent && !atHand ? 'main' : 'link'}
-                icon="lock-open-variant"
-                label={t('decrypt.again')}
-                onPress={() => action.run(decrypting.again)}
-            />
+            <Label>{reason}</Label>
+            <Button {...button} />
         </Section>
     );
 }
 
 /** What stands above the items on Decrypted. */
 export default function OpenedSummary({ state, sets, action }) {
+    const { intake, decrypting } = useApp();
     const { t } = useWords();
-    const isNextStep = !atHandIn(state).length && !absentCountIn(state, sets);
+    const { step, absent } = nextStepOf(state, sets);
+    const incomplete = sets.filter(({ isWhole }) => !isWhole);
+    const isAnyAway = sets.reduce((sum, { have }) => sum + have, 0) > atHandIn(state).length;
+    const whyAbsent = CLEARED_WORDS[state.clearedBy] ?? 'decrypt.notShown';
+    const reason = absent > 0 ? t(whyAbsent, { total: absent }) : t('decrypt.copyRemoved');
+
     return (
         <>
-            <IncompleteSets
-                sets={sets.filter(({ isWhole }) => !isWhole)}
-                isNextStep={isNextStep}
-                action={action}
-            />
+            {incomplete.length > 0 && (
+                <Section>
+                    {incomplete.map((set) => (
+                        <IncompleteSet key={set.key} set={set} />
+                    ))}
+                    <Button
+                        kind={step === 'add' ? 'main' : 'quiet'}
+                        icon="file-plus-outline"
+                        label={t('parts.add')}
+                        onPress={() => action.run(() => intake.pickFiles('decrypt'))}
+                    />
+                </Section>
+            )}
             {sets.some(({ isUnkept }) => isUnkept) && <Warning>{t('decrypt.notKept')}</Warning>}
-            <DecryptAgain state={state} sets={sets} action={action} />
+            {(isAnyAway || state.failures.length > 0) && (
+                <DecryptAgain
+                    reason={isAnyAway && reason}
+                    isNextStep={step === 'again'}
+                    onPress={() => action.run(decrypting.again)}
+                />
+            )}
             <CardAdvice errors={state.failures.map(({ error }) => error)} />
         </>
     );

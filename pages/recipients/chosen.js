@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
-import Button from '../../components/controls/button';
 import Touchable from '../../components/controls/touchable';
 import { useWords } from '../../components/hooks/app_context';
 import useShortWindow from '../../components/hooks/use_short_window';
@@ -9,6 +8,7 @@ import Icon from '../../components/display/icon';
 import Label from '../../components/display/label';
 import Note from '../../components/display/note';
 import Avatar from '../../components/people/avatar';
+import RemedyNote from '../../components/results/remedy_note';
 import SameAsLast from './same_as_last';
 import useAudience from './use_audience';
 import useDistinctName, { useNamesakes } from './use_distinct_name';
@@ -73,22 +73,6 @@ function Chips({ people, onRemove }) {
     );
 }
 
-/** Warns that the user could lose access to the result, with a button for the `remedy`. */
-function Caution({ icon, message, remedy, onPress }) {
-    return (
-        <View className="flex-row items-center">
-            <View className="flex-1">
-                <Note icon={icon} tone="ink">
-                    {message}
-                </Note>
-            </View>
-            <View className="-mr-2 max-w-[40%]">
-                <Button kind="link" label={remedy} onPress={onPress} />
-            </View>
-        </View>
-    );
-}
-
 /** Names the contacts that were added after a ticked one of the same name, whose key may be old. */
 function NewerNamesakes({ recipients }) {
     const { t, line } = useWords();
@@ -116,7 +100,7 @@ export default function Chosen({ owner, itemCount, onToggle }) {
     return (
         <View className={isShort ? '-mb-0.5 -mt-2' : ''}>
             {sender && !includesSelf && (
-                <Caution
+                <RemedyNote
                     icon="eye-off-outline"
                     message={t('recipients.notForYou')}
                     remedy={t('recipients.includeMe')}
@@ -124,7 +108,7 @@ export default function Chosen({ owner, itemCount, onToggle }) {
                 />
             )}
             {recipients.every(({ backedUp }) => backedUp === false) && (
-                <Caution
+                <RemedyNote
                     icon="alert-outline"
                     message={t('recipients.notBackedUp')}
                     remedy={t('backup.now')}

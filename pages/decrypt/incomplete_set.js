@@ -1,9 +1,7 @@
 import { View } from 'react-native';
-import Button from '../../components/controls/button';
 import FileName from '../../components/display/file_name';
 import Label from '../../components/display/label';
-import { useApp, useWords } from '../../components/hooks/app_context';
-import Section from '../../components/layout/section';
+import { useWords } from '../../components/hooks/app_context';
 import { Warning } from '../../components/results/entry_card';
 import useSenderText from './use_sender_text';
 
@@ -23,7 +21,8 @@ function listOf(ranges) {
     return [...named, ...(ranges.length > RANGES_NAMED ? ['…'] : [])].join(', ');
 }
 
-function IncompleteSet({ set }) {
+/** What a set on Decrypted still lacks. */
+export default function IncompleteSet({ set }) {
     const { t } = useWords();
     const senderText = useSenderText();
     const { sender, have, count, split, missing, mayLackLater, lostCount } = set;
@@ -31,7 +30,7 @@ function IncompleteSet({ set }) {
     const numbers = listOf(missing);
 
     return (
-        <View testID="incomplete-set" className="gap-1">
+        <View testID="incomplete-set" className="gap-1 pb-1">
             <Label kind="title">{t('parts.itemsOf', { have, count })}</Label>
             <Label kind="small" tone="hint">
                 {senderText(sender)}
@@ -57,28 +56,5 @@ function IncompleteSet({ set }) {
                 </Label>
             )}
         </View>
-    );
-}
-
-/** What each set on a decrypted result still lacks, and the way to supply it. */
-export default function IncompleteSets({ sets, isNextStep, action }) {
-    const { intake } = useApp();
-    const { t } = useWords();
-    if (!sets.length) return null;
-
-    return (
-        <Section>
-            <View className="gap-3">
-                {sets.map((set) => (
-                    <IncompleteSet key={set.key} set={set} />
-                ))}
-                <Button
-                    kind={isNextStep ? 'main' : 'quiet'}
-                    icon="file-plus-outline"
-                    label={t('parts.add')}
-                    onPress={() => action.run(() => intake.pickFiles('decrypt'))}
-                />
-            </View>
-        </Section>
     );
 }
