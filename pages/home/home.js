@@ -35,13 +35,16 @@ function useWaitingCounts() {
     };
 }
 
+/** A new user's first step is to hand out their card. After an unlock, Decrypted lies over its own list. */
+function firstTab({ vault, opened }) {
+    if (!vault.document().identities.length) return 'identities';
+    return opened.isOpen() ? 'decrypt' : 'encrypt';
+}
+
 export default function Home({ navigation }) {
-    const { vault } = useApp();
+    const app = useApp();
     const { t } = useWords();
-    // A new user's first step is to hand out their card.
-    const [active, setActive] = useState(
-        vault.document().identities.length ? 'encrypt' : 'identities',
-    );
+    const [active, setActive] = useState(() => firstTab(app));
     const counts = useWaitingCounts();
     const { Content } = TABS.find(({ name }) => name === active);
 
