@@ -1,12 +1,10 @@
-import { createElement, useCallback, useSyncExternalStore } from 'react';
+import { createElement } from 'react';
+import { useStore } from 'zustand';
 import { useApp } from '../components/hooks/app_context';
 import DecryptResult from './decrypt/decrypt_result';
 import EncryptResult from './encrypt/encrypt_result';
 import Progress from './progress/progress';
 import FileRecipients from './recipients/file_recipients';
-
-/** The services whose state decides which of these screens is up, and whether an arrival may open. */
-const ownersIn = ({ run, selection, result, opened }) => [run, selection, result, opened];
 
 /** The screen for the files that are being worked on, or null if there are none. */
 export function fileScreenOf({ run, selection, result, opened }) {
@@ -16,16 +14,14 @@ export function fileScreenOf({ run, selection, result, opened }) {
     return opened.isOpen() ? DecryptResult : null;
 }
 
+/** The same, looked up again whenever one of its four services changes. */
 export function useFileScreen() {
     const app = useApp();
-    const subscribe = useCallback(
-        (onChange) => {
-            const stops = ownersIn(app).map(({ store }) => store.subscribe(onChange));
-            return () => stops.forEach((stop) => stop());
-        },
-        [app],
-    );
-    return useSyncExternalStore(subscribe, () => fileScreenOf(app));
+    const screenOf = () => fileScreenOf(app);
+    useStore(app.run.store, screenOf);
+    useStore(app.selection.store, screenOf);
+    useStore(app.result.store, screenOf);
+    return useStore(app.opened.store, screenOf);
 }
 
 /** One route for Recipients, Progress, Result and Decrypted, so that Home is always one Back away. */

@@ -2,13 +2,16 @@ import { FlatList, View, useWindowDimensions } from 'react-native';
 import { PADDED_COLUMN } from '../../theme/layout';
 import Icon from '../display/icon';
 import Label from '../display/label';
+import { useWords } from '../hooks/app_context';
 import Touchable from './touchable';
 
 const GAP = 16;
 const CARD_HEIGHT = 172;
 
 /** A `flat` card fills a row, with its icon beside its words instead of above them. */
-function Card({ source: { icon, title, detail, onPress }, width, flat }) {
+function Card({ icon, words, onPress, width, flat }) {
+    const { t } = useWords();
+    const [title, detail] = [t(words), t(`${words}Detail`)];
     return (
         <Touchable
             accessibilityRole="button"
@@ -31,8 +34,8 @@ function Card({ source: { icon, title, detail, onPress }, width, flat }) {
 }
 
 /**
- * A tab's starting points as cards, each `{ icon, title, detail, onPress }`. Under them and
- * `children`, its `entries` stand in the same columns, headed by `listTitle`.
+ * A tab's starting points as cards, each `{ icon, words, onPress }`, where `words` is a key in the
+ * catalog. Under them and `children`, its `entries` stand in the same columns, headed by `listTitle`.
  */
 export default function SourceCards({ sources, listTitle, entries, renderEntry, children }) {
     const { width, fontScale } = useWindowDimensions();
@@ -47,12 +50,7 @@ export default function SourceCards({ sources, listTitle, entries, renderEntry, 
         <View style={{ gap: GAP }}>
             <View className="flex-row flex-wrap" style={{ gap: GAP }}>
                 {sources.map((source, index) => (
-                    <Card
-                        key={source.icon}
-                        source={source}
-                        width={cardWidth}
-                        flat={isAlone(index)}
-                    />
+                    <Card key={source.icon} {...source} width={cardWidth} flat={isAlone(index)} />
                 ))}
             </View>
             {children}

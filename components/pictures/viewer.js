@@ -16,12 +16,12 @@ const ZOOM_STEP = 2;
 
 /**
  * The picture of `items[index]` over the whole screen, shown while mounted. The user moves to
- * another by `onIndex`. `actions` stand between Previous and Next, and `notice` above them.
+ * another by `onIndex`. `actions` stand between Previous and Next, and `children` above them.
  *
  * It is not a Modal, which on iOS would lie above the app switcher's blur. Render it after the
  * screen, and wrap the screen in `BehindViewer`.
  */
-export default function Viewer({ items, index = 0, onIndex, onClose, actions, notice }) {
+export default function Viewer({ items, index = 0, onIndex, onClose, actions, children }) {
     const { t } = useWords();
     const { top, bottom, left, right } = useSafeAreaInsets();
     const frame = useRef(null);
@@ -83,8 +83,8 @@ export default function Viewer({ items, index = 0, onIndex, onClose, actions, no
                     {zoomButton(ZOOM_STEP, 'magnify-plus-outline', t('viewer.zoomIn'))}
                 </View>
                 <Slides items={items} index={index} current={slide} onStep={onStep} />
-                <View className="px-2" style={COLUMN}>
-                    {notice}
+                <View className="gap-1 px-4" style={COLUMN}>
+                    {children}
                     {(isOneOfMany || actions) && (
                         <View className="min-h-[56px] flex-row items-center justify-around">
                             {stepButton(-1, 'chevron-left', t('viewer.previous'))}

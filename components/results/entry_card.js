@@ -21,10 +21,15 @@ export function Expiry({ entry }) {
     );
 }
 
-/**
- * An entry in a tab's list, headed by a file's `name` and how many `more` items it holds, or else by
- * a `heading`. Each of `details` is a line under that.
- */
+/** A file's `name`, and how many `more` go with it. */
+export const NameAndMore = ({ name, more, ...look }) => (
+    <View className="flex-row gap-1">
+        <FileName {...look} name={name} className="shrink" />
+        {more > 0 && <Label {...look} className="shrink-0">{`+${more}`}</Label>}
+    </View>
+);
+
+/** An entry in a tab's list, under its first file's `name` or else a `heading`. Each of `details` is a line. */
 export default function EntryCard({ name, more, heading, details = [], onPress, children }) {
     return (
         <Touchable
@@ -34,14 +39,11 @@ export default function EntryCard({ name, more, heading, details = [], onPress, 
             className="grow justify-between gap-4 rounded-2xl bg-card p-4"
         >
             <View className="gap-1">
-                <View className="flex-row gap-1">
-                    {name ? (
-                        <FileName kind="heading" name={name} className="shrink" />
-                    ) : (
-                        <Label kind="heading">{heading}</Label>
-                    )}
-                    {more > 0 && <Label kind="heading" className="shrink-0">{`+${more}`}</Label>}
-                </View>
+                {name ? (
+                    <NameAndMore kind="heading" name={name} more={more} />
+                ) : (
+                    <Label kind="heading">{heading}</Label>
+                )}
                 {details.map((detail) => (
                     <Label key={detail} kind="small" tone="hint" numberOfLines={2}>
                         {detail}

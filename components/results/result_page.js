@@ -11,6 +11,7 @@ import useColumns from '../hooks/use_columns';
 import Page from '../layout/page';
 import WaitingNote from '../layout/waiting_note';
 import { tileColumns } from '../pictures/tile';
+import Exits from './exits';
 
 const GAP = 8;
 const DRAWING_MS = 60;
@@ -86,16 +87,15 @@ function useScrollingTo(target, lines) {
 }
 
 /**
- * Result and Decrypted: a `summary`, the files, and a `footer`. `pinned` stays in view above the list,
- * and `actions` stand beside the padlock. Back calls `onBack`, unless files are leaving.
+ * Result and Decrypted: a `summary`, the files, and the last `error` over the `exits`. `pinned` stays
+ * above the list, and `actions` stand beside the padlock. Back calls `onBack`, unless files are leaving.
  *
  * The files come as `groups` of `{ key, heading, rows, renderRow, isWide, isGrid }`. The rows of a
  * group that `isWide` have a line each. Those of a grid are tiles, drawn by `renderRow(row, size)`.
  * Each new `scrollTarget`, `{ id }`, brings that row into view.
  */
 export default function ResultPage(props) {
-    const { title, actions, pinned, summary, groups, footer, scrollTarget, onBack, children } =
-        props;
+    const { title, actions, pinned, summary, groups, exits, error, onBack, children } = props;
     const { run } = useApp();
     const { columns } = useColumns();
     const room = useRoom();
@@ -105,7 +105,7 @@ export default function ResultPage(props) {
         () => linesOf(groups, wide ? columns : 1, room),
         [groups, wide, columns, room],
     );
-    const scrolling = useScrollingTo(scrollTarget, lines);
+    const scrolling = useScrollingTo(props.scrollTarget, lines);
     useBack(() => run.isIdle() && onBack());
 
     const header = (
@@ -126,7 +126,7 @@ export default function ResultPage(props) {
                     <LockButton />
                 </>
             }
-            footer={footer}
+            footer={exits && <Exits error={error}>{exits}</Exits>}
         >
             {pinned && <View style={WIDE_COLUMN}>{pinned}</View>}
             <FlatList

@@ -1,14 +1,12 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import ErrorText from '../../components/display/error_text';
-import FileName from '../../components/display/file_name';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
 import Dialog from '../../components/layout/dialog';
 import Sender from '../../components/people/sender';
 import BehindViewer from '../../components/pictures/behind_viewer';
-import Exits from '../../components/results/exits';
+import FailedFile from '../../components/results/failed_file';
 import ResultPage, { PendingResult } from '../../components/results/result_page';
 import { groupedBy } from '../../services/lists.js';
 import { atHandIn, setsIn } from '../../services/receiving/opened.js';
@@ -21,12 +19,7 @@ import OpenedViewer from './opened_viewer';
 import Preview from './preview';
 import TickedCount from './ticked_count';
 
-const failureRow = ({ name, error }) => (
-    <View className="grow gap-1 rounded-xl bg-card px-4 py-3">
-        <FileName kind="strong" name={name} />
-        <ErrorText inList error={error} />
-    </View>
-);
+const failureRow = ({ name, error }) => <FailedFile name={name} error={error} />;
 
 /** The list's groups: what failed, and then under each sender their shelves, which are in order already. */
 function groupsOf(failures, items, onShow) {
@@ -100,12 +93,6 @@ function Opened({ entries }) {
     // What was in view has been shared. No other picture may take its place under the same button.
     if (shownId !== null && !shown) close();
 
-    const footer = (
-        <Exits error={action.error}>
-            <OpenedExits state={state} sets={sets} action={action} />
-        </Exits>
-    );
-
     return (
         <>
             <BehindViewer isCovered={Boolean(pictures)}>
@@ -114,7 +101,8 @@ function Opened({ entries }) {
                     pinned={items.length > 1 && atHand.length > 0 && <TickedCount items={atHand} />}
                     summary={<OpenedSummary state={state} sets={sets} action={action} />}
                     groups={groups}
-                    footer={footer}
+                    error={action.error}
+                    exits={<OpenedExits state={state} sets={sets} action={action} />}
                     scrollTarget={scrollTarget}
                     onBack={opened.leave}
                 />

@@ -45,19 +45,11 @@ export default function DecryptTab({ navigation }) {
     const senderText = useSenderText();
     const { entries, strays, error } = useStore(received.store);
 
+    const pick = () => action.run(() => intake.pickFiles('decrypt'));
+    const paste = () => navigation.navigate('OpenMessage');
     const sources = [
-        {
-            icon: 'folder-key-outline',
-            title: t('decrypt.files'),
-            detail: t('decrypt.filesDetail'),
-            onPress: () => action.run(() => intake.pickFiles('decrypt')),
-        },
-        {
-            icon: 'clipboard-text-outline',
-            title: t('decrypt.text'),
-            detail: t('decrypt.textDetail'),
-            onPress: () => navigation.navigate('OpenMessage'),
-        },
+        { icon: 'folder-key-outline', words: 'decrypt.files', onPress: pick },
+        { icon: 'clipboard-text-outline', words: 'decrypt.text', onPress: paste },
     ];
 
     function renderEntry(entry) {

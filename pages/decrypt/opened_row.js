@@ -28,14 +28,13 @@ function Facts({ item }) {
 }
 
 function Tick({ item }) {
-    const { ticked } = item;
     return (
         <TickButton
             item={item}
             className="min-h-[44px] flex-1 flex-row items-center gap-3 self-stretch"
         >
             <Facts item={item} />
-            <TickRing filled={ticked} />
+            <TickRing filled={item.ticked} />
         </TickButton>
     );
 }
@@ -44,16 +43,11 @@ function Tick({ item }) {
 export const OpenedRow = memo(function OpenedRow({ item, onShow }) {
     const { file } = item;
     const picture = (
-        <View className="overflow-hidden rounded-lg">
+        <View className="h-16 w-16 items-center justify-center overflow-hidden rounded-lg bg-line">
             {file ? (
                 <Thumbnail item={file} size={THUMBNAIL} />
             ) : (
-                <View
-                    className="items-center justify-center bg-line"
-                    style={{ width: THUMBNAIL, height: THUMBNAIL }}
-                >
-                    <Icon name="file-lock-outline" size={32} tone="hint" />
-                </View>
+                <Icon name="file-lock-outline" size={32} tone="hint" />
             )}
         </View>
     );

@@ -45,19 +45,12 @@ export default function OpenedViewer({ pictures, index, canTick, onShow, onClose
             onIndex={moveTo}
             onClose={onClose}
             actions={actions}
-            notice={
-                <>
-                    <WhereItWent {...useDeparture(item)} />
-                    <ErrorText error={action.error} />
-                    {isChoosing && (
-                        <ShareChoices
-                            id={item.id}
-                            action={action}
-                            onClose={() => setChoosing(false)}
-                        />
-                    )}
-                </>
-            }
-        />
+        >
+            <WhereItWent {...useDeparture(item)} />
+            <ErrorText error={action.error} />
+            {isChoosing && (
+                <ShareChoices id={item.id} action={action} onClose={() => setChoosing(false)} />
+            )}
+        </Viewer>
     );
 }

@@ -14,7 +14,7 @@ export default function ShareChoices({ id, action, onClose }) {
     };
 
     return (
-        <View className="gap-2">
+        <View className="gap-2 pt-2">
             <Button
                 icon="lock"
                 label={t('decrypt.encryptFor')}

@@ -7,7 +7,6 @@ import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
 import LeaveDialog from '../../components/layout/leave_dialog';
 import Section from '../../components/layout/section';
-import Exits from '../../components/results/exits';
 import ResultPage, { PendingResult } from '../../components/results/result_page';
 import { isAllSaved, needsAccepting } from '../../services/sending/outbox.js';
 import SealedExits, { GoneKeyQuestion } from './sealed_exits';
@@ -73,12 +72,10 @@ function Entry({ entry, ...page }) {
         action.run(() => result.acceptGone().then(() => sendNow(held)));
     }
 
-    const footer = held ? (
+    const exits = held ? (
         <GoneKeyQuestion onCancel={() => setHeld(null)} onAccept={accept} />
     ) : (
-        <Exits error={action.error}>
-            <SealedExits entry={entry} action={action} onSend={send} />
-        </Exits>
+        <SealedExits entry={entry} action={action} onSend={send} />
     );
     const rows = entry.files.map((file, at) => ({ id: file.slot, file, number: at + 1 }));
     const renderRow = (row) => <SealedRow {...row} entry={entry} onSend={send} />;
@@ -89,7 +86,8 @@ function Entry({ entry, ...page }) {
             actions={<DeleteButton entry={entry} action={action} />}
             summary={<SealedSummary entry={entry} action={action} />}
             groups={[{ key: 'files', rows, renderRow }]}
-            footer={footer}
+            error={action.error}
+            exits={exits}
         >
             {entry.files[0]?.name && <NameSwitch action={action} />}
         </ResultPage>

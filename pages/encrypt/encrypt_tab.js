@@ -34,22 +34,17 @@ export default function EncryptTab({ navigation }) {
     const nameOf = useNameOfKey();
     const { entries, error } = useStore(outbox.store);
 
-    const source = (name, icon, onPress) => ({
-        icon,
-        title: t(`encrypt.${name}`),
-        detail: t(`encrypt.${name}Detail`),
-        onPress,
-    });
+    const pick = () => action.run(() => intake.pickFiles('encrypt'));
+    const goTo = (screen) => () => navigation.navigate(screen);
+    const sources = [
+        { icon: 'folder-outline', words: 'encrypt.files', onPress: pick },
+        { icon: 'image-multiple-outline', words: 'encrypt.photos', onPress: goTo('PhotoGrid') },
+        { icon: 'text-box-outline', words: 'encrypt.text', onPress: goTo('WriteText') },
+    ];
 
     return (
         <SourceCards
-            sources={[
-                source('files', 'folder-outline', () =>
-                    action.run(() => intake.pickFiles('encrypt')),
-                ),
-                source('photos', 'image-multiple-outline', () => navigation.navigate('PhotoGrid')),
-                source('text', 'text-box-outline', () => navigation.navigate('WriteText')),
-            ]}
+            sources={sources}
             listTitle={t('encrypt.outbox')}
             entries={[...entries].sort(unfinishedFirst)}
             renderEntry={(entry) => (

@@ -1,23 +1,14 @@
 import { useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import Button from '../../components/controls/button';
 import ButtonRow from '../../components/controls/button_row';
-import ErrorText from '../../components/display/error_text';
-import FileName from '../../components/display/file_name';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import useClose from '../../components/hooks/use_close';
 import useLeaveGuard from '../../components/hooks/use_leave_guard';
 import LeaveDialog from '../../components/layout/leave_dialog';
 import Page from '../../components/layout/page';
-import { visibleName } from '../../services/names.js';
+import FailedFile from '../../components/results/failed_file';
 import { PADDED_COLUMN } from '../../theme/layout';
-
-const renderItem = ({ item }) => (
-    <View className="gap-1 rounded-xl bg-card px-4 py-3">
-        <FileName kind="strong" name={visibleName(item.name)} />
-        <ErrorText inList error={item.error} />
-    </View>
-);
 
 /** Files from another app that could not be read, so that nobody knows yet what they are. */
 export default function Unreadable({ route: { params } }) {
@@ -65,7 +56,7 @@ export default function Unreadable({ route: { params } }) {
                 tabIndex={0}
                 data={items}
                 contentContainerStyle={PADDED_COLUMN}
-                renderItem={renderItem}
+                renderItem={({ item }) => <FailedFile name={item.name} error={item.error} />}
             />
             <LeaveDialog loss={question && 'unreadable'} onStay={stay} onLeave={leave} />
         </Page>

@@ -8,12 +8,13 @@ import Spinner from '../../components/display/spinner';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
 import useClose from '../../components/hooks/use_close';
+import useLeaveGuard from '../../components/hooks/use_leave_guard';
+import LeaveDialog from '../../components/layout/leave_dialog';
 import Page from '../../components/layout/page';
 import BehindViewer from '../../components/pictures/behind_viewer';
 import Viewer from '../../components/pictures/viewer';
 import { PADDED_COLUMN } from '../../theme/layout';
 import AssetList from './asset_list';
-import LeaveGuard from './leave_guard';
 import LibraryFilters from './library_filters';
 import { isGranted, useLibraryAccess } from './use_library';
 
@@ -43,6 +44,12 @@ export default function PhotoGrid({ navigation }) {
     const access = useLibraryAccess();
     const [filter, setFilter] = useState(library.firstFilter);
     const [large, setLarge] = useState(null);
+    const { question, stay, leave } = useLeaveGuard({
+        questionFor: () => library.ticks.getState().isChanged && 'ticks',
+        onLeave: library.discard,
+        onSetAside: library.setAside,
+    });
+    const leaveDialog = <LeaveDialog loss={question} onStay={stay} onLeave={leave} />;
 
     // On iOS, a drag from the viewer's edge would otherwise close this screen.
     useEffect(
@@ -79,7 +86,7 @@ export default function PhotoGrid({ navigation }) {
                         </EmptyState>
                     )}
                 </ScrollView>
-                <LeaveGuard />
+                {leaveDialog}
             </Page>
         );
     }
@@ -107,7 +114,7 @@ export default function PhotoGrid({ navigation }) {
                             onSelectMore={access === 'limited' && selectMore}
                         />
                     </AssetList>
-                    <LeaveGuard />
+                    {leaveDialog}
                 </Page>
             </BehindViewer>
             {large && <Viewer items={[large]} onClose={() => setLarge(null)} />}

@@ -12,8 +12,6 @@ import Thumbnail from '../../components/pictures/thumbnail';
 import { totalSize } from '../../services/lists.js';
 import SelectionNotes from './selection_notes';
 
-const LINE = 'min-h-[48px] flex-1 flex-row items-center gap-2 py-1 pl-3';
-
 export function summaryOf(inputs, { t, size }) {
     const count = t('common.items', { count: inputs.length });
     const known = inputs.filter((input) => input.size !== null);
@@ -22,15 +20,17 @@ export function summaryOf(inputs, { t, size }) {
     return `${count} · ${known.length < inputs.length ? t('selection.atLeast', { size: total }) : total}`;
 }
 
-function Opener({ summary, usable, first, onPress }) {
-    const { t } = useWords();
+function Summary({ usable, first, onPress }) {
+    const { t, size } = useWords();
+    const summary = summaryOf(usable, { t, size });
     const only = usable.length === 1 && usable[0].name;
+    if (!onPress) return <Label kind="heading">{summary}</Label>;
     return (
         <Touchable
             accessibilityRole="button"
             aria-label={[t('selection.title'), summary, only].filter(Boolean).join(', ')}
             onPress={onPress}
-            className={LINE}
+            className="min-h-[48px] flex-row items-center gap-2 py-1"
         >
             <View className="overflow-hidden rounded-md">
                 <Thumbnail item={first.item} size={36} />
@@ -47,36 +47,26 @@ function Opener({ summary, usable, first, onPress }) {
 /** What is about to be encrypted, in one line. `onOpen` lists the items where they are not in view. */
 export default function Selection({ usable, skipped, onOpen }) {
     const { intake } = useApp();
-    const words = useWords();
+    const { t } = useWords();
     const navigation = useNavigation();
     const action = useAction();
-    const summary = summaryOf(usable, words);
 
     return (
         <>
-            <View className="flex-row items-center">
-                {onOpen ? (
-                    <Opener
-                        summary={summary}
-                        usable={usable}
-                        first={usable[0] ?? skipped[0]}
-                        onPress={onOpen}
-                    />
-                ) : (
-                    <View className={LINE}>
-                        <Label kind="heading">{summary}</Label>
-                    </View>
-                )}
+            <View className="min-h-[48px] flex-row items-center">
+                <View className="flex-1 pl-3">
+                    <Summary usable={usable} first={usable[0] ?? skipped[0]} onPress={onOpen} />
+                </View>
                 <IconButton
                     icon="file-plus-outline"
                     tone="accent"
-                    label={words.t('selection.addFiles')}
+                    label={t('selection.addFiles')}
                     onPress={() => action.run(() => intake.pickFiles('encrypt'))}
                 />
                 <IconButton
                     icon="image-plus-outline"
                     tone="accent"
-                    label={words.t('selection.addPhotos')}
+                    label={t('selection.addPhotos')}
                     onPress={() => navigation.navigate('PhotoGrid')}
                 />
             </View>

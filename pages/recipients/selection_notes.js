@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useWords } from '../../components/hooks/app_context';
-import FileName from '../../components/display/file_name';
 import Icon from '../../components/display/icon';
 import Label from '../../components/display/label';
 import Note from '../../components/display/note';
+import { NameAndMore } from '../../components/results/entry_card';
 import { kindOf, typeOf } from '../../core/file_types.js';
 
 const isMedia = ({ name, item }) => kindOf(typeOf(name, item.mime)) !== 'file';
@@ -16,16 +16,7 @@ function Skipped({ inputs: [first, ...others] }) {
         <View className="flex-row gap-2">
             <Icon name="alert-circle-outline" size={18} tone="error" />
             <View className="flex-1">
-                <View className="flex-row gap-1">
-                    <FileName kind="small" tone="error" name={first.name} className="shrink" />
-                    {others.length > 0 && (
-                        <Label
-                            kind="small"
-                            tone="error"
-                            className="shrink-0"
-                        >{`+${others.length}`}</Label>
-                    )}
-                </View>
+                <NameAndMore kind="small" tone="error" name={first.name} more={others.length} />
                 <Label kind="small" tone="error">
                     {words.error(first.error).message}
                 </Label>

@@ -41,7 +41,7 @@ export default function SendAs({ inputs }) {
                 onChange={(chosen) => action.run(() => vault.prefer({ sendAs: chosen }))}
             />
             {comesTo && (
-                <Label kind="small" tone="accent" className="pb-1">
+                <Label kind="small" tone="hint" className="pointer-events-none -mt-1.5 pb-1">
                     {comesTo}
                 </Label>
             )}
