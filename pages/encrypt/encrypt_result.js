@@ -41,6 +41,7 @@ function DeleteButton({ entry, action }) {
             <IconButton
                 icon="trash-can-outline"
                 label={t('common.delete')}
+                disabled={Boolean(action.busy)}
                 onPress={isAllSaved(entry) ? remove : () => setLoss('entry')}
             />
             <LeaveDialog
