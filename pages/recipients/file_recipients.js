@@ -19,16 +19,14 @@ import Setback from './setback';
 import useAudience from './use_audience';
 import useDistinctName from './use_distinct_name';
 
-/** Asks before Back drops several items, or a handed-over copy, which may be the only one. */
+/** Asks before Back drops several picked items, or a handed-over copy, which may be the only one. */
 function LeaveGuard({ inputs }) {
     const { selection } = useApp();
     const { t } = useWords();
     const losesCopy = inputs.some(({ item }) => isOwnCopy(item));
-    const isWorthAsking = losesCopy || usableOf(inputs).length > 1;
-    const { question, stay, leave } = useBack(
-        selection.discard,
-        () => isWorthAsking && 'selection',
-    );
+    const picked = usableOf(inputs).filter(({ item }) => !item.isBorrowed);
+    const loss = (losesCopy || picked.length > 1) && 'selection';
+    const { question, stay, leave } = useBack(selection.discard, () => loss);
     return (
         <LeaveDialog loss={question} onStay={stay} onLeave={leave}>
             {losesCopy && <Label>{t('leave.handedOver')}</Label>}
