@@ -36,19 +36,18 @@ function linesOf(groups, columns, room) {
                 renderRow,
                 width,
                 style: { gap, paddingTop: at === 0 ? GAP : gap },
-                fillsLine: !isGrid && cells.length === perLine,
             });
         }
     }
     return lines;
 }
 
-function renderLine({ item: { heading, cells, renderRow, width, style, fillsLine } }) {
+function renderLine({ item: { heading, cells, renderRow, width, style } }) {
     if (heading) return <View style={{ paddingTop: GAP }}>{heading}</View>;
     return (
         <View className="flex-row" style={style}>
             {cells.map((row) => (
-                <View key={row.id} style={fillsLine ? { flex: 1, minWidth: 0 } : { width }}>
+                <View key={row.id} style={{ width, flexShrink: 1 }}>
                     {renderRow(row, width)}
                 </View>
             ))}

@@ -51,15 +51,6 @@ function groupsOf(failures, items, onShow) {
     return [{ key: 'failed', rows: failed, renderRow: failureRow }, ...shelves];
 }
 
-function TextDialog({ file, onClose }) {
-    const { t } = useWords();
-    return (
-        <Dialog title={t('decrypt.preview')} closeLabel={t('viewer.close')} onClose={onClose}>
-            <Preview item={file} />
-        </Dialog>
-    );
-}
-
 function titleOf(sets) {
     if (sets.some(({ have }) => have > 0)) return 'result.decrypted';
     return sets.length ? 'parts.title' : 'result.notDecrypted';
@@ -116,7 +107,11 @@ function Opened({ entries }) {
                     onClose={close}
                 />
             )}
-            {shown && !pictures && <TextDialog file={shown.file} onClose={() => show(null)} />}
+            {shown && !pictures && (
+                <Dialog title={t('decrypt.preview')} closeLabel={t('viewer.close')} onClose={close}>
+                    <Preview item={shown.file} />
+                </Dialog>
+            )}
         </>
     );
 }

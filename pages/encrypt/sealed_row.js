@@ -26,6 +26,8 @@ export default function SealedRow({ entry, file, number, onSend }) {
     const total = entry.files.length;
     const isPart = isInParts(entry);
     const name = isPart ? t('parts.nameOf', { number, total }) : (file.name ?? hiddenName);
+    const hidesName = file.name && !shareRealNames;
+    const sharedAs = isPart ? hiddenName : hidesName && t('result.sharedAs', { name: hiddenName });
 
     const exit = (way, words) => (
         <IconButton
@@ -46,11 +48,7 @@ export default function SealedRow({ entry, file, number, onSend }) {
                     ) : (
                         <Detail>{size(file.size)}</Detail>
                     )}
-                    {(isPart || (file.name && !shareRealNames)) && (
-                        <Detail>
-                            {isPart ? hiddenName : t('result.sharedAs', { name: hiddenName })}
-                        </Detail>
-                    )}
+                    {sharedAs && <Detail>{sharedAs}</Detail>}
                     <WhereItWent
                         marks={marks}
                         isUnconfirmed={isUnconfirmed}

@@ -37,9 +37,10 @@ function useRows(days) {
     return useMemo(() => {
         const columns = tileColumns(room);
         const sizes = { columns, tileSize: room / columns, headingSize: headingHeight(fontScale) };
-        const { rows, headings } = rowsOf(days, sizes);
+        const rows = rowsOf(days, sizes);
         // The list counts its header as a row.
-        return { rows, columns, sticky: headings.map((index) => index + 1) };
+        const sticky = rows.flatMap(({ from }, index) => (from === undefined ? index + 1 : []));
+        return { rows, columns, sticky };
     }, [days, room, fontScale]);
 }
 

@@ -4,7 +4,6 @@
  */
 export function rowsOf(days, { columns, tileSize, headingSize }) {
     const rows = [];
-    const headings = [];
     let offset = 0;
 
     function add(day, length, from) {
@@ -13,9 +12,8 @@ export function rowsOf(days, { columns, tileSize, headingSize }) {
     }
 
     for (const day of days) {
-        headings.push(rows.length);
         add(day, headingSize);
         for (let from = 0; from < day.assets.length; from += columns) add(day, tileSize, from);
     }
-    return { rows, headings };
+    return rows;
 }

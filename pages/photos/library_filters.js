@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 import { useApp, useWords } from '../../components/hooks/app_context';
-import Button from '../../components/controls/button';
+import RemedyNote from '../../components/controls/remedy_note';
 import ChoiceRow from '../../components/forms/choice_row';
-import Label from '../../components/display/label';
 import Segments from '../../components/controls/segments';
 import useLoaded from '../../components/hooks/use_loaded';
 import { visibleName } from '../../services/names.js';
@@ -38,12 +37,11 @@ export default function LibraryFilters({ filter, onChange, onSelectMore }) {
                 />
             )}
             {onSelectMore && (
-                <View className="flex-row flex-wrap items-center justify-end">
-                    <Label kind="small" tone="hint" className="grow basis-32">
-                        {t('photos.limited')}
-                    </Label>
-                    <Button kind="link" label={t('photos.selectMore')} onPress={onSelectMore} />
-                </View>
+                <RemedyNote
+                    message={t('photos.limited')}
+                    remedy={t('photos.selectMore')}
+                    onPress={onSelectMore}
+                />
             )}
         </View>
     );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
+import RemedyNote from '../../components/controls/remedy_note';
 import Touchable from '../../components/controls/touchable';
 import { useWords } from '../../components/hooks/app_context';
 import useShortWindow from '../../components/hooks/use_short_window';
@@ -8,7 +9,6 @@ import Icon from '../../components/display/icon';
 import Label from '../../components/display/label';
 import Note from '../../components/display/note';
 import Avatar from '../../components/people/avatar';
-import RemedyNote from '../../components/results/remedy_note';
 import SameAsLast from './same_as_last';
 import useAudience from './use_audience';
 import useDistinctName, { useNamesakes } from './use_distinct_name';

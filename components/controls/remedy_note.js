@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import Button from '../controls/button';
 import Note from '../display/note';
+import Button from './button';
 
 /** A `message`, with a button for its `remedy` at the end of the line. */
 export default function RemedyNote({ icon, message, remedy, onPress }) {
