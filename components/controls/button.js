@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { GLOW } from '../../theme/layout';
 import Icon from '../display/icon';
 import Label from '../display/label';
@@ -16,19 +16,16 @@ const KINDS = {
 
 const SMALL_WORDS = { kind: 'caption', maxFontSizeMultiplier: 1.4 };
 
-// Japanese and Chinese have no spaces, and may break anywhere. Their quotation marks are the best place.
-const QUOTE_EDGE = /」|[\u4e00-\u9fff](?=“)/;
-const DOUBLE_WIDTH = /[\u3000-\u9fff]/g;
+// Japanese and Chinese have no spaces. They read best when broken at a quotation mark.
+const BREAKS = /[ 」]|[\u4e00-\u9fff](?=“)/g;
 
-const longestWordOf = (text) =>
-    Math.max(...text.split(/\s/).map((word) => word.replace(DOUBLE_WIDTH, '..').length));
-
-/** About how many letters wide `text` must be to fit two lines with no word broken. */
-const breadthOf = (text) => Math.max(6, text.length / 2.2, longestWordOf(text));
-
-/** Short words wrap before they reach the edge. A long one needs a narrow phone's whole button. */
-const paddingFor = (text) =>
-    longestWordOf(text) < breadthOf(text) ? 'px-1.5' : 'min-[390px]:px-1';
+/** `text` in two lines, as even as they can be with no word broken. */
+function inTwoLines(text) {
+    const offMiddle = (at) => Math.abs(at - 1 - text.length / 2);
+    const places = [...text.matchAll(BREAKS)].map(({ index }) => index + 1);
+    const [at] = places.sort((a, b) => offMiddle(a) - offMiddle(b));
+    return at ? `${text.slice(0, at).trim()}\n${text.slice(at)}` : text;
+}
 
 /**
  * A `compact` button has its icon over small words and as much of its row as they need, so that
@@ -37,11 +34,11 @@ const paddingFor = (text) =>
 export default function Button(props) {
     const { label, count, icon, kind = 'main', busy, disabled, onPress, grow, compact } = props;
     const { t } = useWords();
-    const text = compact ? label.replace(QUOTE_EDGE, '$&\n') : label;
+    const isNarrow = useWindowDimensions().width < 600;
     const { box, tone } = KINDS[kind];
     const lettering = compact ? { tone, ...SMALL_WORDS } : { tone, kind: 'strong' };
     const full = `flex-row gap-2 py-2 ${kind === 'link' ? 'px-2' : 'px-4'} ${grow ? 'grow' : ''}`;
-    const layout = compact ? `basis-0 gap-0.5 py-1 ${paddingFor(text)}` : full;
+    const layout = compact ? 'shrink grow gap-0.5 py-1' : full;
     return (
         <Touchable
             accessibilityRole="button"
@@ -50,11 +47,7 @@ export default function Button(props) {
             disabled={Boolean(disabled || busy)}
             onPress={onPress}
             className={`min-h-[48px] min-w-[48px] max-w-full items-center justify-center ${layout} ${box}`}
-            style={[
-                kind === 'glow' && GLOW,
-                compact && { flexGrow: breadthOf(text) },
-                { opacity: disabled ? 0.45 : 1 },
-            ]}
+            style={[kind === 'glow' && GLOW, { opacity: disabled ? 0.45 : 1 }]}
         >
             {Boolean(busy || icon) && (
                 <View className="flex-row items-center gap-0.5">
@@ -63,7 +56,7 @@ export default function Button(props) {
                 </View>
             )}
             <Label {...lettering} className="shrink text-center">
-                {text}
+                {compact && isNarrow ? inTwoLines(label) : label}
             </Label>
         </Touchable>
     );
