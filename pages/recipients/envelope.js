@@ -34,15 +34,14 @@ export default function Envelope({ owner, selection, sendAs }) {
     const hasIdentity = useVault('identities').length > 0;
     const { fontScale } = useWindowDimensions();
     const sideBySide = useShortWindow() && fontScale < 1.3;
-    const cell = sideBySide ? 'min-w-[42%] shrink grow' : '';
 
     return (
         <View className="rounded-xl bg-card">
             {selection && <View className="border-b border-line">{selection}</View>}
-            <View className={`pl-3 pr-2 ${sideBySide ? 'flex-row gap-2' : 'py-1'}`}>
-                {sendAs && <View className={cell}>{sendAs}</View>}
+            <View className={`pl-3 pr-2 ${sideBySide ? '-mt-1 flex-row gap-2' : 'py-1'}`}>
+                {sendAs && <View className={sideBySide ? 'max-w-[60%] grow' : ''}>{sendAs}</View>}
                 {hasIdentity && (
-                    <View className={cell}>
+                    <View className="min-w-0 shrink grow">
                         <SenderRow sender={sender} onChange={owner.audience.setSender} />
                     </View>
                 )}

@@ -26,7 +26,6 @@ export default function SendAs({ inputs }) {
             ),
         [inputs, sendAs, recipientCount],
     );
-    const comesTo = (count > 1 || sendAs !== 'one') && t('sendAs.comesTo', { count });
     // On a small phone the row has half a line, and would cut the choice's full words short.
     const isShort = useShortWindow();
 
@@ -40,9 +39,9 @@ export default function SendAs({ inputs }) {
                 summary={isShort && t(`sendAs.${sendAs}Short`)}
                 onChange={(chosen) => action.run(() => vault.prefer({ sendAs: chosen }))}
             />
-            {comesTo && (
-                <Label kind="small" tone="hint" className="pointer-events-none -mt-1.5 pb-1">
-                    {comesTo}
+            {count > 1 && (
+                <Label kind="small" tone="hint" className="pointer-events-none -mt-2 pb-0.5">
+                    {t('sendAs.comesTo', { count })}
                 </Label>
             )}
             <ErrorText error={action.error} />
