@@ -34,7 +34,7 @@ export default memo(function SelectionNotes({ usable, skipped }) {
     if (!codes.length && !hasMedia) return null;
 
     return (
-        <View className="gap-1 px-3 pb-1.5">
+        <View className="pointer-events-none -mt-1 gap-1 px-3 pb-1.5">
             {codes.map((code) => (
                 <Skipped key={code} inputs={skipped.filter(({ error }) => error.code === code)} />
             ))}
