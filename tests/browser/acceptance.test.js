@@ -126,7 +126,7 @@ test('acceptance check 5: tamper detection', async () => {
     await ana.sees('File damaged or altered.');
     assert.equal(await ana.find('button', 'Save to Files').count(), 0);
     assert.deepEqual(await ana.storedFiles(), []);
-    await ana.tap('Done');
+    await ana.tap('Discard');
 });
 
 test('acceptance check 6: text round trip', textRoundTrip);

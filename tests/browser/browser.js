@@ -20,19 +20,16 @@ export async function openBrowsers() {
     const contexts = [];
     const problems = [];
 
-    async function newUser({ args = [], ...options } = {}) {
-        const context = await chromium.launchPersistentContext(
-            await mkdtemp(join(folder, 'profile-')),
-            {
-                executablePath: findChromium(),
-                args: ['--disable-gpu', '--disable-quic', ...args],
-                viewport: { width: 390, height: 844 },
-                locale: 'en-US',
-                reducedMotion: 'reduce',
-                permissions: ['clipboard-read', 'clipboard-write'],
-                ...options,
-            },
-        );
+    async function openPage(profile, { args = [], ...options } = {}) {
+        const context = await chromium.launchPersistentContext(profile, {
+            executablePath: findChromium(),
+            args: ['--disable-gpu', '--disable-quic', ...args],
+            viewport: { width: 390, height: 844 },
+            locale: 'en-US',
+            reducedMotion: 'reduce',
+            permissions: ['clipboard-read', 'clipboard-write'],
+            ...options,
+        });
         contexts.push(context);
         context.setDefaultTimeout(PATIENCE_MS);
         context.on('weberror', (error) => problems.push(error.error().stack));
@@ -46,7 +43,18 @@ export async function openBrowsers() {
         });
         const [page] = context.pages();
         await page.goto(site.url);
-        return new User(page);
+        return page;
+    }
+
+    async function newUser(options) {
+        const profile = await mkdtemp(join(folder, 'profile-'));
+        return new User(await openPage(profile, options), profile);
+    }
+
+    /** Kills a user's browser, and resolves to the same user in a new one. */
+    async function relaunch(user) {
+        await user.killBrowser();
+        return new User(await openPage(user.profile), user.profile);
     }
 
     async function close() {
@@ -55,7 +63,7 @@ export async function openBrowsers() {
         await rm(folder, { recursive: true, force: true });
     }
 
-    return { newUser, folder, problems, close };
+    return { newUser, relaunch, folder, problems, close };
 }
 
 /** Browsers for one test file, which must end with no page error and no foreign request. */

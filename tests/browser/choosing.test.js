@@ -95,22 +95,24 @@ test('ticked names stand above Encrypt, and a tap takes one out', async () => {
 test('the next selection offers the same people and packing, with nobody ticked', async () => {
     await ana.choose('Send as', 'Files of up to 18 MB, for mail');
     await ana.tap('Encrypt');
+    await ana.sees(/^Items that were not encrypted: 1\./);
     await ana.save('Save to Files');
     await ana.tap('Done');
-    await ana.sees('Not everything is encrypted');
-    await ana.tap('Discard');
     await ana.reaches('Offline File Encryption');
     await ana.restart();
 
-    await ana.selectFiles([picture('one.jpg'), picture('two.jpg')]);
-    await ana.find('button', 'Send as, Files of up to 18 MB, for mail').waitFor();
+    await ana.selectFiles([picture('one.jpg'), file('two.mov', Buffer.alloc(19e6))]);
+    await ana.find('button', /^Send as, Files of up to 18 MB, for mail/).waitFor();
     const everyone = () => namesIn(page.getByRole('checkbox'));
     await shows(everyone, ['Dan', 'Eve', 'Finn', 'Ana', 'Bo', 'Chie']);
     assert.deepEqual(await ticked(), []);
 });
 
-test('the smallest phone shows three people, before and after they are ticked', async () => {
+test('the smallest phone shows the packing and three people, before and after they are ticked', async () => {
     await resize(320, 568);
+    await ana.sees('About 3 files');
+    const isWhole = ({ scrollWidth, clientWidth }) => scrollWidth <= clientWidth;
+    assert.ok(await ana.text('Mail, 18 MB').evaluate(isWhole));
     await shows(async () => (await wholeRows()).slice(0, 3), ['Dan', 'Eve', 'Finn']);
     await ana.tap('Same as last time, Dan, Eve, Finn');
     await shows(ticked, ['Dan', 'Eve', 'Finn']);

@@ -48,15 +48,6 @@ async function startBrowser() {
     return new User(page);
 }
 
-async function killBrowser() {
-    const session = await context.browser().newBrowserCDPSession();
-    const { processInfo } = await session.send('SystemInfo.getProcessInfo');
-    const closed = context.waitForEvent('close');
-    // The browser leads a group of its own, which holds the process that writes its storage.
-    process.kill(-processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL');
-    await closed;
-}
-
 test('a vault moves out of localStorage, and a new identity and password outlast a kill', async () => {
     let ana = await startBrowser();
     await ana.reaches('Welcome');
@@ -80,7 +71,7 @@ test('a vault moves out of localStorage, and a new identity and password outlast
     await ana.type('Confirm password', NEW_PASSWORD);
     await ana.tap('Change password');
     await ana.sees(catalog('en').settings.passwordChanged);
-    await killBrowser();
+    await ana.killBrowser();
 
     // The old copy's removal may not have reached the disk.
     ana = await startBrowser();

@@ -4,7 +4,8 @@ import { test } from 'node:test';
 import { createCore } from '../../core/index.js';
 import grounds from '../../theme/person_colors.js';
 import { browsersForTests } from './browser.js';
-import { picture } from './samples.js';
+import { containerFor } from './containers.js';
+import { catalog, picture } from './samples.js';
 import { eventually, file } from './user.js';
 
 const browsers = await browsersForTests();
@@ -92,6 +93,47 @@ test('Decrypted’s four buttons take under a fifth of the screen, and their wor
         }
         await ana.tap('Discard');
     }
+});
+
+/** Runs in the page: the lines of a button's words, as they are drawn. */
+function linesOf({ lastElementChild: { firstChild: words } }) {
+    const lines = Map.groupBy([...words.data], (_, at) => {
+        const range = new Range();
+        range.setStart(words, at);
+        range.setEnd(words, at + 1);
+        return range.getClientRects()[0].top;
+    });
+    return [...lines.values()].map((letters) => letters.join('').trim());
+}
+
+test('with counts, in every language, those words take two lines at most, and none is broken', async () => {
+    const photos = Array.from({ length: 100 }, (_, at) => [`${at}.jpg`, 'not a picture']);
+    const container = await containerFor(await ana.card('Ana'), Object.fromEntries(photos));
+    const faults = [];
+    let w = catalog('en');
+
+    for (const tag of ['de', 'es', 'fr', 'ja', 'pl', 'pt', 'tr', 'uk', 'zh-Hans', 'en']) {
+        await ana.tap(w.settings.title);
+        await ana.choose(w.settings.language, catalog(tag).name);
+        w = catalog(tag);
+        const { back, saveToFiles, saveToPhotos, share, discard } = w.common;
+        await ana.tap(back);
+        await ana.tab(w.tabs.decrypt);
+        await ana.pick(w.decrypt.files, [container]);
+        await ana.tick(w.photos.selectAll);
+        for (const words of [saveToFiles, saveToPhotos, share, discard]) {
+            const button = ana.find('button', new RegExp(`^${words}`));
+            if (words !== discard) assert.match(await button.innerText(), /100/);
+            const [first, second, third] = await button.evaluate(linesOf);
+            // Japanese and Chinese have no spaces, and break at a quotation mark.
+            const breaksWell =
+                words.startsWith(`${first} `) || /」\n|\n“/.test(`${first}\n${second}`);
+            const isInside = (await button.evaluate(marginOf)) >= 2;
+            if (third || (second && !breaksWell) || !isInside) faults.push([first, second, third]);
+        }
+        await ana.tap(discard);
+    }
+    assert.deepEqual(faults, []);
 });
 
 test('files stand in one column on a phone, and in two on a tablet', async () => {

@@ -28,14 +28,6 @@ function filesWithMarker(profile) {
         .filter((path) => spellings.some((spelling) => readFileSync(path).includes(spelling)));
 }
 
-async function kill({ page }) {
-    const session = await page.context().browser().newBrowserCDPSession();
-    const { processInfo } = await session.send('SystemInfo.getProcessInfo');
-    const closed = page.context().waitForEvent('close');
-    process.kill(processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL');
-    await closed;
-}
-
 const MOMENTS = {
     'with decrypted files open': async (ana) => assert.ok((await ana.storedFiles()).length >= 3),
 
@@ -55,15 +47,13 @@ const MOMENTS = {
 
 for (const [moment, reach] of Object.entries(MOMENTS)) {
     test(`a browser killed ${moment} leaves nothing readable in its profile`, async () => {
-        const others = readdirSync(browsers.folder);
         const ana = await (await browsers.newUser()).setUp('Ana');
-        const profile = readdirSync(browsers.folder).find((name) => !others.includes(name));
         await ana.decrypt([await containerFor(await ana.card('Ana'), CONTENTS)]);
         await ana.reaches('Decrypted');
 
         await reach(ana);
-        await kill(ana);
+        await ana.killBrowser();
 
-        assert.deepEqual(filesWithMarker(join(browsers.folder, profile)), []);
+        assert.deepEqual(filesWithMarker(ana.profile), []);
     });
 }

@@ -12,6 +12,9 @@ export const vector = (name) => file(name, bytesAt(`tests/vectors/${name}`));
 export const fixture = (name) => file(name, bytesAt(`tests/fixtures/v1/${name}`));
 export const picture = (name) => file(name, bytesAt('assets/cover.jpg'), 'image/jpeg');
 
+/** A catalog's `words`, with `values` in their gaps. */
+export const filled = (words, values) => words.replace(/%{(\w+)}/g, (_, name) => values[name]);
+
 export function cardFor(name) {
     const core = createCore();
     return core.encodeCard({ name, ...core.generateKeys() });
@@ -24,6 +27,13 @@ export function onDisk(folder, name, size = MARKER.length) {
     truncateSync(path, size);
     return path;
 }
+
+/** Writes `files` into `folder`, and returns their paths. */
+export const written = (folder, files) =>
+    files.map(({ name, buffer }) => {
+        writeFileSync(join(folder, name), buffer);
+        return join(folder, name);
+    });
 
 /** A video for Chromium's fake camera, showing a screenshot on white. */
 export async function filmOf(page, png, path) {

@@ -1,5 +1,6 @@
 import { catalog } from './samples.js';
-import { decrypting, encrypting, selecting } from './tour/files.js';
+import { collecting, decrypting } from './tour/receiving.js';
+import { encrypting, inParts, oneFileEach, selecting, troubledEntries } from './tour/sending.js';
 import { contacts, messages } from './tour/people.js';
 import { recovery } from './tour/recovery.js';
 import { firstLaunch, identities, lock, settings } from './tour/vault.js';
@@ -11,9 +12,13 @@ const PARTS = [
     identities,
     selecting,
     encrypting,
+    inParts,
+    oneFileEach,
     decrypting,
+    collecting,
     messages,
     contacts,
+    troubledEntries,
     lock,
     recovery,
 ];

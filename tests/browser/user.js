@@ -1,8 +1,12 @@
+import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { readVault, writeVault } from './stored_vault.js';
 
 export const PASSWORD = 'correct horse battery';
+
+// An icon is a character of its font's own.
+const ICONS = /\p{Private_Use}/gu;
 
 export const file = (name, bytes, mimeType = 'application/octet-stream') => ({
     name,
@@ -42,8 +46,9 @@ function takeTimeOverTaps() {
 
 /** One person at the app's real screens, who finds things by their roles and words. */
 export class User {
-    constructor(page) {
+    constructor(page, profile) {
         this.page = page;
+        this.profile = profile;
         // The page may be closed or reloaded before these arrive.
         Promise.allSettled([page.addInitScript(takeTimeOverTaps), page.evaluate(takeTimeOverTaps)]);
     }
@@ -51,7 +56,7 @@ export class User {
     find = (role, name) => this.page.getByRole(role, { name, exact: true }).last();
     press = (control) => control.click();
     tap = (name) => this.press(this.find('button', leading(name)));
-    tab = (name) => this.press(this.find('tab', name));
+    tab = (name) => this.press(this.find('tab', leading(name)));
     tick = (name) => this.press(this.find('checkbox', leading(name)));
     type = (label, text) => this.find('textbox', label).fill(text);
     text = (text) => this.page.getByText(text, { exact: true }).filter({ visible: true });
@@ -61,6 +66,19 @@ export class User {
     fingerprint = () => this.page.getByTestId('fingerprint').last().innerText();
     vault = async () => JSON.parse(await readVault(this.page));
     storeVault = (text) => writeVault(this.page, text);
+
+    /** The cards in the list of the Encrypt or Decrypt tab, or only those that have `text`. */
+    entries = (text) => this.page.getByTestId('entry').filter({ hasText: text, visible: true });
+    openEntry = (text) => this.press(this.entries(text));
+
+    /** Checks that the list in view has one card for each of `patterns`, in their order. */
+    lists(...patterns) {
+        return eventually(async () => {
+            const cards = await this.entries().allTextContents();
+            assert.equal(cards.length, patterns.length, cards.join('\n'));
+            cards.forEach((card, at) => assert.match(card.replace(ICONS, '|'), patterns[at]));
+        });
+    }
 
     async choose(row, option) {
         await this.tap(row);
@@ -118,9 +136,24 @@ export class User {
         await this.tap('Unlock');
     }
 
+    async lockAndUnlock() {
+        await this.tap('Lock');
+        await this.unlock();
+    }
+
     async restart() {
         await this.page.reload();
         await this.unlock();
+    }
+
+    async killBrowser() {
+        const context = this.page.context();
+        const session = await context.browser().newBrowserCDPSession();
+        const { processInfo } = await session.send('SystemInfo.getProcessInfo');
+        const closed = context.waitForEvent('close');
+        // The browser leads a group of its own, which holds the process that writes its storage.
+        process.kill(-processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL');
+        await closed;
     }
 
     async card(name) {
@@ -163,7 +196,7 @@ export class User {
         await this.pick('Files', files);
     }
 
-    /** The whole job, from Home back to Home. Resolves to a list of the one saved container. */
+    /** Encrypts and saves, from Home back to Home. Resolves to a list of the one saved container. */
     async send(files, ...names) {
         await this.selectFiles(files);
         await this.encryptFor(...names);
@@ -180,6 +213,35 @@ export class User {
     /** The paths of the files in the app's private storage, its marker aside. */
     async storedFiles() {
         return (await this.#stored('')).filter((path) => !path.startsWith('marker/'));
+    }
+
+    async storedIn(...areas) {
+        return (await this.storedFiles()).filter((path) => areas.includes(path.split('/')[0]));
+    }
+
+    /** Deletes a stored file, as a system that is short of space does. */
+    loseFile(path) {
+        return this.page.evaluate(async ([area, name]) => {
+            const root = await navigator.storage.getDirectory();
+            await (await root.getDirectoryHandle(area)).removeEntry(name);
+        }, path.split('/'));
+    }
+
+    /** Overwrites the record of every entry in both lists. */
+    spoilRecords() {
+        return this.page.evaluate(async () => {
+            const root = await navigator.storage.getDirectory();
+            for await (const record of (await root.getDirectoryHandle('entries')).values()) {
+                await new Blob(['spoilt']).stream().pipeTo(await record.createWritable());
+            }
+        });
+    }
+
+    /** Has the browser say that this many `bytes` are free. */
+    reportFreeSpace(bytes) {
+        return this.page.evaluate((quota) => {
+            navigator.storage.estimate = async () => ({ quota, usage: 0 });
+        }, bytes);
     }
 
     /** Whether `text` is anywhere in the app's storage. */
