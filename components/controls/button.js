@@ -37,8 +37,9 @@ export default function Button(props) {
     const isNarrow = useWindowDimensions().width < 600;
     const { box, tone } = KINDS[kind];
     const lettering = compact ? { tone, ...SMALL_WORDS } : { tone, kind: 'strong' };
-    const full = `flex-row gap-2 py-2 ${kind === 'link' ? 'px-2' : 'px-4'} ${grow ? 'grow' : ''}`;
-    const layout = compact ? 'shrink grow gap-0.5 py-1' : full;
+    // Reversed, so that the words come before the count, as they do in the button's name.
+    const full = `flex-row-reverse gap-2 py-2 ${kind === 'link' ? 'px-2' : 'px-4'} ${grow ? 'grow' : ''}`;
+    const layout = compact ? 'shrink grow flex-col-reverse gap-0.5 py-1' : full;
     return (
         <Touchable
             accessibilityRole="button"
@@ -49,15 +50,15 @@ export default function Button(props) {
             className={`min-h-[48px] min-w-[48px] max-w-full items-center justify-center ${layout} ${box}`}
             style={[kind === 'glow' && GLOW, { opacity: disabled ? 0.45 : 1 }]}
         >
+            <Label {...lettering} className="shrink text-center">
+                {compact && isNarrow ? inTwoLines(label) : label}
+            </Label>
             {Boolean(busy || icon) && (
                 <View className="flex-row items-center gap-0.5">
                     {busy ? <Spinner tone={tone} /> : <Icon name={icon} size={20} tone={tone} />}
                     {count > 0 && <Label {...lettering}>{count}</Label>}
                 </View>
             )}
-            <Label {...lettering} className="shrink text-center">
-                {compact && isNarrow ? inTwoLines(label) : label}
-            </Label>
         </Touchable>
     );
 }

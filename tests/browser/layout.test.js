@@ -71,7 +71,7 @@ const exitNamed = (name) => ana.find('button', new RegExp(`^${name}( \\(|$)`));
 /** Runs in the page: the space beside a button's centred words. */
 function marginOf(button) {
     const range = new Range();
-    range.selectNodeContents(button.lastElementChild);
+    range.selectNodeContents(button.firstElementChild);
     return range.getBoundingClientRect().left - button.getBoundingClientRect().left;
 }
 
@@ -96,7 +96,7 @@ test('Decrypted’s four buttons take under a fifth of the screen, and their wor
 });
 
 /** Runs in the page: the lines of a button's words, as they are drawn. */
-function linesOf({ lastElementChild: { firstChild: words } }) {
+function linesOf({ firstElementChild: { firstChild: words } }) {
     const lines = Map.groupBy([...words.data], (_, at) => {
         const range = new Range();
         range.setStart(words, at);
