@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { FlatList, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PADDED_COLUMN, PADDED_WIDE_COLUMN, WIDE_COLUMN } from '../../theme/layout';
@@ -65,22 +65,21 @@ function useRoom() {
 /** Returns the props of a list of `lines` that scrolls to the one with the row `target.id`. */
 function useScrollingTo(target, lines) {
     const list = useRef(null);
-    const index = target
-        ? lines.findIndex(({ cells }) => cells?.some(({ id }) => id === target.id))
-        : -1;
-    const scroll = useCallback(
-        () =>
-            index >= 0 &&
-            list.current?.scrollToIndex({ index, animated: false, viewPosition: 0.5 }),
-        [index],
-    );
-    useEffect(() => void scroll(), [scroll, target]);
+    const [misses, setMisses] = useState(0);
+    const scroll = useEffectEvent(() => {
+        const index = lines.findIndex(({ cells }) => cells?.some(({ id }) => id === target.id));
+        if (index >= 0) list.current.scrollToIndex({ index, animated: false, viewPosition: 0.5 });
+    });
+    useEffect(() => {
+        const timer = target && setTimeout(() => scroll(), misses && DRAWING_MS);
+        return () => clearTimeout(timer);
+    }, [target, misses]);
     return {
         ref: list,
         // A line that has never been drawn has no place yet. Going near it has it drawn.
-        onScrollToIndexFailed({ averageItemLength }) {
+        onScrollToIndexFailed({ index, averageItemLength }) {
             list.current.scrollToOffset({ offset: averageItemLength * index, animated: false });
-            setTimeout(scroll, DRAWING_MS);
+            setMisses(misses + 1);
         },
     };
 }
