@@ -68,6 +68,7 @@ function Opened({ entries }) {
     const { items, failures, keys, looseParts, marks } = state;
     const [shownId, show] = useState(null);
     const [scrollTarget, scrollTo] = useState(null);
+    const [isChoosing, setChoosing] = useState(false);
     const sets = useMemo(
         () => setsIn({ keys, looseParts, marks }, entries),
         [keys, looseParts, marks, entries],
@@ -93,9 +94,9 @@ function Opened({ entries }) {
                     summary={<OpenedSummary state={state} sets={sets} action={action} />}
                     groups={groups}
                     error={action.error}
-                    exits={<OpenedExits state={state} sets={sets} action={action} />}
+                    exits={<OpenedExits {...{ state, sets, action, isChoosing, setChoosing }} />}
                     scrollTarget={scrollTarget}
-                    onBack={opened.leave}
+                    onBack={isChoosing ? () => setChoosing(false) : opened.leave}
                 />
             </BehindViewer>
             {pictures && (

@@ -42,11 +42,10 @@ function LeaveButton({ isDone, sets, action }) {
     );
 }
 
-/** The buttons under Decrypted. */
-export default function OpenedExits({ state, sets, action }) {
+/** The buttons under Decrypted or, while the user `isChoosing`, Share's two choices. */
+export default function OpenedExits({ state, sets, action, isChoosing, setChoosing }) {
     const { passingOn, library } = useApp();
     const { t } = useWords();
-    const [isChoosing, setChoosing] = useState(false);
     const atHand = atHandIn(state);
     const isDone = nextStepOf(state, sets).step === 'done';
     const toSave = nextToSend(state, 'files');

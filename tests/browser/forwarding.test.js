@@ -60,7 +60,8 @@ test('the ticked items are encrypted for someone, and Back from Recipients loses
     for (const button of ['Share (2)', 'Encrypt for someone', 'Back']) await ana.tap(button);
     await ana.sees(/^2 of 3 selected/);
     await holdsPlaintext(3);
-    for (const button of ['Share (2)', 'Encrypt for someone']) await ana.tap(button);
+    for (const button of ['Share (2)', 'Back', 'Share (2)', 'Encrypt for someone'])
+        await ana.tap(button);
     await reachesBo([photos[0], photos[2]]);
 });
 
