@@ -117,3 +117,13 @@ test('the other sets end byte for byte and in order, and nothing is left', async
     await ana.lists();
     await eventually(async () => assert.deepEqual(await ana.storedFiles(), []));
 });
+
+test('Done keeps a set whose saves the browser did not all confirm', async () => {
+    const small = await setFrom(bo, file('one.pdf', 'one'), file('two.pdf', 'two'));
+    await ana.restart();
+    await ana.tab('Decrypt');
+    await pick('Pick files', [small.part(1)], '1 of 2 items');
+    await pick('Add parts', [small.part(2)], '0 of 2 selected');
+    await savesInOrder(small);
+    await ana.lists(/^one\.pdf\+1.*\|Kept here until /);
+});

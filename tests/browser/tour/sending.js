@@ -151,6 +151,7 @@ export async function troubledEntries({ user, w, common, back, look }) {
     await look('result_lost');
     await user.tap(common.share);
     await user.sees(w.result.keyGoneQuestion);
+    await user.sees(w.result.encryptAgain);
     await look('result_key_gone');
     await back();
     await user.entries().scrollIntoViewIfNeeded();
