@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { FlatList, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PADDED_COLUMN, PADDED_WIDE_COLUMN, WIDE_COLUMN } from '../../theme/layout';
@@ -11,6 +11,7 @@ import useColumns from '../hooks/use_columns';
 import Page from '../layout/page';
 import WaitingNote from '../layout/waiting_note';
 import { tileColumns } from '../pictures/tile';
+import Exits from './exits';
 
 const GAP = 8;
 const DRAWING_MS = 60;
@@ -35,19 +36,18 @@ function linesOf(groups, columns, room) {
                 renderRow,
                 width,
                 style: { gap, paddingTop: at === 0 ? GAP : gap },
-                fillsLine: !isGrid && cells.length === perLine,
             });
         }
     }
     return lines;
 }
 
-function renderLine({ item: { heading, cells, renderRow, width, style, fillsLine } }) {
+function renderLine({ item: { heading, cells, renderRow, width, style } }) {
     if (heading) return <View style={{ paddingTop: GAP }}>{heading}</View>;
     return (
         <View className="flex-row" style={style}>
             {cells.map((row) => (
-                <View key={row.id} style={fillsLine ? { flex: 1, minWidth: 0 } : { width }}>
+                <View key={row.id} style={{ width, flexShrink: 1 }}>
                     {renderRow(row, width)}
                 </View>
             ))}
@@ -65,37 +65,35 @@ function useRoom() {
 /** Returns the props of a list of `lines` that scrolls to the one with the row `target.id`. */
 function useScrollingTo(target, lines) {
     const list = useRef(null);
-    const index = target
-        ? lines.findIndex(({ cells }) => cells?.some(({ id }) => id === target.id))
-        : -1;
-    const scroll = useCallback(
-        () =>
-            index >= 0 &&
-            list.current?.scrollToIndex({ index, animated: false, viewPosition: 0.5 }),
-        [index],
-    );
-    useEffect(() => void scroll(), [scroll, target]);
+    const [misses, setMisses] = useState(0);
+    const scroll = useEffectEvent(() => {
+        const index = lines.findIndex(({ cells }) => cells?.some(({ id }) => id === target.id));
+        if (index >= 0) list.current.scrollToIndex({ index, animated: false, viewPosition: 0.5 });
+    });
+    useEffect(() => {
+        const timer = target && setTimeout(() => scroll(), misses && DRAWING_MS);
+        return () => clearTimeout(timer);
+    }, [target, misses]);
     return {
         ref: list,
         // A line that has never been drawn has no place yet. Going near it has it drawn.
-        onScrollToIndexFailed({ averageItemLength }) {
+        onScrollToIndexFailed({ index, averageItemLength }) {
             list.current.scrollToOffset({ offset: averageItemLength * index, animated: false });
-            setTimeout(scroll, DRAWING_MS);
+            setMisses(misses + 1);
         },
     };
 }
 
 /**
- * Result and Decrypted: a `summary`, the files, and a `footer`. `pinned` stays in view above the list,
- * and `actions` stand beside the padlock. Back calls `onBack`, unless files are leaving.
+ * Result and Decrypted: a `summary`, the files, and the last `error` over the `exits`. `pinned` stays
+ * above the list, and `actions` stand beside the padlock. Back calls `onBack`, unless files are leaving.
  *
  * The files come as `groups` of `{ key, heading, rows, renderRow, isWide, isGrid }`. The rows of a
  * group that `isWide` have a line each. Those of a grid are tiles, drawn by `renderRow(row, size)`.
  * Each new `scrollTarget`, `{ id }`, brings that row into view.
  */
 export default function ResultPage(props) {
-    const { title, actions, pinned, summary, groups, footer, scrollTarget, onBack, children } =
-        props;
+    const { title, actions, pinned, summary, groups, exits, error, onBack, children } = props;
     const { run } = useApp();
     const { columns } = useColumns();
     const room = useRoom();
@@ -105,7 +103,7 @@ export default function ResultPage(props) {
         () => linesOf(groups, wide ? columns : 1, room),
         [groups, wide, columns, room],
     );
-    const scrolling = useScrollingTo(scrollTarget, lines);
+    const scrolling = useScrollingTo(props.scrollTarget, lines);
     useBack(() => run.isIdle() && onBack());
 
     const header = (
@@ -126,7 +124,7 @@ export default function ResultPage(props) {
                     <LockButton />
                 </>
             }
-            footer={footer}
+            footer={exits && <Exits error={error}>{exits}</Exits>}
         >
             {pinned && <View style={WIDE_COLUMN}>{pinned}</View>}
             <FlatList
