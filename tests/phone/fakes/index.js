@@ -16,6 +16,7 @@
  *   edit(document | asset, bytes)  the original changes
  *   addSaved({ name, bytes })      a file already in the folder that the user saves to
  *   placeAppFile(path, bytes)      a file in the app's storage, by its path as in appFiles()
+ *   removeAppFile(path)            the system takes back one file of the cache
  *
  * answer(question, value) queues the user's next reply; the usual one is first.
  *   'share'       'done' | 'cancel' | 'confirmed' | 'cancel activity' (Print is chosen, then left)
@@ -39,6 +40,7 @@
  *   setCloudFolder('cuts')                    it truncates, and also cuts a long stream short
  *   fail(call, { skip?, error? })  the call throws once, after `skip` good ones
  *   hold(call)                     the next such call waits for the function that this returns
+ *   hasReached(call)               whether the call that is to be held has come
  *   Calls that can be held: pick folder share permission selection biometric copy move resolve name
  *   query savePhoto freeSpace storageRead storageWrite keystoreGet keystoreSet keystoreDelete
  *   clip paste protect keepAwake isInCloud subtypes assetUri extractMotion list.
@@ -123,6 +125,7 @@ const phone = {
         placeFile(inGroup ? path.replace('group', APP_GROUP) : `${HOME}/${path}`, toBytes(bytes));
     },
 
+    removeAppFile: (path) => deleteTree(`${HOME}/${path}`),
     answer: (question, value) => state.answers[question].push(value),
     share: sendShare,
     openIn,
@@ -144,6 +147,7 @@ const phone = {
         state.holds.set(name, new Promise((resolve) => (release = resolve)));
         return release;
     },
+    hasReached: (name) => !state.holds.has(name),
 
     appFiles,
     appHolds: (text) =>

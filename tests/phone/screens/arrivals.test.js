@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import phone from '../fakes';
 import { isIos } from '../helpers';
 import * as user from './driver';
-import { finishShare } from './results';
+import { handOver, listIs } from './sets';
 
 const document = (name, bytes) =>
     phone.addDocument({ name, bytes, mime: 'application/octet-stream' });
@@ -30,6 +30,7 @@ test('files that launch the app wait through set-up, and a card can join them', 
     await user.encryptFor('Богдан');
     await user.sees('a.dfx +1.dfx');
     await user.tap('Save to Files');
+    await user.tap('Done');
     await user.until(() => expect(phone.appHolds(user.MARKER)).toBe(false));
 });
 
@@ -77,16 +78,29 @@ test('shared text is opened if it is a message, and otherwise offered for encryp
     );
 });
 
-test('an arrival waits for output that has not been sent', async () => {
+test('Result gives way to an arrival, and its file waits in the outbox', async () => {
     await user.startAsAna();
     await user.pick('Files', { name: 'a', bytes: 'a' });
     await user.encryptFor('Богдан');
     await user.sees('a.dfx');
     await share(document('b', 'b'));
+    await user.find('button', /^Selection, 1 item.*, b$/);
+    expect(screen.queryAllByRole('checkbox', { checked: true })).toHaveLength(0);
+    await user.tap('Back');
+    await user.tap('Discard');
+    await listIs(/^a .* For Богдан .* Not sent yet$/);
+});
+
+test('a container that came before Result is mentioned there, and opens when it is left', async () => {
+    await user.startAsAna();
+    await user.pick('Files', { name: 'a', bytes: 'a' });
+    await handOver({ name: 'b.dfx', bytes: user.fixture('container.dfx') });
+    await user.encryptFor('Богдан');
     await user.sees(/Something else has arrived/);
     await user.tap('Share');
-    await finishShare();
-    await user.find('button', /^Selection, 1 item.*, b$/);
+    await user.tap('Done');
+    await user.sees('From Богдан');
+    await user.sees('Decrypted');
 });
 
 test('files that arrive never lend their recipients to a message', async () => {
@@ -99,7 +113,7 @@ test('files that arrive never lend their recipients to a message', async () => {
     await user.find('button', /^Selection, 1 item.*, b$/);
     await user.encryptFor('Богдан');
     await user.tap('Share');
-    await finishShare();
+    await user.tap('Done');
     await user.tap('Continue');
     await user.sees('Chosen: 1');
     expect(

@@ -1,23 +1,34 @@
 /** Drives the real App.js on the fake phone, finding things by their roles and words. */
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { BackHandler, Modal } from 'react-native';
 import { createApp } from '../../../App';
 import phone from '../fakes';
+import { settle } from '../helpers';
 
 export const PASSWORD = 'correct horse battery';
 export const MARKER = 'a very private marker';
 
 const PATIENCE = { timeout: 20_000, interval: 20 };
+const QUIET_TURNS = 4;
 
-const testFile = (path) => readFileSync(join(process.cwd(), 'tests', path));
+export const testFile = (path) => readFileSync(join(process.cwd(), 'tests', path));
 
 /** From the frozen release: Ana's vault, with Богдан as a contact, and what he sent her. */
 export const fixture = (name) => testFile(`fixtures/v1/${name}`);
 export const vector = (name) => testFile(`vectors/${name}`);
 
 export const until = (check) => waitFor(check, PATIENCE);
-export const find = (role, name) => until(() => screen.getAllByRole(role, { name }).at(-1));
+
+/** A `getBy` would print the whole tree at each try that fails, which is most of a wait's time. */
+function lastWith(role, name) {
+    const found = screen.queryAllByRole(role, { name }).at(-1);
+    if (!found) throw new Error(`No ${role} is named ${name}`);
+    return found;
+}
+
+export const find = (role, name) => until(() => lastWith(role, name));
 export const sees = (text) => screen.findAllByText(text, {}, PATIENCE);
 
 /** Does not wait for what the event starts, which a test may be holding. */
@@ -25,6 +36,14 @@ export const happens = (event) =>
     act(async () => {
         event();
     });
+
+/** Waits until the app has stopped calling the phone. */
+export async function waits() {
+    for (let calls; calls !== phone.calls.length;) {
+        calls = phone.calls.length;
+        for (let turn = 0; turn < QUIET_TURNS; turn += 1) await act(settle);
+    }
+}
 
 let clock = 0;
 
@@ -34,8 +53,11 @@ export const touch = (pause = 1000) => ({
 });
 
 async function press(role, name) {
-    await until(() => expect(screen.getAllByRole(role, { name }).at(-1)).toBeEnabled());
-    const target = await find(role, name);
+    const target = await until(() => {
+        const found = lastWith(role, name);
+        expect(found).toBeEnabled();
+        return found;
+    });
     await happens(() => fireEvent.press(target, touch()));
 }
 
@@ -46,6 +68,12 @@ export const tab = (name) => press('tab', name);
 export const flip = (name) => press('switch', name);
 export const select = (name) => press('radio', name);
 export const tick = (name) => press('checkbox', starting(name));
+
+/** Taps a dialog's button, where the screen under it has one of the same name. */
+export async function confirm(name) {
+    const target = await until(() => within(screen.UNSAFE_getByType(Modal)).getByLabelText(name));
+    await happens(() => fireEvent.press(target, touch()));
+}
 
 export async function choose(row, option) {
     await tap(row);
@@ -85,6 +113,23 @@ export async function relaunch() {
 export async function unlock(password = PASSWORD) {
     await type('Password', password);
     await tap('Unlock');
+}
+
+/** The system ends the app, and the user comes back to it. */
+export async function restart() {
+    await waits();
+    await relaunch();
+    await unlock();
+}
+
+/** Returns Android's Back button. Call it before the launch. */
+export function backButton() {
+    const handlers = new Set();
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
+        handlers.add(handler);
+        return { remove: () => handlers.delete(handler) };
+    });
+    return () => happens(() => [...handlers].reverse().some((handler) => handler()));
 }
 
 export const storedVault = () => JSON.parse(phone.storage.get('vault'));

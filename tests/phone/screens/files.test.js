@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import phone from '../fakes';
-import { MIB, contents, isIos } from '../helpers';
+import { MIB, contents, isIos, onAndroid } from '../helpers';
 import * as user from './driver';
-import { finishShare } from './results';
+import { filesIn } from './sets';
 
 const { MARKER } = user;
 const FROM_BO = 'written by 1.0.0';
@@ -12,13 +12,13 @@ const fromBo = () => ({ name: 'renamed.bin', bytes: user.fixture('container.dfx'
 
 const madeByApp = () => user.cachedFiles().filter(({ path }) => !path.includes('/incoming/'));
 
-/** Leaves a job stuck while its first output is being finished. */
+/** Leaves an encryption stuck while its first output is being finished. */
 async function startHeld(...documents) {
     await user.pick('Files', ...documents);
     await user.tick('Богдан');
     const release = phone.hold('move');
     await user.tap('Encrypt');
-    await user.until(() => expect(phone.calls).toContain('write'));
+    await user.until(() => expect(phone.hasReached('move')).toBe(true));
     return () => user.happens(release);
 }
 
@@ -33,7 +33,7 @@ test('awkward names go out in one sheet, and come back with one folder grant', a
     const [sent, sentAgain] = phone.shared.map(({ files }) => files.map(({ name }) => name));
     expect(sentAgain).toEqual(sent);
     await user.sees(`Name when shared: ${sent}`);
-    await finishShare();
+    await user.tap('Done');
     await nothingLeaks();
 
     await user.decrypt(...phone.shared[0].files);
@@ -45,7 +45,7 @@ test('awkward names go out in one sheet, and come back with one folder grant', a
 
     await user.relaunch();
     await user.sees('Locked');
-    expect(user.cachedFiles()).toEqual([]);
+    expect(user.cachedFiles()).toEqual([filesIn('outbox')[0], filesIn('entries')[0]]);
 });
 
 test('Cancel deletes what it made, and lets the screen sleep', async () => {
@@ -54,21 +54,21 @@ test('Cancel deletes what it made, and lets the screen sleep', async () => {
     await user.sees('Encrypting');
     expect(phone.screen.awake).toBe(true);
     await user.tap('Cancel');
+    await release();
     await user.sees('Cancelled. Nothing has been encrypted yet.');
     await user.sees('Recipients');
-    await release();
     await user.until(() => expect(madeByApp()).toEqual([]));
     expect([phone.screen.awake, phone.openHandles]).toEqual([false, 0]);
 });
 
-test('a lock stops the job, and keeps what was picked; the job is finished after it', async () => {
+test('a lock stops the encryption, and keeps what was picked and for whom', async () => {
     await user.startAsAna({ autoLockSeconds: 0 });
     const release = await startHeld(secret('a'));
     await user.leaveAndReturn();
     await release();
     await user.until(() => expect(madeByApp()).toEqual([]));
     await user.unlock();
-    await user.sees(/^The app locked before any file was finished/);
+    await user.sees(/^The app locked before it had finished/);
     await user.tap('Encrypt');
     await user.sees('For Богдан');
     await user.tap('Save to Files');
@@ -86,16 +86,22 @@ test('a relaunch after a kill sweeps up', async () => {
     expect(user.cachedFiles()).toEqual([]);
 });
 
-test('a failed item is listed with its reason, and can be done again', async () => {
+test('an item that cannot be read is named, and picking it again replaces it', async () => {
     await user.startAsAna();
     await user.pick('Files', secret('a'), secret('b'));
     phone.fail('read');
     await user.encryptFor('Богдан');
+    await user.sees(/^Some items could not be read, so nothing was encrypted/);
     await user.sees(/^The file cannot be read/);
-    await user.sees(/^1 of 2 done/);
-    await user.tap('Retry');
+    await user.find('button', /^Selection, 1 item.*, b$/);
+    expect(madeByApp()).toEqual([]);
+
+    await user.pick('Add files', secret('a'));
     await user.sees(/^2 items · /);
-    await user.sees(/^Part 2 of 2 · /);
+    await user.tap('Encrypt');
+    await user.sees('a +1.dfx');
+    await user.sees('For Богдан');
+    expect(screen.queryByText(/were not encrypted/)).not.toBeOnTheScreen();
 });
 
 test('a nearly full phone names what is needed and what is free', async () => {
@@ -132,27 +138,57 @@ test('going back cannot delete files under a save', async () => {
     await user.sees(/Saved/);
 });
 
-test('shared plaintext goes at once on iOS, and on Android by the next lock', async () => {
-    await user.startAsAna();
-    await user.decrypt(fromBo());
-    await user.tap('Share');
-    if (!isIos) await user.tap('Yes, sent');
-    await user.tap('Done');
-    expect(user.cachedFiles().length).toBe(isIos ? 0 : 1);
-    await user.tap('Lock');
-    await user.until(() => expect(user.cachedFiles()).toEqual([]));
-    expect(screen.queryByText(/休暇/)).toBeNull();
+describe('shared plaintext', () => {
+    beforeEach(async () => {
+        await user.startAsAna();
+        await user.decrypt(fromBo());
+        await user.tap('Share');
+    });
+
+    afterEach(() => jest.useRealTimers());
+
+    test('goes at once on iOS, and on Android by the next lock', async () => {
+        await user.tap('Share unencrypted');
+        await user.tap('Done');
+        await user.waits();
+        expect(user.cachedFiles().length).toBe(isIos ? 0 : 1);
+        await user.tap('Lock');
+        await user.until(() => expect(user.cachedFiles()).toEqual([]));
+        expect(screen.queryByText(/休暇/)).toBeNull();
+    });
+
+    onAndroid(() =>
+        test('stays for a minute after the return, even through Back', async () => {
+            const passes = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+            jest.useFakeTimers();
+            await user.tap('Share unencrypted');
+            await user.sees('Shared');
+            await passes(5000);
+            await user.tap('Back');
+            await user.find('button', 'Settings');
+            await passes(50_000);
+            expect(phone.appHolds(FROM_BO)).toBe(true);
+            await passes(6000);
+            expect(phone.appHolds(FROM_BO)).toBe(false);
+        }),
+    );
 });
 
-test('a dismissed sheet is never taken for a share', async () => {
+test('a dismissed sheet is no share where the system says so, and Delete asks either way', async () => {
     await user.startAsAna();
     await user.pick('Files', secret('a'));
     await user.encryptFor('Богдан');
     phone.answer('share', 'cancel');
     await user.tap('Share');
-    await user.sees(isIos ? 'Not sent yet' : 'Share not confirmed');
-    await user.tap('Done');
-    await user.sees('Not shared or saved');
+    await user.waits();
+    await user.sees(isIos ? 'Not sent yet' : /This app cannot see what arrived/);
+    await user.tap('Delete');
+    await user.sees('Delete these encrypted files?');
+    await user.tap('Cancel');
+    expect(filesIn('outbox')).toHaveLength(1);
+    await user.tap('Delete');
+    await user.confirm('Delete');
+    await user.until(() => expect(user.cachedFiles()).toEqual([]));
 });
 
 test('Android says beforehand to choose or make a folder', async () => {

@@ -4,7 +4,6 @@ import phone from '../fakes';
 import { placeFile, toBytes } from '../fakes/disk';
 import { contents, isIos, onAndroid, onIos } from '../helpers';
 import * as user from './driver';
-import { finishShare } from './results';
 
 const { MARKER } = user;
 const DAY_MS = 86_400_000;
@@ -27,7 +26,7 @@ async function decryptPicture() {
     await user.pick('Files', { name: 'a.png', bytes: MARKER });
     await user.encryptFor('Ana');
     await user.tap('Share');
-    await finishShare();
+    await user.tap('Done');
     await user.decrypt(phone.shared[0].files[0]);
 }
 
@@ -39,7 +38,7 @@ test('acceptance check 3: photo round trip, from the library to Save to Photos',
     await user.tap('Continue with 1 item');
     await user.encryptFor('Богдан', 'Ana');
     await user.tap('Share');
-    await finishShare();
+    await user.tap('Done');
     expect(phone.appHolds(MARKER)).toBe(false);
 
     const [container] = phone.shared[0].files;
@@ -154,7 +153,7 @@ test('a file that arrives takes the screen, and the ticks wait in Add photos', a
 });
 
 onAndroid(() =>
-    test('a photo that was edited meanwhile is picked again, and the grid makes way at once', async () => {
+    test('a photo that was edited meanwhile is named, and can be picked again', async () => {
         const edited = phone.addAsset({ name: 'a.jpg', bytes: 'a' });
         phone.addAsset({ name: 'b.jpg', bytes: 'b' });
         await openGrid();
@@ -163,13 +162,15 @@ onAndroid(() =>
         await user.find('button', 'Add photos');
         placeFile(edited.path, toBytes('edited'));
         await user.encryptFor('Ana');
-        await user.tap('Pick again');
+        await user.sees('The file was edited or replaced after it was picked.');
+        await user.tap('Add photos');
+        await ticked('b.jpg');
         await user.tick('a.jpg');
-        const finish = phone.hold('freeSpace');
-        await user.tap('Continue with 1 item');
-        await user.find('button', 'Cancel');
-        await user.happens(finish);
-        await user.sees(/^2 items/);
+        await user.tap('Continue with 2 items');
+        await user.sees(/^2 items · 7/);
+        await user.tap('Encrypt');
+        await user.sees('For Ana');
+        expect(screen.queryByText(/were not encrypted/)).not.toBeOnTheScreen();
     }),
 );
 
@@ -201,7 +202,7 @@ onIos(() =>
         expect(callsOf('extractMotion')).toBe(0);
         await user.encryptFor('Ana');
         await user.tap('Share');
-        await finishShare();
+        await user.tap('Done');
         expect(phone.appHolds(MARKER)).toBe(false);
 
         await user.decrypt(...phone.shared[0].files);
@@ -285,6 +286,6 @@ onIos(() =>
         await user.sees(/Stored only in the cloud/);
         await user.sees('far.jpg');
         await user.encryptFor('Богдан');
-        await user.sees(/^1 of 2 done/);
+        await user.sees(/^Items that were not encrypted: 1\./);
     }),
 );

@@ -8,7 +8,6 @@ import phone from '../fakes';
 import { isIos } from '../helpers';
 import { storedContact } from './correspondents';
 import * as user from './driver';
-import { finishShare } from './results';
 
 const EACH_OPENS_ALL = 'Each of them can open all the items.';
 const SENDER_DELETED = 'The sender identity was deleted. Choose another.';
@@ -50,7 +49,7 @@ async function readersOf(open) {
 async function send() {
     await user.tap('Encrypt');
     await user.tap('Share');
-    await finishShare();
+    await user.tap('Done');
     const source = memorySource(phone.shared.at(-1).files[0].bytes);
     return readersOf((identities) => core.decrypt({ source, identities, sinkFor: memorySink }));
 }
