@@ -1,7 +1,9 @@
+import { View, useWindowDimensions } from 'react-native';
 import { GLOW } from '../../theme/layout';
 import Icon from '../display/icon';
 import Label from '../display/label';
 import Spinner from '../display/spinner';
+import { useWords } from '../hooks/app_context';
 import Touchable from './touchable';
 
 const KINDS = {
@@ -12,56 +14,49 @@ const KINDS = {
     link: { box: '', tone: 'accent' },
 };
 
-const longestWordOf = (text) => Math.max(...text.split(' ').map((word) => word.length));
+const SMALL_WORDS = { kind: 'caption', maxFontSizeMultiplier: 1.4 };
 
-/** About how many letters wide `text` must be to fit two lines with no word broken. */
-const breadthOf = (text) => Math.max(6, text.length / 2.2, longestWordOf(text));
+// Japanese and Chinese have no spaces. They read best when broken at a quotation mark.
+const BREAKS = /[ 」]|[\u4e00-\u9fff](?=“)/g;
 
-/** Short words wrap before they reach the edge. A long one needs a narrow phone's whole button. */
-const paddingFor = (text) =>
-    longestWordOf(text) < breadthOf(text) ? 'px-1.5' : 'min-[390px]:px-1';
+/** `text` in two lines, as even as they can be with no word broken. */
+function inTwoLines(text) {
+    const offMiddle = (at) => Math.abs(at - 1 - text.length / 2);
+    const places = [...text.matchAll(BREAKS)].map(({ index }) => index + 1);
+    const [at] = places.sort((a, b) => offMiddle(a) - offMiddle(b));
+    return at ? `${text.slice(0, at).trim()}\n${text.slice(at)}` : text;
+}
 
 /**
  * A `compact` button has its icon over small words and as much of its row as they need, so that
- * four fit a narrow footer. `description` is read out in place of a terse `label`.
+ * four fit a narrow footer. A `count` stands beside the icon, where it cannot change how they wrap.
  */
 export default function Button(props) {
-    const {
-        label,
-        description,
-        icon,
-        kind = 'main',
-        busy,
-        disabled,
-        onPress,
-        grow,
-        compact,
-    } = props;
+    const { label, count, icon, kind = 'main', busy, disabled, onPress, grow, compact } = props;
+    const { t } = useWords();
+    const isNarrow = useWindowDimensions().width < 600;
     const { box, tone } = KINDS[kind];
+    const lettering = compact ? { tone, ...SMALL_WORDS } : { tone, kind: 'strong' };
     const full = `flex-row gap-2 py-2 ${kind === 'link' ? 'px-2' : 'px-4'} ${grow ? 'grow' : ''}`;
-    const layout = compact ? `basis-0 gap-0.5 py-1 ${paddingFor(label)}` : full;
+    const layout = compact ? 'shrink grow gap-0.5 py-1' : full;
     return (
         <Touchable
             accessibilityRole="button"
-            aria-label={description ?? label}
+            aria-label={count >= 0 ? t('result.withCount', { action: label, count }) : label}
             aria-busy={Boolean(busy)}
             disabled={Boolean(disabled || busy)}
             onPress={onPress}
             className={`min-h-[48px] min-w-[48px] max-w-full items-center justify-center ${layout} ${box}`}
-            style={[
-                kind === 'glow' && GLOW,
-                compact && { flexGrow: breadthOf(label) },
-                { opacity: disabled ? 0.45 : 1 },
-            ]}
+            style={[kind === 'glow' && GLOW, { opacity: disabled ? 0.45 : 1 }]}
         >
-            {busy ? <Spinner tone={tone} /> : icon && <Icon name={icon} size={20} tone={tone} />}
-            <Label
-                kind={compact ? 'caption' : 'strong'}
-                tone={tone}
-                maxFontSizeMultiplier={compact ? 1.4 : undefined}
-                className="shrink text-center"
-            >
-                {label}
+            {Boolean(busy || icon) && (
+                <View className="flex-row items-center gap-0.5">
+                    {busy ? <Spinner tone={tone} /> : <Icon name={icon} size={20} tone={tone} />}
+                    {count > 0 && <Label {...lettering}>{count}</Label>}
+                </View>
+            )}
+            <Label {...lettering} className="shrink text-center">
+                {compact && isNarrow ? inTwoLines(label) : label}
             </Label>
         </Touchable>
     );

@@ -5,18 +5,17 @@ import Note from '../../components/display/note';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import FolderNote from '../../components/layout/folder_note';
 import LeaveDialog from '../../components/layout/leave_dialog';
-import { EXIT_ROW, WAYS } from '../../components/results/exits';
+import { EXIT_ROW, WayButton } from '../../components/results/exits';
 import { atHandIn } from '../../services/receiving/opened.js';
 import { nextToSend, suitsPhotos } from '../../services/receiving/passing_on.js';
+import nextStepOf from './next_step';
 import ShareChoices from './share_choices';
 
 /** Discard, or Done once every set is whole and all of its items have left. */
-function LeaveButton({ state, sets, action }) {
+function LeaveButton({ isDone, sets, action }) {
     const { opened } = useApp();
     const { t } = useWords();
     const [loss, setLoss] = useState(null);
-    const isDone =
-        !state.failures.length && sets.every(({ isWhole, staying }) => isWhole && !staying);
     const isWorthAsking = sets.some(
         ({ entry, isWhole }) => entry && (!isWhole || entry.files.length > 1),
     );
@@ -49,6 +48,7 @@ export default function OpenedExits({ state, sets, action }) {
     const { t } = useWords();
     const [isChoosing, setChoosing] = useState(false);
     const atHand = atHandIn(state);
+    const isDone = nextStepOf(state, sets).step === 'done';
     const toSave = nextToSend(state, 'files');
     const canShare = nextToSend(state, 'share').length > 0;
     const mainWay = (toSave.length ? toSave : atHand).every(suitsPhotos) ? 'photos' : 'files';
@@ -59,18 +59,14 @@ export default function OpenedExits({ state, sets, action }) {
 
     function exit(way) {
         const count = nextToSend(state, way).length;
-        const name = t(WAYS[way].words);
         const save = () => action.run(() => passingOn.send(way), way);
         return (
-            <Button
+            <WayButton
                 key={way}
-                compact
-                kind={way === mainWay ? 'main' : 'quiet'}
-                icon={WAYS[way].icon}
-                label={
-                    state.items.length > 1 ? t('result.withCount', { action: name, count }) : name
-                }
-                busy={action.busy === way}
+                way={way}
+                action={action}
+                kind={way === mainWay && !isDone ? 'main' : 'quiet'}
+                count={state.items.length > 1 ? count : undefined}
                 disabled={!count}
                 onPress={way === 'share' ? () => setChoosing(true) : save}
             />
@@ -93,7 +89,7 @@ export default function OpenedExits({ state, sets, action }) {
             )}
             <View className={EXIT_ROW}>
                 {ways.filter(Boolean).map(exit)}
-                <LeaveButton state={state} sets={sets} action={action} />
+                <LeaveButton isDone={isDone} sets={sets} action={action} />
             </View>
             {toSave.length > 0 && <FolderNote />}
         </>
