@@ -87,9 +87,12 @@ test('a tick on a row, a tile or in the viewer sends that file and no other', as
 
     await user.sees(`4 of 6 selected · ${20 + 2 * PICTURE.length} B`);
     const states = screen.getAllByRole('checkbox', { checked: true });
-    expect(states.map(({ props }) => props.accessibilityLabel)).toEqual(
-        ['1.jpg', '3.jpg', '4.mp4', '6.pdf'].map((name) => `${name}, 5 B`),
-    );
+    expect(states.map(({ props }) => props.accessibilityLabel)).toEqual([
+        `1.jpg, ${PICTURE.length + 5} B`,
+        `3.jpg, ${PICTURE.length + 5} B`,
+        '4.mp4, 5 B',
+        '6.pdf, 5 B',
+    ]);
     const drawn = screen.getAllByTestId('opened').map((one) => showsCheck(within(one)));
     expect(drawn).toEqual([true, false, true, true, false, true]);
     await user.tap('Share \\(4\\)');

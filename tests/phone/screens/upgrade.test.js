@@ -9,7 +9,9 @@ const CACHE = isIos ? 'Library/Caches' : 'cache';
 /** Puts a fixture's files into `places`, each `[<area>/<slot>, its file]`. The app is killed once before the unlock. */
 async function upgradeFrom(folder, places) {
     const frozen = (name) => user.testFile(`fixtures/${folder}/${name}`);
-    phone.storage.set('vault', `${frozen('vault.json')}`);
+    const vault = JSON.parse(frozen('vault.json'));
+    vault.config.language = null;
+    phone.storage.set('vault', JSON.stringify(vault));
     for (const [slot, name = slot] of places)
         phone.placeAppFile(`${CACHE}/${slot}/été #3 [1].dfx`, frozen(name));
     await user.launch();
@@ -46,8 +48,8 @@ test('collected parts are in the list, and open as their set', async () => {
     ]);
     await user.tab('Decrypt');
     await user.tap('3 files not opened yet');
-    await user.find('button', 'Add parts');
+    await user.sees('0 of 2 selected');
     await user.tap('Back');
-    await listIs(/From .* \d of \d items$/);
+    await listIs(/^a.jpg \| \+1 \| From .* Kept here until/);
     expect([filesIn('received').length, filesIn('incoming').length]).toEqual([3, 0]);
 });
