@@ -160,10 +160,8 @@ export function createMessages({ core, vault, session, cards }) {
          * Opens a text. Resolves to its `messages`, as `openMessages` gives them, and to the `cards`
          * beside them, as `cards.unknownIn` does.
          */
-        async open(text, { signal } = {}) {
-            const messages = await withReadingKeys((keys) =>
-                openMessages(core, { ...keys, text, signal }),
-            );
+        async open(text) {
+            const messages = await withReadingKeys((keys) => openMessages(core, { ...keys, text }));
             return { messages, cards: cards.unknownIn(text) };
         },
 

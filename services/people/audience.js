@@ -39,7 +39,7 @@ export function candidatesOf({ identities, contacts, recentRecipients }) {
 
 const fingerprintsOf = (records) => records.map(({ fingerprint }) => fingerprint);
 
-/** The ways to change a job's or a message's audience, which `read` gives and `write` sets. */
+/** The ways to change a selection's or a message's audience, which `read` gives and `write` sets. */
 export function audienceActions({ vault, read, write }) {
     const resolve = () => resolveAudience(read(), vault.document());
 

@@ -24,6 +24,5 @@ export const PEOPLE_FACE = {
     contacts: true,
     backups: true,
     restoring: true,
-    cards: true,
     camera: true,
 };
