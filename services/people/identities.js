@@ -72,14 +72,7 @@ export function createIdentities({ core, vault, passwords, outcomes }) {
         cardOf,
         create: (name) => outcomes.watch('create', () => add(checkedName(name))),
         rename: (id, name) => change((all) => withChanges(all, id, { name: checkedName(name) })),
-
-        makeDefault: (id) =>
-            change((all) =>
-                withOneDefault(
-                    all,
-                    all.find((one) => one.id === id),
-                ),
-            ),
+        makeDefault: (id) => change((all) => withOneDefault(all, id)),
 
         async remove(identity, { password, typedName }) {
             if (typedName.trim().normalize('NFC') !== identity.name.normalize('NFC')) {

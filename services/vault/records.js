@@ -34,8 +34,9 @@ export function twinOf(fingerprint, records) {
 export const withChanges = (records, id, changes) =>
     records.map((record) => (record.id === id ? { ...record, ...changes } : record));
 
-/** The identities with one default: `wanted`, or the one that is so now, or the oldest. */
-export function withOneDefault(identities, wanted) {
+/** The identities with one default: that of `wantedId`, or the one that is so now, or the oldest. */
+export function withOneDefault(identities, wantedId) {
+    const wanted = identities.find(({ id }) => id === wantedId);
     const chosen = wanted ?? identities.find(({ isDefault }) => isDefault) ?? identities[0];
     return identities.map((one) =>
         one.isDefault === (one === chosen) ? one : { ...one, isDefault: one === chosen },
