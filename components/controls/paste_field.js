@@ -9,24 +9,24 @@ const LONGEST_DRAWN = 8000;
 const START_DRAWN = 400;
 
 /**
- * A box for armored text, with a Paste button that fills and submits it, beside `children`. Of a
- * long text it draws only the start, which can be cleared but not edited.
+ * The box for a `reading`'s text, with a Paste button that fills and opens it, beside `children`.
+ * Of a long text it draws only the start, which can be cleared but not edited.
  */
-export default function PasteField({ action, value, onChangeText, onPaste, children, ...props }) {
+export default function PasteField({ reading, action, children, ...props }) {
     const { clipboard } = useApp();
     const { t } = useWords();
-    const isLong = value.length > LONGEST_DRAWN;
+    const isLong = reading.typed.length > LONGEST_DRAWN;
 
     function change(text) {
         action.clear();
-        onChangeText(text);
+        reading.setTyped(text);
     }
 
     async function paste() {
         const text = await clipboard.paste();
         if (!text.trim()) throw new CodedError('clipboard_empty');
-        onChangeText(text);
-        await onPaste(text);
+        reading.setTyped(text);
+        await reading.open(text);
     }
 
     return (
@@ -34,7 +34,7 @@ export default function PasteField({ action, value, onChangeText, onPaste, child
             <TextBox
                 autoCapitalize="none"
                 limit={MAX_ARMOR_LENGTH}
-                value={isLong ? `${value.slice(0, START_DRAWN)}…` : value}
+                value={isLong ? `${reading.typed.slice(0, START_DRAWN)}…` : reading.typed}
                 readOnly={isLong}
                 hint={isLong && t('text.onlyStart')}
                 onChangeText={change}

@@ -67,9 +67,7 @@ function CardSources({ title, reading }) {
             <PasteField
                 label={t('import.cardText')}
                 placeholder={`${CARD_PREFIX}…`}
-                value={reading.typed}
-                onChangeText={reading.setTyped}
-                onPaste={reading.open}
+                reading={reading}
                 action={action}
             />
         </Page>

@@ -28,9 +28,7 @@ export default function OpenMessage() {
                 <PasteField
                     label={t('text.encrypted')}
                     placeholder={`${MESSAGE_PREFIX}…`}
-                    value={reading.typed}
-                    onChangeText={reading.setTyped}
-                    onPaste={reading.open}
+                    reading={reading}
                     action={action}
                     error={action.error ?? reading.error}
                 >
