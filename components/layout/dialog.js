@@ -1,8 +1,8 @@
+import { useState } from 'react';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Palette from '../../theme/palette';
 import { useWords } from '../hooks/app_context';
-import useMoreBelow from '../hooks/use_more_below';
 import Button from '../controls/button';
 import ButtonRow from '../controls/button_row';
 import Cover from './cover';
@@ -10,17 +10,25 @@ import Icon from '../display/icon';
 import Label from '../display/label';
 import Scroller from '../display/scroller';
 
-/** A rule and an arrow in the gap under content that is cut off. Scroll bars show only while moving. */
-function MoreBelow() {
+/** Has a rule and an arrow under it while content is cut off. Scroll bars show only while moving. */
+function ScrollingBody({ children }) {
+    const [hasMore, setHasMore] = useState(false);
     return (
-        <View
-            testID="more-below"
-            pointerEvents="none"
-            className="absolute inset-x-0 top-full items-center border-t border-outline"
-        >
-            <View className="-mt-3 rounded-full border border-outline bg-card">
-                <Icon name="chevron-down" size={22} tone="accent" />
-            </View>
+        <View className="shrink">
+            <Scroller onMoreBelow={setHasMore} contentContainerStyle={{ gap: 12 }}>
+                {children}
+            </Scroller>
+            {hasMore && (
+                <View
+                    testID="more-below"
+                    pointerEvents="none"
+                    className="absolute inset-x-0 top-full items-center border-t border-outline"
+                >
+                    <View className="-mt-3 rounded-full border border-outline bg-card">
+                        <Icon name="chevron-down" size={22} tone="accent" />
+                    </View>
+                </View>
+            )}
         </View>
     );
 }
@@ -32,7 +40,6 @@ function MoreBelow() {
 export default function Dialog({ title, message, closeLabel, onClose, confirm, list, children }) {
     const { t } = useWords();
     const { top, bottom } = useSafeAreaInsets();
-    const [hasMore, scrollProps] = useMoreBelow();
     const content = (
         <>
             <Label kind="title" role="heading">
@@ -51,16 +58,7 @@ export default function Dialog({ title, message, closeLabel, onClose, confirm, l
                         style={{ paddingTop: top + 16, paddingBottom: bottom + 16 }}
                     >
                         <View className="max-h-full w-full max-w-[400px] gap-4 rounded-xl border border-line bg-card p-5">
-                            {list ? (
-                                content
-                            ) : (
-                                <View className="shrink">
-                                    <Scroller {...scrollProps} contentContainerStyle={{ gap: 12 }}>
-                                        {content}
-                                    </Scroller>
-                                    {hasMore && <MoreBelow />}
-                                </View>
-                            )}
+                            {list ? content : <ScrollingBody>{content}</ScrollingBody>}
                             <ButtonRow>
                                 <Button
                                     grow
