@@ -35,11 +35,14 @@ function ScrollingBody({ children }) {
 
 /**
  * A question over the screen, shown while mounted. `confirm` holds the second button's props. Its
- * content scrolls unless it is a `list` that scrolls itself.
+ * content scrolls unless it is a `list` that scrolls itself. While it is `busy` with what was
+ * confirmed it cannot be closed, since closing would not stop the work.
  */
-export default function Dialog({ title, message, closeLabel, onClose, confirm, list, children }) {
+export default function Dialog(props) {
+    const { title, message, closeLabel, onClose, confirm, busy, list, children } = props;
     const { t } = useWords();
     const { top, bottom } = useSafeAreaInsets();
+    const close = () => busy || onClose();
     const content = (
         <>
             <Label kind="title" role="heading">
@@ -50,7 +53,7 @@ export default function Dialog({ title, message, closeLabel, onClose, confirm, l
         </>
     );
     return (
-        <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+        <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={close}>
             <Palette>
                 <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
                     <View
@@ -64,9 +67,9 @@ export default function Dialog({ title, message, closeLabel, onClose, confirm, l
                                     grow
                                     kind="quiet"
                                     label={closeLabel ?? t('common.cancel')}
-                                    onPress={onClose}
+                                    onPress={close}
                                 />
-                                {confirm && <Button grow {...confirm} />}
+                                {confirm && <Button grow busy={busy} {...confirm} />}
                             </ButtonRow>
                         </View>
                     </View>

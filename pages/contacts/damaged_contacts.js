@@ -18,6 +18,7 @@ export default function DamagedContacts() {
 
     const title = t('damage.contacts', { total: damaged.length });
     const names = damaged.map(({ label }) => label).filter(Boolean);
+    const remove = () => action.run(contacts.removeDamaged);
     return (
         <Section>
             <Row tone="error" label={title} onPress={() => setAsking(true)} />
@@ -26,12 +27,8 @@ export default function DamagedContacts() {
                     title={title}
                     message={t('damage.contactsAdvice')}
                     onClose={() => setAsking(false)}
-                    confirm={{
-                        kind: 'danger',
-                        label: t('common.delete'),
-                        busy: action.busy,
-                        onPress: () => action.run(contacts.removeDamaged),
-                    }}
+                    busy={action.busy}
+                    confirm={{ kind: 'danger', label: t('common.delete'), onPress: remove }}
                 >
                     <ErrorText error={action.error} />
                     <Label kind="strong">{names.join('\n')}</Label>

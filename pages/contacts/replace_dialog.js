@@ -13,6 +13,7 @@ export default function ReplaceDialog({ card, contacts, onReplace, onClose }) {
     const action = useAction();
     const [id, setId] = useState(contacts.length === 1 ? contacts[0].id : null);
     const contact = contacts.find((one) => one.id === id);
+    const replace = () => action.run(() => onReplace(contact));
 
     if (!contact) {
         const options = contacts.map((one) => ({
@@ -30,12 +31,8 @@ export default function ReplaceDialog({ card, contacts, onReplace, onClose }) {
             title={t('import.replaceTitle', { name: contact.name })}
             message={t('import.replaceWarning')}
             onClose={onClose}
-            confirm={{
-                kind: 'danger',
-                label: t('import.replaceSubmit'),
-                busy: action.busy,
-                onPress: () => action.run(() => onReplace(contact)),
-            }}
+            busy={action.busy}
+            confirm={{ kind: 'danger', label: t('import.replaceSubmit'), onPress: replace }}
         >
             <NamedKey which={t('import.oldKey')} person={contact} />
             <NamedKey which={t('import.newKey')} person={card} />

@@ -19,14 +19,9 @@ export function DeleteWithPassword({ title, message, above, onDelete, onClose })
         <Dialog
             title={title}
             message={message}
-            // Once the password is being checked, closing the dialog would not stop the deletion.
-            onClose={() => action.busy || onClose()}
-            confirm={{
-                kind: 'danger',
-                label: t('common.delete'),
-                busy: action.busy,
-                onPress: submit,
-            }}
+            onClose={onClose}
+            busy={action.busy}
+            confirm={{ kind: 'danger', label: t('common.delete'), onPress: submit }}
         >
             {above(action)}
             <PasswordField

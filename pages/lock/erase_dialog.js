@@ -26,13 +26,9 @@ export default function EraseDialog({ onClose }) {
         <Dialog
             title={t('erase.title')}
             message={t('erase.warning')}
-            onClose={() => action.busy || onClose()}
-            confirm={{
-                kind: 'danger',
-                label: t('erase.submit'),
-                busy: action.busy,
-                onPress: submit,
-            }}
+            onClose={onClose}
+            busy={action.busy}
+            confirm={{ kind: 'danger', label: t('erase.submit'), onPress: submit }}
         >
             <Field
                 onCard
