@@ -4,7 +4,7 @@ import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import Label from '../../components/display/label';
 import Section from '../../components/layout/section';
 import { damagedOf } from '../../services/vault/records.js';
-import { DeleteWithPassword } from './delete_identity';
+import DeleteIdentity from './delete_identity';
 
 export default function DamagedIdentities() {
     const { identities } = useApp();
@@ -26,15 +26,14 @@ export default function DamagedIdentities() {
                 />
             ))}
             {chosen && (
-                <DeleteWithPassword
+                <DeleteIdentity
                     title={t('damage.identity')}
                     message={t('damage.identityAdvice')}
-                    above={() =>
-                        Boolean(chosen.label) && <Label kind="strong">{chosen.label}</Label>
-                    }
-                    onDelete={(password) => identities.removeDamaged(chosen, password)}
+                    onDelete={({ password }) => identities.removeDamaged(chosen, password)}
                     onClose={() => setChosenId(null)}
-                />
+                >
+                    {Boolean(chosen.label) && <Label kind="strong">{chosen.label}</Label>}
+                </DeleteIdentity>
             )}
         </Section>
     );

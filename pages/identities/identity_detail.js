@@ -8,6 +8,7 @@ import Row from '../../components/controls/row';
 import Section from '../../components/layout/section';
 import useAction from '../../components/hooks/use_action';
 import useClose from '../../components/hooks/use_close';
+import Fingerprint from '../../components/people/fingerprint';
 import OwnCard from './own_card';
 import DeleteIdentity from './delete_identity';
 
@@ -46,10 +47,19 @@ export default function IdentityDetail({ navigation, route }) {
             </Section>
             {deleting && (
                 <DeleteIdentity
-                    identity={identity}
+                    asksName
+                    title={t('common.deleteNamed', { name: identity.name })}
+                    message={t('identities.deleteWarning')}
+                    onDelete={(entered) => identities.remove(identity, entered).then(close)}
                     onClose={() => setDeleting(false)}
-                    onDeleted={close}
-                />
+                >
+                    <Fingerprint value={identity.fingerprint} />
+                    {!identity.backedUp && (
+                        <Note icon="alert-outline" tone="error">
+                            {t('backup.none')}
+                        </Note>
+                    )}
+                </DeleteIdentity>
             )}
         </Page>
     );
