@@ -4,7 +4,7 @@ import { useColors } from '../../theme/palette';
 import { useWords } from '../hooks/app_context';
 import ErrorText from '../display/error_text';
 import IconButton from './icon_button';
-import Label from '../display/label';
+import Label, { Hint } from '../display/label';
 
 // Only in a secure input does a phone's keyboard leave quotes and dashes as they are typed, and
 // learn nothing. So there a revealed password is shown under its dots.
@@ -60,11 +60,7 @@ export default function Field({ label, hint, error, secret, multiline, onCard, .
                     {props.value}
                 </Label>
             )}
-            {hint && !error && (
-                <Label kind="small" tone="hint">
-                    {hint}
-                </Label>
-            )}
+            {hint && !error && <Hint>{hint}</Hint>}
             <ErrorText error={error} />
         </View>
     );

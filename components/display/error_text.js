@@ -1,7 +1,7 @@
 import { useContext, useEffect, useRef } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useWords } from '../hooks/app_context';
-import Label from './label';
+import Label, { Hint } from './label';
 import { RevealContext } from './scroller';
 
 // A thread usually holds the user's own messages too, so these are not shown as a fault.
@@ -26,11 +26,7 @@ export default function ErrorText({ error, inList }) {
     return (
         <View ref={view} collapsable={false} role={inList ? undefined : 'alert'} className="gap-1">
             <Label tone={ORDINARY.includes(error.code) ? 'ink' : 'error'}>{message}</Label>
-            {advice && (
-                <Label kind="small" tone="hint">
-                    {advice}
-                </Label>
-            )}
+            {advice && <Hint>{advice}</Hint>}
         </View>
     );
 }

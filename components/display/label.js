@@ -33,3 +33,6 @@ export default function Label({ kind = 'body', tone = 'ink', mono, className = '
         />
     );
 }
+
+/** Small, quiet text that goes with something else. */
+export const Hint = (props) => <Label kind="small" tone="hint" {...props} />;

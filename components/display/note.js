@@ -13,3 +13,5 @@ export default function Note({ icon = 'information-outline', tone = 'hint', chil
         </View>
     );
 }
+
+export const Warning = (props) => <Note icon="alert-outline" tone="error" {...props} />;

@@ -5,7 +5,7 @@ import Button from '../controls/button';
 import { useApp, useWords } from '../hooks/app_context';
 import FileName from '../display/file_name';
 import Icon from '../display/icon';
-import Label from '../display/label';
+import Label, { Hint } from '../display/label';
 
 const EXCERPT_LENGTH = 200;
 
@@ -19,7 +19,7 @@ function Named({ arrival: { items, text } }) {
     }
     return (
         <View className="flex-row gap-1">
-            <FileName kind="strong" name={visibleName(items[0].name)} className="shrink" />
+            <FileName kind="strong" name={items[0].name} className="shrink" />
             {items.length > 1 && (
                 <Label kind="strong" className="shrink-0">{`+${items.length - 1}`}</Label>
             )}
@@ -44,9 +44,7 @@ export default function ArrivalOffer({ type }) {
                 <Icon name="tray-full" tone="accent" />
                 <View className="min-w-0 flex-1">
                     <Named arrival={arrival} />
-                    <Label kind="small" tone="hint">
-                        {t('arrival.notIncluded')}
-                    </Label>
+                    <Hint>{t('arrival.notIncluded')}</Hint>
                 </View>
                 <View className="max-w-[40%]">
                     <Button

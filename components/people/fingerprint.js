@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { fingerprintGroups } from '../../services/vault/records.js';
 import { useWords } from '../hooks/app_context';
-import Label from '../display/label';
+import Label, { Hint } from '../display/label';
 import Note from '../display/note';
 
 /** The 8 groups that people compare, with the other 8 more quietly below. */
@@ -17,9 +17,9 @@ export default function Fingerprint({ value, explained }) {
                 <Label mono selectable kind="heading">
                     {line(0)}
                 </Label>
-                <Label mono selectable kind="small" tone="hint">
+                <Hint mono selectable>
                     {line(8)}
-                </Label>
+                </Hint>
             </View>
             {explained && <Note>{t('exchange.fingerprint')}</Note>}
         </>

@@ -4,7 +4,7 @@ import { shortFingerprint } from '../../services/vault/records.js';
 import Touchable from '../controls/touchable';
 import { useWords } from '../hooks/app_context';
 import Icon from '../display/icon';
-import Label from '../display/label';
+import Label, { Hint } from '../display/label';
 import Avatar from './avatar';
 
 /** A contact or identity in a list. Given `checked` it is a checkbox, and otherwise a link. */
@@ -34,9 +34,7 @@ export default memo(function PersonRow({ person, detail, starred, checked, onPre
                     {person.verified && <Icon name="check-decagram" size={18} tone="accent" />}
                     {starred && <Icon name="star" size={18} tone="accent" />}
                 </View>
-                <Label kind="small" tone="hint">
-                    {facts.join(' · ')}
-                </Label>
+                <Hint>{facts.join(' · ')}</Hint>
             </View>
             <Icon name={isCheckbox ? box : 'chevron-right'} tone={checked ? 'accent' : 'hint'} />
         </Touchable>

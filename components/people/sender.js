@@ -4,8 +4,8 @@ import { useVault, useWords } from '../hooks/app_context';
 import Fingerprint from './fingerprint';
 import ImportCardButton from './import_card_button';
 import Icon from '../display/icon';
-import Label from '../display/label';
-import Note from '../display/note';
+import Label, { Hint } from '../display/label';
+import Note, { Warning } from '../display/note';
 
 /**
  * Who a file or message is from. A name appears only if the sender's proof was checked. An unknown
@@ -23,9 +23,7 @@ export default function Sender({ senderFingerprint, senderKnown, offersCard }) {
                 <Label kind="strong">{t('sender.unknown')}</Label>
                 <Fingerprint value={senderFingerprint} />
                 {twin ? (
-                    <Note icon="alert-outline" tone="error">
-                        {t('sender.resembles', { name: twin.name })}
-                    </Note>
+                    <Warning>{t('sender.resembles', { name: twin.name })}</Warning>
                 ) : (
                     <Note icon="alert-outline">{t('sender.onlyAClaim')}</Note>
                 )}
@@ -46,9 +44,7 @@ export default function Sender({ senderFingerprint, senderKnown, offersCard }) {
                     label={t('contacts.verified')}
                 />
             )}
-            <Label kind="small" tone="hint">
-                {shortFingerprint(senderFingerprint)}
-            </Label>
+            <Hint>{shortFingerprint(senderFingerprint)}</Hint>
         </View>
     );
 }

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useVault, useWords } from '../../components/hooks/app_context';
-import Note from '../../components/display/note';
+import { Warning } from '../../components/display/note';
 import { shortFingerprint } from '../../services/vault/records.js';
 import { namesakeOf } from '../../services/people/search.js';
 
@@ -15,11 +15,11 @@ export default function Namesake({ person, suspect }) {
     );
     if (!other) return null;
     return (
-        <Note icon="alert-outline" tone="error">
+        <Warning>
             {t('contacts.namesake', {
                 name: other.name,
                 fingerprint: shortFingerprint(other.fingerprint),
             })}
-        </Note>
+        </Warning>
     );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import ErrorText from '../../components/display/error_text';
-import Note from '../../components/display/note';
+import Note, { Warning } from '../../components/display/note';
 import Page from '../../components/layout/page';
 import RenameRow from '../../components/forms/rename_row';
 import Row from '../../components/controls/row';
@@ -54,11 +54,7 @@ export default function IdentityDetail({ navigation, route }) {
                     onClose={() => setDeleting(false)}
                 >
                     <Fingerprint value={identity.fingerprint} />
-                    {!identity.backedUp && (
-                        <Note icon="alert-outline" tone="error">
-                            {t('backup.none')}
-                        </Note>
-                    )}
+                    {!identity.backedUp && <Warning>{t('backup.none')}</Warning>}
                 </DeleteIdentity>
             )}
         </Page>

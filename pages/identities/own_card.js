@@ -5,7 +5,7 @@ import CopyButton from '../../components/controls/copy_button';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
 import ErrorText from '../../components/display/error_text';
-import Label from '../../components/display/label';
+import { Hint } from '../../components/display/label';
 import Note from '../../components/display/note';
 import Section from '../../components/layout/section';
 import Fingerprint from '../../components/people/fingerprint';
@@ -30,9 +30,7 @@ export default function OwnCard({ identity }) {
     return (
         <>
             <CardCode card={card} />
-            <Label kind="small" tone="hint" className="text-center">
-                {t('exchange.scanThis')}
-            </Label>
+            <Hint className="text-center">{t('exchange.scanThis')}</Hint>
             <Section title={t('identities.card')}>
                 <Note>{t('identities.cardIsSafe')}</Note>
                 <Button

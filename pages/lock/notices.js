@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import Dialog from '../../components/layout/dialog';
-import Label from '../../components/display/label';
+import Label, { Hint } from '../../components/display/label';
 import { defaultOf } from '../../services/people/identities.js';
 import OutcomeDialog from './outcome_dialog';
 
@@ -31,9 +31,7 @@ export default function Notices() {
             <Label>{t('outcome.checkPeople')}</Label>
             {defaultIdentity && (
                 <View>
-                    <Label kind="small" tone="hint">
-                        {t('identities.default')}
-                    </Label>
+                    <Hint>{t('identities.default')}</Hint>
                     <Label kind="strong">{defaultIdentity.name}</Label>
                 </View>
             )}

@@ -8,7 +8,7 @@ import useAction from '../../components/hooks/use_action';
 import useClose from '../../components/hooks/use_close';
 import ErrorText from '../../components/display/error_text';
 import FolderNote from '../../components/layout/folder_note';
-import Label from '../../components/display/label';
+import { Hint } from '../../components/display/label';
 import LongText from '../../components/display/long_text';
 import Note from '../../components/display/note';
 import Page from '../../components/layout/page';
@@ -81,9 +81,7 @@ export default function OpenedMessages({ reading }) {
     const renderMessage = ({ item: { text, error, senderFingerprint, senderKnown }, index }) => (
         <Section>
             {!isAlone && (
-                <Label kind="small" tone="hint">
-                    {t('common.countOf', { count: index + 1, total: messages.length })}
-                </Label>
+                <Hint>{t('common.countOf', { count: index + 1, total: messages.length })}</Hint>
             )}
             {error ? (
                 <ErrorText inList error={error} />

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useApp, useWords } from '../../components/hooks/app_context';
-import Label from '../../components/display/label';
+import Label, { Hint } from '../../components/display/label';
 import Page from '../../components/layout/page';
 import Section from '../../components/layout/section';
 
@@ -19,9 +19,7 @@ const ENGINES = { node: 'react-native-quick-crypto', webcrypto: 'WebCrypto', nob
 function Fact({ label, value }) {
     return (
         <View className="py-1">
-            <Label kind="small" tone="hint">
-                {label}
-            </Label>
+            <Hint>{label}</Hint>
             <Label>{value}</Label>
         </View>
     );
