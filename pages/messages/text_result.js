@@ -16,8 +16,8 @@ import useAction from '../../components/hooks/use_action';
 import useLeaveGuard from '../../components/hooks/use_leave_guard';
 import WaitingNote from '../../components/layout/waiting_note';
 import Sender from '../../components/people/sender';
-import { shortFingerprint, withFingerprint } from '../../services/vault/records.js';
-import useDistinctName from '../recipients/use_distinct_name';
+import { withFingerprint } from '../../services/vault/records.js';
+import { useNameOfKey } from '../recipients/use_distinct_name';
 
 const isDone = (move) => move.type === 'POP_TO_TOP';
 
@@ -29,12 +29,7 @@ export default function TextResult({ navigation }) {
     const [{ armored, sender, recipients }] = useState(messages.store.getState().result);
     const { draft, delivery } = useStore(messages.store);
     const title = t('text.encrypted');
-    const distinctName = useDistinctName();
-
-    function nameOf(fingerprint) {
-        const person = withFingerprint(everyone, fingerprint);
-        return person ? distinctName(person) : shortFingerprint(fingerprint);
-    }
+    const nameOf = useNameOfKey();
 
     const { question, stay, leave } = useLeaveGuard({
         // Done deletes the message. So does Back, if a lock has removed the draft to go back to.
