@@ -28,7 +28,8 @@ export default function RenameRow({ name, onRename }) {
                 <Dialog
                     title={t('common.rename')}
                     onClose={close}
-                    confirm={{ label: t('common.save'), busy: action.busy, onPress: save }}
+                    busy={action.busy}
+                    confirm={{ label: t('common.save'), onPress: save }}
                 >
                     <Field
                         onCard
