@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import ErrorText from '../../components/display/error_text';
-import Note from '../../components/display/note';
+import Note, { Warning } from '../../components/display/note';
 import Page from '../../components/layout/page';
 import RenameRow from '../../components/forms/rename_row';
 import Row from '../../components/controls/row';
 import Section from '../../components/layout/section';
 import useAction from '../../components/hooks/use_action';
 import useClose from '../../components/hooks/use_close';
+import Fingerprint from '../../components/people/fingerprint';
 import OwnCard from './own_card';
 import DeleteIdentity from './delete_identity';
 
@@ -46,10 +47,15 @@ export default function IdentityDetail({ navigation, route }) {
             </Section>
             {deleting && (
                 <DeleteIdentity
-                    identity={identity}
+                    asksName
+                    title={t('common.deleteNamed', { name: identity.name })}
+                    message={t('identities.deleteWarning')}
+                    onDelete={(entered) => identities.remove(identity, entered).then(close)}
                     onClose={() => setDeleting(false)}
-                    onDeleted={close}
-                />
+                >
+                    <Fingerprint value={identity.fingerprint} />
+                    {!identity.backedUp && <Warning>{t('backup.none')}</Warning>}
+                </DeleteIdentity>
             )}
         </Page>
     );
