@@ -47,7 +47,7 @@ const documentType = (name, rank, types) => ({
     LSItemContentTypes: types,
 });
 
-/** The stores want a higher number with each upload: 1.2.0 is 10200. */
+/** The stores want a higher number with each upload: 1.3.0 is 10300. */
 function buildNumberOf(release) {
     const [, major, minor, patch] = /^(\d+)\.(\d\d?)\.(\d\d?)$/.exec(release)?.map(Number) ?? [];
     if (major === undefined) throw new Error(`No build number for ${release}`);

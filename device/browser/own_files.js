@@ -24,8 +24,6 @@ const CIPHER = { name: 'AES-GCM', length: 256 };
 // A stored file costs several round trips to the browser, so small plaintext stays in memory.
 const SMALL_BYTES = 128 * 1024;
 const MOST_HELD_BYTES = 64 * 1024 * 1024;
-// The start of a sealed file stays in memory too, so that telling its format unseals nothing.
-const HEAD_BYTES = 64;
 
 /** By path: a place and `size`, with the `held` bytes or the `secret` that seals the stored ones. */
 const records = new Map();
@@ -51,7 +49,6 @@ function ownItem(place, name, mime) {
 export async function removeOwn(place) {
     const record = records.get(pathOf(place));
     records.delete(pathOf(place));
-    record?.head?.fill(0);
     if (record?.held) return void (heldBytes -= record.held.fill(0).length);
     await record?.writer?.close().catch(() => {});
     await removeStored(place);
@@ -77,11 +74,6 @@ export async function findOwn(place) {
     return records.has(path) ? ownItem(place, place.slot, null) : null;
 }
 
-export async function listOwn(area) {
-    for (const slot of await storedSlots(area)) await findOwn({ area, slot });
-    return recordsIn(area).map((record) => ownItem(record, record.slot, null));
-}
-
 /** Only for files that are stored as they are. A browser would replace one that is in the way. */
 export async function moveOwn(item, place, name) {
     if (await findOwn(place)) throw new CodedError('write_failed');
@@ -103,7 +95,6 @@ export async function createOwn(area, slot) {
         if (isPlaintext) record.secret ??= await newSecret();
         const { secret } = recordOf(place, 'write_failed');
         const bytes = block.subarray(0, filled);
-        if (isPlaintext) record.head ??= bytes.slice(0, HEAD_BYTES);
         [block, filled] = [null, 0];
         record.writer ??= createStored(pathOf(place));
         await record.writer.write({ bytes, secret, cipher: cipherFor(written++) });
@@ -144,7 +135,7 @@ export async function createOwn(area, slot) {
  * The plaintext of a sealed file of `size` bytes, which is opened at the first read. A read stops
  * at its block's end. Several may be under way at once.
  */
-function unsealed({ area, slot, size, secret, head }) {
+function unsealed({ area, slot, size, secret }) {
     let opening, lastRead, last;
 
     /** Reads take turns, as they share a buffer. `decrypt` copies it, and runs beside the next. */
@@ -158,7 +149,6 @@ function unsealed({ area, slot, size, secret, head }) {
     }
 
     async function read(offset, length) {
-        if (offset + length <= head.length) return head.slice(offset, offset + length);
         const block = Math.floor(offset / BLOCK_BYTES);
         if (last?.block !== block) last = { block, bytes: unseal(block) };
         return new Uint8Array(await last.bytes, offset % BLOCK_BYTES).subarray(0, length);

@@ -30,19 +30,6 @@ function areaUri(area) {
 export const entriesOf = (folder) =>
     folder instanceof Directory && folder.exists ? folder.list() : [];
 
-/**
- * The files in an area, as items. Each URI is rebuilt, because iOS lists /var as /private/var and
- * `slotOf` would not know it.
- */
-export function listArea(area) {
-    return entriesOf(new Directory(areaUri(area))).flatMap((slot) => {
-        const [entry] = entriesOf(slot);
-        if (!(entry instanceof File)) return [];
-        const file = new File(`${areaUri(area)}${slot.name}/${encodeURIComponent(entry.name)}`);
-        return ownedItem(file, entry.name, null);
-    });
-}
-
 /** Deletes an area's slots but `keptSlots`, and goes on past one that cannot be deleted. */
 export function clearArea(area, keptSlots) {
     const folder = new Directory(areaUri(area));

@@ -12,12 +12,10 @@ import { quietly } from '../failure';
 /** A read blocks the JavaScript thread, so long files are compared in blocks. */
 const BLOCK_BYTES = 4 * 1024 * 1024;
 
-/**
- * The app's copies, by slot. A copy from an earlier launch has a null `name`, which matches any.
- */
+/** The app's copies, by slot. */
 const copies = new Map();
 
-const looksLike = (copy, { size, name }) => size === copy.size && (name ?? copy.name) === copy.name;
+const looksLike = (copy, { size, name }) => size === copy.size && name === copy.name;
 
 /** A native digest is far quicker than comparing in a phone's interpreter. */
 async function nextDigest(handle) {
@@ -53,12 +51,5 @@ export async function withKey(copy) {
     copies.set(copy.slot, keyed);
     return keyed;
 }
-
-/** Gives keys to copies that were found on disk, so that later copies are compared with them. */
-export const withListedKeys = (items) =>
-    items.map((item) => {
-        if (!copies.has(item.slot)) copies.set(item.slot, { ...item, name: null, key: item.slot });
-        return { ...item, key: copies.get(item.slot).key };
-    });
 
 export const forgetCopy = ({ slot }) => copies.delete(slot);

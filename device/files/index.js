@@ -8,7 +8,6 @@ import {
     deleteIfPresent,
     fileIn,
     itemIn,
-    listArea,
     moveToSlot,
     moveWithinSlot,
     newSlot,
@@ -20,7 +19,7 @@ import {
 } from '../disk/areas';
 import { fillSlot } from '../disk/copies';
 import { copyOriginal, peekedBytes, requireUnchanged } from './originals';
-import { forgetCopy, withListedKeys } from '../disk/sameness';
+import { forgetCopy } from '../disk/sameness';
 import { coded, failingAs, quietly } from '../failure';
 import { correctedType, SIGNATURE_BYTES } from '../disk/file_types';
 import { sweepHandovers } from '../disk/handover';
@@ -146,19 +145,14 @@ export default {
     remove: (item) => failingAs('write_failed', () => remove(item)),
     removeSlot: (area, slot) =>
         failingAs('write_failed', () => deleteIfPresent(slotAt(area, slot))),
-    move: (item, area, slot, name) => writing(() => moveToSlot(item, area, slot, name)),
+    move: (item, area, slot, name) =>
+        writing(() => moveToSlot(item, area, slot, name)).finally(() => forgetCopy(item)),
 
     /** The names of an area's slots. A kill can leave one empty, or with an unfinished file. */
     slots: (area) => failingAs('source_unreadable', () => slotsIn(area)),
 
     /** The item in a slot as it is on disk now, or null if it is gone. */
     find: (area, slot) => failingAs('source_unreadable', () => itemIn(slotAt(area, slot))),
-
-    /** The items on disk in an area, an earlier launch's and unfinished ones included. */
-    list: (area) =>
-        failingAs('source_unreadable', () =>
-            area === 'incoming' ? withListedKeys(listArea(area)) : listArea(area),
-        ),
 
     clear: (area, keptSlots = []) =>
         failingAs('write_failed', () => {

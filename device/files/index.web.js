@@ -31,7 +31,6 @@ export default {
     move: writing((item, area, slot, name) => own.moveOwn(item, { area, slot }, name)),
     slots: reading(storedSlots),
     find: reading((area, slot) => own.findOwn({ area, slot })),
-    list: reading(own.listOwn),
     clear: writing(own.clearOwn),
     async clearLeftovers() {},
 

@@ -90,8 +90,8 @@ export function createEntries(services, { area, Schema, standIn, canExpire }) {
                 withId(id),
             );
             const forget = () => (unstored = unstored.filter((one) => !notes.includes(one)));
-            if (!entry.isUnreadable) await records.write(entry).then(forget, () => {});
             showEntry(entry);
+            if (!entry.isUnreadable) await records.write(entry).then(forget, () => {});
         }
     }
 

@@ -17,7 +17,7 @@ const JPEG_BASELINE = 0xc0;
 const BOX_HEADER_BYTES = 16;
 const MAX_TOP_BOXES = 32;
 
-export const SIGNATURE_BYTES = 64;
+const SIGNATURE_BYTES = 64;
 
 /** How each format that can be measured begins. An AVIF may also have a brand of HEIC's. */
 const SIGNATURES = {

@@ -2,7 +2,7 @@ import { typeOf } from '../../core/file_types.js';
 import { CodedError, MAX_TEXT_BYTES } from '../../core/index.js';
 import { createTurns } from '../in_turn.js';
 import { startOf, withSource } from './item.js';
-import { SIGNATURE_BYTES, formatOf, measureSource } from './picture_size.js';
+import { measureSource } from './picture_size.js';
 
 const TEXT_EXCERPT_BYTES = 4096;
 const MAX_PICTURE_BYTES = 100_000_000;
@@ -57,13 +57,6 @@ export function createPreviews({ files }) {
             (await files.peek(item, length, offset)) ?? new Uint8Array(),
     });
 
-    async function isDrawable(item) {
-        if (previewKindOf(item) !== 'image') return false;
-        const head = await withSource(files, item, (source) => startOf(source, SIGNATURE_BYTES));
-        const format = formatOf(head);
-        return Boolean(format) && (DRAWN_EVERYWHERE.includes(format) || files.canDecode(format));
-    }
-
     function measure(item) {
         refuseManyBytes(item);
         if (item.needsCopy) return measureSource(peekedSource(item));
@@ -106,11 +99,11 @@ export function createPreviews({ files }) {
             return (await turn(() => startWhenRoom(item, signal, draw))).drawn;
         },
 
-        /**
-         * Whether an item's first bytes are those of a format that this system draws, however large
-         * it is. Never rejects.
-         */
-        isDrawable: (item) => isDrawable(item).catch(() => false),
+        /** Whether an item whose bytes are in `format` (see `formatOf`) is one that this system draws. */
+        isDrawable: async (item, format) =>
+            previewKindOf(item) === 'image' &&
+            Boolean(format) &&
+            (DRAWN_EVERYWHERE.includes(format) || files.canDecode(format)),
 
         /** The start of a text file, or the `whole` of a saved message. */
         async text(item, { whole } = {}) {

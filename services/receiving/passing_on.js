@@ -1,5 +1,5 @@
 import { inSlices } from '../../core/slices.js';
-import { withSource } from '../files/item.js';
+import { startOf, withSource } from '../files/item.js';
 import { withMark } from '../files/ways_out.js';
 import { requireTurn } from '../in_turn.js';
 import { groupedBy } from '../lists.js';
@@ -60,7 +60,7 @@ export function createPassingOn({ files, tempFiles, run, waysOut, received, open
     async function dropLost() {
         const lost = new Map();
         await inSlices(atHandIn(store.getState()), ({ id, file }) =>
-            withSource(files, file, () => {}).catch(
+            withSource(files, file, (source) => startOf(source, 1)).catch(
                 () => lost.set(id, {}) && tempFiles.remove(file),
             ),
         );

@@ -1,14 +1,16 @@
 import { typeOf } from '../../core/file_types.js';
 import { inSlices } from '../../core/slices.js';
 import { safeFileName } from '../files/file_names.js';
+import { formatOf } from '../files/picture_size.js';
 
 // Closing a file is mostly waiting, which the next items can use.
 const CLOSING_AT_ONCE = 3;
 
 /**
  * Writes the plaintext that `decrypt(sinkFor)` gives, where `sinkFor(meta, index)` starts each item.
- * Resolves to `{ index, file, isMessage }` for each. The files have no name of the sender's until all
- * of it is known good, and nothing of them is left if it is not.
+ * Resolves to `{ index, file, format, isMessage }` for each, where a picture's `format` is told by
+ * its first bytes. The files have no name of the sender's until all of it is known good, and nothing
+ * of them is left if it is not.
  */
 export async function writeProvisionally({ files, tempFiles }, decrypt) {
     const outputs = [];
@@ -29,8 +31,13 @@ export async function writeProvisionally({ files, tempFiles }, decrypt) {
         const name = safeFileName(meta.name);
         const sink = await tempFiles.create('plain');
         const mime = typeOf(name, meta.mime);
-        outputs.push({ sink, index, name, mime, isMessage: meta.kind === 'text' });
-        return sink;
+        const output = { sink, index, name, mime, isMessage: meta.kind === 'text' };
+        outputs.push(output);
+        function append(bytes) {
+            output.format ??= formatOf(bytes) ?? '';
+            return sink.append(bytes);
+        }
+        return { append };
     }
 
     try {
@@ -38,7 +45,12 @@ export async function writeProvisionally({ files, tempFiles }, decrypt) {
         closeLast();
         await Promise.all(outputs.map(({ closing }) => closing));
         await inSlices(outputs, async (one) => (one.file = await files.rename(one.file, one.name)));
-        return outputs.map(({ index, file, isMessage }) => ({ index, file, isMessage }));
+        return outputs.map(({ index, file, format, isMessage }) => ({
+            index,
+            file,
+            format,
+            isMessage,
+        }));
     } catch (error) {
         await Promise.allSettled(outputs.map(({ closing }) => closing));
         await Promise.allSettled(outputs.map(({ sink }) => sink?.discard()));

@@ -19,7 +19,7 @@ async function refuseUncopied(files, item) {
         item.needsCopy && item.size > MAX_ARMOR_LENGTH && (await files.peek(item, HEAD_BYTES));
     if (!head) return;
     const content = await identify({
-        size: item.size,
+        ...item,
         read: (offset, length) => head.subarray(offset, offset + length),
     });
     if (content.type !== 'container') throw misfit(content, 'encrypted');

@@ -5,8 +5,9 @@ import { isDamage } from './reader.js';
 import { distinct, fromKey } from './sets.js';
 
 /** One of a run's `items` as opened.js describes it. */
-const shownItem = ({ key, index, file, senderKnown, isWanted, ...kinds }) => ({
-    ...kinds,
+const shownItem = ({ key, index, file, senderKnown, isWanted, isMessage }, isPicture) => ({
+    isMessage,
+    isPicture,
     id: idOf(key, index),
     key,
     index,
@@ -36,8 +37,7 @@ export function createShowing({ files, previews, received, opened }) {
     async function itemsAfter(base, made) {
         const items = new Map(base.items.map((item) => [item.id, item]));
         await inSlices(made, async (one) => {
-            const item = shownItem(one);
-            item.isPicture = Boolean(item.file) && (await previews.isDrawable(item.file));
+            const item = shownItem(one, await previews.isDrawable(one.file, one.format));
             if (item.file || !items.has(item.id)) items.set(item.id, item);
         });
         const ordered = await inOrder([...items.values()]);

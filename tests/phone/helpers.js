@@ -50,3 +50,9 @@ export function pickDocuments(...descriptions) {
     phone.answer('pick', descriptions.map(phone.addDocument));
     return picker.pick({ multiple: true });
 }
+
+/** The items on disk in an area, as the files adapter finds them. */
+export async function itemsIn(area, adapter = files) {
+    const slots = await adapter.slots(area);
+    return (await Promise.all(slots.map((slot) => adapter.find(area, slot)))).filter(Boolean);
+}

@@ -7,6 +7,7 @@ import {
     contents,
     isIos,
     longestName,
+    itemsIn,
     makeItem,
     MIB,
     onAndroid,
@@ -213,7 +214,7 @@ describe('saving to files', () => {
                     ['b.dfx', LARGE],
                     ['b (1).dfx', LARGE],
                 ]);
-                expect(await files.list('plain')).toMatchObject([{ name: 'a.dfx' }]);
+                expect(await itemsIn('plain')).toMatchObject([{ name: 'a.dfx' }]);
             });
 
             test.each([

@@ -303,3 +303,22 @@ test('a new vault drops an earlier one’s records, and keeps what was received 
         [0, [], ['1 not opened']],
     );
 });
+
+test('a file that is found lost while its record is being written stays lost', async () => {
+    const app = await encrypted(lettered('ab'));
+    const { id } = resultOf(app);
+    await app.result.leave();
+    app.disk.cache.clear();
+    app.device.intercept = (name, perform) =>
+        name === 'record.append' ? world.settle().then(perform) : perform();
+    await app.result.open(id);
+    assert.equal(resultOf(app).files[0].isLost, true);
+});
+
+test('a real name that a kill during a save left on disk goes at the next unlock', async () => {
+    const app = await encrypted(lettered('ab'));
+    const [{ name, hiddenName }] = resultOf(app).files;
+    cached(app.disk, 'outbox')[0].name = name;
+    await restarted(app);
+    assert.equal(cached(app.disk, 'outbox')[0].name, hiddenName);
+});

@@ -48,7 +48,7 @@ test('kept files and plaintext last exactly as long as their rules say', async (
     });
     const numRuns = process.env.THOROUGH ? 1000 : 40;
     const { failed, errorInstance, counterexamplePath } = await fc.check(property, {
-        seed: Number(process.env.SEED ?? 28),
+        seed: 28,
         numRuns,
     });
     if (failed) throw new Error(`Run ${counterexamplePath}. ${errorInstance.message}`);
