@@ -82,28 +82,25 @@ function derived(secret, name, derive) {
     return key;
 }
 
-/** The ML-KEM decapsulation key that a key set's seed expands to. */
-export function expandedKemKey(keySet) {
-    assertNotWiped(keySet);
-    const { kemSecret } = keySet;
-    return derived(kemSecret, 'expanded', () => ml_kem768.keygen(kemSecret).secretKey);
-}
-
 // By expanded key: noble's prepared form of its public half, which holds no secret.
 const preparedKems = new WeakMap();
 
-function decapsulate(keySet, ciphertext) {
-    const key = expandedKemKey(keySet);
-    const kem = preparedKems.get(key) ?? ml_kem768.prepare(ml_kem768.getPublicKey(key));
-    preparedKems.set(key, kem);
-    return kem.decapsulate(ciphertext, key);
+/** The ML-KEM decapsulation key that a key set's seed expands to. */
+export function expandedKemKey(keySet) {
+    assertNotWiped(keySet);
+    return derived(keySet.kemSecret, 'expanded', () => {
+        const { publicKey, secretKey } = ml_kem768.keygen(keySet.kemSecret);
+        preparedKems.set(secretKey, ml_kem768.prepare(publicKey));
+        return secretKey;
+    });
 }
 
 /** The secret in an ML-KEM ciphertext. It is kept, since a part is listed first and opened later. */
 export const kemSharedSecret = (keySet, ciphertext) =>
-    derived(keySet.kemSecret, bytesToHex(sha256(ciphertext)), () =>
-        decapsulate(keySet, ciphertext),
-    );
+    derived(keySet.kemSecret, String.fromCharCode.apply(null, ciphertext), () => {
+        const key = expandedKemKey(keySet);
+        return preparedKems.get(key).decapsulate(ciphertext, key);
+    });
 
 function proofKey(engine, own, peer, saltHex) {
     assertNotWiped(own);
