@@ -55,7 +55,6 @@ export function directCalls(nitro) {
             update: (bytes) => new Uint8Array(lendData(bytes, (data) => cipher.update(data))),
             final: () => cipher.final(),
             getAuthTag: () => new Uint8Array(cipher.getAuthTag()),
-            dispose: () => cipher.dispose(),
         };
     };
 

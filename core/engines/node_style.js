@@ -16,7 +16,6 @@ function takeSecret(buffer) {
     return secret;
 }
 
-/** A cipher that has `dispose` frees its key schedule then, and not when it is collected. */
 function aesGcm(nodeCrypto, key) {
     const algorithm = 'aes-256-gcm';
     const options = { authTagLength: TAG_BYTES };
@@ -27,7 +26,6 @@ function aesGcm(nodeCrypto, key) {
             output.set(cipher.update(plaintext));
             cipher.final();
             output.set(cipher.getAuthTag(), plaintext.length);
-            cipher.dispose?.();
         },
         open(nonce, sealed, output, associatedData) {
             // quick-crypto would accept a shorter tag.
@@ -45,7 +43,6 @@ function aesGcm(nodeCrypto, key) {
             } finally {
                 // quick-crypto's Buffer has a `fill` of its own, which is a loop in JavaScript.
                 Uint8Array.prototype.fill.call(plaintext, 0);
-                decipher.dispose?.();
             }
         },
     };

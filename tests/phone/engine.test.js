@@ -102,17 +102,6 @@ describe('the native objects behind quick-crypto', () => {
         expect(buffers.filter((bytes) => bytes.some(Boolean))).toEqual([]);
     });
 
-    test("free each chunk's key schedule at once, also after a wrong tag", async () => {
-        const created = jest.spyOn(NitroModules, 'createHybridObject');
-        const engine = await start();
-        const factory = created.mock.results.find(({ value }) => value.createCipher).value;
-        const ciphers = jest.spyOn(factory, 'createCipher').mock.results;
-        await expectAgreementWithOpenSsl(engine, 100);
-        const gcm = engine.aesGcm(someBytes(32));
-        expect(gcm.open(someBytes(12), someBytes(TAG_BYTES + 1), new Uint8Array(1))).toBe(false);
-        expect(ciphers.map(({ value }) => value.isDisposed())).toEqual([true, true, true]);
-    });
-
     test('do X25519', async () => {
         const created = jest.spyOn(NitroModules, 'createHybridObject');
         const engine = await start();

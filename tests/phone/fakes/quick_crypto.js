@@ -17,19 +17,13 @@ const given = (bytes) => new Uint8Array(bytes).buffer;
 function createCipher({ isCipher, cipherType, cipherKey, iv }) {
     // With no tag length, Node takes short tags, as quick-crypto does with one.
     const create = isCipher ? nodeCrypto.createCipheriv : nodeCrypto.createDecipheriv;
-    let cipher = create(cipherType, taken(cipherKey), taken(iv));
+    const cipher = create(cipherType, taken(cipherKey), taken(iv));
     return {
         setAAD: (data) => Boolean(cipher.setAAD(taken(data))),
         setAuthTag: (tag) => Boolean(cipher.setAuthTag(taken(tag))),
         update: (data) => given(cipher.update(taken(data))),
         final: () => given(cipher.final()),
         getAuthTag: () => given(cipher.getAuthTag()),
-        // As on any Nitro object, every later call throws.
-        dispose() {
-            cipher = null;
-        },
-        /** For tests; Nitro has no such call. */
-        isDisposed: () => cipher === null,
     };
 }
 
