@@ -16,8 +16,8 @@ const KINDS = {
 
 const SMALL_WORDS = { kind: 'caption', maxFontSizeMultiplier: 1.4 };
 
-// Japanese and Chinese have no spaces. They read best when broken at a quotation mark.
-const BREAKS = /[ 」]|[\u4e00-\u9fff](?=“)/g;
+// A space, but not before a number. Japanese and Chinese have none, and break at a quotation mark.
+const BREAKS = / (?!\d)|」|[\u4e00-\u9fff](?=“)/g;
 
 /** `text` in two lines, as even as they can be with no word broken. */
 function inTwoLines(text) {

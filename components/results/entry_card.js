@@ -16,9 +16,8 @@ export const Warning = ({ children }) => (
 /** Says when an entry with nothing left to wait for is deleted. */
 export function Expiry({ entry }) {
     const { t, date } = useWords();
-    return (
-        <Note icon="clock-outline">{t('result.keptUntil', { date: date(expiryOf(entry)) })}</Note>
-    );
+    const day = date(expiryOf(entry)).replace(' ', '\u00a0');
+    return <Note icon="clock-outline">{t('result.keptUntil', { date: day })}</Note>;
 }
 
 /** A file's `name`, and how many `more` go with it. */
