@@ -251,7 +251,7 @@ test('too little space is named first, and on a real quota a shared file goes on
     await ana.sees('This needs 6 MB of space, and 1 kB is free.');
     await ana.reportFreeSpace(10 * 2 ** 30);
     await ana.tap('Encrypt');
-    await ana.sees(/^This needs 6 MB of space, and [\d.]+ MB is free/);
+    await ana.sees(words.errors.disk_full);
     await filesKept(1);
     await ana.tap(filled(words.recipients.deleteFinished, { size: '6 MB' }));
     await filesKept(0);

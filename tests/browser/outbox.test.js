@@ -84,3 +84,12 @@ test('each recipient can open exactly their own items', async () => {
     assertSameFiles(await filesFor(bo.keys, sent, anaCard), scans);
     assertSameFiles(await filesFor(chie.keys, sent, anaCard), [letter]);
 });
+
+test('a part that the system deletes while the app runs is named as lost, and passed over', async () => {
+    await ana.tap('Done');
+    await ana.loseFile((await ana.storedIn('outbox')).find((path) => path.endsWith('_10')));
+    await ana.openEntry('For Bo');
+    await ana.save('Share part 9 again');
+    await ana.sees('Files that the system has deleted or cut short: 1');
+    await ana.find('button', 'Share part 11 of 17').waitFor();
+});
