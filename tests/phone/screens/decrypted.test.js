@@ -54,8 +54,8 @@ test('each sender has one heading over their own files, which are sorted by name
     );
     await lists(
         ...['From Chie', 'c9.pdf', 'c10.pdf'],
-        ...['Unknown sender', 's1.pdf', 's2.pdf'],
         ...['From Dan', 'd.mp4', 'd.pdf'],
+        ...['Unknown sender', 's1.pdf', 's2.pdf'],
     );
     expect(screen.getAllByText(/only a claim/)).toHaveLength(1);
 });

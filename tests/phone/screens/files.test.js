@@ -74,6 +74,7 @@ test('a lock stops the encryption, and keeps what was picked and for whom', asyn
     await user.tap('Save to Files');
     await user.sees('Saved');
     expect(phone.saved().map(({ name }) => name)).toEqual(['a.dfx']);
+    await user.tap('Done');
     await nothingLeaks();
 });
 

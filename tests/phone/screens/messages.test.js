@@ -86,8 +86,11 @@ test("a file's claimed sender gets no name from a card that comes after it", asy
     await user.tap('Add contact');
     await user.find('switch', 'Verified');
     await user.tap('Back');
-    await user.sees('Unknown sender');
-    expect([senders(), buttons('Import card')]).toEqual([['Unknown sender'], 0]);
+    await user.sees(words.decrypt.senderChanged);
+    expect(senders()).toEqual([]);
+    await user.tap('Decrypt again');
+    await user.sees(words.advice.sender_forged);
+    expect([senders(), phone.appHolds('pay me')]).toEqual([[], false]);
 });
 
 test('a claimed sender gets no name from a new card before the proof has been checked', async () => {
