@@ -1,12 +1,23 @@
 import { createCore, trustedEngine } from '../core/index.js';
-import { FILES_FACE, createFileServices } from './files/index.js';
-import { FLOW_FACE, createFlowServices } from './flow/index.js';
-import { MESSAGES_FACE, createMessageServices } from './messages/index.js';
-import { PEOPLE_FACE, createPeopleServices } from './people/index.js';
-import { RECEIVING_FACE, createReceivingServices } from './receiving/index.js';
-import { SENDING_FACE, createSendingServices } from './sending/index.js';
+import { FILES_FACE, FILES_SERVICES } from './files/index.js';
+import { FLOW_FACE, FLOW_SERVICES } from './flow/index.js';
+import { MESSAGES_FACE, MESSAGES_SERVICES } from './messages/index.js';
+import { PEOPLE_FACE, PEOPLE_SERVICES } from './people/index.js';
+import { RECEIVING_FACE, RECEIVING_SERVICES } from './receiving/index.js';
+import { SENDING_FACE, SENDING_SERVICES } from './sending/index.js';
 import { connectSequences } from './sequences.js';
-import { VAULT_FACE, createVaultServices } from './vault/index.js';
+import { VAULT_FACE, VAULT_SERVICES } from './vault/index.js';
+
+/** What makes each service, in order. It takes the adapters and earlier services that it names. */
+const SERVICES = {
+    ...VAULT_SERVICES,
+    ...FILES_SERVICES,
+    ...PEOPLE_SERVICES,
+    ...MESSAGES_SERVICES,
+    ...SENDING_SERVICES,
+    ...RECEIVING_SERVICES,
+    ...FLOW_SERVICES,
+};
 
 /**
  * For each service or adapter, the members that screens may reach. `true` means all but its steps
@@ -47,27 +58,14 @@ export const faceOf = (services) =>
     );
 
 /**
- * Starts the services on a device. Each folder is made from the adapters and the folders before it,
- * and its index.js shows what each service takes. `translate(language, key)` supplies the words of
- * the system's biometric prompt.
+ * Starts the services on a device. `translate(language, key)` supplies the words of the system's
+ * biometric prompt.
  */
 export async function startServices(device, translate) {
     await device.singleInstance.claim();
     const core = createCore(await trustedEngine(device.engine.load));
-    const folders = [
-        createVaultServices,
-        createFileServices,
-        createPeopleServices,
-        createMessageServices,
-        createSendingServices,
-        createReceivingServices,
-        createFlowServices,
-    ];
-    const services = folders.reduce((earlier, create) => ({ ...earlier, ...create(earlier) }), {
-        ...device,
-        core,
-        translate,
-    });
+    const services = { ...device, core, translate };
+    for (const [name, create] of Object.entries(SERVICES)) services[name] = create({ ...services });
     connectSequences(services);
 
     const { launchSweep, vault, biometrics, inbox } = services;

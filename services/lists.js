@@ -5,6 +5,8 @@ import { createPause } from '../core/slices.js';
 const COMPARED_AT_ONCE = 256;
 
 export const idsOf = (rows) => rows.map(({ id }) => id);
+export const itemsOf = (rows) => rows.map(({ item }) => item);
+export const slotsOf = (rows) => rows.map(({ slot }) => slot);
 
 export const totalSize = (rows) => rows.reduce((sum, { size }) => sum + (size ?? 0), 0);
 

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { CodedError, randomBytes } from '../../core/index.js';
 import { inSlices } from '../../core/slices.js';
 import { createTurns } from '../in_turn.js';
-import { groupedBy } from '../lists.js';
+import { groupedBy, slotsOf } from '../lists.js';
 import { createRecords } from './records.js';
 
 const KEPT_MS = 7 * 24 * 60 * 60_000;
@@ -124,13 +124,13 @@ export function createEntries(services, { area, Schema, standIn, canExpire }) {
         whenLoaded(() =>
             inSlices(all().filter(isUnwanted), async (entry) => {
                 await removeRecord(entry.id);
-                await removeFiles(entry.files.map(({ slot }) => slot));
+                await removeFiles(slotsOf(entry.files));
             }),
         );
 
     const listStrays = () =>
         whenLoaded(async () => {
-            const listed = new Set(all().flatMap((entry) => entry.files.map(({ slot }) => slot)));
+            const listed = new Set(all().flatMap((entry) => slotsOf(entry.files)));
             const strays = await itemsIn(
                 (await files.slots(area)).filter((one) => !listed.has(one)),
             );

@@ -6,20 +6,15 @@ import { createRun } from './run.js';
 import { createTempFiles } from './temp_files.js';
 import { createWaysOut } from './ways_out.js';
 
-export function createFileServices(earlier) {
-    const { files, lifecycle, photos, picker, scanner, screen, share, session, autoLock } = earlier;
-    const tempFiles = createTempFiles({ files, lifecycle, lingerMs: share.lingerMs });
-    const exports = createExports({ share, photos, tempFiles, autoLock });
-    return {
-        tempFiles,
-        exports,
-        waysOut: createWaysOut({ share, exports }),
-        run: createRun({ screen, session, tempFiles }),
-        inbox: createInbox({ files, tempFiles }),
-        picking: createPicking({ picker, files, scanner, tempFiles, autoLock }),
-        previews: createPreviews({ files }),
-    };
-}
+export const FILES_SERVICES = {
+    tempFiles: createTempFiles,
+    exports: createExports,
+    waysOut: createWaysOut,
+    run: createRun,
+    inbox: createInbox,
+    picking: createPicking,
+    previews: createPreviews,
+};
 
 export const FILES_FACE = {
     exports: ['shareText', 'shareFile', 'saveFile'],

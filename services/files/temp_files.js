@@ -7,7 +7,7 @@ const PLAINTEXT_AREAS = ['plain', 'staging'];
  * The life of files in the app's own cache. A deletion that fails is not the user's problem to
  * solve: the next lock or launch sweeps again.
  */
-export function createTempFiles({ files, lifecycle, lingerMs }) {
+export function createTempFiles({ files, lifecycle, share: { lingerMs } }) {
     const lingering = new Set();
     let sweeping = Promise.resolve();
 

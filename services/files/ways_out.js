@@ -13,7 +13,7 @@ export function createWaysOut({ share, exports }) {
      * each one that leaves. A share is marked whatever became of it, and a save only if it was
      * confirmed. `title` heads the sheet.
      */
-    async function send(way, items, { title, isPlaintext, onLeft }, { signal, meter }) {
+    async function send({ way, items, title, isPlaintext, onLeft }, { signal, meter }) {
         meter.expect(items);
         // A browser with no sheet for them downloads them, for the user to attach.
         if (way === 'share' && share.hasSheetFor(items)) {

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { requireTurn } from '../in_turn.js';
-import { idsOf } from '../lists.js';
+import { idsOf, itemsOf } from '../lists.js';
 import { NOBODY } from '../people/audience.js';
 
 /** The arrivals that may be opened over a selection that is still being addressed. */
@@ -123,9 +123,7 @@ export function createIntake(services) {
         /** Asks for files to 'encrypt' or 'decrypt'. They wait in the inbox if other work came meanwhile. */
         async pickFiles(direction) {
             const askedFor = selection.isOpen();
-            const items = await picking.items(
-                selection.store.getState().inputs.map(({ item }) => item),
-            );
+            const items = await picking.items(itemsOf(selection.store.getState().inputs));
             if (!items.length) return;
             // A selection that an arrival has started meanwhile is not the one that these were picked for.
             const isSameWork = askedFor

@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-import { inSlices } from '../../core/slices.js';
 import { identify } from '../files/file_reading.js';
 import { withSource } from '../files/item.js';
 
@@ -22,24 +21,12 @@ export function createLaunchSweep({ files, tempFiles, run, outbox, upgrade }) {
         const sparesEncrypted = await upgrade.isDue().catch(() => true);
         const others = [];
         for (const slot of await files.slots('incoming')) {
-            ((await isPlaintext(slot).catch(() => !sparesEncrypted)) ? sweptSlots : others).push(
-                slot,
-            );
+            if (await isPlaintext(slot).catch(() => !sparesEncrypted)) sweptSlots.push(slot);
+            else others.push(slot);
         }
         await files.clear('incoming', sparesEncrypted ? others : []);
         if (!sparesEncrypted) await files.clear('sealed');
     }
-
-    /** A phone saves a file under its real name by renaming it for a moment, and may be killed then. */
-    const hideRealNames = (entries) =>
-        inSlices(
-            entries.flatMap((entry) => entry.files),
-            async ({ slot, name, hiddenName, marks }) => {
-                const item = name && !marks.includes('share') && (await files.find('outbox', slot));
-                if (item && item.name !== hiddenName && run.isIdle())
-                    await files.rename(item, hiddenName);
-            },
-        );
 
     function dismiss() {
         sweptSlots = [];
@@ -59,10 +46,9 @@ export function createLaunchSweep({ files, tempFiles, run, outbox, upgrade }) {
             const entries = await outbox.loaded();
             isDone = true;
             const encrypted = new Set(entries.flatMap(({ copies }) => copies));
-            store.setState({
-                lostPlaintext: sweptSlots.some((slot) => !encrypted.has(slot)),
-            });
-            await hideRealNames(entries);
+            store.setState({ lostPlaintext: sweptSlots.some((slot) => !encrypted.has(slot)) });
+            // A phone saves a file under its real name by renaming it, and may be killed just then.
+            for (const entry of entries) await outbox.hideNames(entry.files, run.isIdle);
         },
     };
 }

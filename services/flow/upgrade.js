@@ -5,15 +5,15 @@
  */
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-import * as v from 'valibot';
 import { decodeCbor } from '../../core/index.js';
 import { inSlices } from '../../core/slices.js';
 import { slotIn } from '../files/entries.js';
 import { randomContainerName } from '../files/file_names.js';
 import { bytesInSlot, withRecordBox } from '../files/records.js';
 import { createTurns } from '../in_turn.js';
-import { groupedBy } from '../lists.js';
+import { groupedBy, idsOf } from '../lists.js';
 import { partName } from '../sending/outbox.js';
+import * as v from 'valibot';
 
 const KEY_LABEL = 'DFX job record';
 
@@ -39,7 +39,7 @@ function parse(bytes) {
 const entryIdFor = (slots) => bytesToHex(sha256(utf8ToBytes(slots.join())).subarray(0, 8));
 
 /** The outbox entry for the `outputs` of one `set` of a job, or for those of no set. */
-function entryOf(id, job, set, outputs) {
+function entryOf(id, job, set, outputs, copies) {
     const areParts = set && outputs.length > 1;
     // A piece counts as one item, so only the job's own count is exact.
     const itemCount = job.sets.length > 1 ? set.count : job.beforeRestart.encrypted;
@@ -48,6 +48,7 @@ function entryOf(id, job, set, outputs) {
         id,
         title: (set ?? outputs[0]).name.replace(/( \+\d+)?\.dfx$/, ''),
         itemCount,
+        copies,
         skippedCount: job.beforeRestart.unencrypted,
         sendAs: job.sendAs,
         files: outputs.map(({ size, name, hiddenName, deliveries }, at) => ({
@@ -82,7 +83,7 @@ export function createUpgrade({ core, files, vault, session, outbox }) {
     }
 
     async function move(area, slot, newArea, newSlot) {
-        const item = slot && (await files.find(area, slot));
+        const item = await files.find(area, slot);
         if (item) await files.move(item, newArea, newSlot, randomContainerName());
     }
 
@@ -116,10 +117,7 @@ export function createUpgrade({ core, files, vault, session, outbox }) {
         for (const [setId, outputs] of groupedBy(made, ({ part }) => part?.set)) {
             const set = job.sets.find(({ id }) => id === setId);
             // An output's id is its slot, also once its file is gone.
-            await carryUnsent(
-                outputs.map(({ id }) => id),
-                (id) => ({ ...entryOf(id, job, set, outputs), copies }),
-            );
+            await carryUnsent(idsOf(outputs), (id) => entryOf(id, job, set, outputs, copies));
         }
         await inSlices([...incoming, ...waiting], (slot) =>
             move('incoming', slot, 'received', slotIn('new')),

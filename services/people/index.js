@@ -5,18 +5,14 @@ import { createContacts } from './contacts.js';
 import { createIdentities } from './identities.js';
 import { createRestoring } from './restoring.js';
 
-export function createPeopleServices(earlier) {
-    const { core, scanner, vault, session, autoLock, outcomes, passwords, exports, picking } =
-        earlier;
-    return {
-        identities: createIdentities({ core, vault, passwords, outcomes }),
-        contacts: createContacts({ vault }),
-        backups: createBackups({ core, vault, session, passwords, outcomes, exports }),
-        restoring: createRestoring({ core, vault, session, outcomes, picking }),
-        cards: createCards({ core, vault }),
-        camera: createCamera({ scanner, autoLock }),
-    };
-}
+export const PEOPLE_SERVICES = {
+    identities: createIdentities,
+    contacts: createContacts,
+    backups: createBackups,
+    restoring: createRestoring,
+    cards: createCards,
+    camera: createCamera,
+};
 
 /** These services are written for the screens, and reachable whole. */
 export const PEOPLE_FACE = {

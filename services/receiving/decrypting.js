@@ -1,8 +1,9 @@
 import { inSlices } from '../../core/slices.js';
-import { samenessOf } from '../files/item.js';
 import { stopIfAsked } from '../files/run.js';
 import { requireTurn } from '../in_turn.js';
-import { groupedBy } from '../lists.js';
+import { groupedBy, itemsOf } from '../lists.js';
+import { knownKeysIn } from '../vault/records.js';
+import { copyPicked } from './copying.js';
 import { absentCountIn, atHandIn, idOf } from './opened.js';
 import { openAll } from './opening.js';
 import { ONLY_LISTED, withReader } from './reader.js';
@@ -14,7 +15,6 @@ import { createShowing } from './showing.js';
 export function createDecrypting(services) {
     const { vault, session, inbox, run, received, opened } = services;
     const onScreen = opened.store.getState;
-    const { incompleteKeysIn, marksOf } = opened;
     const show = createShowing(services);
 
     /**
@@ -22,17 +22,12 @@ export function createDecrypting(services) {
      * is being opened anew and has no others.
      */
     function orderFor({ given, askedKeys, withLeft }, entries) {
-        const { identities, contacts } = vault.document();
-        const known = new Set([...identities, ...contacts].map(({ fingerprint }) => fingerprint));
+        const known = knownKeysIn(vault.document());
         const atHand = new Set(atHandIn(onScreen()).map(({ id }) => id));
         const loose = groupedBy(onScreen().looseParts, ({ key }) => key);
         const knownKeys = [...onScreen().keys, ...entries.flatMap(({ key }) => key ?? [])];
-        const spent = new Set(
-            entries.filter(hasAllLeft).flatMap(({ key }) => (onScreen().marks[key] ? [] : key)),
-        );
-        const left = new Map(
-            knownKeys.map((key) => [key, !withLeft && !spent.has(key) && marksOf(key)]),
-        );
+        const marks = entries.filter((one) => !hasAllLeft(one)).map((one) => [one.key, one.marks]);
+        const left = new Map(withLeft ? [] : [...marks, ...Object.entries(onScreen().marks)]);
         return {
             given,
             askedKeys,
@@ -51,10 +46,7 @@ export function createDecrypting(services) {
     async function withoutTexts(parts) {
         const texts = parts.filter(({ error }) => error?.text);
         inbox.add(texts.map(({ error }) => ({ type: 'message', text: error.text })));
-        await opened.release(
-            texts.map(({ item }) => item),
-            true,
-        );
+        await opened.release(itemsOf(texts), true);
         return parts.filter(({ error }) => !error?.text);
     }
 
@@ -64,10 +56,8 @@ export function createDecrypting(services) {
      */
     async function setsAfter({ parts: all, unjoined }, askedKeys, read, task) {
         // A file that has never passed is in no set, whatever it claims.
-        const byKey = groupedBy(
-            all.filter(({ facts, isGiven }) => facts || !isGiven),
-            ({ key }) => key,
-        );
+        const inSets = all.filter(({ facts, isGiven }) => facts || !isGiven);
+        const byKey = groupedBy(inSets, ({ key }) => key);
         const sets = new Map();
         for (const key of new Set([...askedKeys, ...byKey.keys()])) {
             const [entry, parts] = [received.withKey(key), byKey.get(key) ?? []];
@@ -75,7 +65,7 @@ export function createDecrypting(services) {
             const hasUnopened =
                 unjoined.some((one) => one.key === key) ||
                 parts.some(({ facts, error }) => facts && error);
-            if (isKept) await received.copyPicked(parts, read, task);
+            if (isKept) await copyPicked(services, parts, read, task);
             sets.set(key, { entry, parts, isKept, hasUnopened });
         }
         return sets;
@@ -116,11 +106,8 @@ export function createDecrypting(services) {
 
         /** Opens files that were picked or handed over. After a lock, they wait for the unlock. */
         async open(items) {
-            const given = [
-                ...new Map(items.map((item) => [item.slot ?? samenessOf(item), item])).values(),
-            ];
             try {
-                await decrypt({ given });
+                await decrypt({ given: items });
             } catch (error) {
                 if (error.by === 'lock') return inbox.add([{ type: 'decrypt', items }]);
                 await opened.release(items);
@@ -152,7 +139,7 @@ export function createDecrypting(services) {
 
         /** Whether one of `items` says that it is a part of an incomplete set on screen. */
         async claimsToJoin(items) {
-            const awaited = incompleteKeysIn(onScreen());
+            const awaited = opened.incompleteKeysIn(onScreen());
             let joins = false;
             function onListed({ metas: [{ part }] }) {
                 joins ||= Boolean(part) && awaited.some((key) => key.endsWith(keyEndingOf(part)));

@@ -1,7 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import { isSaved } from '../files/ways_out.js';
 import { requireTurn } from '../in_turn.js';
-import { groupedBy } from '../lists.js';
+import { groupedBy, itemsOf } from '../lists.js';
+import { knownKeysIn } from '../vault/records.js';
 import { isDamage } from './reader.js';
 import { isToBeKept, partsIn, summaryOfEntry } from './received.js';
 import { summaryOf } from './sets.js';
@@ -89,10 +90,7 @@ export function createOpened({ vault, tempFiles, run, received }) {
         const keys = new Set(left.keys);
         await Promise.all([
             removePlaintext(left),
-            release(
-                left.looseParts.map(({ item }) => item),
-                isDiscarded,
-            ),
+            release(itemsOf(left.looseParts), isDiscarded),
             releaseFailed(left.failures, isDiscarded),
         ]);
         // An entry that cannot be deleted stays in the list, where the user can see it.
@@ -123,9 +121,9 @@ export function createOpened({ vault, tempFiles, run, received }) {
         return removePlaintext(before);
     }
 
-    vault.store.subscribe(({ document: { identities, contacts } }) => {
+    vault.store.subscribe(({ document }) => {
         if (!state().items.length) return;
-        const known = new Set([...identities, ...contacts].map(({ fingerprint }) => fingerprint));
+        const known = knownKeysIn(document);
         const isStale = ({ sender }) => sender.senderKnown !== known.has(sender.senderFingerprint);
         if (state().items.some(isStale)) clear('sender');
     });

@@ -3,12 +3,11 @@ import { CodedError } from '../../core/index.js';
 import { inSlices } from '../../core/slices.js';
 import { isOutputError, measureRoom } from '../files/room.js';
 import { stopIfAsked } from '../files/run.js';
-import { groupedBy, totalSize } from '../lists.js';
+import { groupedBy, itemsOf, totalSize } from '../lists.js';
 import { writeProvisionally } from './provisional.js';
 import { NOWHERE, ONLY_LISTED, isDamage } from './reader.js';
 import { factsOf, fromKey, indexOf, keyEndingOf, keyOf, pieceIn, tally } from './sets.js';
 
-const itemsOf = (parts) => parts.map(({ item }) => item);
 const isInPieces = ({ from }) => Boolean(from[0].facts.piece);
 
 /** What is equal for an item only if it is read `from` the very same containers. */

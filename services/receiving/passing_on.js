@@ -25,7 +25,7 @@ export function chosenIn(state, way, id) {
     return items;
 }
 
-function withMarks(marks, indexes, way) {
+function withMarks(marks = {}, indexes, way) {
     const added = indexes.map((index) => [index, withMark(marks[index], way)]);
     return { ...marks, ...Object.fromEntries(added) };
 }
@@ -34,23 +34,21 @@ function withMarks(marks, indexes, way) {
 export function createPassingOn({ files, tempFiles, run, waysOut, received, opened }) {
     const { store } = opened;
 
-    /** Takes the files of `gone`, a Map from an item's id to its changes, off the screen. */
-    const showGone = (gone) =>
-        store.setState(({ items }) => ({
-            items: items.map((item) =>
-                gone.has(item.id)
-                    ? { ...item, ...gone.get(item.id), file: null, ticked: false }
-                    : item,
-            ),
-        }));
+    /** Takes the files of the `gone` items off the screen. */
+    function showGone(gone) {
+        const byId = new Map(gone.map((item) => [item.id, { ...item, file: null, ticked: false }]));
+        store.setState(({ items }) => ({ items: items.map((item) => byId.get(item.id) ?? item) }));
+    }
 
-    async function mark(items, way) {
+    /** `entries` are from before the sending, since a lock may have unloaded them by now. */
+    async function mark(items, way, entries) {
         const marks = { ...store.getState().marks };
         const notes = [...groupedBy(items, ({ key }) => key)].map(([key, ofSet]) => {
             const indexes = ofSet.map(({ index }) => index);
+            const entry = entries.find((one) => one.key === key);
             if (marks[key]) marks[key] = withMarks(marks[key], indexes, way);
-            const edit = (entry) => ({ marks: withMarks(entry.marks ?? {}, indexes, way) });
-            return ofSet[0].entryId && received.note(ofSet[0].entryId, edit);
+            const edit = (now) => ({ marks: withMarks(now.marks, indexes, way) });
+            return entry && received.note(entry.id, edit);
         });
         store.setState({ marks });
         await Promise.all(notes);
@@ -58,54 +56,41 @@ export function createPassingOn({ files, tempFiles, run, waysOut, received, open
 
     /** The system may have emptied the cache. What it took can then be decrypted again. */
     async function dropLost() {
-        const lost = new Map();
-        await inSlices(atHandIn(store.getState()), ({ id, file }) =>
-            withSource(files, file, (source) => startOf(source, 1)).catch(
-                () => lost.set(id, {}) && tempFiles.remove(file),
-            ),
+        const lost = [];
+        const tryReading = ({ file }) => withSource(files, file, (source) => startOf(source, 1));
+        await inSlices(atHandIn(store.getState()), (one) =>
+            tryReading(one).catch(() => lost.push(one)),
         );
         showGone(lost);
+        await tempFiles.removeAll(lost.map(({ file }) => file));
     }
 
     /** Sends the item `id` or, with none, those of the button for `way`. `title` heads the sheet. */
     async function send(way, { id, title } = {}) {
-        const entryIds = new Map(received.store.getState().entries.map((one) => [one.key, one.id]));
-        const byFile = new Map(
-            chosenIn(store.getState(), way, id).map((item) => [
-                { ...item.file, name: item.name },
-                item,
-            ]),
-        );
-        const [left, removals] = [[], []];
+        const { entries } = received.store.getState();
+        const chosen = chosenIn(store.getState(), way, id);
+        const byFile = new Map(chosen.map((item) => [{ ...item.file, name: item.name }, item]));
+        const [left, handedOut, removals] = [[], [], []];
 
-        function onLeft(file, how) {
-            const item = byFile.get(file);
-            left.push({ ...item, ...how, entryId: entryIds.get(item.key) });
-            if (!how.throughSheet) removals.push(tempFiles.remove(file));
+        function onLeft(file, { isMarked, throughSheet }) {
+            left.push({ ...byFile.get(file), isUnconfirmed: !isMarked });
+            if (throughSheet) handedOut.push(file);
+            else removals.push(tempFiles.remove(file));
         }
 
         await run.perform(way, async (task) => {
-            const sending = waysOut.send(
-                way,
-                [...byFile.keys()],
-                { title, isPlaintext: true, onLeft },
-                task,
-            );
-            const [{ status }] = await Promise.allSettled([sending]);
-            showGone(new Map(left.map((one) => [one.id, { isUnconfirmed: !one.isMarked }])));
-            // Another app may not have read its own yet.
-            await tempFiles.removeAfterShare(
-                left.flatMap((one) => (one.throughSheet ? one.file : [])),
-            );
-            await Promise.all([
-                ...removals,
-                mark(
-                    left.filter(({ isMarked }) => isMarked),
-                    way,
-                ),
-            ]);
-            if (status === 'rejected' && !task.signal.aborted) await dropLost();
-            await sending;
+            const order = { way, items: [...byFile.keys()], title, isPlaintext: true, onLeft };
+            try {
+                await waysOut.send(order, task).finally(() => showGone(left));
+            } catch (error) {
+                await dropLost();
+                throw error;
+            } finally {
+                const marked = left.filter(({ isUnconfirmed }) => !isUnconfirmed);
+                // Another app may not have read its own yet.
+                await tempFiles.removeAfterShare(handedOut);
+                await Promise.all([...removals, mark(marked, way, entries)]);
+            }
         });
     }
 

@@ -3,17 +3,12 @@
  * both lists share. This one's `strays` are the files that have not been opened yet.
  */
 import * as v from 'valibot';
-import { BINARY_TYPE } from '../../core/file_types.js';
-import { CodedError } from '../../core/index.js';
 import { inSlices } from '../../core/slices.js';
 import { createEntries, newId, slotIn } from '../files/entries.js';
 import { randomContainerName, safeFileName } from '../files/file_names.js';
-import { withSource } from '../files/item.js';
-import { stopIfAsked } from '../files/run.js';
-import { NOWHERE, isDamage, located } from './reader.js';
+import { slotsOf } from '../lists.js';
+import { isDamage, located } from './reader.js';
 import { fromKey, summaryOf, tally } from './sets.js';
-
-const COPIED_AT_ONCE = 1024 * 1024;
 
 const Count = v.number();
 
@@ -63,49 +58,15 @@ export const isToBeKept = (key, parts) =>
     tally(parts.filter(({ facts }) => facts)).items.size < fromKey(key).count;
 
 export function createReceived(services) {
-    const { core, files, tempFiles } = services;
+    const { files } = services;
     const canExpire = (entry) => !entry.hasUnopened && summaryOfEntry(entry).isWhole;
-    const entries = createEntries(services, {
-        area: 'received',
-        Schema: Entry,
-        standIn,
-        canExpire,
-    });
+    const list = { area: 'received', Schema: Entry, standIn, canExpire };
+    const entries = createEntries(services, list);
 
     const withKey = (key) => entries.store.getState().entries.find((entry) => entry.key === key);
 
-    /** Copies a user's own file. A launch empties this area, so a kill leaves no half of a copy. */
-    function copyOf(item, task) {
-        const copyInto = (sink) => async (source) => {
-            if (source.size !== (item.size || source.size)) throw new CodedError('source_changed');
-            for (let offset = 0; offset < source.size;) {
-                await core.pause();
-                stopIfAsked(task);
-                const bytes = await source.read(offset, COPIED_AT_ONCE);
-                if (!bytes.length) throw new CodedError('source_changed');
-                await sink.append(bytes);
-                task.meter.advance((offset += bytes.length));
-            }
-            return { name: randomContainerName(), mime: BINARY_TYPE };
-        };
-        return tempFiles.write('sealed', (sink) =>
-            withSource(files, item, copyInto(sink), task.signal),
-        );
-    }
-
-    /** A copy is a second reading of its file, so one that would replace another must pass by itself. */
-    async function checkedCopyOf({ item, facts: { containerId } }, parts, read, task) {
-        const copy = await copyOf(item, task);
-        task.written.push(copy);
-        if (parts.filter(({ facts }) => facts?.containerId === containerId).length === 1)
-            return copy;
-        const opened = await read(copy, { sinkFor: () => NOWHERE }).catch(() => null);
-        if (opened?.containerId === containerId) return copy;
-        await tempFiles.remove(copy);
-    }
-
-    async function moveInto(id, { item, copy }) {
-        const own = copy ?? (await located(files, item));
+    async function moveInto(id, item) {
+        const own = await located(files, item);
         const { slot, size } = await files.move(own, 'received', slotIn(id), randomContainerName());
         return keptItemOf({ slot, size, name: safeFileName(item.name) });
     }
@@ -123,21 +84,21 @@ export function createReceived(services) {
     }
 
     /**
-     * Brings a set's `entry`, if it had one, in step with a run's `parts`. It never fails, and resolves to the parts
-     * that passed but are in no record.
+     * Brings a set's `entry`, if it had one, in step with a run's `parts`. It never fails, and
+     * resolves to the parts that passed but are in no record.
      */
     async function keep(key, { entry, parts, hasUnopened }) {
         const { id = newId(), marks = {}, files: recorded = [] } = entry ?? {};
         const listed = correctedFiles(recorded, parts);
-        const slots = new Set(recorded.map(({ slot }) => slot));
+        const slots = new Set(slotsOf(recorded));
         const added = parts.filter(({ item, facts }) => facts && !slots.has(item.slot));
         const [moved, unmoved, replaced] = [[], [], []];
 
-        await inSlices(added, async ({ item, copy, facts }) => {
-            const isOwn = copy || item.owned || item.isKept;
-            const kept = isOwn && (await moveInto(id, { item, copy }).catch(() => null));
+        await inSlices(added, async ({ item, facts }) => {
+            const isOwn = item.owned || item.isKept;
+            const kept = isOwn && (await moveInto(id, item).catch(() => null));
             (kept ? moved : unmoved).push({ item: kept || item, key, facts });
-            if (!kept) return copy && tempFiles.remove(copy);
+            if (!kept) return;
             if (listed.has(facts.containerId)) replaced.push(listed.get(facts.containerId).slot);
             listed.set(facts.containerId, { ...kept, facts });
         });
@@ -166,19 +127,6 @@ export function createReceived(services) {
             const isSecond = (entry) => entry.key && withKey(entry.key) !== entry;
             for (const { id } of entries.store.getState().entries.filter(isSecond)) {
                 await entries.forget(id).then(entries.listStrays, () => {});
-            }
-        },
-
-        /** Within a run, gives each of `parts` that is the user's own file a `copy`, if it can. */
-        async copyPicked(parts, read, task) {
-            const picked = parts.filter(({ item, facts }) => facts && !item.owned && !item.isKept);
-            task.meter.expect(picked.map(({ item }) => item));
-            for (const part of picked) {
-                task.meter.begin(part.item);
-                part.copy = await checkedCopyOf(part, parts, read, task).catch(() =>
-                    stopIfAsked(task),
-                );
-                task.meter.finish();
             }
         },
     };

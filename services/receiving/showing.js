@@ -1,4 +1,5 @@
 import { inSlices } from '../../core/slices.js';
+import { itemsOf } from '../lists.js';
 import { idOf } from './opened.js';
 import { inOrder } from './ordering.js';
 import { isDamage } from './reader.js';
@@ -57,10 +58,10 @@ export function createShowing({ files, previews, received, opened }) {
     function failuresAfter(base, next, { parts, unjoined }, isRetried) {
         const awaitedKeys = incompleteKeysIn(next);
         const given = parts.filter(({ isGiven }) => isGiven);
-        const tried = new Set(given.flatMap(({ item }) => [item, item.name]));
+        const tried = new Set(given.map(({ item }) => item.name));
         const passed = new Set(given.flatMap(({ facts }) => facts?.containerId ?? []));
         function isOver({ item, error, formerId, awaitedKeys: before }) {
-            if (!item || tried.has(item) || passed.has(formerId)) return true;
+            if (!item || isRetried || passed.has(formerId)) return true;
             if (!isDamage(error)) return !item.slot && tried.has(item.name);
             return tried.has(item.name) || before.some((key) => !awaitedKeys.includes(key));
         }
@@ -98,7 +99,7 @@ export function createShowing({ files, previews, received, opened }) {
 
         const inUse = new Set([...loose, ...failures].map(({ item }) => item?.slot));
         const isUnused = ({ item }) => item && !inUse.has(item.slot);
-        await opened.release(outcome.parts.filter(isUnused).map(({ item }) => item));
+        await opened.release(itemsOf(outcome.parts.filter(isUnused)));
         await (joins
             ? opened.releaseFailed(before.failures.filter(isUnused))
             : opened.tidyAfter(before));

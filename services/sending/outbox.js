@@ -1,8 +1,9 @@
 /** The outbox has an entry for each press of Encrypt. files/entries.js has what both lists share. */
 import * as v from 'valibot';
 import { stemOf } from '../../core/file_types.js';
+import { inSlices } from '../../core/slices.js';
 import { createEntries } from '../files/entries.js';
-import { withFingerprint } from '../vault/records.js';
+import { knownKeysIn } from '../vault/records.js';
 import { CAPS } from './packing.js';
 
 const LEAST_DIGITS = 2;
@@ -65,10 +66,10 @@ export const isFinished = ({ files, isUnreadable }) =>
     !isUnreadable && files.every(({ marks }) => marks.length > 0);
 
 /** The recipients whose key has since been replaced or deleted. They can still open the files. */
-export const goneRecipientsOf = ({ recipients }, { identities, contacts }) =>
-    recipients.filter(
-        (one) => !withFingerprint(identities, one) && !withFingerprint(contacts, one),
-    );
+export function goneRecipientsOf({ recipients }, people) {
+    const known = knownKeysIn(people);
+    return recipients.filter((one) => !known.has(one));
+}
 
 /** Whether the user has yet to be asked about sending for a key that is gone. */
 export const needsAccepting = (entry, people) =>
@@ -88,7 +89,16 @@ export function nextToSend(entry, way) {
 }
 
 export function createOutbox(services) {
+    const { files } = services;
     const list = { area: 'outbox', Schema: Entry, standIn, canExpire: isFinished };
     const entries = createEntries(services, list);
-    return { ...entries, removeFinished: () => entries.removeWhere(isFinished) };
+
+    /** Takes the real name off each of these files that no other app can be reading. */
+    const hideNames = (kept, isFree = () => true) =>
+        inSlices(kept, async ({ slot, name, hiddenName, marks }) => {
+            const item = name && !marks.includes('share') && (await files.find('outbox', slot));
+            if (item && isFree()) await files.rename(item, hiddenName);
+        }).catch(() => {});
+
+    return { ...entries, hideNames, removeFinished: () => entries.removeWhere(isFinished) };
 }

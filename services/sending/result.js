@@ -2,17 +2,11 @@ import { createStore } from 'zustand/vanilla';
 import { BINARY_TYPE } from '../../core/file_types.js';
 import { CodedError } from '../../core/index.js';
 import { inSlices } from '../../core/slices.js';
-import { withMark } from '../files/ways_out.js';
 import { requireTurn } from '../in_turn.js';
+import { slotsOf } from '../lists.js';
 import { goneRecipientsOf, isAllSaved, markedIn, needsAccepting, nextToSend } from './outbox.js';
 
 const NO_RESULT = { entryId: null, unconfirmed: new Set() };
-
-const slotsOf = (files) => new Set(files.map(({ slot }) => slot));
-
-/** The `files` of an entry, with `change(marks)` in place of the marks of those in `slots`. */
-const remarked = ({ files }, slots, change) =>
-    files.map((file) => (slots.has(file.slot) ? { ...file, marks: change(file.marks) } : file));
 
 /**
  * Which outbox entry is on Result, and what the user can do with it there. `unconfirmed` are the
@@ -21,6 +15,7 @@ const remarked = ({ files }, slots, change) =>
 export function createResult({ files, vault, session, run, waysOut, selection, outbox }) {
     const store = createStore(() => NO_RESULT);
 
+    const isOpen = () => store.getState().entryId !== null;
     const show = (entryId) => store.setState({ ...NO_RESULT, entryId });
 
     function shownEntry() {
@@ -30,7 +25,7 @@ export function createResult({ files, vault, session, run, waysOut, selection, o
     }
 
     function leave() {
-        requireTurn(store.getState().entryId && run.isIdle());
+        requireTurn(isOpen() && run.isIdle());
         const ending = selection.end();
         show(null);
         return ending;
@@ -43,60 +38,53 @@ export function createResult({ files, vault, session, run, waysOut, selection, o
         await Promise.all([leave(), removeEntry(entry)]);
     }
 
-    async function save({ id }, wanted, _, task) {
-        const [saved, unconfirmed] = [new Set(), new Set(store.getState().unconfirmed)];
-        const items = wanted.map(({ item, hiddenName, name = hiddenName }) => ({ ...item, name }));
-        const onLeft = ({ slot }, { isMarked }) => (isMarked ? saved : unconfirmed).add(slot);
-        const mark = (now) => ({
-            files: remarked(now, saved, (marks) => withMark(marks, 'files')),
-        });
-        try {
-            await waysOut.send('files', items, { onLeft }, task);
-        } finally {
-            saved.forEach((slot) => unconfirmed.delete(slot));
-            store.setState({ unconfirmed });
-            if (saved.size) await outbox.note(id, mark);
+    /** Of the `sent` files that lacked the mark `way`, gives it to those in the slots `gone`, and no others. */
+    function mark({ id, lastShared }, sent, way, gone) {
+        const lacking = new Set(slotsOf(sent.filter(({ marks }) => !marks.includes(way))));
+        const marked = new Set(gone);
+        function remarked(file) {
+            const others = file.marks.filter((one) => one !== way);
+            return { ...file, marks: marked.has(file.slot) ? [...others, way] : others };
         }
+        return outbox.note(id, (now) => ({
+            files: now.files.map((file) => (lacking.has(file.slot) ? remarked(file) : file)),
+            lastShared: (way === 'share' && gone.at(-1)) || lastShared,
+        }));
     }
 
-    async function share({ id, lastShared }, wanted, title, task) {
-        const wasLocked = session.watchForLock();
+    /** A file's name is all that a carrier learns from it, so by default a share takes the random one. */
+    async function itemsFor(way, sent, found) {
         const { shareRealNames } = await vault.settledPreferences();
-        const [offered, items] = [slotsOf(wanted), new Map()];
-        const neverShared = slotsOf(wanted.filter(({ marks }) => !marks.includes('share')));
-        const lastOffered = wanted.at(-1).slot;
-        let lastGone = lastShared;
+        const items = [];
+        await inSlices(sent, async ({ slot, hiddenName, name = hiddenName }) => {
+            const item = { ...found.get(slot), name, mime: BINARY_TYPE };
+            const shareName = shareRealNames ? name : hiddenName;
+            items.push(way === 'share' ? await files.rename(item, shareName) : item);
+        });
+        return items;
+    }
 
-        function onLeft({ slot }) {
-            neverShared.delete(slot);
-            lastGone = slot;
-        }
+    async function sendFiles(entry, chosen, { way, title }, task) {
+        const wasLocked = session.watchForLock();
+        const found = await outbox.check(entry.id, chosen);
+        // The system seldom deletes one file alone.
+        if (found.size < chosen.length) await outbox.check(entry.id);
+        if (!found.size) throw new CodedError('file_lost');
 
-        // Marked first, since the app may be killed behind the sheet.
-        await outbox.note(id, (now) => ({
-            files: remarked(now, offered, (marks) => withMark(marks, 'share')),
-            lastShared: lastOffered,
-        }));
+        const sent = chosen.filter(({ slot }) => found.has(slot));
+        const [gone, unconfirmed] = [[], [...store.getState().unconfirmed]];
+        const onLeft = ({ slot }, { isMarked }) => (isMarked ? gone : unconfirmed).push(slot);
+        // A share is marked first, since the app may be killed behind the sheet.
+        const marked = way === 'share' ? slotsOf(sent) : [];
+        if (marked.length) await mark(entry, sent, way, marked);
         try {
-            // A file's name is all that a carrier learns from it, so by default that is the random one.
-            await inSlices(wanted, async ({ slot, item, hiddenName, name = hiddenName }) =>
-                items.set(slot, await files.rename(item, shareRealNames ? name : hiddenName)),
-            );
+            const items = await itemsFor(way, sent, found);
             if (wasLocked()) throw new CodedError('cancelled');
-            await waysOut.send('share', [...items.values()], { title, onLeft }, task);
+            await waysOut.send({ way, items, title, onLeft }, task);
         } finally {
-            if (lastGone !== lastOffered || neverShared.size) {
-                const unmarked = (marks) => marks.filter((way) => way !== 'share');
-                await outbox.note(id, (now) => ({
-                    files: remarked(now, neverShared, unmarked),
-                    lastShared: lastGone,
-                }));
-            }
-            // No other app is reading these, so they need not keep a real name on disk.
-            const stayed = wanted.filter(({ slot }) => neverShared.has(slot) && items.has(slot));
-            await inSlices(stayed, ({ slot, hiddenName }) =>
-                files.rename(items.get(slot), hiddenName).catch(() => {}),
-            );
+            store.setState({ unconfirmed: new Set(unconfirmed) });
+            if (gone.length !== marked.length) await mark(entry, sent, way, gone);
+            if (gone.length < marked.length) await outbox.hideNames(sent);
         }
     }
 
@@ -111,14 +99,12 @@ export function createResult({ files, vault, session, run, waysOut, selection, o
         show,
         leave,
         remove,
-        isOpen: () => store.getState().entryId !== null,
+        isOpen,
         afterErase: () => show(null),
 
         /** Shows an entry from the list. */
         async open(id) {
-            requireTurn(
-                outbox.withId(id) && run.isIdle() && !selection.store.getState().inputs.length,
-            );
+            requireTurn(outbox.withId(id) && run.isIdle() && !selection.isOpen() && !isOpen());
             show(id);
             await Promise.allSettled([outbox.note(id), outbox.check(id)]);
         },
@@ -130,20 +116,7 @@ export function createResult({ files, vault, session, run, waysOut, selection, o
             const chosen = slot
                 ? entry.files.filter((one) => one.slot === slot)
                 : nextToSend(entry, way);
-
-            async function work(task) {
-                const found = await outbox.check(entry.id, chosen);
-                // The system seldom deletes one file alone.
-                if (found.size < chosen.length) await outbox.check(entry.id);
-                if (!found.size) throw new CodedError('file_lost');
-                const wanted = chosen
-                    .filter((file) => found.has(file.slot))
-                    .map((file) => ({
-                        ...file,
-                        item: { ...found.get(file.slot), mime: BINARY_TYPE },
-                    }));
-                await (way === 'share' ? share : save)(entry, wanted, title, task);
-            }
+            const work = (task) => sendFiles(entry, chosen, { way, title }, task);
             await run.perform(way, work, { outlivesLock: true });
         },
 

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { CodedError, MAX_FILE_BYTES } from '../../core/index.js';
 import { samenessOf } from '../files/item.js';
 import { requireTurn } from '../in_turn.js';
+import { itemsOf } from '../lists.js';
 import { visibleName } from '../names.js';
 import { NOBODY, audienceActions } from '../people/audience.js';
 
@@ -39,7 +40,7 @@ export function createSelection({ vault, tempFiles, run }) {
     function takeItems() {
         const { inputs } = state();
         store.setState(NO_SELECTION);
-        return inputs.map(({ item }) => item);
+        return itemsOf(inputs);
     }
 
     const end = () => removeCopies(takeItems());
@@ -75,7 +76,7 @@ export function createSelection({ vault, tempFiles, run }) {
                 if (picked.has(samenessOf(item))) bySameness.set(samenessOf(item), id);
                 else if (error && !item.fromLibrary) byName.set(name, id);
             }
-            const all = [...state().inputs.map(({ item }) => item), ...items];
+            const all = [...itemsOf(state().inputs), ...items];
 
             for (const [sameness, item] of picked) {
                 const name = visibleName(item.name);

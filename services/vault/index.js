@@ -6,24 +6,15 @@ import { createPasswords } from './passwords.js';
 import { createSession } from './session.js';
 import { createVault } from './vault.js';
 
-export function createVaultServices({ core, storage, vaultFlag, keystore, lifecycle, translate }) {
-    const session = createSession({ core });
-    const outcomes = createOutcomes({ session, lifecycle });
-    const vault = createVault({ core, storage, vaultFlag, session });
-    const autoLock = createAutoLock({ vault, session });
-    const attempts = createAttempts({ vault });
-    const biometrics = createBiometrics({
-        keystore,
-        translate,
-        vault,
-        session,
-        attempts,
-        autoLock,
-        outcomes,
-    });
-    const passwords = createPasswords({ core, vault, session, attempts, biometrics, outcomes });
-    return { session, outcomes, vault, autoLock, attempts, biometrics, passwords };
-}
+export const VAULT_SERVICES = {
+    session: createSession,
+    outcomes: createOutcomes,
+    vault: createVault,
+    autoLock: createAutoLock,
+    attempts: createAttempts,
+    biometrics: createBiometrics,
+    passwords: createPasswords,
+};
 
 /** What screens may reach of each service. The vault key and key sets are not among it. */
 export const VAULT_FACE = {

@@ -1,3 +1,5 @@
+import { knownKeysIn } from './records.js';
+
 import * as v from 'valibot';
 
 const MAX_RECENT = 50;
@@ -36,7 +38,7 @@ export const withPreferences = (contents, changes) => ({
 
 /** The preferences with no mention of anyone who is not in the vault. */
 export function prunedPreferences({ preferences, identities, contacts }) {
-    const known = new Set([...identities, ...contacts].map(({ fingerprint }) => fingerprint));
+    const known = knownKeysIn({ identities, contacts });
     const stillKnown = (list) => list.filter((fingerprint) => known.has(fingerprint));
     const { lastAudience, recentRecipients } = preferences;
 

@@ -23,6 +23,10 @@ export const personRecord = (name, keys) => ({ id: uuid(), name, ...publicKeysOf
 export const withFingerprint = (records, fingerprint) =>
     records.find((record) => record.fingerprint === fingerprint);
 
+/** The fingerprints of all identities and contacts. */
+export const knownKeysIn = ({ identities, contacts }) =>
+    new Set([...identities, ...contacts].map(({ fingerprint }) => fingerprint));
+
 /** The record of another key that has the same short fingerprint, and so looks like this one. */
 export function twinOf(fingerprint, records) {
     const start = fingerprint.slice(0, 8);

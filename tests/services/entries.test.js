@@ -322,3 +322,11 @@ test('a real name that a kill during a save left on disk goes at the next unlock
     await restarted(app);
     assert.equal(cached(app.disk, 'outbox')[0].name, hiddenName);
 });
+
+test('no sheet opens behind a lock that comes while a share is being prepared', async () => {
+    const app = await encrypted(lettered('ab'));
+    before(app, 'files.rename', 1, () => app.session.lock());
+    await world.refuses(() => app.result.send('share'), 'cancelled');
+    await lockAndUnlock(app);
+    assert.deepEqual([app.disk.shared, outboxMarksOf(app)], [[], [['']]]);
+});
