@@ -126,6 +126,7 @@ describe('a lock leaves no plaintext', () => {
         await lockThenUnlock();
         await user.tap('Share');
         await user.tap('Done');
+        await user.tab('Encrypt');
         await listIs(/For Dan .* Shared/);
         expect(await contentsFor(dan, sharedFiles())).toEqual(contents([first]));
     });

@@ -129,7 +129,8 @@ test('a kill behind the mail app leaves the rest to send, and the parts can arri
     ]);
     await user.tap('Done');
     expect(contents(phone.savedPhotos())).toEqual(contents([...day.slice(0, 3), video]));
-    await user.until(() => expect(user.cachedFiles()).toEqual([]));
+    await user.until(() => expect(filesIn('received').length).toBe(0));
+    expect([filesIn('outbox').length, phone.appHolds(user.MARKER)]).toEqual([5, false]);
 }, 120_000);
 
 test('a lone video can be given a cap, and Change keeps its parts only once one has left', async () => {
