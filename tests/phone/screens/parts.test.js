@@ -52,6 +52,7 @@ test.each([
             await shareParts(1, count, count);
         } else {
             if (way === 'each') await user.tap('Encrypt for all');
+            await user.waits();
             await user.tap('Share');
         }
         await user.tap('Done');
