@@ -52,6 +52,7 @@ test.each([
             await shareParts(1, count, count);
         } else {
             if (way === 'each') await user.tap('Encrypt for all');
+            await user.waits();
             await user.tap('Share');
         }
         await user.tap('Done');
@@ -129,7 +130,8 @@ test('a kill behind the mail app leaves the rest to send, and the parts can arri
     ]);
     await user.tap('Done');
     expect(contents(phone.savedPhotos())).toEqual(contents([...day.slice(0, 3), video]));
-    await user.until(() => expect(user.cachedFiles()).toEqual([]));
+    await user.until(() => expect(filesIn('received').length).toBe(0));
+    expect([filesIn('outbox').length, phone.appHolds(user.MARKER)]).toEqual([5, false]);
 }, 120_000);
 
 test('a lone video can be given a cap, and Change keeps its parts only once one has left', async () => {
