@@ -36,14 +36,15 @@ const decodedIn = (place) =>
         }),
     );
 
-const isInView = (button) =>
-    eventually(async () => {
-        const isOnTop = (one) => {
-            const { x, y, width, height } = one.getBoundingClientRect();
-            return one.contains(document.elementFromPoint(x + width / 2, y + height / 2));
-        };
-        assert.ok(await ana.find('button', button).evaluate(isOnTop), button);
-    });
+async function isInView(name) {
+    const button = ana.find('button', name);
+    const isOnTop = (one) => {
+        const { x, y, width, height } = one.getBoundingClientRect();
+        return one.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+    };
+    await button.waitFor();
+    await eventually(async () => assert.ok(await button.evaluate(isOnTop), name));
+}
 
 for (const [title, name, bytes, code] of [
     ['a PNG of 16,000 x 16,000', 'a.png', png(16_000, 16_000), 'preview_too_large'],
