@@ -1,6 +1,8 @@
 import { requireTurn } from '../in_turn.js';
 import { chosenIn } from '../receiving/passing_on.js';
 
+const borrowed = ({ file, name, sentMime: mime }) => ({ ...file, name, mime, isBorrowed: true });
+
 /** "Encrypt for someone": a selection that borrows the plaintext of what is on Decrypted. */
 export function createForwarding({ inbox, selection, result, opened }) {
     // Whatever clears Decrypted ends the selection too. Files that the user added to it wait their turn.
@@ -21,9 +23,7 @@ export function createForwarding({ inbox, selection, result, opened }) {
         async start(id) {
             requireTurn(!selection.store.getState().inputs.length);
             const items = chosenIn(opened.store.getState(), 'share', id);
-            await selection.add(
-                items.map(({ file, name }) => ({ ...file, name, isBorrowed: true })),
-            );
+            await selection.add(items.map(borrowed));
         },
     };
 }

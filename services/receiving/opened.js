@@ -21,9 +21,9 @@ const CLOSED = {
     marks: {},
 
     /**
-     * In order: `{ id, key, index, name, sentName, mime, size, isMessage, isPicture, sender, ticked,
-     * file }`. The `file` is null once it is deleted, and `isUnconfirmed` holds if that was after a
-     * save that could not be confirmed.
+     * In order: `{ id, key, index, name, mime, size, isMessage, isPicture, sender, ticked, file }`,
+     * with `sentName` from before any numbering, and the `sentMime` that the sender gave it. The `file`
+     * is null once it is deleted, and `isUnconfirmed` holds if that was after an unconfirmed save.
      */
     items: [],
     /** Whether any item has been ticked. Until then, a save takes all of them. */

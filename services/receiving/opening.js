@@ -30,7 +30,7 @@ function fail(part, error) {
  * item for which `isWanted(key, index)` is kept.
  *
  * Resolves to the `parts` that it dealt with, each with its `facts` or an `error` or both; the
- * `items`, as `{ key, index, file, format, isMessage, senderKnown, isWanted }`; and the `unjoined` items,
+ * `items`, as `{ key, index, file, format, meta, senderKnown, isWanted }`; and the `unjoined` items,
  * as `{ name, error }`, whose pieces are all there but which could not be written.
  */
 export async function openAll(services, read, order, task) {

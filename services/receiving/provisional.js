@@ -8,7 +8,7 @@ const CLOSING_AT_ONCE = 3;
 
 /**
  * Writes the plaintext that `decrypt(sinkFor)` gives, where `sinkFor(meta, index)` starts each item.
- * Resolves to `{ index, file, format, isMessage }` for each, where a picture's `format` is told by
+ * Resolves to `{ index, file, format, meta }` for each, where a picture's `format` is told by
  * its first bytes. The files have no name of the sender's until all of it is known good, and nothing
  * of them is left if it is not.
  */
@@ -31,7 +31,7 @@ export async function writeProvisionally({ files, tempFiles }, decrypt) {
         const name = safeFileName(meta.name);
         const sink = await tempFiles.create('plain');
         const mime = typeOf(name, meta.mime);
-        const output = { sink, index, name, mime, isMessage: meta.kind === 'text' };
+        const output = { sink, index, name, mime, meta };
         outputs.push(output);
         function append(bytes) {
             output.format ??= formatOf(bytes) ?? '';
@@ -45,7 +45,7 @@ export async function writeProvisionally({ files, tempFiles }, decrypt) {
         closeLast();
         await Promise.all(outputs.map(({ closing }) => closing));
         await inSlices(outputs, async (one) => (one.file = await files.rename(one.file, one.name)));
-        return outputs.map(({ index, file, format, isMessage }) => ({
+        return outputs.map(({ index, file, format, meta }) => ({
             index,
             file,
             format,

@@ -6,13 +6,14 @@ import { isDamage } from './reader.js';
 import { distinct, fromKey } from './sets.js';
 
 /** One of a run's `items` as opened.js describes it. */
-const shownItem = ({ key, index, file, senderKnown, isWanted, isMessage }, isPicture) => ({
-    isMessage,
+const shownItem = ({ key, index, file, senderKnown, isWanted, meta }, isPicture) => ({
+    isMessage: meta.kind === 'text',
     isPicture,
     id: idOf(key, index),
     key,
     index,
     sentName: file.name,
+    sentMime: meta.mime,
     mime: file.mime,
     size: file.size,
     sender: { senderFingerprint: fromKey(key).sender, senderKnown },

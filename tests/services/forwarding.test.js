@@ -123,3 +123,12 @@ test('a lock or a kill at any call lets no plaintext out, and leaves none', (t) 
             }
         },
     }));
+
+test('an item keeps the type that its sender gave it, whatever its extension says', async () => {
+    const app = await ticked();
+    const scan = { name: 'scan.jfif', text: MARKER, mime: 'image/jpeg' };
+    await handOver(app, 'scan.dfx', await containerFrom(Bo, ana, [scan]));
+    await forwardToChie(app);
+    const [{ metas }] = await readEach(['Chie'], app);
+    assert.deepEqual([metas[0].name, metas[0].mime], [scan.name, scan.mime]);
+});
