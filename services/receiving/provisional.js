@@ -45,12 +45,7 @@ export async function writeProvisionally({ files, tempFiles }, decrypt) {
         closeLast();
         await Promise.all(outputs.map(({ closing }) => closing));
         await inSlices(outputs, async (one) => (one.file = await files.rename(one.file, one.name)));
-        return outputs.map(({ index, file, format, meta }) => ({
-            index,
-            file,
-            format,
-            isMessage,
-        }));
+        return outputs.map(({ index, file, format, meta }) => ({ index, file, format, meta }));
     } catch (error) {
         await Promise.allSettled(outputs.map(({ closing }) => closing));
         await Promise.allSettled(outputs.map(({ sink }) => sink?.discard()));
