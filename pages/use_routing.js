@@ -7,6 +7,11 @@ import { fileScreenOf, useFileScreen } from './file_screens';
 const SCREEN_FOR = { card: 'ImportCard', message: 'OpenMessage', unreadable: 'Unreadable' };
 const TEXT_SCREENS = ['WriteText', 'TextRecipients'];
 
+// Only screens with work on them stay between Home and the files. A message's Recipients could be
+// taken for a selection's.
+const BROWSING_SCREENS = ['Settings', 'About', 'ContactDetail', 'IdentityDetail'];
+const CLOSED_BY_FILES = [...BROWSING_SCREENS, 'PhotoGrid', 'TextRecipients'];
+
 /** Nothing interrupts the making or saving of an identity. */
 const isUndisturbed = ({ name }) => name === 'AddIdentity' || name === 'ExportBackup';
 
@@ -37,9 +42,7 @@ function wantedRoutes(routes, app) {
 
     if (shows('Files') && !hasFiles) return without('Files');
     if (isUndisturbed(top)) return null;
-    // A message's Recipients is closed, so that it cannot be taken for a selection's.
-    if (hasFiles && !shows('Files'))
-        return [...without('PhotoGrid', 'TextRecipients'), { name: 'Files' }];
+    if (hasFiles && !shows('Files')) return [...without(...CLOSED_BY_FILES), { name: 'Files' }];
     if (restoring.store.getState().underWay && !shows('AddIdentity')) {
         return [...routes, { name: 'AddIdentity' }];
     }

@@ -1,9 +1,11 @@
+import { useContext } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { GLOW } from '../../theme/layout';
 import Icon from '../display/icon';
 import Label from '../display/label';
 import Spinner from '../display/spinner';
 import { useWords } from '../hooks/app_context';
+import { InRowContext } from './button_row';
 import Touchable from './touchable';
 
 const KINDS = {
@@ -32,7 +34,8 @@ function inTwoLines(text) {
  * four fit a narrow footer. A `count` stands beside the icon, where it cannot change how they wrap.
  */
 export default function Button(props) {
-    const { label, count, icon, kind = 'main', busy, disabled, onPress, grow, compact } = props;
+    const { label, count, icon, kind = 'main', busy, disabled, onPress, compact } = props;
+    const grow = useContext(InRowContext);
     const { t } = useWords();
     const isNarrow = useWindowDimensions().width < 600;
     const { box, tone } = KINDS[kind];

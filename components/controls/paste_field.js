@@ -42,19 +42,13 @@ export default function PasteField({ reading, action, children, ...props }) {
             />
             <ButtonRow>
                 <Button
-                    grow
                     kind="quiet"
                     icon="content-paste"
                     label={t('common.paste')}
                     onPress={() => action.run(paste, 'paste')}
                 />
                 {isLong && (
-                    <Button
-                        grow
-                        kind="quiet"
-                        label={t('common.clear')}
-                        onPress={() => change('')}
-                    />
+                    <Button kind="quiet" label={t('common.clear')} onPress={() => change('')} />
                 )}
                 {children}
             </ButtonRow>

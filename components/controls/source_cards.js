@@ -1,7 +1,7 @@
 import { FlatList, View, useWindowDimensions } from 'react-native';
 import { PADDED_COLUMN } from '../../theme/layout';
 import Icon from '../display/icon';
-import Label from '../display/label';
+import Label, { Hint } from '../display/label';
 import { useWords } from '../hooks/app_context';
 import Touchable from './touchable';
 
@@ -25,9 +25,7 @@ function Card({ icon, words, onPress, width, flat }) {
             <Icon name={icon} size={36} tone="accent" />
             <View className={`gap-1 ${flat ? 'flex-1' : 'pt-3'}`}>
                 <Label kind="heading">{title}</Label>
-                <Label kind="small" tone="hint">
-                    {detail}
-                </Label>
+                <Hint>{detail}</Hint>
             </View>
         </Touchable>
     );

@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { visibleName } from '../../services/names.js';
 import Button from '../controls/button';
-import { useApp, useWords } from '../hooks/app_context';
-import FileName from '../display/file_name';
 import Icon from '../display/icon';
 import Label, { Hint } from '../display/label';
+import NameAndMore from '../display/name_and_more';
+import { useApp, useWords } from '../hooks/app_context';
 
 const EXCERPT_LENGTH = 200;
 
@@ -17,14 +17,7 @@ function Named({ arrival: { items, text } }) {
             </Label>
         );
     }
-    return (
-        <View className="flex-row gap-1">
-            <FileName kind="strong" name={items[0].name} className="shrink" />
-            {items.length > 1 && (
-                <Label kind="strong" className="shrink-0">{`+${items.length - 1}`}</Label>
-            )}
-        </View>
-    );
+    return <NameAndMore kind="strong" name={items[0].name} more={items.length - 1} />;
 }
 
 /** Names each arrival of `type`, 'encrypt' or 'text', that joins the work on screen only if asked to. */

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Palette from '../../theme/palette';
-import { useWords } from '../hooks/app_context';
 import Button from '../controls/button';
 import ButtonRow from '../controls/button_row';
-import Cover from './cover';
 import Icon from '../display/icon';
 import Label from '../display/label';
 import Scroller from '../display/scroller';
+import { useWords } from '../hooks/app_context';
+import Cover from './cover';
 
 /** Has a rule and an arrow under it while content is cut off. Scroll bars show only while moving. */
 function ScrollingBody({ children }) {
@@ -64,12 +64,11 @@ export default function Dialog(props) {
                             {list ? content : <ScrollingBody>{content}</ScrollingBody>}
                             <ButtonRow>
                                 <Button
-                                    grow
                                     kind="quiet"
                                     label={closeLabel ?? t('common.cancel')}
                                     onPress={close}
                                 />
-                                {confirm && <Button grow busy={busy} {...confirm} />}
+                                {confirm && <Button busy={busy} {...confirm} />}
                             </ButtonRow>
                         </View>
                     </View>

@@ -6,9 +6,9 @@ import { visibleName } from '../../services/names.js';
 import { COLUMN } from '../../theme/layout';
 import Palette from '../../theme/palette';
 import IconButton from '../controls/icon_button';
-import { useWords } from '../hooks/app_context';
 import FileName from '../display/file_name';
-import Label from '../display/label';
+import { Hint } from '../display/label';
+import { useWords } from '../hooks/app_context';
 import Slides from './slides';
 import useViewerKeys from './use_viewer_keys';
 
@@ -74,9 +74,9 @@ export default function Viewer({ items, index = 0, onIndex, onClose, actions, ch
                     <View aria-live="polite" className="min-w-0 flex-1">
                         <FileName kind="strong" name={name} />
                         {isOneOfMany && (
-                            <Label kind="small" tone="hint">
+                            <Hint>
                                 {t('common.countOf', { count: index + 1, total: items.length })}
-                            </Label>
+                            </Hint>
                         )}
                     </View>
                     {zoomButton(1 / ZOOM_STEP, 'magnify-minus-outline', t('viewer.zoomOut'))}

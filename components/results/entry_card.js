@@ -1,17 +1,10 @@
 import { View } from 'react-native';
 import { expiryOf } from '../../services/files/entries.js';
 import Touchable from '../controls/touchable';
-import FileName from '../display/file_name';
-import Label from '../display/label';
+import Label, { Hint } from '../display/label';
+import NameAndMore from '../display/name_and_more';
 import Note from '../display/note';
 import { useWords } from '../hooks/app_context';
-
-/** A line on an entry's card, or under its heading on a result. */
-export const Warning = ({ children }) => (
-    <Note icon="alert-outline" tone="error">
-        {children}
-    </Note>
-);
 
 /** Says when an entry with nothing left to wait for is deleted. */
 export function Expiry({ entry }) {
@@ -19,14 +12,6 @@ export function Expiry({ entry }) {
     const day = date(expiryOf(entry)).replace(' ', '\u00a0');
     return <Note icon="clock-outline">{t('result.keptUntil', { date: day })}</Note>;
 }
-
-/** A file's `name`, and how many `more` go with it. */
-export const NameAndMore = ({ name, more, ...look }) => (
-    <View className="flex-row gap-1">
-        <FileName {...look} name={name} className="shrink" />
-        {more > 0 && <Label {...look} className="shrink-0">{`+${more}`}</Label>}
-    </View>
-);
 
 /** An entry in a tab's list, under its first file's `name` or else a `heading`. Each of `details` is a line. */
 export default function EntryCard({ name, more, heading, details = [], onPress, children }) {
@@ -44,9 +29,9 @@ export default function EntryCard({ name, more, heading, details = [], onPress, 
                     <Label kind="heading">{heading}</Label>
                 )}
                 {details.map((detail) => (
-                    <Label key={detail} kind="small" tone="hint" numberOfLines={2}>
+                    <Hint key={detail} numberOfLines={2}>
                         {detail}
-                    </Label>
+                    </Hint>
                 ))}
             </View>
             <View className="gap-1">{children}</View>

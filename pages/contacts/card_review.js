@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import Button from '../../components/controls/button';
 import ButtonRow from '../../components/controls/button_row';
-import { useWords } from '../../components/hooks/app_context';
-import useAction from '../../components/hooks/use_action';
 import ErrorText from '../../components/display/error_text';
 import Label from '../../components/display/label';
+import { useWords } from '../../components/hooks/app_context';
+import useAction from '../../components/hooks/use_action';
 import Page from '../../components/layout/page';
 import Section from '../../components/layout/section';
 import Fingerprint from '../../components/people/fingerprint';
@@ -53,14 +53,11 @@ export default function CardReview({ offer, place, onAccept, onDecline, children
             )}
             <ButtonRow>
                 <Button
-                    grow
                     kind="quiet"
                     label={t(isAlone ? 'common.cancel' : 'import.skip')}
                     onPress={onDecline}
                 />
-                {!mayReplace && !refusal && (
-                    <Button grow label={t(acceptKey(offer))} {...accepting} />
-                )}
+                {!mayReplace && !refusal && <Button label={t(acceptKey(offer))} {...accepting} />}
             </ButtonRow>
         </>
     );

@@ -2,15 +2,15 @@ import { useState } from 'react';
 import Button from '../../components/controls/button';
 import ButtonRow from '../../components/controls/button_row';
 import PasteField from '../../components/controls/paste_field';
-import { useApp, useWords } from '../../components/hooks/app_context';
-import useAction from '../../components/hooks/use_action';
 import ErrorText from '../../components/display/error_text';
 import Label from '../../components/display/label';
-import Page from '../../components/layout/page';
 import Spinner from '../../components/display/spinner';
-import { CARD_PREFIX } from '../../core/index.js';
-import AlsoHeld from '../../components/people/also_held';
+import { useApp, useWords } from '../../components/hooks/app_context';
+import useAction from '../../components/hooks/use_action';
 import useReading from '../../components/hooks/use_reading';
+import Page from '../../components/layout/page';
+import AlsoHeld from '../../components/people/also_held';
+import { CARD_PREFIX } from '../../core/index.js';
 import CardOffers from './card_offers';
 import QrScanner from './qr_scanner';
 
@@ -49,14 +49,12 @@ function CardSources({ title, reading }) {
             {scanning ? <QrScanner onScanned={scanned} /> : <Label>{t('import.intro')}</Label>}
             <ButtonRow>
                 <Button
-                    grow
                     kind="quiet"
                     icon={scanning ? 'close' : 'qrcode-scan'}
                     label={t(scanning ? 'import.stopScanning' : 'import.scan')}
                     onPress={() => setScanning(!scanning)}
                 />
                 <Button
-                    grow
                     kind="quiet"
                     icon="folder-outline"
                     label={t('common.chooseFile')}

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import FileName from '../../components/display/file_name';
-import Label from '../../components/display/label';
+import Label, { Hint } from '../../components/display/label';
+import { Warning } from '../../components/display/note';
 import { useWords } from '../../components/hooks/app_context';
-import { Warning } from '../../components/results/entry_card';
 import useSenderText from './use_sender_text';
 
 const RANGES_NAMED = 5;
@@ -32,9 +32,7 @@ export default function IncompleteSet({ set }) {
     return (
         <View testID="incomplete-set" className="gap-1 pb-1">
             <Label kind="title">{t('parts.itemsOf', { have, count })}</Label>
-            <Label kind="small" tone="hint">
-                {senderText(sender)}
-            </Label>
+            <Hint>{senderText(sender)}</Hint>
             {missing.length > 0 && (
                 <Label>{t(isOneMissing ? 'parts.missingOne' : 'parts.missing', { numbers })}</Label>
             )}
@@ -51,9 +49,7 @@ export default function IncompleteSet({ set }) {
                 </View>
             ))}
             {split.length > ITEMS_NAMED && (
-                <Label kind="small" tone="hint">
-                    {t('result.andMore', { count: split.length - ITEMS_NAMED })}
-                </Label>
+                <Hint>{t('result.andMore', { count: split.length - ITEMS_NAMED })}</Hint>
             )}
         </View>
     );

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import FileName from '../../components/display/file_name';
 import Icon from '../../components/display/icon';
-import Label from '../../components/display/label';
+import { Hint } from '../../components/display/label';
 import { useWords } from '../../components/hooks/app_context';
 import Section from '../../components/layout/section';
 import Thumbnail from '../../components/pictures/thumbnail';
@@ -19,9 +19,7 @@ function Facts({ item }) {
     return (
         <View className="min-w-0 flex-1 gap-0.5">
             <FileName kind="strong" name={item.name} />
-            <Label kind="small" tone="hint">
-                {size(item.size)}
-            </Label>
+            <Hint>{size(item.size)}</Hint>
             <WhereItWent {...useDeparture(item)} />
         </View>
     );

@@ -1,10 +1,10 @@
 import Button from '../../components/controls/button';
 import RemedyNote from '../../components/controls/remedy_note';
 import Label from '../../components/display/label';
+import { Warning } from '../../components/display/note';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import Section from '../../components/layout/section';
 import CardAdvice from '../../components/people/card_advice';
-import { Warning } from '../../components/results/entry_card';
 import { atHandIn } from '../../services/receiving/opened.js';
 import IncompleteSet from './incomplete_set';
 import nextStepOf from './next_step';

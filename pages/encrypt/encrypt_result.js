@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import IconButton from '../../components/controls/icon_button';
 import ToggleRow from '../../components/controls/toggle_row';
-import Label from '../../components/display/label';
+import { Hint } from '../../components/display/label';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
 import LeaveDialog from '../../components/layout/leave_dialog';
@@ -24,9 +24,7 @@ function NameSwitch({ action }) {
                 value={shareRealNames}
                 onChange={(on) => action.run(() => vault.prefer({ shareRealNames: on }), 'names')}
             />
-            <Label kind="small" tone="hint">
-                {t('result.realNamesDetail')}
-            </Label>
+            <Hint>{t('result.realNamesDetail')}</Hint>
         </Section>
     );
 }

@@ -1,6 +1,6 @@
-import Note from '../../components/display/note';
+import Note, { Warning } from '../../components/display/note';
 import { useVault, useWords } from '../../components/hooks/app_context';
-import { Expiry, Warning } from '../../components/results/entry_card';
+import { Expiry } from '../../components/results/entry_card';
 import WhereItWent from '../../components/results/where_it_went';
 import { goneRecipientsOf, isFinished, markedIn } from '../../services/sending/outbox.js';
 

@@ -14,8 +14,8 @@ export function GoneKeyQuestion({ onCancel, onAccept }) {
         <>
             <Label role="alert">{t('result.keyGoneQuestion')}</Label>
             <ButtonRow>
-                <Button grow kind="quiet" label={t('common.cancel')} onPress={onCancel} />
-                <Button grow kind="danger" label={t('result.goOnAnyway')} onPress={onAccept} />
+                <Button kind="quiet" label={t('common.cancel')} onPress={onCancel} />
+                <Button kind="danger" label={t('result.goOnAnyway')} onPress={onAccept} />
             </ButtonRow>
         </>
     );

@@ -2,18 +2,12 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import IconButton from '../../components/controls/icon_button';
 import FileName from '../../components/display/file_name';
-import Label from '../../components/display/label';
+import Label, { Hint } from '../../components/display/label';
+import { Warning } from '../../components/display/note';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
-import { Warning } from '../../components/results/entry_card';
 import { WAYS } from '../../components/results/exits';
 import WhereItWent from '../../components/results/where_it_went';
 import { isInParts } from '../../services/sending/outbox.js';
-
-const Detail = ({ children }) => (
-    <Label kind="small" tone="hint">
-        {children}
-    </Label>
-);
 
 /** One of an entry's files: a numbered part, or a file under its own name. A lone one needs no buttons. */
 export default function SealedRow({ entry, file, number, onSend }) {
@@ -46,9 +40,9 @@ export default function SealedRow({ entry, file, number, onSend }) {
                     {isPart ? (
                         <Label kind="strong">{`${name} · ${size(file.size)}`}</Label>
                     ) : (
-                        <Detail>{size(file.size)}</Detail>
+                        <Hint>{size(file.size)}</Hint>
                     )}
-                    {sharedAs && <Detail>{sharedAs}</Detail>}
+                    {sharedAs && <Hint>{sharedAs}</Hint>}
                     <WhereItWent
                         marks={marks}
                         isUnconfirmed={isUnconfirmed}

@@ -33,15 +33,9 @@ export default function Unreadable({ route: { params } }) {
 
     const footer = (
         <ButtonRow>
-            <Button
-                grow
-                kind="quiet"
-                label={t('arrival.remove')}
-                onPress={closeAfter(inbox.discard)}
-            />
+            <Button kind="quiet" label={t('arrival.remove')} onPress={closeAfter(inbox.discard)} />
             {items.some(({ problem }) => !problem) && (
                 <Button
-                    grow
                     icon="refresh"
                     label={t('common.retry')}
                     onPress={closeAfter(inbox.retry)}

@@ -2,11 +2,11 @@ import { useMemo } from 'react';
 import Button from '../../components/controls/button';
 import ButtonRow from '../../components/controls/button_row';
 import CopyButton from '../../components/controls/copy_button';
-import { useApp, useWords } from '../../components/hooks/app_context';
-import useAction from '../../components/hooks/use_action';
 import ErrorText from '../../components/display/error_text';
 import { Hint } from '../../components/display/label';
 import Note from '../../components/display/note';
+import { useApp, useWords } from '../../components/hooks/app_context';
+import useAction from '../../components/hooks/use_action';
 import Section from '../../components/layout/section';
 import Fingerprint from '../../components/people/fingerprint';
 import useCardSharing from '../../components/people/use_card_sharing';
@@ -40,13 +40,12 @@ export default function OwnCard({ identity }) {
                 />
                 <ButtonRow>
                     <Button
-                        grow
                         kind="quiet"
                         icon="file-outline"
                         label={t('identities.shareFile')}
                         onPress={() => action.run(() => sharing.asFile(identity))}
                     />
-                    <CopyButton grow text={card} action={action} />
+                    <CopyButton text={card} action={action} />
                 </ButtonRow>
                 <ErrorText error={action.error} />
             </Section>

@@ -1,16 +1,16 @@
 import Button from '../../components/controls/button';
 import PasteField from '../../components/controls/paste_field';
+import Note from '../../components/display/note';
+import Spinner from '../../components/display/spinner';
 import { useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
-import Note from '../../components/display/note';
+import useReading from '../../components/hooks/use_reading';
 import Page from '../../components/layout/page';
-import Spinner from '../../components/display/spinner';
+import AlsoHeld from '../../components/people/also_held';
 import CardAdvice from '../../components/people/card_advice';
 import { MESSAGE_PREFIX } from '../../core/index.js';
 import CardOffers from '../contacts/card_offers';
-import AlsoHeld from '../../components/people/also_held';
 import OpenedMessages from './opened_messages';
-import useReading from '../../components/hooks/use_reading';
 
 export default function OpenMessage() {
     const { t } = useWords();
@@ -33,7 +33,6 @@ export default function OpenMessage() {
                     error={action.error ?? reading.error}
                 >
                     <Button
-                        grow
                         label={t(reading.closedByLock ? 'decrypt.again' : 'decrypt.submit')}
                         busy={action.busy}
                         onPress={() => action.run(() => reading.open(reading.typed))}

@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import Label from '../../components/display/label';
+import Label, { Hint } from '../../components/display/label';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
 import SelectAll, { LARGEST_TEXT } from '../../components/pictures/select_all';
@@ -58,9 +58,9 @@ export default memo(function DayHeading({ day, listing, today, height }) {
                         {t('photos.dayFailed')}
                     </Label>
                 ) : (
-                    <Label kind="small" tone="hint" {...text}>
+                    <Hint {...text}>
                         {day.isWhole ? t('common.items', { count: day.assets.length }) : '…'}
-                    </Label>
+                    </Hint>
                 )}
             </View>
             <SelectAll

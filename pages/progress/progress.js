@@ -2,7 +2,7 @@ import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import Button from '../../components/controls/button';
 import FileName from '../../components/display/file_name';
-import Label from '../../components/display/label';
+import Label, { Hint } from '../../components/display/label';
 import { useApp, useWords } from '../../components/hooks/app_context';
 import useBack from '../../components/hooks/use_back';
 import Page from '../../components/layout/page';
@@ -52,9 +52,7 @@ export default function Progress() {
         <Page root list title={title} footer={cancel}>
             <ScrollView tabIndex={0} contentContainerStyle={CENTRED}>
                 <Figures title={title} />
-                <Label kind="small" tone="hint" className="text-center">
-                    {t('progress.stayOpen')}
-                </Label>
+                <Hint className="text-center">{t('progress.stayOpen')}</Hint>
             </ScrollView>
         </Page>
     );

@@ -3,11 +3,11 @@ import { memo, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import RemedyNote from '../../components/controls/remedy_note';
 import Touchable from '../../components/controls/touchable';
+import Icon from '../../components/display/icon';
+import Label, { Hint } from '../../components/display/label';
+import Note, { Warning } from '../../components/display/note';
 import { useWords } from '../../components/hooks/app_context';
 import useShortWindow from '../../components/hooks/use_short_window';
-import Icon from '../../components/display/icon';
-import Label from '../../components/display/label';
-import Note from '../../components/display/note';
 import Avatar from '../../components/people/avatar';
 import SameAsLast from './same_as_last';
 import useAudience from './use_audience';
@@ -28,11 +28,7 @@ const Chip = memo(function Chip({ person, distinctName, tag, onRemove }) {
                 <Label kind="small" numberOfLines={1} className="shrink font-semibold">
                     {person.name}
                 </Label>
-                {tag && (
-                    <Label kind="small" tone="hint" className="shrink-0">
-                        {tag}
-                    </Label>
-                )}
+                {tag && <Hint className="shrink-0">{tag}</Hint>}
                 <Icon name="close" size={16} tone="hint" />
             </View>
         </Touchable>
@@ -82,9 +78,7 @@ function NewerNamesakes({ recipients }) {
     if (!newer.length) return null;
     return (
         <View className="pb-1">
-            <Note icon="alert-outline" tone="error">
-                {t('recipients.newerNamesake', { names: line(newer.map(nameOf)) })}
-            </Note>
+            <Warning>{t('recipients.newerNamesake', { names: line(newer.map(nameOf)) })}</Warning>
         </View>
     );
 }

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { View, useWindowDimensions } from 'react-native';
 import Button from '../../components/controls/button';
+import Label from '../../components/display/label';
+import { Warning } from '../../components/display/note';
 import ChoiceRow from '../../components/forms/choice_row';
 import { useVault, useWords } from '../../components/hooks/app_context';
 import useShortWindow from '../../components/hooks/use_short_window';
-import Label from '../../components/display/label';
-import Note from '../../components/display/note';
 import { shortFingerprint } from '../../services/vault/records.js';
 import useAudience from './use_audience';
 
@@ -48,9 +48,7 @@ export default function Envelope({ owner, selection, sendAs }) {
             </View>
             {hasIdentity && !sender && (
                 <View className="px-3 pb-2">
-                    <Note icon="alert-outline" tone="error">
-                        {t('errors.sender_deleted')}
-                    </Note>
+                    <Warning>{t('errors.sender_deleted')}</Warning>
                 </View>
             )}
             {!hasIdentity && (

@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 import { FlatList, View } from 'react-native';
 import ButtonRow from '../../components/controls/button_row';
 import SearchBar from '../../components/controls/search_bar';
+import Label from '../../components/display/label';
 import { useVault, useWords } from '../../components/hooks/app_context';
 import useShortWindow from '../../components/hooks/use_short_window';
-import Label from '../../components/display/label';
 import Section from '../../components/layout/section';
 import ImportCardButton from '../../components/people/import_card_button';
 import PersonRow from '../../components/people/person_row';
@@ -18,8 +18,8 @@ import useAudience from './use_audience';
 function Exchange({ sender, tickFor, kind }) {
     return (
         <ButtonRow>
-            {sender && <SendMyCard grow kind={kind} identity={sender} />}
-            <ImportCardButton grow kind={kind} tickFor={tickFor} />
+            {sender && <SendMyCard kind={kind} identity={sender} />}
+            <ImportCardButton kind={kind} tickFor={tickFor} />
         </ButtonRow>
     );
 }

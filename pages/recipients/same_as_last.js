@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import Touchable from '../../components/controls/touchable';
+import Icon from '../../components/display/icon';
+import Label, { Hint } from '../../components/display/label';
 import { useVault, useWords } from '../../components/hooks/app_context';
 import useShortWindow from '../../components/hooks/use_short_window';
-import Icon from '../../components/display/icon';
-import Label from '../../components/display/label';
 import { NOBODY, repeated, resolveAudience } from '../../services/people/audience.js';
 import useDistinctName from './use_distinct_name';
 
@@ -44,14 +44,8 @@ export default function SameAsLast({ owner }) {
                 <Label kind="strong" tone="onQuiet">
                     {title}
                 </Label>
-                <Label kind="small" tone="hint" numberOfLines={lines}>
-                    {names}
-                </Label>
-                {from && (
-                    <Label kind="small" tone="hint" numberOfLines={1}>
-                        {from}
-                    </Label>
-                )}
+                <Hint numberOfLines={lines}>{names}</Hint>
+                {from && <Hint numberOfLines={1}>{from}</Hint>}
                 {changes.map((change) => (
                     <Label key={change} kind="small" tone="error">
                         {change}

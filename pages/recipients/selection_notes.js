@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useWords } from '../../components/hooks/app_context';
 import Icon from '../../components/display/icon';
 import Label from '../../components/display/label';
+import NameAndMore from '../../components/display/name_and_more';
 import Note from '../../components/display/note';
-import { NameAndMore } from '../../components/results/entry_card';
+import { useWords } from '../../components/hooks/app_context';
 import { kindOf, typeOf } from '../../core/file_types.js';
 
 const isMedia = ({ name, item }) => kindOf(typeOf(name, item.mime)) !== 'file';

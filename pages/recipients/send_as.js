@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import ErrorText from '../../components/display/error_text';
-import Label from '../../components/display/label';
+import { Hint } from '../../components/display/label';
 import ChoiceRow from '../../components/forms/choice_row';
 import { useApp, useVault, useWords } from '../../components/hooks/app_context';
 import useAction from '../../components/hooks/use_action';
@@ -40,9 +40,9 @@ export default function SendAs({ inputs }) {
                 onChange={(chosen) => action.run(() => vault.prefer({ sendAs: chosen }))}
             />
             {count > 1 && (
-                <Label kind="small" tone="hint" className="pointer-events-none -mt-2 pb-0.5">
+                <Hint className="pointer-events-none -mt-2 pb-0.5">
                     {t('sendAs.comesTo', { count })}
-                </Label>
+                </Hint>
             )}
             <ErrorText error={action.error} />
         </>
