@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { AppContext, WordsContext, useApp, useIsActive } from './components/hooks/app_context';
 import Backdrop from './components/layout/backdrop';
 import Cover from './components/layout/cover';
-import device from './device';
+import * as device from './device';
 import { languageFor, wordsIn } from './locales';
 import Lock from './pages/lock/lock';
 import Notices from './pages/lock/notices';

@@ -1,33 +1,15 @@
-import about from './about';
-import arrivals from './arrivals';
-import clipboard from './clipboard';
-import engine from './engine';
-import files from './files';
-import keystore from './keystore';
-import lifecycle from './lifecycle';
-import vaultFlag from './vault_flag';
-import photos from './photos';
-import picker from './files/picker';
-import scanner from './scanner';
-import screen from './screen';
-import share from './share';
-import storage from './storage';
-import singleInstance from './single_instance';
-
-export default {
-    about,
-    arrivals,
-    clipboard,
-    engine,
-    files,
-    keystore,
-    lifecycle,
-    vaultFlag,
-    photos,
-    picker,
-    scanner,
-    screen,
-    share,
-    storage,
-    singleInstance,
-};
+export { default as about } from './about';
+export { default as arrivals } from './arrivals';
+export { default as clipboard } from './clipboard';
+export { default as engine } from './engine';
+export { default as files } from './files';
+export { default as keystore } from './keystore';
+export { default as lifecycle } from './lifecycle';
+export { default as vaultFlag } from './vault_flag';
+export { default as photos } from './photos';
+export { default as picker } from './files/picker';
+export { default as scanner } from './scanner';
+export { default as screen } from './screen';
+export { default as share } from './share';
+export { default as storage } from './storage';
+export { default as singleInstance } from './single_instance';

@@ -8,7 +8,6 @@ import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import { AREAS, checkedSlot } from '../../core/areas.js';
 import { CodedError } from '../../core/index.js';
-import { runAll } from '../../core/run_all.js';
 import { coded, quietly } from '../failure';
 
 /** File systems start refusing writes a little before they report no space at all. */
@@ -30,14 +29,7 @@ function areaUri(area) {
 export const entriesOf = (folder) =>
     folder instanceof Directory && folder.exists ? folder.list() : [];
 
-/** Deletes an area's slots but `keptSlots`, and goes on past one that cannot be deleted. */
-export function clearArea(area, keptSlots) {
-    const folder = new Directory(areaUri(area));
-    if (keptSlots.length === 0) return deleteIfPresent(folder);
-    const kept = new Set(keptSlots);
-    const unwanted = entriesOf(folder).filter(({ name }) => !kept.has(name));
-    return runAll(unwanted.map((slot) => () => slot.delete()));
-}
+export const clearArea = (area) => deleteIfPresent(new Directory(areaUri(area)));
 
 export const slotAt = (area, name) => new Directory(areaUri(area) + checkedSlot(name));
 

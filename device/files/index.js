@@ -154,9 +154,9 @@ export default {
     /** The item in a slot as it is on disk now, or null if it is gone. */
     find: (area, slot) => failingAs('source_unreadable', () => itemIn(slotAt(area, slot))),
 
-    clear: (area, keptSlots = []) =>
+    clear: (area) =>
         failingAs('write_failed', () => {
-            clearArea(area, keptSlots);
+            clearArea(area);
             if (area === 'staging') sweepMotion();
         }),
     clearLeftovers: () => failingAs('write_failed', sweepHandovers),

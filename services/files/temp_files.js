@@ -18,15 +18,11 @@ export function createTempFiles({ files, lifecycle, share: { lingerMs } }) {
             remove,
         );
 
-    /** New files wait for a sweep, which could otherwise take them too. */
-    function sweepBy(deletions) {
-        sweeping = Promise.allSettled([sweeping, ...deletions]);
-        return sweeping;
+    /** Empties `areas`, and the places where libraries leave copies. New files wait, or they could go too. */
+    function sweepWhole(areas) {
+        const deletions = [...areas.map((area) => files.clear(area)), files.clearLeftovers()];
+        return (sweeping = Promise.allSettled([sweeping, ...deletions]));
     }
-
-    /** Empties `areas`, and the places where libraries leave copies. */
-    const sweepWhole = (areas) =>
-        sweepBy([...areas.map((area) => files.clear(area)), files.clearLeftovers()]);
 
     async function create(area, slot) {
         await sweeping;

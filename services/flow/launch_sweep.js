@@ -19,13 +19,13 @@ export function createLaunchSweep({ files, tempFiles, run, outbox, upgrade }) {
     /** Release 1.2.0 kept encrypted files in these two areas, so those are spared until the upgrade. */
     async function sweepCopies() {
         const sparesEncrypted = await upgrade.isDue().catch(() => true);
-        const others = [];
         for (const slot of await files.slots('incoming')) {
             if (await isPlaintext(slot).catch(() => !sparesEncrypted)) sweptSlots.push(slot);
-            else others.push(slot);
         }
-        await files.clear('incoming', sparesEncrypted ? others : []);
-        if (!sparesEncrypted) await files.clear('sealed');
+        const deletions = sparesEncrypted
+            ? sweptSlots.map((slot) => files.removeSlot('incoming', slot))
+            : [files.clear('incoming'), files.clear('sealed')];
+        await Promise.allSettled(deletions);
     }
 
     function dismiss() {

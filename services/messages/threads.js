@@ -23,8 +23,8 @@ function failureOf(block, error) {
     return isAltered ? changedOnTheWay('message') : error;
 }
 
-const openBlock = (core, block, job) =>
-    core.decryptText({ ...job, text: block }).then(
+const openBlock = (core, block, keys) =>
+    core.decryptText({ ...keys, text: block }).then(
         (message) => ({ block, ...message }),
         (error) => ({ block, error: failureOf(block, error) }),
     );
@@ -39,10 +39,10 @@ const asNoneForYou = ({ block, error }) => ({
  * Every message in `text`, in order and quotes once, each as
  * `{ block, text, senderFingerprint, senderKnown }` or `{ block, error }`. Throws if there is none.
  */
-export async function openMessages(core, { text, ...job }) {
+export async function openMessages(core, { text, ...keys }) {
     const outcomes = new Map();
     for (const block of wantedBlocks(text, 'message')) {
-        const outcome = await openBlock(core, block, job);
+        const outcome = await openBlock(core, block, keys);
         outcomes.set(
             JSON.stringify([startOfBlock(block), outcome.text, outcome.error?.code]),
             outcome,
@@ -53,12 +53,12 @@ export async function openMessages(core, { text, ...job }) {
 }
 
 /** Opens again only those of `messages` whose unknown sender is now a contact, to check the proof. */
-export async function proveSenders(core, { messages, ...job }) {
+export async function proveSenders(core, { messages, ...keys }) {
     const proven = [];
     for (const message of messages) {
         const { block, senderKnown, senderFingerprint } = message;
-        const canBeProven = !senderKnown && withFingerprint(job.contacts, senderFingerprint);
-        proven.push(canBeProven ? await openBlock(core, block, job) : message);
+        const canBeProven = !senderKnown && withFingerprint(keys.contacts, senderFingerprint);
+        proven.push(canBeProven ? await openBlock(core, block, keys) : message);
     }
     return proven;
 }

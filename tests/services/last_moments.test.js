@@ -70,3 +70,12 @@ test('a row names no sender while an earlier part could not be checked again', a
     await app.decrypting.again();
     assert.equal(isNamed(), true);
 });
+
+test('a kept file that was cut short while it waited is named as lost, and not as damaged', async () => {
+    const { app, parts } = await withParts();
+    app.session.lock();
+    await handOver(app, 'first.dfx', parts[0]);
+    cached(app.disk, 'received')[0].chunks = [parts[0].subarray(0, -1)];
+    await lockAndUnlock(app);
+    assert.equal(openedOf(app).failures[0].error.code, 'file_lost');
+});

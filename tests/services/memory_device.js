@@ -169,9 +169,7 @@ function filesOn(disk, call) {
 
     const removeSlot = (area, slot) => removeAt(`${area}/${slot}`);
 
-    function clear(area, keptSlots = []) {
-        for (const slot of slots(area)) if (!keptSlots.includes(slot)) removeSlot(area, slot);
-    }
+    const clear = (area) => slots(area).forEach((slot) => removeSlot(area, slot));
 
     const byArea =
         (name, work) =>

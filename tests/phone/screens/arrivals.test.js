@@ -34,6 +34,15 @@ test('files that launch the app wait through set-up, and a card can join them', 
     await user.until(() => expect(phone.appHolds(user.MARKER)).toBe(false));
 });
 
+test('Home is one Back from a file that arrived over Settings', async () => {
+    await user.startAsAna();
+    await user.tap('Settings');
+    await user.happens(() => phone.openIn(document('a.dfx', user.fixture('container.dfx'))));
+    await user.sees('From Богдан');
+    await user.tap('Back');
+    expect(await user.find('tab', /^Decrypt/)).toBeOnTheScreen();
+});
+
 test('a container opened while locked waits, and is then decrypted', async () => {
     await user.startAsAna();
     await user.tap('Lock');
