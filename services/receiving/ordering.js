@@ -6,6 +6,11 @@ import { fromKey } from './sets.js';
 
 const SHELVES = ['messages', 'media', 'others'];
 
+// Made at its first use, since that is slow on a phone and a set needs none. 2 comes before 10.
+let collator;
+const byName = (a, b) =>
+    (collator ??= new Intl.Collator(undefined, { numeric: true })).compare(a.sentName, b.sentName);
+
 /** Under each sender come their 'messages', then their photos and videos, then the 'others'. */
 export function shelfOf({ isMessage, mime }) {
     if (isMessage) return 'messages';
@@ -20,13 +25,12 @@ export const senderKeyOf = ({ sender }) => `${sender.senderFingerprint} ${sender
  * and there each set as it was sent, and then the lone items by name. Clashing names are numbered.
  */
 export async function inOrder(items) {
-    const { compare } = new Intl.Collator(undefined, { numeric: true });
     const sets = [...groupedBy(items, ({ key }) => key)];
     const itemsOf = (areLone) =>
         sets.filter(([key]) => fromKey(key).isLone === areLone).map(([, set]) => set);
     const sorted = [
         ...itemsOf(false).flatMap((set) => set.sort((a, b) => a.index - b.index)),
-        ...(await sortedInSlices(itemsOf(true).flat(), (a, b) => compare(a.sentName, b.sentName))),
+        ...(await sortedInSlices(itemsOf(true).flat(), byName)),
     ];
     const shelved = [...groupedBy(sorted, senderKeyOf).values()].flatMap((ofSender) =>
         SHELVES.flatMap((shelf) => ofSender.filter((item) => shelfOf(item) === shelf)),
