@@ -16,13 +16,13 @@ async function sealed(items, card, sender) {
     return sink.bytes();
 }
 
-/** `{ name: bytes }` as one container for a card's owner, from a stranger. */
-export async function containerFor(card, contents) {
+/** `{ name: bytes }` as one container for a card's owner, by default from a stranger. */
+export async function containerFor(card, contents, sender = core.generateKeys()) {
     const items = Object.entries(contents).map(([name, bytes]) => ({
         source: memorySource(Buffer.from(bytes)),
         meta: metaOf(name),
     }));
-    return file('sent.dfx', await sealed(items, card, core.generateKeys()));
+    return file('sent.dfx', await sealed(items, card, sender));
 }
 
 /** `files` as the bytes of a set's parts: one for each file, or for each `pieceSize` of a larger one. */
