@@ -54,10 +54,8 @@ export async function removeOwn(place) {
     await removeStored(place);
 }
 
-export async function clearOwn(area, keptSlots = []) {
-    const kept = new Set(keptSlots);
-    const removeAll = (places) =>
-        Promise.allSettled(places.filter(({ slot }) => !kept.has(slot)).map(removeOwn));
+export async function clearOwn(area) {
+    const removeAll = (places) => Promise.allSettled(places.map(removeOwn));
     await removeAll(recordsIn(area));
     const stored = (await storedSlots(area)).map((slot) => ({ area, slot }));
     await removeAll(stored.filter((place) => !records.has(pathOf(place))));
