@@ -10,17 +10,20 @@ const testsIn = (...folders) =>
             .map((name) => join('tests', folder, name)),
     );
 
-const nodeTest = (...folders) => node(['--test', '--test-reporter=spec', ...testsIn(...folders)]);
+const nodeTest = (files) => node(['--test', '--test-reporter=spec', ...files]);
 
-const STEPS = {
+// These try thousands of cases each.
+const EXHAUSTIVE = /\b(faults|fuzz|kept_files|tampering|upgrade)\.test\.js$/;
+
+const WHOLE_RUN = {
     lint() {
         node(['node_modules/prettier/bin/prettier.cjs', '--check', '.']);
         node(['node_modules/eslint/bin/eslint.js', '--max-warnings=0', '.']);
     },
-    unit: () => nodeTest('core', 'hermes', 'services', 'project'),
+    unit: () => nodeTest(testsIn('core', 'hermes', 'services', 'project')),
     phone: () => node(['node_modules/jest/bin/jest.js']),
     native() {
-        nodeTest('native');
+        nodeTest(testsIn('native'));
         // Hermes's bytecode compiler is not shipped for Linux on Arm.
         const bytecode =
             process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
@@ -29,11 +32,17 @@ const STEPS = {
     async browser() {
         (await import('./chromium.js')).installChromium();
         buildWeb();
-        nodeTest('browser');
+        nodeTest(testsIn('browser'));
     },
 };
 
-const wanted = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(STEPS);
+const STEPS = {
+    ...WHOLE_RUN,
+    quick: () =>
+        nodeTest(testsIn('core', 'services', 'project').filter((file) => !EXHAUSTIVE.test(file))),
+};
+
+const wanted = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(WHOLE_RUN);
 if (!wanted.every((name) => Object.hasOwn(STEPS, name))) {
     console.error(`The steps are: ${Object.keys(STEPS).join(', ')}`);
     process.exit(2);
