@@ -29,6 +29,8 @@ const calls = {
         if (handle.write(stored) < stored.byteLength) {
             throw new DOMException('A write was cut short', 'QuotaExceededError');
         }
+        // Freed at once, its memory serves the next block.
+        if (secret) stored.transfer(0);
     },
 
     close({ handle }, { path }) {

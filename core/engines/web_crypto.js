@@ -14,6 +14,14 @@ const messageTask = () =>
 
 const gcm = (iv, additionalData = NO_BYTES) => ({ name: 'AES-GCM', iv, additionalData });
 
+/** Wipes and frees `result`. Left to the collector, each chunk would take fresh memory, which is slow. */
+function moveInto(output, result) {
+    const bytes = new Uint8Array(result);
+    output.set(bytes);
+    clean(bytes);
+    result.transfer?.(0);
+}
+
 /** An engine on a browser's `crypto.subtle`, which has no scrypt, and no X25519 that answers at once. */
 export function webCryptoEngine(subtle) {
     return {
@@ -28,16 +36,12 @@ export function webCryptoEngine(subtle) {
             return {
                 async seal(nonce, plaintext, output, associatedData) {
                     const algorithm = gcm(nonce, associatedData);
-                    output.set(new Uint8Array(await subtle.encrypt(algorithm, key, plaintext)));
+                    moveInto(output, await subtle.encrypt(algorithm, key, plaintext));
                 },
                 async open(nonce, sealed, output, associatedData) {
                     const algorithm = gcm(nonce, associatedData);
                     try {
-                        const plaintext = new Uint8Array(
-                            await subtle.decrypt(algorithm, key, sealed),
-                        );
-                        output.set(plaintext);
-                        clean(plaintext);
+                        moveInto(output, await subtle.decrypt(algorithm, key, sealed));
                         return true;
                     } catch (error) {
                         if (error.name === 'OperationError') return false;
