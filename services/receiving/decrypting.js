@@ -13,7 +13,7 @@ import { createShowing } from './showing.js';
 
 /** Starts the runs that decrypt: of new files, of an entry in the list, or of what is on screen. */
 export function createDecrypting(services) {
-    const { vault, session, inbox, run, received, opened } = services;
+    const { core, vault, session, inbox, run, received, opened } = services;
     const onScreen = opened.store.getState;
     const show = createShowing(services);
 
@@ -60,6 +60,7 @@ export function createDecrypting(services) {
         const byKey = groupedBy(inSets, ({ key }) => key);
         const sets = new Map();
         for (const key of new Set([...askedKeys, ...byKey.keys()])) {
+            await core.pause();
             const [entry, parts] = [received.withKey(key), byKey.get(key) ?? []];
             const isKept = Boolean(entry) || isToBeKept(key, parts);
             const hasUnopened =

@@ -64,6 +64,7 @@ export async function openAll(services, read, order, task) {
     async function write(from, decrypt) {
         try {
             for (const output of await writeProvisionally(services, decrypt)) {
+                await services.core.pause();
                 const senderKnown = from.every(({ facts }) => facts.isProven);
                 task.written.push(output.file);
                 made.set(originOf({ index: output.index, from }), { ...output, senderKnown });
@@ -89,8 +90,8 @@ export async function openAll(services, read, order, task) {
     const itemsDue = () =>
         itemsInHand().filter(
             (one) =>
-                isWanted(one.key, one.index) &&
                 !made.has(originOf(one)) &&
+                isWanted(one.key, one.index) &&
                 !one.from.some(({ error }) => error),
         );
 
@@ -186,6 +187,7 @@ export async function openAll(services, read, order, task) {
     ]);
     for (const key of earlier.keys()) if (!touched.has(key)) earlier.delete(key);
 
+    await services.core.pause();
     const outcomes = itemsInHand().flatMap((one) => {
         const outcome = made.get(originOf(one));
         return outcome ? { ...outcome, key: one.key, isWanted: isWanted(one.key, one.index) } : [];

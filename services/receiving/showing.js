@@ -22,7 +22,7 @@ const shownItem = ({ key, index, file, senderKnown, isWanted, meta }, isPicture)
 });
 
 /** Returns the function that gives what a run has found to `received` and to `opened`. */
-export function createShowing({ files, previews, received, opened }) {
+export function createShowing({ core, files, previews, received, opened }) {
     const onScreen = opened.store.getState;
     const { incompleteKeysIn, marksOf } = opened;
 
@@ -37,6 +37,7 @@ export function createShowing({ files, previews, received, opened }) {
 
     /** `base`'s items with a run's, in order. Each file has the name that is shown, if it can. */
     async function itemsAfter(base, made) {
+        await core.pause();
         const items = new Map(base.items.map((item) => [item.id, item]));
         await inSlices(made, async (one) => {
             const item = shownItem(one, await previews.isDrawable(one.file, one.format));
@@ -87,6 +88,7 @@ export function createShowing({ files, previews, received, opened }) {
         const base = joins ? before : opened.store.getInitialState();
         const loose = base.looseParts.filter(({ key }) => !sets.has(key));
         for (const [key, set] of sets) {
+            await core.pause();
             const unkept = set.isKept
                 ? await received.keep(key, set)
                 : set.parts.filter(({ facts }) => facts);
