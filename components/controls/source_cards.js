@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { FlatList, View, useWindowDimensions } from 'react-native';
 import { PADDED_COLUMN } from '../../theme/layout';
 import Icon from '../display/icon';
@@ -30,6 +31,11 @@ function Card({ icon, words, onPress, width, flat }) {
         </Touchable>
     );
 }
+
+// A list in columns would otherwise draw all of its cards again at each step of a scroll.
+const Entry = memo(function Entry({ entry, render, style }) {
+    return <View style={style}>{render(entry)}</View>;
+});
 
 /**
  * A tab's starting points as cards, each `{ icon, words, onPress }`, where `words` is a key in the
@@ -69,11 +75,11 @@ export default function SourceCards({ sources, listTitle, entries, renderEntry, 
             numColumns={columns}
             initialNumToRender={3}
             maxToRenderPerBatch={3}
-            windowSize={5}
+            windowSize={3}
             columnWrapperStyle={columns > 1 ? { gap: GAP } : undefined}
             contentContainerStyle={PADDED_COLUMN}
             ListHeaderComponent={header}
-            renderItem={({ item }) => <View style={shape}>{renderEntry(item)}</View>}
+            renderItem={({ item }) => <Entry entry={item} render={renderEntry} style={shape} />}
         />
     );
 }

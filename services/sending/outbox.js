@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { stemOf } from '../../core/file_types.js';
 import { inSlices } from '../../core/slices.js';
 import { createEntries } from '../files/entries.js';
-import { knownKeysIn } from '../vault/records.js';
+import { withFingerprint } from '../vault/records.js';
 import { CAPS } from './packing.js';
 
 const LEAST_DIGITS = 2;
@@ -66,10 +66,8 @@ export const isFinished = ({ files, isUnreadable }) =>
     !isUnreadable && files.every(({ marks }) => marks.length > 0);
 
 /** The recipients whose key has since been replaced or deleted. They can still open the files. */
-export function goneRecipientsOf({ recipients }, people) {
-    const known = knownKeysIn(people);
-    return recipients.filter((one) => !known.has(one));
-}
+export const goneRecipientsOf = ({ recipients }, { identities, contacts }) =>
+    recipients.filter((one) => !withFingerprint(identities.concat(contacts), one));
 
 /** Whether the user has yet to be asked about sending for a key that is gone. */
 export const needsAccepting = (entry, people) =>
