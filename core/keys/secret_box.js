@@ -41,10 +41,8 @@ export function createSecretBox({ engine, pacer }, key, label) {
         open: (sealed, context) =>
             withCipher(async (gcm) => {
                 if (sealed.length < NONCE_BYTES + TAG_BYTES) return null;
-                const [nonce, rest] = [
-                    sealed.subarray(0, NONCE_BYTES),
-                    sealed.subarray(NONCE_BYTES),
-                ];
+                const nonce = sealed.subarray(0, NONCE_BYTES);
+                const rest = sealed.subarray(NONCE_BYTES);
                 const bytes = new Uint8Array(rest.length - TAG_BYTES);
                 return (await gcm.open(nonce, rest, bytes, toUtf8(context))) ? bytes : null;
             }),

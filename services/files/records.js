@@ -11,6 +11,7 @@ import {
     toBase64Url,
 } from '../../core/index.js';
 import { groupedBy } from '../lists.js';
+import { withBox } from '../vault/sealed_records.js';
 import { startOf, withSource } from './item.js';
 
 const VERSION = 1;
@@ -26,12 +27,7 @@ function partsOf(slot) {
 /** Runs `task(box)` with a subkey of the vault's record key. It is cancelled if there is none. */
 export async function withRecordBox({ core, vault }, label, task) {
     if (!vault.recordKey()) throw new CodedError('cancelled');
-    const box = core.secretBox(fromBase64Url(vault.recordKey()), label);
-    try {
-        return await task(box);
-    } finally {
-        box.wipe();
-    }
+    return withBox(core, fromBase64Url(vault.recordKey()), task, label);
 }
 
 /** All the bytes of the file in a slot, or none if it is gone. */
@@ -50,7 +46,7 @@ export function createRecords({ core, files, vault, tempFiles }, list, Schema) {
     /** For each entry's id, the slots of its records, oldest first. */
     let versions = new Map();
 
-    const withBox = (task) => withRecordBox({ core, vault }, KEY_LABEL, task);
+    const withEntryBox = (task) => withRecordBox({ core, vault }, KEY_LABEL, task);
 
     /** Sealed with this, a record opens for no other entry. */
     const contextOf = (id) => `${list}_${id}`;
@@ -58,7 +54,7 @@ export function createRecords({ core, files, vault, tempFiles }, list, Schema) {
     async function open(id, slot) {
         const bytes = await bytesInSlot(files, 'entries', slot);
         const [, sealed] = v.parse(Envelope, decodeCbor(bytes));
-        const opened = await withBox((box) => box.open(sealed, contextOf(id)));
+        const opened = await withEntryBox((box) => box.open(sealed, contextOf(id)));
         return v.parse(Schema, JSON.parse(new TextDecoder().decode(opened)));
     }
 
@@ -97,7 +93,7 @@ export function createRecords({ core, files, vault, tempFiles }, list, Schema) {
         async write({ id, ...entry }) {
             if (!vault.recordKey()) await storeNewKey();
             const text = JSON.stringify(entry.isUnreadable ? null : v.parse(Schema, entry));
-            const sealed = await withBox((box) => box.seal(utf8ToBytes(text), contextOf(id)));
+            const sealed = await withEntryBox((box) => box.seal(utf8ToBytes(text), contextOf(id)));
             const earlier = versions.get(id) ?? [];
             const slot = `${contextOf(id)}_${(earlier.at(-1)?.number ?? 0) + 1}`;
             versions.set(id, [...earlier, partsOf(slot)]);

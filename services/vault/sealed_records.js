@@ -10,9 +10,9 @@ const LAYOUTS = {
     contacts: { date: 'addedAt', flags: ['verified'] },
 };
 
-/** Runs `task` with the box that seals the vault's parts. Version 1 never used the box's subkey. */
-export async function withBox(core, key, task) {
-    const box = core.secretBox(key, 'DFX vault 2');
+/** Runs `task` with a box under a subkey: by default the vault's, which version 1 never used. */
+export async function withBox(core, key, task, label = 'DFX vault 2') {
+    const box = core.secretBox(key, label);
     try {
         return await task(box);
     } finally {
