@@ -129,7 +129,8 @@ test('closing the viewer brings the line of the picture that was in view', async
     await user.tap(`Show ${firstLine.cells.at(-1).name}`);
     await user.tap('Next picture');
     await user.tap('Close');
-    expect(scrolling).toHaveBeenLastCalledWith(expect.objectContaining({ index: 2 }));
+    const secondLine = expect.objectContaining({ index: 2 });
+    await user.until(() => expect(scrolling).toHaveBeenLastCalledWith(secondLine));
 });
 
 test('saved photos read as saved, the rest need a tick, and none comes back ticked', async () => {
