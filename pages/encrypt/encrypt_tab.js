@@ -35,6 +35,8 @@ export default function EncryptTab({ navigation }) {
     const { entries, error } = useStore(outbox.store);
 
     const pick = () => action.run(() => intake.pickFiles('encrypt'));
+    // Checking an entry's files can take seconds, and the next tap must not wait for it.
+    const open = ({ id }) => action.run(() => void result.open(id));
     const goTo = (screen) => () => navigation.navigate(screen);
     const sources = [
         { icon: 'folder-outline', words: 'encrypt.files', onPress: pick },
@@ -48,11 +50,7 @@ export default function EncryptTab({ navigation }) {
             listTitle={t('encrypt.outbox')}
             entries={[...entries].sort(unfinishedFirst)}
             renderEntry={(entry) => (
-                <OutboxCard
-                    entry={entry}
-                    nameOf={nameOf}
-                    onPress={() => action.run(() => result.open(entry.id))}
-                />
+                <OutboxCard entry={entry} nameOf={nameOf} onPress={() => open(entry)} />
             )}
         >
             <ErrorText error={action.error ?? error} />

@@ -102,11 +102,11 @@ export function createResult({ files, vault, session, run, waysOut, selection, o
         isOpen,
         afterErase: () => show(null),
 
-        /** Shows an entry from the list. */
-        async open(id) {
+        /** Shows an entry from the list at once. Resolves when its files have been checked. */
+        open(id) {
             requireTurn(outbox.withId(id) && run.isIdle() && !selection.isOpen() && !isOpen());
             show(id);
-            await Promise.allSettled([outbox.note(id), outbox.check(id)]);
+            return Promise.allSettled([outbox.note(id), outbox.check(id)]);
         },
 
         /** Saves or shares the file in `slot` or, with none, those of the main button. */

@@ -258,3 +258,22 @@ describe('an entry for a key that is gone', () => {
         await user.until(() => expect(numbersOf(sharedFiles())).toEqual([2, 1]));
     });
 });
+
+test('Home answers a tap while the entry that was just left is still being checked', async () => {
+    await encryptForMail(photos(2));
+    await user.waits();
+    await user.tap('Back');
+    const release = phone.hold('move');
+    await user.tap('beach 1.jpg');
+    await user.until(() => expect(phone.hasReached('move')).toBe(true));
+    await user.waits();
+    await user.tap('Back');
+
+    await user.pick('Files', shot('letter.pdf'));
+    await user.sees('Recipients');
+    release();
+    await user.encryptFor('Dan');
+    await user.tap('Share');
+    await user.until(() => expect(phone.shared).toHaveLength(1));
+    expect(await contentsFor(dan, sharedFiles())).toEqual(contents([shot('letter.pdf')]));
+});
