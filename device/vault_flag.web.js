@@ -1,19 +1,17 @@
-import { inFolder, unlessMissing } from './browser/private_storage';
+import * as storage from './browser/private_storage';
 import { failingAs } from './failure';
 
-const NAME = 'vault_exists';
-
-const inMarker = (task) => failingAs('storage_failed', () => inFolder('marker', task));
+const MARKER = { area: 'marker', slot: 'vault_exists' };
 
 export default {
-    exists: () =>
-        inMarker(async (place) => Boolean(await place.getFileHandle(NAME).catch(unlessMissing))),
+    exists: async () =>
+        (await failingAs('storage_failed', () => storage.sizeAt(MARKER))) !== undefined,
 
     async set() {
         // Without this a browser that runs low on space may drop the vault.
         navigator.storage.persist?.();
-        await inMarker((place) => place.getFileHandle(NAME, { create: true }));
+        await failingAs('storage_failed', () => storage.create(MARKER).close());
     },
 
-    remove: () => inMarker((place) => place.removeEntry(NAME).catch(unlessMissing)),
+    remove: () => failingAs('storage_failed', () => storage.remove(MARKER)),
 };

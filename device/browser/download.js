@@ -5,7 +5,7 @@
 import { CodedError } from '../../core/index.js';
 import { quietly } from '../failure';
 import { fileOf, sourceOfOwn, storedAsItIs } from './own_files';
-import { BLOCK_BYTES } from './writer';
+import { BLOCK_BYTES } from './private_storage';
 
 // A browser takes this much before it has decided anything.
 const BUFFERED_BYTES = 2 * 1024 * 1024;

@@ -9,15 +9,9 @@ import { CodedError } from '../../core/index.js';
 import { borrowExactly, memorySource, readRange } from '../../core/streams.js';
 import { quietly } from '../failure';
 import { sourceOf } from './file_source';
-import {
-    moveStored,
-    removeStored,
-    storedFile,
-    storedSlots,
-    unlessMissing,
-} from './private_storage';
-import { BLOCK_BYTES, createStored, emptyBlock, giveBack } from './writer';
+import * as storage from './private_storage';
 
+const { BLOCK_BYTES } = storage;
 const STORED_AS_THEY_ARE = ['sealed', 'record', 'outbox', 'received', 'entries'];
 const TAG_BYTES = 16;
 const CIPHER = { name: 'AES-GCM', length: 256 };
@@ -51,13 +45,13 @@ export async function removeOwn(place) {
     records.delete(pathOf(place));
     if (record?.held) return void (heldBytes -= record.held.fill(0).length);
     await record?.writer?.close().catch(() => {});
-    await removeStored(place);
+    await storage.remove(place);
 }
 
 export async function clearOwn(area) {
     const removeAll = (places) => Promise.allSettled(places.map(removeOwn));
     await removeAll(recordsIn(area));
-    const stored = (await storedSlots(area)).map((slot) => ({ area, slot }));
+    const stored = (await storage.slotsIn(area)).map((slot) => ({ area, slot }));
     await removeAll(stored.filter((place) => !records.has(pathOf(place))));
 }
 
@@ -65,9 +59,9 @@ export async function clearOwn(area) {
 export async function findOwn(place) {
     const path = pathOf(place);
     if (STORED_AS_THEY_ARE.includes(place.area)) {
-        const file = await storedFile(place).catch(unlessMissing);
-        if (!file) return null;
-        if (!records.get(path)?.writer) records.set(path, { ...place, size: file.size });
+        const size = await storage.sizeAt(place);
+        if (size === undefined) return null;
+        if (!records.get(path)?.writer) records.set(path, { ...place, size });
     }
     return records.has(path) ? ownItem(place, place.slot, null) : null;
 }
@@ -75,7 +69,7 @@ export async function findOwn(place) {
 /** Only for files that are stored as they are. A browser would replace one that is in the way. */
 export async function moveOwn(item, place, name) {
     if (await findOwn(place)) throw new CodedError('write_failed');
-    await moveStored(item, place);
+    await storage.move(item, place);
     records.delete(pathOf(item));
     records.set(pathOf(place), { ...place, size: item.size });
     return ownItem(place, name, item.mime);
@@ -85,7 +79,7 @@ export async function createOwn(area, slot) {
     const place = { area, slot: slot ?? crypto.randomUUID() };
     if (slot && (await findOwn(place))) throw new CodedError('write_failed');
     const isPlaintext = !STORED_AS_THEY_ARE.includes(area);
-    const record = { ...place, size: 0, writer: isPlaintext ? null : createStored(pathOf(place)) };
+    const record = { ...place, size: 0, writer: isPlaintext ? null : storage.create(place) };
     records.set(pathOf(place), record);
     let [block, filled, written] = [null, 0, 0];
 
@@ -94,7 +88,7 @@ export async function createOwn(area, slot) {
         const { secret } = recordOf(place, 'write_failed');
         const bytes = block.subarray(0, filled);
         [block, filled] = [null, 0];
-        record.writer ??= createStored(pathOf(place));
+        record.writer ??= storage.create(place);
         await record.writer.write({ bytes, secret, cipher: cipherFor(written++) });
     }
 
@@ -102,7 +96,7 @@ export async function createOwn(area, slot) {
         async append(bytes) {
             for (let at = 0; at < bytes.length;) {
                 const taken = bytes.subarray(at, at + BLOCK_BYTES - filled);
-                block ??= emptyBlock();
+                block ??= storage.emptyBlock();
                 block.set(taken, filled);
                 at += taken.length;
                 filled += taken.length;
@@ -116,7 +110,7 @@ export async function createOwn(area, slot) {
             if (isPlaintext && size <= SMALL_BYTES && heldBytes + size <= MOST_HELD_BYTES) {
                 record.held = block?.slice(0, size) ?? new Uint8Array();
                 heldBytes += size;
-                if (block) giveBack(block.fill(0, 0, size).buffer);
+                if (block) storage.giveBack(block.fill(0, 0, size).buffer);
             } else {
                 if (block) await writeBlock();
                 await record.writer.close();
@@ -138,7 +132,7 @@ function unsealed({ area, slot, size, secret }) {
 
     /** Reads take turns, as they share a buffer. `decrypt` copies it, and runs beside the next. */
     async function unseal(block) {
-        opening ??= storedFile({ area, slot }).then(sourceOf);
+        opening ??= storage.fileAt({ area, slot }).then(sourceOf);
         const length = Math.min(BLOCK_BYTES, size - block * BLOCK_BYTES) + TAG_BYTES;
         lastRead = Promise.all([opening, lastRead]).then(([stored]) =>
             borrowExactly(stored, block * (BLOCK_BYTES + TAG_BYTES), length),
@@ -160,7 +154,7 @@ export async function sourceOfOwn(place) {
     let source;
     if (record.held) source = memorySource(record.held);
     else if (record.secret) source = unsealed(record);
-    else source = await sourceOf(await storedFile(place));
+    else source = await sourceOf(await storage.fileAt(place));
 
     async function read(offset, length) {
         recordOf(place, 'source_unreadable');
@@ -182,5 +176,5 @@ export async function fileOf(item, type = BINARY_TYPE) {
 /** Resolves to the File in storage, or to null if that is not the item's own bytes. */
 export async function storedAsItIs(place) {
     const { area } = recordOf(place, 'source_unreadable');
-    return STORED_AS_THEY_ARE.includes(area) ? storedFile(place) : null;
+    return STORED_AS_THEY_ARE.includes(area) ? storage.fileAt(place) : null;
 }

@@ -1,32 +1,65 @@
-const folders = {};
+/** The origin's private file system, through public/storage_worker.js. A place is `{ area, slot }`. */
 
-export function unlessMissing(error) {
+// Chromium reuses freed memory for arrays up to this size, and asks the system anew for larger.
+export const BLOCK_BYTES = 512 * 1024;
+const BLOCKS_IN_FLIGHT = 16;
+
+// Started with the page, so that it is there offline.
+const worker = new Worker('storage_worker.js');
+const replies = new Map();
+const spareBuffers = [];
+let startFailure = null;
+
+/** Memory for a block, to be filled and given to `write`, or wiped and given back. */
+export const emptyBlock = () => new Uint8Array(spareBuffers.pop() ?? BLOCK_BYTES);
+
+export function giveBack(buffer) {
+    if (spareBuffers.length < BLOCKS_IN_FLIGHT) spareBuffers.push(buffer);
+}
+
+worker.onerror = () => {
+    startFailure = new Error('The storage worker did not start');
+    replies.forEach((reply) => reply({ failure: startFailure }));
+};
+
+worker.onmessage = ({ data: { id, buffer, ...reply } }) => {
+    if (buffer) giveBack(buffer);
+    replies.get(id)(reply);
+    replies.delete(id);
+};
+
+/** Resolves to the reply, `{ answer, failure }`. It never rejects, so it can be awaited late. */
+function send(call, { area, slot }, details = {}) {
+    if (startFailure) return { failure: startFailure };
+    const request = { id: crypto.randomUUID(), call, area, slot, ...details };
+    worker.postMessage(request, details.bytes ? [details.bytes.buffer] : []);
+    return new Promise((resolve) => replies.set(request.id, resolve));
+}
+
+async function answerIn(reply) {
+    const { answer, failure } = await reply;
+    if (failure) throw failure;
+    return answer;
+}
+
+function unlessMissing(error) {
     if (error.name !== 'NotFoundError') throw error;
 }
 
-/**
- * Runs `task` on a folder of the origin's private file system. Finding one takes two round trips,
- * so it is looked for again only if something is missing: the browser may have deleted it.
- */
-export async function inFolder(name, task) {
-    try {
-        if (folders[name]) return await task(folders[name]);
-    } catch (error) {
-        unlessMissing(error);
-    }
-    const root = await navigator.storage.getDirectory();
-    folders[name] = await root.getDirectoryHandle(name, { create: true });
-    return task(folders[name]);
+export const slotsIn = (area) => answerIn(send('slots', { area }));
+export const fileAt = (place) => answerIn(send('file', place));
+export const sizeAt = (place) => answerIn(send('size', place)).catch(unlessMissing);
+export const remove = (place) => answerIn(send('remove', place)).catch(unlessMissing);
+export const move = (from, to) => answerIn(send('move', from, { to }));
+
+/** Starts a file. Blocks are written behind the caller, so a later call tells of a failure. */
+export function create(place) {
+    const inFlight = [send('open', place)];
+    return {
+        write(block) {
+            inFlight.push(send('write', place, block));
+            return inFlight.length > BLOCKS_IN_FLIGHT && answerIn(inFlight.shift());
+        },
+        close: () => answerIn(send('close', place)),
+    };
 }
-
-const handleOf = ({ area, slot }) => inFolder(area, (folder) => folder.getFileHandle(slot));
-
-export const storedFile = async (place) => (await handleOf(place)).getFile();
-
-export const storedSlots = (area) => inFolder(area, (folder) => Array.fromAsync(folder.keys()));
-
-export const removeStored = ({ area, slot }) =>
-    inFolder(area, (folder) => folder.removeEntry(slot)).catch(unlessMissing);
-
-export const moveStored = (from, { area, slot }) =>
-    inFolder(area, async (folder) => (await handleOf(from)).move(folder, slot));

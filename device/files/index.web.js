@@ -1,6 +1,6 @@
 import { sourceOf } from '../browser/file_source';
 import * as own from '../browser/own_files';
-import { storedSlots } from '../browser/private_storage';
+import { slotsIn } from '../browser/private_storage';
 import { failingAs } from '../failure';
 
 const failing =
@@ -29,7 +29,7 @@ export default {
     remove: writing((item) => item.owned && own.removeOwn(item)),
     removeSlot: writing((area, slot) => own.removeOwn({ area, slot })),
     move: writing((item, area, slot, name) => own.moveOwn(item, { area, slot }, name)),
-    slots: reading(storedSlots),
+    slots: reading(slotsIn),
     find: reading((area, slot) => own.findOwn({ area, slot })),
     clear: writing(own.clearOwn),
     async clearLeftovers() {},

@@ -62,20 +62,25 @@ test('a slot that is taken or misnamed is refused, and both files stay', async (
 });
 
 test('a file has the size that it has now, and one that cannot be read is not called gone', async () => {
-    const outcomes = await page.evaluate(async () => {
+    const size = await page.evaluate(async () => {
         await put('outbox', 'e_1', sample(9));
         const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('outbox');
         await (await (await folder.getFileHandle('e_1')).createWritable()).close();
-        const { size } = await files.find('outbox', 'e_1');
+        return (await files.find('outbox', 'e_1')).size;
+    });
+    assert.equal(size, 0);
 
+    const [worker] = page.workers();
+    await worker.evaluate(() => {
         const { prototype } = FileSystemFileHandle;
         const { getFile } = prototype;
-        prototype.getFile = () => Promise.reject(new DOMException('', 'NotReadableError'));
-        const unreadable = await outcomeOf(files.find('outbox', 'e_1'));
-        prototype.getFile = getFile;
-        return [size, unreadable];
+        prototype.getFile = async function failingOnce() {
+            prototype.getFile = getFile;
+            throw new DOMException('', 'NotReadableError');
+        };
     });
-    assert.deepEqual(outcomes, [0, 'source_unreadable']);
+    const outcome = await page.evaluate(() => outcomeOf(files.find('outbox', 'e_1')));
+    assert.equal(outcome, 'source_unreadable');
 });
 
 test('everything works after the folders were removed under the page', async () => {
