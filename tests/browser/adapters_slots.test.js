@@ -103,3 +103,15 @@ test('everything works after the folders were removed under the page', async () 
     });
     assert.deepEqual(outcomes, [[], null, true]);
 });
+
+test('the page makes no handle to a stored file, since collecting thousands would freeze it', async () => {
+    const { page: tab } = await withAdapters(await browsers.newUser());
+    const seen = await tab.evaluate(async () => {
+        delete FileSystemDirectoryHandle.prototype.getFileHandle;
+        delete FileSystemDirectoryHandle.prototype.keys;
+        await files.move(await put('outbox', 'e_1', sample(9)), 'received', 'e_2', 'a');
+        const { size } = await files.find('received', 'e_2');
+        return [size, await files.slots('received')];
+    });
+    assert.deepEqual(seen, [9, ['e_2']]);
+});
